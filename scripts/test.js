@@ -1,0 +1,68 @@
+// `npm test` runs every stage. `npm test -- sqlite postgres door` runs the
+// named stages, on the test files whose path holds one of the other words.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { startPostgres } from '../server/testing/postgres.js';
+import { exportApp, run, runTool, sourceFiles } from './shell.js';
+
+const words = process.argv.slice(2);
+const STAGE_NAME = /^(lint|units|sqlite|postgres|screens|bundles|e2e)$/;
+const chosenStages = words.filter(word => STAGE_NAME.test(word));
+const filters = words.filter(word => !STAGE_NAME.test(word));
+
+function nodeTests(folders, { env, flags = [] } = {}) {
+  const files = folders
+    .flatMap(sourceFiles)
+    .filter(file => file.endsWith('.test.js'))
+    .filter(file => !filters.length || filters.some(f => file.includes(f)));
+  if (files.length === 0) throw new Error('No test file matches.');
+  run('node', ['--test', '--test-reporter=spec', ...flags, ...files], { env });
+}
+
+const stages = {
+  lint() {
+    runTool('prettier', ['--check', '--cache', '--log-level', 'warn', '.']);
+    runTool('eslint', [
+      ...['--ext', '.js,.jsx,.cjs', '--max-warnings', '0', '.'],
+      ...['--cache', '--cache-location', 'node_modules/.cache/eslint'],
+    ]);
+  },
+  units: () => nodeTests(['rules', 'app']),
+  sqlite: () => nodeTests(['server']),
+  async postgres() {
+    const postgres = await startPostgres();
+    try {
+      nodeTests(['server'], { env: { TEST_POSTGRES_URL: postgres.url } });
+    } finally {
+      postgres.remove();
+    }
+  },
+  screens: () => runTool('jest', filters, { cwd: 'app' }),
+  bundles() {
+    const output = mkdtempSync(path.join(tmpdir(), 'foyer-bundles-'));
+    // Hermes' compiler ships for x64 Linux only.
+    const isArmLinux = process.platform === 'linux' && process.arch !== 'x64';
+    exportApp([
+      ...['--platform', 'ios', '--platform', 'android', '--output-dir', output],
+      ...(isArmLinux ? ['--no-bytecode'] : []),
+    ]);
+    rmSync(output, { recursive: true });
+  },
+  e2e: () => nodeTests(['e2e'], { flags: ['--test-concurrency=1'] }),
+};
+
+const failed = [];
+for (const name of chosenStages.length ? chosenStages : Object.keys(stages)) {
+  console.log(`\n== ${name} ==`);
+  try {
+    await stages[name]();
+  } catch (error) {
+    console.error(error.message);
+    failed.push(name);
+  }
+}
+if (failed.length > 0) {
+  console.error(`\nFailed stages: ${failed.join(', ')}`);
+  process.exitCode = 1;
+}
