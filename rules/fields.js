@@ -1,0 +1,109 @@
+// The building blocks of every form's and route's schema. A failed check's
+// message is `{ problem, limit? }`, which each side puts into words.
+import * as yup from 'yup';
+
+export const problem = (word, limitParam) => params => ({
+  problem: word,
+  ...(limitParam && { limit: params[limitParam] }),
+});
+
+yup.setLocale({
+  mixed: {
+    default: problem('invalid'),
+    required: problem('required'),
+    defined: problem('required'),
+    notNull: problem('required'),
+    oneOf: problem('not_option', 'values'),
+    notType: problem('wrong_type', 'type'),
+  },
+  string: {
+    min: problem('too_short', 'min'),
+    max: problem('too_long', 'max'),
+    matches: problem('invalid'),
+  },
+  number: {
+    min: problem('too_small', 'min'),
+    max: problem('too_large', 'max'),
+    integer: problem('not_whole'),
+  },
+  array: { min: problem('too_few', 'min'), max: problem('too_many', 'max') },
+});
+
+export const { array, boolean, object, string } = yup;
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const STORABLE = /^[^\0\p{Surrogate}]*$/u;
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const EMAIL = /^[^\s\p{C}@<>,;:"()[\]\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+
+const shaped = (schema, pattern, word) =>
+  schema.matches(pattern, { message: problem(word), excludeEmptyString: true });
+
+// yup's own trim() and lowercase() throw on a value that is no string.
+const tidied = tidy =>
+  yup
+    .string()
+    .transform(value => (typeof value === 'string' ? tidy(value) : value));
+
+export const text = max =>
+  shaped(
+    tidied(value => value.trim()),
+    STORABLE,
+    'bad_character',
+  ).max(max);
+
+export const email = () =>
+  shaped(
+    tidied(value => value.trim().toLowerCase()),
+    EMAIL,
+    'not_email',
+  ).max(254);
+
+export const id = () => shaped(yup.string(), UUID, 'not_uuid');
+
+export const number = () =>
+  yup
+    .number()
+    .transform((value, typed) => (typed === '' ? undefined : value))
+    .typeError(problem('not_number'));
+
+export const wholeNumber = (min, max) => number().integer().min(min).max(max);
+
+function inUtc(value) {
+  const time = ISO_TIME.test(value) && new Date(value).toJSON();
+  return time || value;
+}
+
+/** An ISO 8601 time, cast to UTC so that stored times sort as text. */
+export const time = () =>
+  tidied(inUtc).test(
+    'time',
+    problem('not_time'),
+    value =>
+      !value || (ISO_TIME.test(value) && !Number.isNaN(Date.parse(value))),
+  );
+
+export const idParams = object({ id: id().required() });
+
+export const PAGE_SIZE = 30;
+export const pageQuery = object({
+  cursor: text(2000),
+  limit: wholeNumber(1, 200).default(PAGE_SIZE),
+});
+
+/** Gives `{ value }`, cast and stripped, or `{ fields: { [path]: problem } }`. */
+export function check(schema, input) {
+  try {
+    const options = { abortEarly: false, stripUnknown: true };
+    return { value: schema.validateSync(input, options) };
+  } catch (error) {
+    if (!yup.ValidationError.isError(error)) throw error;
+    const firstLast = [...error.inner].reverse();
+    return {
+      fields: Object.fromEntries(
+        firstLast.map(({ path, errors }) => [path || 'body', errors[0]]),
+      ),
+    };
+  }
+}

@@ -1,0 +1,23 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+
+// These letters sit on the same keys in QWERTY, QWERTZ and AZERTY, which
+// keyboard-type scanners need. Sixteen of them make 32 characters 128 bits.
+const ALPHABET = 'CBDEFGHIJKLNRTUV';
+const CODE_LENGTH = 32;
+const WELL_FORMED = new RegExp(`^[${ALPHABET}]{${CODE_LENGTH}}$`);
+
+export const newTicketCode = () =>
+  Array.from(
+    randomBytes(CODE_LENGTH),
+    byte => ALPHABET[byte % ALPHABET.length],
+  ).join('');
+
+/** The code that scanned or typed text holds, or null if it is no ticket. */
+export function readTicketCode(scanned) {
+  const code = scanned.replace(/\s/g, '').toUpperCase();
+  return WELL_FORMED.test(code) ? code : null;
+}
+
+export const hashTicketCode = code =>
+  bytesToHex(sha256(utf8ToBytes(code))).slice(0, 32);
