@@ -1,0 +1,70 @@
+import { nanoid } from 'nanoid';
+import { insertMany, updateMany } from '../../platform/database/dialect.js';
+
+// On PostgreSQL this holds the event's other writers until the commit.
+const lockCounter = (trx, eventId) =>
+  trx
+    .insertInto('ticketCounters')
+    .values({ eventId, version: 0 })
+    .onConflict(taken => taken.column('eventId').doUpdateSet({ eventId }))
+    .returning('version')
+    .executeTakeFirstOrThrow();
+
+/**
+ * Opens the only way to write an event's tickets. Each row written takes the
+ * event's next version, so a reader who follows versions misses no change.
+ */
+export async function openCommit(trx, eventId) {
+  const start = (await lockCounter(trx, eventId)).version;
+  let version = start;
+  const nextVersion = () => {
+    version += 1;
+    return version;
+  };
+  const stamp = rows =>
+    rows.map(row => Object.assign(row, { version: nextVersion() }));
+  const indexCodes = rows =>
+    insertMany(
+      trx,
+      'ticketCodes',
+      rows
+        .filter(row => row.codeHash)
+        .map(row => ({ codeHash: row.codeHash, ticketId: row.id })),
+    );
+
+  const commit = {
+    trx,
+    eventId,
+    followUps: [],
+    /** The commit's `{ version, token }`, once it has ended with a change. */
+    mark: null,
+    /** Tells the doors of a change that is in no ticket, such as a new item. */
+    touch: nextVersion,
+    afterCommit: followUp => commit.followUps.push(followUp),
+    async insertTickets(rows) {
+      await insertMany(trx, 'tickets', stamp(rows));
+      await indexCodes(rows);
+    },
+    /** Rows hold `id` and the columns to set; a `codeHash` must be a new one. */
+    async updateTickets(rows) {
+      await updateMany(trx, 'tickets', stamp(rows));
+      await indexCodes(rows);
+    },
+    async end() {
+      if (version === start) return;
+      // The token tells this commit from one that takes the same version after
+      // a restore from a backup.
+      commit.mark = { version, token: nanoid(10) };
+      await trx
+        .updateTable('ticketCounters')
+        .set({ version })
+        .where('eventId', '=', eventId)
+        .execute();
+      await trx
+        .insertInto('ticketCommits')
+        .values({ eventId, ...commit.mark })
+        .execute();
+    },
+  };
+  return commit;
+}

@@ -1,0 +1,27 @@
+import { Readable, compose } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { stringify } from 'csv-stringify';
+
+async function* lines(header, pages) {
+  yield header;
+  for await (const page of pages) {
+    yield* page;
+    // A long export must not hold up a door.
+    await nextTurn();
+  }
+}
+
+/** Streams a header and an async iterable of pages, each an array of lines. */
+export function sendCsv(reply, fileName, header, pages) {
+  // Excel needs the byte-order mark, and would run a cell such as "=1+1".
+  const csv = stringify({
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n]/,
+  });
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .send(compose(Readable.from(lines(header, pages)), csv));
+}

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { sql } from 'kysely';
+import { freshEnv, openServer } from '../../testing/server.js';
+import { createTable } from './columns.js';
+import {
+  insertMany,
+  isAnyOf,
+  isPostgres,
+  jsonText,
+  updateMany,
+} from './dialect.js';
+import { fetchPage } from './paging.js';
+
+const env = await freshEnv();
+await (await openServer(env)).close();
+const { db, close } = await openServer(env);
+after(close);
+
+await createTable(db, 'samples', {
+  id: 'text key',
+  on: 'boolean',
+  data: 'json',
+  note: 'text?',
+}).execute();
+const samples = ['B', 'a', 'c'].map(id => ({
+  id,
+  on: id === 'a',
+  data: { 'a-b': `"${id}"` },
+  note: null,
+}));
+await insertMany(db, 'samples', samples);
+const all = db.selectFrom('samples').selectAll();
+
+test('a reopened database syncs each commit to disk', async () => {
+  const [setting, expected] = isPostgres(db)
+    ? [sql`show synchronous_commit`, { synchronous_commit: 'on' }]
+    : [sql`select * from pragma_synchronous`, { synchronous: 2 }];
+  assert.deepEqual((await setting.execute(db)).rows, [expected]);
+});
+
+test('booleans, JSON and null come back as they went in', async () => {
+  assert.deepEqual(await all.orderBy('id').execute(), samples);
+  const found = await all
+    .where(jsonText(db, 'data', 'a-b'), '=', '"c"')
+    .execute();
+  assert.deepEqual(found, [samples[2]]);
+});
+
+test('pages follow byte order and end with a null cursor', async () => {
+  const first = await fetchPage(all, { by: ['id'], limit: 2 });
+  const last = await fetchPage(all, {
+    by: ['id'],
+    limit: 2,
+    cursor: first.cursor,
+  });
+  assert.deepEqual([...first.rows, ...last.rows], samples);
+  assert.equal(last.cursor, null);
+  await assert.rejects(fetchPage(all, { by: ['id'], limit: 2, cursor: 'x' }), {
+    word: 'malformed',
+  });
+});
+
+test('many rows are updated at once, and no others', async () => {
+  await updateMany(db, 'samples', [{ id: 'B', note: '007' }]);
+  const rows = await all
+    .where(isAnyOf(db, 'id', ['B', 'c']))
+    .orderBy('id')
+    .execute();
+  assert.deepEqual(
+    rows.map(row => row.note),
+    ['007', null],
+  );
+});

@@ -1,0 +1,54 @@
+// The SQL that differs between SQLite and PostgreSQL. Sets travel as one
+// parameter, so a statement's text is the same for any number of rows.
+import { PostgresAdapter, sql } from 'kysely';
+
+export const isPostgres = db =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** A text column that compares byte by byte on both databases. */
+export const textType = db => (isPostgres(db) ? sql`text collate "C"` : 'text');
+
+export const isAnyOf = (db, column, values) =>
+  isPostgres(db)
+    ? sql`${sql.ref(column)} = any(${values})`
+    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+
+/** The text under `key` in a `json` column. */
+export const jsonText = (db, column, key) =>
+  isPostgres(db)
+    ? sql`${sql.ref(column)} ->> ${key}::text`
+    : sql`${sql.ref(column)} ->> ${`$.${JSON.stringify(key)}`}`;
+
+const quoted = name => `"${name}"`;
+
+function selectRows(db, table, rows) {
+  const columns = Object.keys(rows[0]);
+  if (isPostgres(db)) {
+    const list = sql.raw(columns.map(quoted).join());
+    return sql`select ${list} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)})`;
+  }
+  const list = columns.map((name, at) => `value ->> ${at} as ${quoted(name)}`);
+  const tuples = rows.map(row => columns.map(name => row[name]));
+  return sql`select ${sql.raw(list.join())} from jsonb_each(${JSON.stringify(tuples)})`;
+}
+
+/** All rows have the first one's keys. A `json` column takes its value as is. */
+export async function insertMany(db, table, rows) {
+  if (rows.length === 0) return;
+  const columns = sql.raw(Object.keys(rows[0]).map(quoted).join());
+  await sql`insert into ${sql.id(table)} (${columns}) ${selectRows(db, table, rows)}`.execute(
+    db,
+  );
+}
+
+/** Like `insertMany`, for rows that exist: `keys` find each, the rest is set. */
+export async function updateMany(db, table, rows, keys = ['id']) {
+  if (rows.length === 0) return;
+  const set = Object.keys(rows[0])
+    .filter(name => !keys.includes(name))
+    .map(name => `${quoted(name)} = given.${quoted(name)}`);
+  const match = keys.map(key => `target.${quoted(key)} = given.${quoted(key)}`);
+  await sql`update ${sql.id(table)} as target set ${sql.raw(set.join())}
+    from (${selectRows(db, table, rows)}) as given
+    where ${sql.raw(match.join(' and '))}`.execute(db);
+}

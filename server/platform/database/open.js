@@ -1,0 +1,61 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Kysely, Migrator, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { createLocalBus, createPostgresBus } from './bus.js';
+import { sqliteDialect } from './sqlite.js';
+
+const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url));
+
+// Counts and sums arrive as text unless told otherwise.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export const sqliteFile = config => path.join(config.dataDir, 'foyer.sqlite');
+
+async function loadMigrations() {
+  const migrations = {};
+  for (const file of await fs.readdir(MIGRATIONS)) {
+    const url = pathToFileURL(path.join(MIGRATIONS, file));
+    migrations[path.parse(file).name] = await import(url);
+  }
+  return migrations;
+}
+
+async function migrate(db) {
+  const provider = { getMigrations: loadMigrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}
+
+async function openPostgres(connectionString, log) {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+  });
+  // Without these listeners a PostgreSQL restart would end the process.
+  pool.on('error', err => log.warn({ err }, 'A database connection dropped'));
+  pool.on('connect', client => client.on('error', () => {}));
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  await migrate(db);
+  return { db, bus: await createPostgresBus(pool, log) };
+}
+
+async function openSqlite(file, log) {
+  const db = new Kysely({ dialect: sqliteDialect(file) });
+  await migrate(db);
+  return { db, bus: createLocalBus(log) };
+}
+
+/**
+ * On both databases times are ISO text in UTC, and a `json` column is written
+ * as text and read as a value. SQLite has one connection: inside a transaction
+ * use only its `trx`, and wait for nothing else.
+ */
+export async function openDatabase(config, log) {
+  if (config.demo) return openSqlite(':memory:', log);
+  if (config.databaseUrl) return openPostgres(config.databaseUrl, log);
+  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  return openSqlite(sqliteFile(config), log);
+}

@@ -1,0 +1,42 @@
+/** Timed work. With several processes, one of them takes each turn. */
+export function createJobs({ db, log }) {
+  const jobs = new Map();
+  const running = new Map();
+
+  async function claimTurn(name, everyMs) {
+    const dueAt = new Date(Date.now() + everyMs * 0.9).toISOString();
+    return db
+      .insertInto('jobs')
+      .values({ name, dueAt })
+      .onConflict(taken =>
+        taken
+          .column('name')
+          .doUpdateSet({ dueAt })
+          .where('jobs.dueAt', '<=', new Date().toISOString()),
+      )
+      .returning('name')
+      .executeTakeFirst();
+  }
+
+  function tick(name, everyMs, work) {
+    if (running.has(name)) return;
+    const turn = claimTurn(name, everyMs)
+      .then(claimed => claimed && work())
+      .catch(err => log.error({ err }, `The job "${name}" failed`))
+      .finally(() => running.delete(name));
+    running.set(name, turn);
+  }
+
+  return {
+    /** A slow turn can overlap another process's next: claim what you work on. */
+    every(name, everyMs, work) {
+      const timer = setInterval(tick, everyMs, name, everyMs, work).unref();
+      jobs.set(name, { timer, work });
+    },
+    runNow: name => jobs.get(name).work(),
+    async stop() {
+      jobs.forEach(job => clearInterval(job.timer));
+      await Promise.all(running.values());
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { addAccountRoutes } from './features/accounts/routes.js';
+import { addOverviewRoutes } from './features/door/overview/routes.js';
+import { addDoorRoutes } from './features/door/routes.js';
+import { addEventRoutes } from './features/events/routes.js';
+import { addStaffRoutes } from './features/staff/routes.js';
+import { addTicketRoutes } from './features/tickets/routes.js';
+import { addEventWorkflowRoutes } from './workflows/eventRoutes.js';
+
+/** Each entry is `(app, services) => void`, and adds one group of routes. */
+export const ROUTES = [
+  addAccountRoutes,
+  addEventRoutes,
+  addStaffRoutes,
+  addTicketRoutes,
+  addDoorRoutes,
+  addOverviewRoutes,
+  addEventWorkflowRoutes,
+];

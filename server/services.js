@@ -1,0 +1,26 @@
+import { createSessions } from './features/accounts/sessions.js';
+import { createTicketWriter } from './features/tickets/writer.js';
+import { openDatabase } from './platform/database/open.js';
+import { createJobs } from './platform/jobs.js';
+import { createMailer } from './platform/mail.js';
+import { createSockets } from './platform/sockets.js';
+
+/** The long-lived parts that routes share. */
+export async function openServices(config, { log, print }) {
+  const { db, bus } = await openDatabase(config, log);
+  const services = { config, log, print, db, bus };
+  services.mail = createMailer(services);
+  services.sockets = createSockets(services);
+  services.jobs = createJobs(services);
+  services.sessions = createSessions(services);
+  services.writer = createTicketWriter(services);
+
+  services.close = async () => {
+    await services.jobs.stop();
+    await services.writer.idle();
+    services.mail.close();
+    await bus.close();
+    await db.destroy();
+  };
+  return services;
+}

@@ -1,0 +1,80 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import {
+  chownSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+} from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import pg from 'pg';
+
+const DEBIAN_HOME = '/usr/lib/postgresql';
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+function programPath(name) {
+  if (!existsSync(DEBIAN_HOME)) return name;
+  const newest = Math.max(...readdirSync(DEBIAN_HOME).map(Number));
+  return path.join(DEBIAN_HOME, String(newest), 'bin', name);
+}
+
+// PostgreSQL refuses to run as root.
+function owner() {
+  if (process.getuid?.() !== 0) return {};
+  const idOf = flag => Number(execFileSync('id', [flag, 'postgres']));
+  return { uid: idOf('-u'), gid: idOf('-g') };
+}
+
+/** A PostgreSQL server of its own, on loopback, in a temporary folder. */
+export async function startPostgres() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'foyer-postgres-'));
+  const user = owner();
+  if (user.uid) chownSync(folder, user.uid, user.gid);
+  const port = await freePort();
+  const call = (name, ...args) =>
+    execFileSync(
+      programPath(name),
+      ['-D', path.join(folder, 'data'), ...args],
+      {
+        ...user,
+        cwd: folder,
+      },
+    );
+  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -N 200`;
+  const start = () =>
+    call('pg_ctl', '-l', 'log', '-o', settings, '-w', 'start');
+  const crash = () => call('pg_ctl', '-m', 'immediate', '-w', 'stop');
+
+  call('initdb', '-U', 'foyer', '-A', 'trust', '-E', 'UTF8', '--no-sync');
+  start();
+  return {
+    url: `postgres://foyer@127.0.0.1:${port}/postgres`,
+    start,
+    crash,
+    remove() {
+      crash();
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+/** Makes an empty database on that server, and gives its URL. */
+export async function createDatabase(serverUrl) {
+  const name = `foyer_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(`create database ${name}`);
+  await client.end();
+  return new URL(name, serverUrl).href;
+}
