@@ -1,0 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useColors } from '../../hooks/useColors';
+
+/** Decoration: what holds it carries the label. `color` is a theme name. */
+export default function Icon({ name, size = 24, color = 'ink' }) {
+  const colors = useColors();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,44 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const COLUMN = 'w-full max-w-2xl self-center';
+
+/**
+ * A page that stays clear of the system bars and the keyboard. `footer` holds
+ * its main action. A page that is a list sets `scroll` to false.
+ */
+export default function Screen({ children, footer, scroll = true }) {
+  const insets = useSafeAreaInsets();
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{
+        paddingTop: headerHeight ? 0 : insets.top,
+        paddingBottom: tabBarHeight ? 0 : insets.bottom,
+      }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        style={{ flex: 1 }}
+      >
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow"
+          >
+            <View className={`grow gap-4 p-3 ${COLUMN}`}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={`flex-1 ${COLUMN}`}>{children}</View>
+        )}
+        {footer && <View className={`gap-3 p-3 ${COLUMN}`}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import Banner from './Banner';
+
+const toast = (tone, icon) =>
+  function SolidToast({ text1, isVisible }) {
+    return (
+      isVisible && (
+        <View className="w-full max-w-2xl px-3">
+          <Banner tone={tone} icon={icon} text={text1} />
+        </View>
+      )
+    );
+  };
+
+const LOOKS = {
+  success: toast('good', 'checkmark-circle'),
+  error: toast('bad', 'alert-circle'),
+  info: toast('neutral', 'notifications'),
+};
+
+export default function Toasts() {
+  return <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 12} />;
+}

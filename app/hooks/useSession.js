@@ -1,0 +1,45 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectUser, sessionEnded, userLoaded } from '../redux/sessionSlice';
+import { setApiSession } from '../services/api';
+import { queryClient } from '../services/queryClient';
+import { connectSocket } from '../services/socket';
+import { eraseToken, readToken, writeToken } from '../services/tokenStore';
+
+export const useUser = () => useSelector(selectUser);
+
+export function useSession() {
+  const dispatch = useDispatch();
+  const end = useCallback(async () => {
+    setApiSession(null);
+    dispatch(sessionEnded());
+    queryClient.clear();
+    await eraseToken();
+  }, [dispatch]);
+  const begin = useCallback(
+    async ({ token, user }) => {
+      await writeToken(token);
+      setApiSession({ token, onExpired: end });
+      dispatch(userLoaded(user));
+    },
+    [dispatch, end],
+  );
+  return { begin, end };
+}
+
+/** Picks up the stored session with no network. True once that is done. */
+export function useRestoredSession() {
+  const { end } = useSession();
+  const userId = useUser()?.id;
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => {
+    readToken()
+      .then(token => (token ? setApiSession({ token, onExpired: end }) : end()))
+      .finally(() => setRestored(true));
+  }, [end]);
+  useEffect(
+    () => (isRestored && userId ? connectSocket() : undefined),
+    [isRestored, userId],
+  );
+  return isRestored;
+}

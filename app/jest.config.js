@@ -1,0 +1,15 @@
+const project = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.jsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@noble|@reduxjs|react-redux|immer|nativewind|any-ascii|uuid|partysocket|supercluster|kdbush))',
+  ],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,20 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { PROBLEMS } from '../../rules/problems';
+import * as en from './en';
+import * as es from './es';
+
+export const LANGUAGES = ['en', 'es'];
+
+i18next.use(initReactI18next).init({
+  resources: { en: { ...en, problems: PROBLEMS }, es: { ...es } },
+  lng: 'en',
+  fallbackLng: 'en',
+  supportedLngs: LANGUAGES,
+  defaultNS: 'common',
+  initAsync: false,
+  // React renders strings as text.
+  interpolation: { escapeValue: false },
+});
+
+export default i18next;

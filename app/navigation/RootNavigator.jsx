@@ -1,0 +1,67 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { useColors } from '../hooks/useColors';
+import { useRestoredSession, useUser } from '../hooks/useSession';
+import BackButton from './BackButton';
+import { linking } from './linking';
+import { NAMELESS_ROUTES, SIGNED_OUT_ROUTES, STACK_ROUTES } from './routes';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const HEADER = {
+  headerTitleAlign: 'center',
+  headerShadowVisible: false,
+  headerBackVisible: false,
+  headerLeft: () => <BackButton />,
+};
+const SIGNED_IN_ROUTES = [
+  { name: 'Tabs', component: Tabs, header: false },
+  ...STACK_ROUTES,
+];
+
+function routesFor(user) {
+  if (!user) return SIGNED_OUT_ROUTES;
+  return user.displayName ? SIGNED_IN_ROUTES : NAMELESS_ROUTES;
+}
+
+const themeOf = ({ ink, page, line, accent }) => ({
+  ...DefaultTheme,
+  colors: {
+    primary: ink,
+    background: page,
+    card: page,
+    text: ink,
+    border: line,
+    notification: accent,
+  },
+});
+
+export default function RootNavigator() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const user = useUser();
+  if (!useRestoredSession()) return null;
+
+  return (
+    <NavigationContainer linking={linking} theme={themeOf(colors)}>
+      <StatusBar />
+      {/* A link opened while signed out is followed after signing in. */}
+      <Stack.Navigator
+        screenOptions={HEADER}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
+        {routesFor(user).map(({ name, component, title, header = true }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: title && t(title), headerShown: header }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

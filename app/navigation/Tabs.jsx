@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/common';
+import { useColors } from '../hooks/useColors';
+import { TAB_ROUTES } from './routes';
+
+const Tab = createBottomTabNavigator();
+
+const tabIcon = name =>
+  function TabIcon({ focused }) {
+    return (
+      <Icon
+        name={focused ? name : `${name}-outline`}
+        color={focused ? 'ink' : 'muted'}
+        size={26}
+      />
+    );
+  };
+
+export default function Tabs() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.ink,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: {
+          height: 62 + insets.bottom,
+          backgroundColor: colors.card,
+        },
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+      }}
+    >
+      {TAB_ROUTES.map(({ name, component, title, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: t(title), tabBarIcon: tabIcon(icon) }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

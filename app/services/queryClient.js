@@ -1,0 +1,18 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { toastError } from '../utils/toast';
+
+// A failed call shows a retry prompt; it is never paused or repeated unseen.
+const atOnce = { networkMode: 'always', retry: false };
+
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: atOnce, mutations: atOnce },
+  mutationCache: new MutationCache({
+    onError(error, variables, context, mutation) {
+      if (!mutation.options.onError) toastError(error);
+    },
+    // Whatever was saved, the lists that show it look again.
+    onSuccess() {
+      queryClient.invalidateQueries();
+    },
+  }),
+});

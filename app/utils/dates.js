@@ -1,0 +1,17 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import i18next from '../locales';
+
+const locale = () => ({ en: enUS, es })[i18next.resolvedLanguage];
+
+const inZone = pattern => (time, zone) =>
+  formatInTimeZone(time, zone, pattern, { locale: locale() });
+
+export const formatTime = inZone('p');
+export const formatDay = inZone('EEE, PP');
+export const formatDayAndTime = inZone('EEE, PP · p');
+
+export const formatAgo = (time, now = Date.now()) =>
+  formatDistanceStrict(time, now, { addSuffix: true, locale: locale() });

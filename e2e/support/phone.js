@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
+import { chromium } from 'playwright-core';
+
+export const BROWSER = {
+  executablePath:
+    process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim(),
+  // Every host but this machine is blocked.
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
+};
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-US',
+};
+
+export const launchBrowser = (args = []) =>
+  chromium.launch({ ...BROWSER, args: [...BROWSER.args, ...args] });
+
+/** Starts a context signed in as a `server.newUser()`, skipping Sign-in. */
+export const signInAs = (context, { token, user }) =>
+  context.addInitScript(
+    stored => {
+      if (localStorage.getItem('persist:foyer')) return;
+      Object.entries(stored).forEach(entry => localStorage.setItem(...entry));
+    },
+    {
+      'foyer.token': token,
+      'persist:foyer': JSON.stringify({ session: JSON.stringify({ user }) }),
+    },
+  );
+
+/**
+ * A page in a phone-sized context of its own, closed when the test `t` ends.
+ * An uncaught error in the app fails the test.
+ */
+export async function newPhone(t, browser, { as, ...options } = {}) {
+  const context = await browser.newContext({ ...PHONE, ...options });
+  if (as) await signInAs(context, as);
+  const crashes = [];
+  context.on('weberror', crash => crashes.push(crash.error().stack));
+  t.after(async () => {
+    await context.close();
+    assert.deepEqual(crashes, []);
+  });
+  return context.newPage();
+}
