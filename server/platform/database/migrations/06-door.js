@@ -30,8 +30,22 @@ export async function up(db) {
   await createIndex(db, 'doorActions', 'codeHash')
     .where(sql.ref('ticketId'), 'is', null)
     .execute();
-  await createIndex(db, 'doorActions', 'eventId', 'at', 'id')
+  // The overview counts from these alone. An ordinary action is in none of them.
+  await createIndex(db, 'doorActions', 'eventId', 'handled', 'at', 'id')
     .where(sql.ref('flag'), 'is not', null)
+    .execute();
+  await createIndex(db, 'doorActions', 'eventId', 'handled', 'byUserId')
+    .where(sql.ref('flag'), '=', 'staff_removed')
+    .execute();
+  await createIndex(
+    db,
+    'doorActions',
+    'eventId',
+    'undone',
+    'promoItemId',
+    'count',
+  )
+    .where(sql.ref('ticketId'), 'is', null)
     .execute();
 
   await createTable(db, 'doorDevices', {

@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import { limitsByLevel } from '../../../../rules/fold.js';
+import { partsOf } from '../../events/queries.js';
+import { chartArrivals } from './arrivals.js';
+import { countOpenFlags, listRemovedStaff } from './flags.js';
+
+const MAX_DEVICES = 200;
+
+const listDevices = (db, eventId) =>
+  db
+    .selectFrom('doorDevices')
+    .innerJoin('users', 'users.id', 'doorDevices.userId')
+    .select(['deviceId', 'userId', 'users.displayName as byName'])
+    .select(['listComplete', 'waiting', 'lastContactAt'])
+    .where('eventId', '=', eventId)
+    .orderBy('lastContactAt', 'desc')
+    .limit(MAX_DEVICES)
+    .execute();
+
+// An item given on a code that is none of this event's still left the table.
+async function givenWithoutTicket(db, eventId) {
+  const rows = await db
+    .selectFrom('doorActions')
+    .select(['promoItemId', sql`sum("count")`.as('given')])
+    .where('eventId', '=', eventId)
+    .where('ticketId', 'is', null)
+    .where('promoItemId', 'is not', null)
+    .where('undone', '=', false)
+    .groupBy('promoItemId')
+    .execute();
+  return new Map(rows.map(row => [row.promoItemId, row.given]));
+}
+
+const itemCounts = ({ given, owed }, id) => ({
+  given: given[id] ?? 0,
+  owed: owed[id] ?? 0,
+});
+
+const itemByAnswer = (id, questions, rowsByQuestion) =>
+  questions.map((question, at) => ({
+    id: question.id,
+    label: question.label,
+    answers: rowsByQuestion[at]
+      .map(row => ({
+        answer: row.answer,
+        isOther: row.isOther,
+        ...itemCounts(row, id),
+      }))
+      .filter(({ given, owed }) => given + owed > 0),
+  }));
+
+const sumOf = (rows, key) => rows.reduce((sum, row) => sum + row[key], 0);
+
+/** The whole overview but the flags' list. `tallyOf` is from `createTallies`. */
+export async function summarize(db, tallyOf, event) {
+  const [levels, promoItems, allQuestions] = await Promise.all(
+    ['levels', 'promoItems', 'questions'].map(table =>
+      partsOf(db, table, event.id),
+    ),
+  );
+  const questions = allQuestions.filter(question => question.showAtDoor);
+  const limits = limitsByLevel({ levels, promoItems });
+  const [flagged, removedStaff, devices, strays] = await Promise.all(
+    [countOpenFlags, listRemovedStaff, listDevices, givenWithoutTicket].map(
+      read => read(db, event.id),
+    ),
+  );
+
+  // Nothing waits after this, so no later reader is halfway through the tally.
+  const tally = await tallyOf(event.id, { limits, questions });
+  const { totals } = tally;
+  const byAnswer = tally.byAnswer();
+  const headcounts = levels.map(({ id, name }) => ({
+    id,
+    name,
+    tickets: totals.tickets[id] ?? 0,
+    checkedIn: totals.checkedIn[id] ?? 0,
+  }));
+  return {
+    event: { id: event.id, title: event.title, timezone: event.timezone },
+    tickets: sumOf(headcounts, 'tickets'),
+    checkedIn: sumOf(headcounts, 'checkedIn'),
+    flagged,
+    levels: headcounts,
+    arrivals: chartArrivals(totals.arrivals, event),
+    promoItems: promoItems.map(({ id, name }) => {
+      const { given, owed } = itemCounts(totals, id);
+      return {
+        id,
+        name,
+        given: given + (strays.get(id) ?? 0),
+        owed,
+        questions: itemByAnswer(id, questions, byAnswer),
+      };
+    }),
+    devices,
+    removedStaff,
+    serverTime: new Date().toISOString(),
+  };
+}
