@@ -5,9 +5,9 @@ import { insertMany, updateMany } from '../../platform/database/dialect.js';
 const lockCounter = (trx, eventId) =>
   trx
     .insertInto('ticketCounters')
-    .values({ eventId, version: 0 })
+    .values({ eventId, version: 0, total: 0 })
     .onConflict(taken => taken.column('eventId').doUpdateSet({ eventId }))
-    .returning('version')
+    .returning(['version', 'total'])
     .executeTakeFirstOrThrow();
 
 /**
@@ -15,8 +15,8 @@ const lockCounter = (trx, eventId) =>
  * event's next version, so a reader who follows versions misses no change.
  */
 export async function openCommit(trx, eventId) {
-  const start = (await lockCounter(trx, eventId)).version;
-  let version = start;
+  const start = await lockCounter(trx, eventId);
+  let { version, total } = start;
   const nextVersion = () => {
     version += 1;
     return version;
@@ -42,6 +42,7 @@ export async function openCommit(trx, eventId) {
     touch: nextVersion,
     afterCommit: followUp => commit.followUps.push(followUp),
     async insertTickets(rows) {
+      total += rows.length;
       await insertMany(trx, 'tickets', stamp(rows));
       await indexCodes(rows);
     },
@@ -51,13 +52,13 @@ export async function openCommit(trx, eventId) {
       await indexCodes(rows);
     },
     async end() {
-      if (version === start) return;
+      if (version === start.version) return;
       // The token tells this commit from one that takes the same version after
       // a restore from a backup.
       commit.mark = { version, token: nanoid(10) };
       await trx
         .updateTable('ticketCounters')
-        .set({ version })
+        .set({ version, total })
         .where('eventId', '=', eventId)
         .execute();
       await trx

@@ -45,6 +45,7 @@ export async function up(db) {
   await createTable(db, 'ticketCounters', {
     eventId: 'text key',
     version: 'integer',
+    total: 'integer',
   }).execute();
 
   await createTable(db, 'ticketCommits', {
