@@ -17,6 +17,8 @@ const lockCounter = (trx, eventId) =>
 export async function openCommit(trx, eventId) {
   const start = await lockCounter(trx, eventId);
   let { version, total } = start;
+  // Tells this commit from one that takes the same version after a restore.
+  const token = nanoid(10);
   const nextVersion = () => {
     version += 1;
     return version;
@@ -36,8 +38,8 @@ export async function openCommit(trx, eventId) {
     trx,
     eventId,
     followUps: [],
-    /** The commit's `{ version, token }`, once it has ended with a change. */
-    mark: null,
+    /** `{ version, token }`, or null while the commit has changed nothing. */
+    mark: () => (version === start.version ? null : { version, token }),
     /** Tells the doors of a change that is in no ticket, such as a new item. */
     touch: nextVersion,
     afterCommit: followUp => commit.followUps.push(followUp),
@@ -52,10 +54,7 @@ export async function openCommit(trx, eventId) {
       await indexCodes(rows);
     },
     async end() {
-      if (version === start.version) return;
-      // The token tells this commit from one that takes the same version after
-      // a restore from a backup.
-      commit.mark = { version, token: nanoid(10) };
+      if (!commit.mark()) return;
       await trx
         .updateTable('ticketCounters')
         .set({ version, total })
@@ -63,7 +62,7 @@ export async function openCommit(trx, eventId) {
         .execute();
       await trx
         .insertInto('ticketCommits')
-        .values({ eventId, ...commit.mark })
+        .values({ eventId, ...commit.mark() })
         .execute();
     },
   };

@@ -50,7 +50,7 @@ export function createTicketWriter({ db, bus, log }) {
     batch.forEach((job, at) =>
       (results[at] instanceof Error ? job.reject : job.resolve)(results[at]),
     );
-    if (commit.mark) bus.publish(TICKETS_CHANGED, { eventId });
+    if (commit.mark()) bus.publish(TICKETS_CHANGED, { eventId });
     for (const followUp of commit.followUps) {
       Promise.resolve()
         .then(followUp)

@@ -1,0 +1,64 @@
+import { verdictOf } from '../../../rules/verdict.js';
+import {
+  cursorAt,
+  markOf,
+  readCursor,
+  readHead,
+  requireMarks,
+} from './marks.js';
+import { ticketsChangedAfter } from './queries.js';
+import { wireRow } from './rows.js';
+import { stateOf, subjectsOfCodes, subjectsOfTickets } from './subjects.js';
+
+// Building a page holds the thread, and so every scan, for about 15 ms.
+const ROWS_PER_PAGE = 2000;
+
+/** The rows that changed after a cursor, oldest change first. */
+export async function listPage(
+  db,
+  setup,
+  { cursor, marks = [], limit = ROWS_PER_PAGE },
+) {
+  const { limits, ...shown } = setup;
+  const eventId = setup.event.id;
+  const from = readCursor(cursor);
+  await requireMarks(db, eventId, [from.mark, ...marks]);
+
+  const changed = await ticketsChangedAfter(
+    db,
+    eventId,
+    from.position,
+    limit + 1,
+  );
+  const subjects = await subjectsOfTickets(db, changed.slice(0, limit));
+  // Read last, so that the mark covers all that the rows hold.
+  const head = await readHead(db, eventId);
+  const position = subjects.at(-1)?.ticket.version ?? from.position;
+  return {
+    ...shown,
+    tickets: subjects.map(subject => wireRow(subject, setup)),
+    cursor: cursorAt(position, markOf(head)),
+    position,
+    mark: markOf(head),
+    more: changed.length > limit,
+    total: head.total,
+    serverTime: new Date().toISOString(),
+  };
+}
+
+export async function lookUpCode(db, setup, { codeHash, marks = [] }) {
+  const { event } = setup;
+  await requireMarks(db, event.id, marks);
+  const subject = (await subjectsOfCodes(db, event.id, [codeHash])).get(
+    codeHash,
+  );
+  const { ticket, stray } = subject;
+  return {
+    verdict:
+      stray ??
+      verdictOf({ event, ticket, codeHash, state: stateOf(subject, setup) }),
+    ticket: ticket ? wireRow(subject, setup) : undefined,
+    mark: markOf(await readHead(db, event.id)),
+    serverTime: new Date().toISOString(),
+  };
+}

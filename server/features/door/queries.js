@@ -1,0 +1,109 @@
+import { limitsByLevel } from '../../../rules/fold.js';
+import { isAnyOf } from '../../platform/database/dialect.js';
+import { notFound } from '../../platform/errors.js';
+import { partsOf } from '../events/queries.js';
+
+const pick =
+  (...keys) =>
+  row =>
+    Object.fromEntries(keys.map(key => [key, row[key]]));
+
+/** What a door knows of its event. Only answers marked for it reach staff. */
+export async function loadSetup(db, eventId) {
+  const event = await db
+    .selectFrom('events')
+    .select([
+      'id',
+      'organizerId',
+      'title',
+      'status',
+      'startAt',
+      'endAt',
+      'timezone',
+    ])
+    .where('id', '=', eventId)
+    .executeTakeFirst();
+  if (!event) throw notFound('event');
+  const levels = await partsOf(db, 'levels', eventId);
+  const promoItems = await partsOf(db, 'promoItems', eventId);
+  const questions = await partsOf(db, 'questions', eventId);
+  return {
+    limits: limitsByLevel({ levels, promoItems }),
+    event,
+    levels: levels.map(pick('id', 'name', 'promoItemIds')),
+    promoItems: promoItems.map(pick('id', 'name', 'perTicket')),
+    questions: questions
+      .filter(question => question.showAtDoor)
+      .map(pick('id', 'label')),
+  };
+}
+
+const selectTickets = db =>
+  db
+    .selectFrom('tickets')
+    .innerJoin('registrations', 'registrations.id', 'tickets.registrationId')
+    .select([
+      'tickets.id',
+      'tickets.eventId',
+      'tickets.version',
+      'tickets.codeHash',
+      'tickets.formerCodeHashes',
+      'tickets.holderName',
+      'tickets.holderEmail',
+      'tickets.answers',
+      'tickets.registrationId',
+      'tickets.levelId',
+      'tickets.status',
+      'tickets.checkedInAt',
+      'registrations.paymentStatus',
+    ]);
+
+/** The tickets, of any event, that have or had one of these codes. */
+export const ticketsByCodeHash = (db, codeHashes) =>
+  selectTickets(db)
+    .innerJoin('ticketCodes', 'ticketCodes.ticketId', 'tickets.id')
+    .where(isAnyOf(db, 'ticketCodes.codeHash', codeHashes))
+    .execute();
+
+export const ticketsById = (db, ids) =>
+  selectTickets(db)
+    .where(isAnyOf(db, 'tickets.id', ids))
+    .execute();
+
+export const ticketsChangedAfter = (db, eventId, version, limit) =>
+  selectTickets(db)
+    .where('tickets.eventId', '=', eventId)
+    .where('tickets.version', '>', version)
+    .orderBy('tickets.version')
+    .limit(limit)
+    .execute();
+
+// The name is joined, not copied, so that erasing an account erases it here.
+const selectActions = db =>
+  db
+    .selectFrom('doorActions')
+    .leftJoin('users', 'users.id', 'doorActions.byUserId')
+    .selectAll('doorActions')
+    .select('users.displayName as byName');
+
+export const actionsById = (db, eventId, ids) =>
+  selectActions(db)
+    .where('eventId', '=', eventId)
+    .where(isAnyOf(db, 'doorActions.id', ids))
+    .execute();
+
+export const actionsOfTickets = (db, ticketIds) =>
+  selectActions(db)
+    .where(isAnyOf(db, 'ticketId', ticketIds))
+    .execute();
+
+/** Actions on codes that are no ticket of this event. */
+export async function actionsOnStrayCodes(db, eventId, codeHashes) {
+  if (codeHashes.length === 0) return [];
+  // Asking by event too would make SQLite read all of the event's actions.
+  const actions = await selectActions(db)
+    .where('ticketId', 'is', null)
+    .where(isAnyOf(db, 'codeHash', codeHashes))
+    .execute();
+  return actions.filter(action => action.eventId === eventId);
+}
