@@ -1,0 +1,2 @@
+export { default as KeyboardScanner } from './KeyboardScanner';
+export { default as Scanner } from './Scanner';

@@ -1,0 +1,4 @@
+import { scanFromURLAsync } from 'expo-camera';
+
+export const codesInPicture = async uri =>
+  (await scanFromURLAsync(uri, ['qr'])).map(code => code.data ?? '');

@@ -1,0 +1,50 @@
+// Runs in a worker, so that decoding never holds up a tap or a paint.
+import {
+  prepareZXingModule,
+  purgeZXingModule,
+  readBarcodes,
+} from 'zxing-wasm/reader';
+
+// The longest side in pixels: a frame must be quick, a picture may be a page.
+const FRAME_SIDE = 960;
+const STILL_SIDE = 3000;
+const OPTIONS = { formats: ['QRCode'], maxNumberOfSymbols: 4 };
+
+const canvas = new OffscreenCanvas(1, 1);
+const pen = canvas.getContext('2d', { willReadFrequently: true });
+
+function pixelsOf(bitmap, longestSide) {
+  const scale = Math.min(
+    1,
+    longestSide / Math.max(bitmap.width, bitmap.height),
+  );
+  const width = Math.ceil(bitmap.width * scale);
+  const height = Math.ceil(bitmap.height * scale);
+  if (canvas.width !== width || canvas.height !== height) {
+    Object.assign(canvas, { width, height });
+  }
+  // Black on a transparent ground would read as all black.
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, width, height);
+  pen.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  return pen.getImageData(0, 0, width, height);
+}
+
+let overrides;
+
+globalThis.onmessage = async ({ data }) => {
+  const { decoderUrl, bitmap, isStill, reply } = data;
+  try {
+    if (decoderUrl) overrides = { locateFile: () => decoderUrl };
+    await prepareZXingModule({ overrides, fireImmediately: true });
+    if (!bitmap) return;
+    const pixels = pixelsOf(bitmap, isStill ? STILL_SIDE : FRAME_SIDE);
+    const codes = await readBarcodes(pixels, OPTIONS);
+    reply.postMessage({ texts: codes.map(code => code.text) });
+  } catch (error) {
+    // A download that broke off is tried again with the next frame.
+    purgeZXingModule();
+    reply?.postMessage({ failure: String(error) });
+  }
+};
