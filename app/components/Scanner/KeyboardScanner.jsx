@@ -18,13 +18,13 @@ function UnseenField({ onCode }) {
     return () => clearInterval(timer);
   }, []);
 
-  function endLine() {
+  const endLine = () => {
     const text = line.end(performance.now()).trim();
     field.current?.clear();
     if (text) onCode(text);
-  }
+  };
 
-  function onChangeText(text) {
+  const onChangeText = text => {
     // The field ignores `clear` when more keys have arrived meanwhile.
     const from = text.startsWith(heard.current) ? heard.current.length : 0;
     heard.current = text;
@@ -32,7 +32,7 @@ function UnseenField({ onCode }) {
       if ('\r\n\t'.includes(character)) endLine();
       else line.add(character, performance.now());
     }
-  }
+  };
 
   return (
     <TextInput
