@@ -45,5 +45,9 @@ export function createSessions({ db, bus }) {
         .execute();
       return token;
     },
+    async end(sessionId, userId) {
+      await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+      bus.publish(USER_CHANGED, { userId });
+    },
   };
 }

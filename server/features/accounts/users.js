@@ -12,7 +12,7 @@ export const USER_COLUMNS = [
   'users.deletionRequestedAt',
 ];
 
-export const insertUser = (db, fields) =>
+const inserting = (db, fields) =>
   db
     .insertInto('users')
     .values({
@@ -23,5 +23,21 @@ export const insertUser = (db, fields) =>
       createdAt: new Date().toISOString(),
       ...fields,
     })
+    .returning(USER_COLUMNS);
+
+export const insertUser = (db, fields) =>
+  inserting(db, fields).executeTakeFirstOrThrow();
+
+/** The account of a proven address, made with these fields if it is new. */
+export const findOrInsertUser = (db, { email, locale = 'en' }) =>
+  inserting(db, { email, locale })
+    .onConflict(taken => taken.column('email').doUpdateSet({ email }))
+    .executeTakeFirstOrThrow();
+
+export const updateUser = (db, id, fields) =>
+  db
+    .updateTable('users')
+    .set(fields)
+    .where('id', '=', id)
     .returning(USER_COLUMNS)
     .executeTakeFirstOrThrow();

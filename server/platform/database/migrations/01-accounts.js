@@ -23,4 +23,17 @@ export async function up(db) {
     createdAt: 'text',
   }).execute();
   await createIndex(db, 'sessions', 'userId').execute();
+
+  await createTable(db, 'signInCodes', {
+    email: 'text key',
+    codeHash: 'text',
+    expiresAt: 'text',
+  }).execute();
+
+  // An attempt's id is the hash of a limit's name and an address.
+  await createTable(db, 'attempts', {
+    id: 'text key',
+    made: 'integer',
+    expiresAt: 'text',
+  }).execute();
 }
