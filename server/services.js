@@ -3,6 +3,7 @@ import { createTicketWriter } from './features/tickets/writer.js';
 import { openDatabase } from './platform/database/open.js';
 import { createJobs } from './platform/jobs.js';
 import { createMailer } from './platform/mail.js';
+import { createMailQueue } from './platform/mailQueue.js';
 import { createSockets } from './platform/sockets.js';
 
 /** The long-lived parts that routes share. */
@@ -12,10 +13,12 @@ export async function openServices(config, { log, print }) {
   services.mail = createMailer(services);
   services.sockets = createSockets(services);
   services.jobs = createJobs(services);
+  services.mailQueue = createMailQueue(services);
   services.sessions = createSessions(services);
   services.writer = createTicketWriter(services);
 
   services.close = async () => {
+    await services.mailQueue.close();
     await services.jobs.stop();
     await services.writer.idle();
     services.mail.close();

@@ -1,0 +1,102 @@
+import { mixed } from 'yup';
+import {
+  array,
+  boolean,
+  email,
+  id,
+  object,
+  pageQuery,
+  problem,
+  string,
+  text,
+} from './fields.js';
+
+export const MAX_PER_ORDER = 10;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_ANSWER_LENGTH = 1000;
+export const MAX_PAYMENTS_AT_ONCE = 500;
+export const PAYMENT_STATUSES = ['pending', 'paid', 'waived'];
+export const TICKET_STATUSES = ['valid', 'checked_in', 'cancelled'];
+
+const asListed = (options, typed) =>
+  options.find(option => option === typed) ??
+  options.find(option => option.toLowerCase() === typed.toLowerCase()) ??
+  typed;
+
+function answerSchema({ options, required }) {
+  const answer = text(MAX_ANSWER_LENGTH).transform(value => {
+    if (value === '' || value === null) return undefined;
+    return typeof value === 'string' ? asListed(options, value) : value;
+  });
+  const listed = options.length > 0 ? answer.oneOf(options) : answer;
+  return required ? listed.required() : listed;
+}
+
+/** One attendee's answers, keyed by question id. Blank ones are left out. */
+export const answersSchema = questions =>
+  object(
+    Object.fromEntries(
+      questions.map(question => [question.id, answerSchema(question)]),
+    ),
+  );
+
+/** Answers as they arrive, before the event's questions are at hand. */
+export const uncheckedAnswers = () =>
+  mixed(value => value instanceof Object && !Array.isArray(value)).typeError(
+    problem('invalid'),
+  );
+
+const attendeeList = (answers, max) =>
+  array(
+    object({
+      name: text(MAX_NAME_LENGTH).required(),
+      email: email().required(),
+      answers,
+    }).required(),
+  )
+    .min(1)
+    .max(max)
+    .required();
+
+/** The registration form of an event, as `GET /events/:id` gives it. */
+export const attendeesSchema = ({ questions, maxPerOrder }) =>
+  object({ attendees: attendeeList(answersSchema(questions), maxPerOrder) });
+
+export const registrationSchema = object({
+  id: id().required(),
+  eventId: id().required(),
+  levelId: id().required(),
+  attendees: attendeeList(uncheckedAnswers().nullable(), MAX_PER_ORDER),
+});
+
+/** Why nobody can register for this event, or null. */
+export function registrationFault(event, now = Date.now()) {
+  if (event.status === 'cancelled') return 'event_cancelled';
+  if (event.status !== 'published') return 'not_published';
+  return Date.parse(event.endAt) <= now ? 'event_over' : null;
+}
+
+/** Both the level's quantity and the event's capacity bind. */
+export function placesLeft({ capacity, levels }, level) {
+  const sold = levels.reduce((sum, each) => sum + each.sold, 0);
+  return Math.max(0, Math.min(level.quantity - level.sold, capacity - sold));
+}
+
+export const paymentsSchema = object({
+  registrationIds: array(id().required())
+    .min(1)
+    .max(MAX_PAYMENTS_AT_ONCE)
+    .required(),
+  paymentStatus: string().oneOf(PAYMENT_STATUSES).required(),
+});
+
+export const attendeeFilters = object({
+  query: text(200),
+  status: string().oneOf(TICKET_STATUSES),
+  levelId: id(),
+  paymentStatus: string().oneOf(PAYMENT_STATUSES),
+  notArrived: boolean(),
+  itemsOwed: boolean(),
+});
+
+export const attendeesQuery = attendeeFilters.concat(pageQuery);

@@ -1,0 +1,51 @@
+import { email, object, pageQuery, wholeNumber } from './fields.js';
+import { uncheckedAnswers } from './registrations.js';
+
+export const OFFER_HOURS = 72;
+export const OFFER_MS = OFFER_HOURS * 3_600_000;
+const TICKETS_PER_PAGE = 1000;
+
+export const myTicketsQuery = pageQuery.shape({
+  limit: wholeNumber(1, TICKETS_PER_PAGE).default(TICKETS_PER_PAGE),
+});
+
+export const transferSchema = object({ toEmail: email().required() });
+
+export const acceptanceSchema = object({ answers: uncheckedAnswers() });
+
+/** A cancelled event cancels its tickets, even before their rows say so. */
+export const ticketStatus = ({ event, ticket }) =>
+  event.status === 'cancelled' ? 'cancelled' : ticket.status;
+
+function statusFault(subject) {
+  const status = ticketStatus(subject);
+  if (status === 'cancelled') return 'ticket_cancelled';
+  return status === 'checked_in' ? 'checked_in' : null;
+}
+
+/** Why this ticket cannot be offered or accepted, or null. */
+export function transferFault({ event, ticket }, now = Date.now()) {
+  if (!event.transferAllowed) return 'transfer_not_allowed';
+  return (
+    statusFault({ event, ticket }) ??
+    (Date.parse(event.startAt) <= now ? 'event_started' : null)
+  );
+}
+
+/** Why its attendee cannot cancel this ticket, or null. */
+export function cancelFault({ event, ticket, itemsGiven }, now = Date.now()) {
+  return (
+    statusFault({ event, ticket }) ??
+    (itemsGiven ? 'items_given' : null) ??
+    (Date.parse(event.endAt) <= now ? 'event_over' : null)
+  );
+}
+
+export const offerExpiry = transfer =>
+  new Date(Date.parse(transfer.createdAt) + OFFER_MS).toISOString();
+
+/** An offer expires by the clock: nothing has to write that down. */
+export const transferStatus = (transfer, now = Date.now()) =>
+  transfer.status === 'pending' && Date.parse(offerExpiry(transfer)) <= now
+    ? 'expired'
+    : transfer.status;

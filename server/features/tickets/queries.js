@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import { OFFER_MS } from '../../../rules/tickets.js';
+import { isAnyOf } from '../../platform/database/dialect.js';
+
+/** Tickets, each with its registration's `buyerId` and `paymentStatus`. */
+export const selectTickets = db =>
+  db
+    .selectFrom('tickets')
+    .innerJoin('registrations', 'registrations.id', 'tickets.registrationId')
+    .selectAll('tickets')
+    .select(['registrations.buyerId', 'registrations.paymentStatus']);
+
+export const findTicket = (db, id) =>
+  selectTickets(db).where('tickets.id', '=', id).executeTakeFirst();
+
+/** A ticket is its holder's, and its buyer's until it is first transferred. */
+export const belongsTo = (ticket, user) =>
+  ticket.holderEmail === user.email ||
+  (ticket.buyerId === user.id && ticket.formerCodeHashes.length === 0);
+
+/** The tickets that `belongsTo` this user. Each half has an index. */
+export function selectTicketsOf(db, user) {
+  const held = db
+    .selectFrom('tickets')
+    .select('id')
+    .where('holderEmail', '=', user.email);
+  const bought = db
+    .selectFrom('registrations')
+    .innerJoin('tickets', 'tickets.registrationId', 'registrations.id')
+    .select('tickets.id')
+    .where('buyerId', '=', user.id)
+    .where(sql`cast(${sql.ref('formerCodeHashes')} as text)`, '=', '[]');
+  return selectTickets(db).where('tickets.id', 'in', held.unionAll(bought));
+}
+
+/** The handouts that count towards a ticket's limits, as in rules/fold.js. */
+export const standingHandouts = db =>
+  db
+    .selectFrom('doorActions')
+    .where('kind', '=', 'handout')
+    .where('undone', '=', false)
+    .where(is => is('void', 'is', null).or('void', '=', 'replaced'));
+
+/** For each ticket that was given anything, `{ [promoItemId]: count }`. */
+export async function itemsGivenOn(db, ticketIds) {
+  const handouts = await standingHandouts(db)
+    .select(['ticketId', 'promoItemId', 'count'])
+    .where(isAnyOf(db, 'ticketId', ticketIds))
+    .execute();
+  const byTicket = new Map();
+  for (const { ticketId, promoItemId, count } of handouts) {
+    const given = byTicket.get(ticketId) ?? {};
+    given[promoItemId] = (given[promoItemId] ?? 0) + count;
+    byTicket.set(ticketId, given);
+  }
+  return byTicket;
+}
+
+/** The transfers that are pending and have not expired. */
+export const selectOffers = db =>
+  db
+    .selectFrom('transfers')
+    .selectAll('transfers')
+    .where('transfers.status', '=', 'pending')
+    .where(
+      'transfers.createdAt',
+      '>',
+      new Date(Date.now() - OFFER_MS).toISOString(),
+    );
+
+export const offersOn = (db, ticketIds) =>
+  selectOffers(db)
+    .where(isAnyOf(db, 'ticketId', ticketIds))
+    .execute();
+
+export const findRow = (db, table, value, column = 'id') =>
+  db.selectFrom(table).selectAll().where(column, '=', value).executeTakeFirst();
+
+export const keyedBy = (column, rows) =>
+  new Map(rows.map(row => [row[column], row]));
+
+/** A Map of a table's rows whose `column` holds one of `values`. */
+export async function lookUp(db, table, values, column = 'id') {
+  const rows = await db
+    .selectFrom(table)
+    .selectAll()
+    .where(isAnyOf(db, column, [...new Set(values)]))
+    .execute();
+  return keyedBy(column, rows);
+}
+
+export const pluck = (rows, column) => rows.map(row => row[column]);
