@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { useMarkFlag } from '../../hooks/useDoorOverview';
+import { formatDayAndTime } from '../../utils/dates';
+import { Badge, Button } from '../common';
+
+export default function Flag({ event, flag }) {
+  const { t } = useTranslation('overview');
+  const mark = useMarkFlag(event.id);
+  const { id, kind, reason, handled, checkedInAt } = flag;
+  const timeOf = time => formatDayAndTime(time, event.timezone);
+  const holder = flag.ticketId
+    ? flag.holderName || t('flags.erasedHolder')
+    : t('flags.noTicket');
+  const action = t(handled ? 'flags.reopen' : 'flags.markHandled');
+
+  return (
+    <View className="gap-2 rounded-xl bg-card p-3">
+      <Badge
+        tone={handled ? 'neutral' : 'caution'}
+        label={t(`flags.reasons.${reason}`)}
+      />
+      <View>
+        <Text className="text-lg font-semibold text-ink">{holder}</Text>
+        {flag.ticketId && (
+          <Text className="text-sm text-muted">
+            {[flag.levelName, flag.holderEmail].filter(Boolean).join(' · ')}
+          </Text>
+        )}
+      </View>
+      <Text className="text-base text-ink">
+        {t(`flags.did.${kind}`, {
+          name: flag.byName || t('someone'),
+          time: timeOf(flag.at),
+          amount: flag.count,
+          item: flag.itemName ?? t('flags.unknownItem'),
+        })}
+      </Text>
+      <Text className="text-base text-muted">
+        {t(`flags.why.${reason}`, {
+          name: flag.checkedInByName || t('someone'),
+          time: checkedInAt ? timeOf(checkedInAt) : '',
+        })}
+      </Text>
+      <Button
+        small
+        look="outlined"
+        icon={handled ? 'arrow-undo' : 'checkmark'}
+        label={action}
+        aria-label={`${action}: ${holder}`}
+        busy={mark.isPending}
+        onPress={() => mark.mutate({ id, handled: !handled })}
+      />
+    </View>
+  );
+}

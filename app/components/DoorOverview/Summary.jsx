@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { useShareDoorLog } from '../../hooks/useDoorOverview';
+import { Badge, Button, HeroCard, Row, Section } from '../common';
+import Arrivals from './Arrivals';
+import Item from './Item';
+import Meter from './Meter';
+import { troublesOf } from './phoneTroubles';
+import Share from './Share';
+
+export default function Summary({ overview, isOrganizer, onShow }) {
+  const { t } = useTranslation('overview');
+  const { event, tickets, checkedIn, flagged, levels, promoItems } = overview;
+  const log = useShareDoorLog(event.id);
+  const troubled = overview.devices.filter(
+    device => troublesOf(device, overview.serverTime).isBehind,
+  );
+
+  return (
+    <>
+      <HeroCard lead={event.title} title={t('inside', { checkedIn, tickets })}>
+        <Meter part={checkedIn} whole={tickets} track="bg-raised" />
+        <Text className="text-base text-haze">
+          {t('toCome', { count: tickets - checkedIn })}
+        </Text>
+      </HeroCard>
+      {isOrganizer && flagged > 0 && (
+        <Row
+          icon="flag"
+          title={t('attention.flags', { count: flagged })}
+          onPress={() => onShow('flags')}
+        >
+          <Badge tone="caution" label={t('attention.needsYou')} />
+        </Row>
+      )}
+      {troubled.length > 0 && (
+        <Row
+          icon="phone-portrait"
+          title={t('attention.phones', { count: troubled.length })}
+          detail={t('attention.phonesDetail')}
+          onPress={() => onShow('phones')}
+        />
+      )}
+      <Arrivals arrivals={overview.arrivals} timezone={event.timezone} />
+      {levels.length > 0 && (
+        <Section icon="ticket-outline" title={t('levels')}>
+          {levels.map(level => (
+            <Share
+              key={level.id}
+              name={level.name}
+              text={t('levelCount', { replace: level })}
+              part={level.checkedIn}
+              whole={level.tickets}
+            />
+          ))}
+        </Section>
+      )}
+      {promoItems.map(item => (
+        <Item key={item.id} item={item} />
+      ))}
+      {isOrganizer && (
+        <Button
+          look="outlined"
+          icon="share-outline"
+          label={t('exportLog')}
+          busy={log.isPending}
+          onPress={log.mutate}
+        />
+      )}
+    </>
+  );
+}
