@@ -2,6 +2,7 @@
 export function createJobs({ db, log }) {
   const jobs = new Map();
   const running = new Map();
+  let isStopped = false;
 
   async function claimTurn(name, everyMs) {
     const dueAt = new Date(Date.now() + everyMs * 0.9).toISOString();
@@ -34,7 +35,10 @@ export function createJobs({ db, log }) {
       jobs.set(name, { timer, work });
     },
     runNow: name => jobs.get(name).work(),
+    /** Long work asks this between its steps, so that a shutdown is quick. */
+    isStopped: () => isStopped,
     async stop() {
+      isStopped = true;
       jobs.forEach(job => clearInterval(job.timer));
       await Promise.all(running.values());
     },
