@@ -16,6 +16,17 @@ export const PROBLEMS = {
   not_time: 'Use an ISO 8601 time with its zone.',
   not_option: 'Choose one of: {{limit}}.',
   bad_character: 'This holds a character that cannot be stored.',
+  not_timezone: 'Use a time zone like Europe/Madrid.',
+  ends_before_start: 'The end must come after the start.',
+  id_taken: 'This id is already in use.',
+  unknown_item: 'This names an item that the event does not have.',
+  unknown_place:
+    'This place was not found. Name a city nearby, or set the point on the map.',
+  below_sold: '{{limit}} are taken already, so it cannot be lower.',
+  level_has_tickets: '{{limit}} has tickets, so it cannot be removed.',
+  event_has_tickets: 'An event with tickets cannot become a draft again.',
+  item_handed_out:
+    '{{limit}} was handed out already, so it cannot be removed or lowered.',
 };
 
 export const describeProblem = ({ problem, limit }) =>

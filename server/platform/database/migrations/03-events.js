@@ -62,6 +62,14 @@ export async function up(db) {
     await createIndex(db, table, 'eventId', 'position').execute();
   }
 
+  // Work on all of an event's tickets that an edit has left to short commits.
+  // `doneUpTo` and `lastVersion` are ticket versions.
+  await createTable(db, 'eventSweeps', {
+    eventId: 'text key',
+    doneUpTo: 'integer',
+    lastVersion: 'integer',
+  }).execute();
+
   await createTable(db, 'newsPosts', {
     id: 'text key',
     eventId: 'text events',

@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from 'node:util';
+import { limitsByLevel } from '../../rules/fold.js';
+import { refoldTickets } from '../features/door/refold.js';
+import { composeEvent } from '../features/events/compose.js';
+import { findOwnEvent } from '../features/events/queries.js';
+import {
+  EVENT_CHANGED,
+  readEvent,
+  updateEvent,
+} from '../features/events/store.js';
+import { conflict } from '../platform/errors.js';
+import { guardLiveEvent } from './eventGuards.js';
+import { startSweep } from './eventSweep.js';
+
+const stale = () =>
+  conflict('stale', 'This event was changed meanwhile. Load it again.');
+
+const doorQuestionIds = ({ questions }) =>
+  new Set(questions.filter(it => it.showAtDoor).map(it => it.id));
+
+// A limit with handouts can only rise, which clears flags and raises none.
+async function refoldOverLimit(commit) {
+  const flagged = await commit.trx
+    .selectFrom('doorActions')
+    .select('ticketId')
+    .distinct()
+    .where('eventId', '=', commit.eventId)
+    .where('flag', '=', 'over_limit')
+    .execute();
+  await refoldTickets(
+    commit,
+    flagged.map(action => action.ticketId),
+  );
+}
+
+async function save(services, commit, event) {
+  const { trx, eventId } = commit;
+  const stored = await readEvent(trx, eventId);
+  if (stored.updatedAt !== event.updatedAt) throw stale();
+  await guardLiveEvent(trx, stored, event);
+  await updateEvent(trx, event, stored.updatedAt);
+  const version = commit.touch();
+  const differs = read => !isDeepStrictEqual(read(stored), read(event));
+  if (differs(limitsByLevel)) await refoldOverLimit(commit);
+  if (event.status === 'cancelled' || differs(doorQuestionIds)) {
+    await startSweep(services, commit, version);
+  }
+  commit.afterCommit(() => services.bus.publish(EVENT_CHANGED, { eventId }));
+  return readEvent(trx, eventId);
+}
+
+/**
+ * Saves `changes` (eventChangesSchema) and gives the event as `readEvent` does.
+ * `{ status: 'cancelled' }` cancels it, which is final.
+ */
+export async function editEvent(services, userId, eventId, changes) {
+  const { db, writer } = services;
+  await findOwnEvent(db, eventId, userId);
+  const stored = await readEvent(db, eventId);
+  if (stored.status === 'cancelled') {
+    throw conflict('event_cancelled', 'This event is cancelled.');
+  }
+  if (changes.updatedAt && changes.updatedAt !== stored.updatedAt)
+    throw stale();
+  const event = await composeEvent(changes, stored);
+  return writer.alone(eventId, commit =>
+    save(services, commit, { ...event, updatedAt: stored.updatedAt }),
+  );
+}
