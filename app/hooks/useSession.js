@@ -3,8 +3,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectUser, sessionEnded, userLoaded } from '../redux/sessionSlice';
 import { setApiSession } from '../services/api';
 import { queryClient } from '../services/queryClient';
+import { pointApiAt } from '../services/server';
 import { connectSocket } from '../services/socket';
 import { eraseToken, readToken, writeToken } from '../services/tokenStore';
+import { useServerUrl } from './useServer';
 
 export const useUser = () => useSelector(selectUser);
 
@@ -32,6 +34,8 @@ export function useRestoredSession() {
   const { end } = useSession();
   const userId = useUser()?.id;
   const [isRestored, setRestored] = useState(false);
+  const [serverUrl] = useServerUrl();
+  useEffect(() => pointApiAt(serverUrl), [serverUrl]);
   useEffect(() => {
     readToken()
       .then(token => (token ? setApiSession({ token, onExpired: end }) : end()))

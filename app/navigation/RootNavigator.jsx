@@ -3,10 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useColors } from '../hooks/useColors';
+import { useAppliedLanguage } from '../hooks/useLanguage';
 import { useRestoredSession, useUser } from '../hooks/useSession';
 import BackButton from './BackButton';
 import { linking } from './linking';
 import { NAMELESS_ROUTES, SIGNED_OUT_ROUTES, STACK_ROUTES } from './routes';
+import SignedInWork from './SignedInWork';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -43,11 +45,13 @@ export default function RootNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
   const user = useUser();
+  useAppliedLanguage();
   if (!useRestoredSession()) return null;
 
   return (
     <NavigationContainer linking={linking} theme={themeOf(colors)}>
       <StatusBar />
+      {user && <SignedInWork key={user.id} />}
       {/* A link opened while signed out is followed after signing in. */}
       <Stack.Navigator
         screenOptions={HEADER}

@@ -5,10 +5,13 @@ const slice = createSlice({
   initialState: { user: null },
   reducers: {
     userLoaded: (state, { payload: user }) => ({ user }),
+    // A late answer must not sign anyone back in.
+    userChanged: (state, { payload: user }) =>
+      user.id === state.user?.id ? { user } : state,
     sessionEnded: () => ({ user: null }),
   },
 });
 
-export const { userLoaded, sessionEnded } = slice.actions;
+export const { userLoaded, userChanged, sessionEnded } = slice.actions;
 export const selectUser = state => state.session.user;
 export default slice.reducer;

@@ -1,1 +1,3 @@
 export const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
+export const canChooseServer = true;

@@ -1,1 +1,3 @@
 export const defaultServerUrl = window.location.origin;
+
+export const canChooseServer = false;

@@ -1,4 +1,5 @@
 /* eslint-disable global-require -- a mock's factory cannot use imports */
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -28,3 +29,25 @@ jest.mock('expo-audio', () => ({
     seekTo: async () => {},
   })),
 }));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async key => items.get(key) ?? null,
+    setItemAsync: async (key, value) => items.set(key, value),
+    deleteItemAsync: async key => items.delete(key),
+  };
+});
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  getRandomValues: require('node:crypto').randomFillSync,
+}));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-US' }]),
+}));
+
+configure({ asyncUtilTimeout: 30_000 });
+// The real server answers when it likes, which no act() can enclose.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});

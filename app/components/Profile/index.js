@@ -1,0 +1,3 @@
+export { default as Identity } from './Identity';
+export { default as Language } from './Language';
+export { default as Organizing } from './Organizing';

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { CODE_MINUTES } from '../../../rules/accounts';
+import { useServerConfig } from '../../hooks/useServer';
+import { useCodeForm } from '../../hooks/useSignIn';
+import { errorText } from '../../utils/toast';
+import { Banner, Button, FormField } from '../common';
+import Step from './Step';
+
+export default function CodeStep({ sent: { email, mailed, refusal }, onBack }) {
+  const { t } = useTranslation('account');
+  const { form, resend } = useCodeForm(email);
+  const { demo } = useServerConfig();
+  const whereItIs = mailed ? 'code.mailed' : 'code.printed';
+  return (
+    <Step
+      title={t('code.title')}
+      body={t(demo ? 'code.demo' : whereItIs, { email, minutes: CODE_MINUTES })}
+      form={form}
+      action={t('code.verify')}
+    >
+      {refusal && <Banner text={errorText(refusal)} />}
+      <FormField
+        form={form}
+        name="code"
+        label={t('code.label')}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={form.submitForm}
+      />
+      <Button
+        small
+        look="outlined"
+        label={t('code.resend')}
+        busy={resend.isPending}
+        onPress={resend.mutate}
+      />
+      <Button small look="plain" label={t('code.back')} onPress={onBack} />
+    </Step>
+  );
+}

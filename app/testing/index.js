@@ -1,0 +1,3 @@
+export { setOnline } from './network';
+export { renderApp, restartApp } from './renderApp';
+export * from './server';

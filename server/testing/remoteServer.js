@@ -1,0 +1,36 @@
+// The server for screen tests, in a process of its own: Jest's React Native
+// sandbox cannot load it. A second port lets those tests call the seeds.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+import * as seeds from './seed.js';
+import { startServer } from './server.js';
+import { printedCode } from './signIn.js';
+
+const server = await startServer();
+
+const calls = {
+  newUser: fields => server.newUser(fields),
+  codeFor: email => printedCode(server.printed, email),
+};
+const run = ({ name, args }) =>
+  calls[name] ? calls[name](...args) : seeds[name](server.services, ...args);
+
+const control = createServer(async (request, response) => {
+  response.setHeader('content-type', 'application/json');
+  try {
+    response.end(JSON.stringify({ result: await run(await json(request)) }));
+  } catch (error) {
+    response.end(JSON.stringify({ failure: error.stack }));
+  }
+});
+await once(control.listen(0, '127.0.0.1'), 'listening');
+
+process.once('disconnect', async () => {
+  await server.close();
+  process.exit();
+});
+process.send({
+  url: server.url,
+  controlUrl: `http://127.0.0.1:${control.address().port}`,
+});
