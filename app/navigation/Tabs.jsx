@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common';
 import { useColors } from '../hooks/useColors';
+import { useDoorKeeper } from '../hooks/useDoorKeeper';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -22,6 +23,7 @@ export default function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useDoorKeeper();
   return (
     <Tab.Navigator
       screenOptions={{

@@ -1,0 +1,89 @@
+import { createRepeater } from './repeater.js';
+
+const MAX_BATCH = 200;
+// These may be the fault of one action in the batch.
+const BATCH_FAULTS = [400, 413, 422, 500];
+
+/** Carries actions to the server: the backlog in batches, live ones at once. */
+export function createCourier(ports, parts) {
+  const { network, tabs, user } = ports;
+  const { eventId, outbox, link, saver, shelf } = parts;
+  let batchSize = MAX_BATCH;
+
+  /** Sends done entries, then live ones, and gives the live ones' results. */
+  function post(done, live = [], options = {}) {
+    const actions = [
+      ...done.map(entry => entry.action),
+      ...live.map(entry => ({ ...entry.action, live: true })),
+    ];
+    const { deviceId } = ports;
+    return link.call(
+      marks => network.send({ eventId, deviceId, actions, marks }),
+      async ({ results }) => {
+        // A done action is refused only as malformed, and no retry mends that.
+        const settled = results.filter(
+          (result, at) => at < done.length || result.outcome !== 'refused',
+        );
+        outbox.noteStored(settled);
+        const rows = results.map(result => result.ticket).filter(Boolean);
+        await Promise.all([shelf()?.takeRows(rows), saver.write()]);
+        parts.onDelivered();
+        return results.slice(done.length);
+      },
+      options,
+    );
+  }
+
+  async function sendBatch() {
+    const batch = outbox.nextWaiting(batchSize);
+    if (batch.length === 0) return;
+    try {
+      await post(batch, [], { checksMarks: true });
+      batchSize = Math.min(batchSize * 2, MAX_BATCH);
+    } catch (error) {
+      if (BATCH_FAULTS.includes(error.status)) {
+        batchSize = Math.ceil(batch.length / 2);
+        outbox.sendLast(batch.slice(0, batchSize));
+      }
+      throw error;
+    }
+  }
+
+  const backlog = createRepeater(ports, async () => {
+    if (outbox.countWaiting() === 0) return undefined;
+    await tabs.oneAtATime(`${user.id}/${eventId}`, sendBatch);
+    return 0;
+  });
+
+  // With no list to poll, any lookup will do to have the marks checked.
+  const restoreCheck = createRepeater(ports, async () => {
+    const [codeHash] = outbox.hashes();
+    if (!codeHash) return;
+    try {
+      await link.call(
+        marks => network.lookup(eventId, codeHash, marks),
+        () => saver.write(),
+        { checksMarks: true },
+      );
+    } catch (error) {
+      if (![403, 404].includes(error.status)) throw error;
+    }
+  });
+
+  return {
+    send: backlog.run,
+    nudge: backlog.nudge,
+    checkForRestore: restoreCheck.run,
+    /** Asks live, behind the entries of the same ticket that still wait. */
+    ask(live, entriesOfTicket) {
+      const ahead = entriesOfTicket.filter(({ action }) =>
+        outbox.isWaiting(action.id),
+      );
+      return post(ahead.slice(-MAX_BATCH), live);
+    },
+    stop() {
+      backlog.stop();
+      restoreCheck.stop();
+    },
+  };
+}

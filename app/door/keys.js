@@ -1,0 +1,15 @@
+// Where things live in the store. docs/sync.md describes each value.
+export const DEVICE_KEY = 'device';
+export const headsOf = userId => `heads/${userId}/`;
+export const outboxesOf = userId => `outboxes/${userId}/`;
+
+export const doorKeys = (userId, eventId) => ({
+  head: headsOf(userId) + eventId,
+  chunks: `chunks/${userId}/${eventId}/`,
+  hasOutbox: outboxesOf(userId) + eventId,
+  everyonesEntries: `entries/${eventId}/`,
+  entries: `entries/${eventId}/${userId}/`,
+  marks: `marks/${userId}/${eventId}/`,
+  era: `era/${userId}/${eventId}`,
+  seenFlags: `seen/${userId}/${eventId}`,
+});

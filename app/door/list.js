@@ -1,0 +1,84 @@
+import { limitsByLevel } from '../../rules/fold.js';
+import { searchKey } from '../../rules/search.js';
+
+const NO_HEAD = {
+  cursor: null,
+  position: 0,
+  isComplete: false,
+  syncedAt: null,
+  total: 0,
+  role: null,
+  event: null,
+  levels: [],
+  promoItems: [],
+  questions: [],
+};
+
+export const hasSameHolder = (a, b) =>
+  a.holderName === b.holderName && a.holderEmail === b.holderEmail;
+
+/**
+ * An event's tickets in memory. A record is `{ row, key, chunk, tally }`: the
+ * search key, the stored chunk that holds it, and its part in the headcount.
+ */
+export function createList() {
+  const records = [];
+  const byId = new Map();
+  const byHash = new Map();
+  const byOrder = new Map();
+  let limits = new Map();
+
+  const list = {
+    head: NO_HEAD,
+    records,
+    headcount: { checkedIn: 0, tickets: 0 },
+    withId: id => byId.get(id),
+    withHash: codeHash => byHash.get(codeHash),
+    limitsOf: row => limits.get(row?.levelId) ?? {},
+
+    inOrder(registrationId) {
+      const mates = [];
+      let mate = byOrder.get(registrationId);
+      for (; mate; mate = mate.previousInOrder) mates.unshift(mate);
+      return mates;
+    },
+
+    updateHead(changes) {
+      list.head = { ...list.head, ...changes };
+      limits = limitsByLevel(list.head);
+    },
+
+    /** Gives the row's record, or null when the copy held is as new. */
+    put(row, storedKey) {
+      let record = byId.get(row.id);
+      if (record && record.row.version >= row.version) return null;
+      const key =
+        storedKey ??
+        (record && hasSameHolder(record.row, row)
+          ? record.key
+          : ` ${searchKey(row.holderName, row.holderEmail)} `);
+      if (record) {
+        record.row = row;
+        record.key = key;
+      } else {
+        const previousInOrder = byOrder.get(row.registrationId);
+        record = { row, key, previousInOrder, chunk: null, tally: null };
+        records.push(record);
+        byId.set(row.id, record);
+        byOrder.set(row.registrationId, record);
+      }
+      byHash.set(row.codeHash, record);
+      for (const former of row.formerCodeHashes) byHash.set(former, record);
+      return record;
+    },
+
+    /** Counts a record as `in`, `out` or, with null, not at all. */
+    tally(record, tally) {
+      const { headcount } = list;
+      headcount.tickets += (tally !== null) - (record.tally !== null);
+      headcount.checkedIn += (tally === 'in') - (record.tally === 'in');
+      record.tally = tally;
+    },
+  };
+  return list;
+}

@@ -1,0 +1,160 @@
+import { hasSameHolder } from './list.js';
+import { readEach, readValue } from './reading.js';
+import { createRepeater } from './repeater.js';
+
+const ROWS_PER_CHUNK = 500;
+const CHUNKS_PER_READ = 8;
+const SMALL_CHUNK_ROWS = ROWS_PER_CHUNK / 4;
+const MAX_SMALL_CHUNKS = 16;
+const SAVE_DELAY_MS = 500;
+// A tab that stores the list does so at every poll; one this quiet is gone.
+const RIVAL_SILENCE_MS = 60_000;
+
+const PROGRESS = ['cursor', 'position', 'isComplete', 'syncedAt'];
+const progressOf = head =>
+  Object.fromEntries(PROGRESS.map(name => [name, head[name]]));
+
+/**
+ * Keeps a list in the store as chunks of rows. Changes are appended as new
+ * chunks, and a chunk that is mostly out of date has its rest moved on.
+ * Of two browser tabs, the one that finds the head changed stops writing.
+ */
+export function createListStore(ports, parts, list) {
+  const { store, clock, newId } = ports;
+  const { keys, saver, serverClock, onRivalGone } = parts;
+  const chunks = new Set();
+  const unsaved = new Set();
+  let headText = null;
+  let savedProgress = progressOf(list.head);
+  let rival = null;
+  let isClosed = false;
+  let cancelDelay = null;
+
+  function addChunk(id, size) {
+    const chunk = { id, size, records: new Set() };
+    chunks.add(chunk);
+    return chunk;
+  }
+  function move(record, chunk) {
+    record.chunk?.records.delete(record);
+    record.chunk = chunk;
+    chunk.records.add(record);
+  }
+  const evict = chunk => chunk.records.forEach(record => unsaved.add(record));
+
+  function compact() {
+    const inUse = [...chunks].filter(chunk => chunk.records.size > 0);
+    const small = inUse.filter(chunk => chunk.size < SMALL_CHUNK_ROWS);
+    if (small.length > MAX_SMALL_CHUNKS) small.forEach(evict);
+    inUse.filter(chunk => chunk.records.size * 2 < chunk.size).forEach(evict);
+  }
+
+  function nextWrite() {
+    const records = [];
+    for (const record of unsaved) {
+      unsaved.delete(record);
+      if (records.push(record) === ROWS_PER_CHUNK) break;
+    }
+    // The stored cursor never runs ahead of the stored rows.
+    const progress = unsaved.size === 0 ? progressOf(list.head) : savedProgress;
+    const id = newId();
+    const head = { ...list.head, ...progress, clock: serverClock.save(), id };
+    const emptied = [...chunks].filter(chunk => chunk.records.size === 0);
+    const values = emptied.map(chunk => [keys.chunks + chunk.id, null]);
+    values.push([keys.head, head]);
+    if (records.length > 0) {
+      values.push([
+        keys.chunks + id,
+        records.map(({ row, key }) => [row, key]),
+      ]);
+    }
+    return { values, guard: [keys.head, headText], records, head, emptied };
+  }
+
+  async function watchRival() {
+    unsaved.clear();
+    const text = await store.get(keys.head);
+    if (text !== rival.text) rival = { text, since: clock.now() };
+    else if (clock.now() - rival.since > RIVAL_SILENCE_MS) onRivalGone();
+  }
+
+  async function saveSome() {
+    if (rival) return watchRival();
+    if (!list.head.event) return undefined;
+    let write;
+    const outcome = await saver.write(() => {
+      write = isClosed ? undefined : nextWrite();
+      return write;
+    });
+    if (!write) return undefined;
+    if (outcome === 'guarded') {
+      rival = {};
+      return 0;
+    }
+    if (outcome === 'failed') {
+      write.records.forEach(record => unsaved.add(record));
+      throw new Error('The list could not be stored.');
+    }
+    headText = JSON.stringify(write.head);
+    savedProgress = progressOf(write.head);
+    write.emptied.forEach(chunk => chunks.delete(chunk));
+    if (write.records.length > 0) {
+      const chunk = addChunk(write.head.id, write.records.length);
+      write.records.forEach(record => move(record, chunk));
+    }
+    compact();
+    const hasEmpty = [...chunks].some(chunk => chunk.records.size === 0);
+    return unsaved.size > 0 || hasEmpty ? 0 : undefined;
+  }
+  const saving = createRepeater(ports, saveSome);
+
+  async function readChunks(onRecord) {
+    await readEach(ports, keys.chunks, CHUNKS_PER_READ, (pairs, id) => {
+      const chunk = addChunk(id, pairs.length);
+      for (const pair of pairs) {
+        const record = list.put(pair[0], pair[1]);
+        if (record) {
+          move(record, chunk);
+          onRecord(record);
+        }
+      }
+    });
+  }
+
+  return {
+    async load(onRecord) {
+      headText = await store.get(keys.head);
+      if (!headText) return;
+      const { clock: savedClock, id, ...head } = JSON.parse(headText);
+      serverClock.restore(savedClock);
+      list.updateHead(head);
+      savedProgress = progressOf(head);
+      await readChunks(onRecord);
+      // Another tab moved rows meanwhile. Ids rise with time, so its new chunks
+      // were read too, unless it began the list afresh.
+      const latest = await readValue(store, keys.head);
+      if (latest?.id !== id && list.records.length < head.total) {
+        list.updateHead({ cursor: null, position: 0, isComplete: false });
+      }
+    },
+    noteChange(record, rowBefore) {
+      unsaved.add(record);
+      // A holder who left, or erased their account, leaves no old copy.
+      if (record.chunk && !hasSameHolder(rowBefore, record.row)) {
+        evict(record.chunk);
+      }
+    },
+    save: saving.run,
+    saveSoon() {
+      cancelDelay ??= clock.after(SAVE_DELAY_MS, () => {
+        cancelDelay = null;
+        saving.nudge();
+      });
+    },
+    close() {
+      isClosed = true;
+      cancelDelay?.();
+      saving.stop();
+    },
+  };
+}

@@ -1,0 +1,39 @@
+export const PATIENCE_MS = 1000;
+const MAX_REMEMBERED = 100;
+
+/** The server's word on recently scanned codes: `{ verdict?, isSilent? }`. */
+export function createLookups({ network, clock }, parts) {
+  const { eventId, link, shelf, onChange } = parts;
+  const recent = new Map();
+
+  async function start(codeHash) {
+    const lookup = {};
+    recent.delete(codeHash);
+    recent.set(codeHash, lookup);
+    if (recent.size > MAX_REMEMBERED) recent.delete(recent.keys().next().value);
+    const giveUp = () => {
+      lookup.isSilent = true;
+      onChange();
+    };
+    const cancel = clock.after(PATIENCE_MS, giveUp);
+    try {
+      await link.call(
+        () => network.lookup(eventId, codeHash, []),
+        async ({ verdict, ticket }) => {
+          if (ticket) await shelf()?.takeRows([ticket]);
+          lookup.verdict = verdict;
+          parts.onDelivered();
+        },
+      );
+    } catch {
+      giveUp();
+    }
+    cancel();
+  }
+
+  return {
+    start,
+    of: codeHash => recent.get(codeHash) ?? {},
+    forget: () => recent.clear(),
+  };
+}

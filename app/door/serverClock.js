@@ -1,0 +1,32 @@
+// No answer is this late, so the server's own clock was set back.
+const SET_BACK_MS = 120_000;
+
+/** The server's time, as well as this phone can tell it. */
+export function createServerClock(clock) {
+  let offset = 0;
+  let floor = 0;
+  let lastStamp = 0;
+  const now = () => Math.max(clock.now() + offset, floor);
+  return {
+    now,
+    /** An action's `at`: each is after the one before. */
+    stamp() {
+      const isSetBack = lastStamp - now() > SET_BACK_MS;
+      lastStamp = isSetBack ? now() : Math.max(now(), lastStamp + 1);
+      return new Date(lastStamp).toISOString();
+    },
+    /**
+     * The server read its clock between `sentAt` and now. The offset moves only
+     * as far as that demands, so a slow answer does not spoil a good one.
+     */
+    observe(serverTime, sentAt = -Infinity) {
+      const time = Date.parse(serverTime);
+      offset = Math.max(Math.min(offset, time - sentAt), time - clock.now());
+      if (time > floor || floor - time > SET_BACK_MS) floor = time;
+    },
+    save: () => ({ offset, floor }),
+    restore(saved) {
+      if (saved && floor === 0) ({ offset, floor } = saved);
+    },
+  };
+}
