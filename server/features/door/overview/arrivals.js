@@ -42,14 +42,15 @@ function barStarts(first, last, minutes, timezone) {
  * outside }`, where `outside` counts those far from the event's hours.
  */
 export function chartArrivals(bySlot, { startAt, endAt, timezone }) {
-  // Whole-number keys come in ascending order.
   const all = Object.entries(bySlot)
     .map(([slot, count]) => ({ time: slot * SLOT_MS, count }))
-    .filter(({ count }) => count > 0);
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => a.time - b.time);
   const opens = Date.parse(startAt) - EVENT_MARGIN_MS;
   const closes = Date.parse(endAt) + EVENT_MARGIN_MS;
   const near = all.filter(({ time }) => time >= opens && time <= closes);
-  const drawn = near.length > 0 ? near : all.filter(({ time }) => time >= 0);
+  // Only a broken clock gives a time before 1970.
+  const drawn = (near.length > 0 ? near : all).filter(({ time }) => time >= 0);
   const sum = slots => slots.reduce((total, { count }) => total + count, 0);
   const outside = sum(all) - sum(drawn);
   if (drawn.length === 0) return { minutes: BAR_MINUTES[0], bars: [], outside };

@@ -26,7 +26,8 @@ export const listRemovedStaff = (db, eventId) =>
       unhandled(db, eventId)
         .select('byUserId')
         // A literal lets both databases use the partial index.
-        .where('flag', '=', sql.lit('staff_removed'))
+        .where('void', '=', sql.lit('staff_removed'))
+        .where('undone', '=', false)
         .groupBy('byUserId')
         .as('sent'),
     )

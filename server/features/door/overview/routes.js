@@ -6,8 +6,9 @@ import {
   pageQuery,
 } from '../../../../rules/fields.js';
 import { sendCsv } from '../../../platform/csv.js';
-import { findEvent, findOwnEvent } from '../../events/queries.js';
+import { findOwnEvent } from '../../events/queries.js';
 import { requireStaff } from '../../staff/roles.js';
+import { loadSetup } from '../queries.js';
 import { listFlags, markFlag } from './flags.js';
 import { LOG_HEADER, logPages } from './log.js';
 import { summarize } from './summary.js';
@@ -26,9 +27,9 @@ export function addOverviewRoutes(app, { db }) {
       },
     },
     async ({ params, user }) => {
-      const event = await findEvent(db, params.id);
-      const role = await requireStaff(db, event, user.id);
-      return { ...(await summarize(db, tallyOf, event)), role };
+      const setup = await loadSetup(db, params.id);
+      const role = await requireStaff(db, setup.event, user.id);
+      return { ...(await summarize(db, tallyOf, setup)), role };
     },
   );
 

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { limitsByLevel } from '../../../../rules/fold.js';
 import { partsOf } from '../../events/queries.js';
 import { chartArrivals } from './arrivals.js';
 import { countOpenFlags, listRemovedStaff } from './flags.js';
@@ -51,15 +50,18 @@ const itemByAnswer = (id, questions, rowsByQuestion) =>
 
 const sumOf = (rows, key) => rows.reduce((sum, row) => sum + row[key], 0);
 
+async function withOptions(db, { event, questions }) {
+  const stored = await partsOf(db, 'questions', event.id);
+  return questions.map(question => ({
+    ...question,
+    options: stored.find(({ id }) => id === question.id)?.options ?? [],
+  }));
+}
+
 /** The whole overview but the flags' list. `tallyOf` is from `createTallies`. */
-export async function summarize(db, tallyOf, event) {
-  const [levels, promoItems, allQuestions] = await Promise.all(
-    ['levels', 'promoItems', 'questions'].map(table =>
-      partsOf(db, table, event.id),
-    ),
-  );
-  const questions = allQuestions.filter(question => question.showAtDoor);
-  const limits = limitsByLevel({ levels, promoItems });
+export async function summarize(db, tallyOf, setup) {
+  const { event, levels, promoItems, limits } = setup;
+  const questions = await withOptions(db, setup);
   const [flagged, removedStaff, devices, strays] = await Promise.all(
     [countOpenFlags, listRemovedStaff, listDevices, givenWithoutTicket].map(
       read => read(db, event.id),

@@ -1,28 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { isAnyOf } from '../../../platform/database/dialect.js';
+import { knownMarks, markOf, readHead } from '../marks.js';
 import { createTally } from './tally.js';
 
 /** More than one commit of the door writes, so that a reader catches up. */
 export const SLICE_TICKETS = 1200;
 const MAX_KEPT_EVENTS = 50;
 const KEEP_MS = 30 * 60_000;
-
-const commitsOf = (db, eventId) =>
-  db
-    .selectFrom('ticketCommits')
-    .select(['version', 'token'])
-    .where('eventId', '=', eventId);
-
-const newestCommit = (db, eventId) =>
-  commitsOf(db, eventId).orderBy('version', 'desc').limit(1).executeTakeFirst();
-
-// A database restored from a backup lacks commits that were counted here.
-const hasCommit = (db, eventId, { version, token }) =>
-  commitsOf(db, eventId)
-    .where('version', '=', version)
-    .where('token', '=', token)
-    .executeTakeFirst();
 
 const ticketsAfter = (db, eventId, version) =>
   db
@@ -49,9 +34,10 @@ async function handoutsOf(db, tickets) {
 
 async function catchUp(db, eventId, kept, rules) {
   const signature = JSON.stringify([[...rules.limits], rules.questions]);
+  // A database restored from a backup lacks commits that were counted here.
   const stands =
     kept.signature === signature &&
-    (!kept.commit || (await hasCommit(db, eventId, kept.commit)));
+    (await knownMarks(db, eventId, [kept.mark])).has(kept.mark);
   if (!stands) {
     Object.assign(kept, { signature, tally: createTally(rules), version: 0 });
   }
@@ -61,7 +47,7 @@ async function catchUp(db, eventId, kept, rules) {
     if (tickets) await nextTurn();
     tickets = await ticketsAfter(db, eventId, kept.version);
     const handouts = await handoutsOf(db, tickets);
-    kept.commit = await newestCommit(db, eventId);
+    kept.mark = markOf(await readHead(db, eventId));
     for (const ticket of tickets) {
       kept.tally.put(ticket, handouts.get(ticket.id));
       kept.version = ticket.version;

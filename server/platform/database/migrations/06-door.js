@@ -34,8 +34,15 @@ export async function up(db) {
   await createIndex(db, 'doorActions', 'eventId', 'handled', 'at', 'id')
     .where(sql.ref('flag'), 'is not', null)
     .execute();
-  await createIndex(db, 'doorActions', 'eventId', 'handled', 'byUserId')
-    .where(sql.ref('flag'), '=', 'staff_removed')
+  await createIndex(
+    db,
+    'doorActions',
+    'eventId',
+    'byUserId',
+    'handled',
+    'undone',
+  )
+    .where(sql.ref('void'), '=', 'staff_removed')
     .execute();
   await createIndex(
     db,
