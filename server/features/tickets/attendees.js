@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { limitsByLevel, stillOwed } from '../../../rules/fold.js';
 import { searchWords } from '../../../rules/search.js';
@@ -12,6 +13,8 @@ import {
   standingHandouts,
 } from './queries.js';
 import { attendeeView } from './views.js';
+
+const TICKETS_PER_STRETCH = 5000;
 
 /** An event with its `levels`, `promoItems` and `questions`. */
 export const withParts = async (db, event) => ({
@@ -52,13 +55,41 @@ function conditionsOf(db, event, filters, is) {
   ].filter(Boolean);
 }
 
+/**
+ * Like `fetchPage`, a stretch of the event at a time: a filter that few tickets
+ * pass reads them all, and scans at the door must get their turns meanwhile.
+ */
+async function fetchGently(db, eventId, query, { cursor, limit, order }) {
+  const paging = { by: ['tickets.id'], order, cursor };
+  const lastOfStretch = db
+    .selectFrom('tickets')
+    .select('id')
+    .where('eventId', '=', eventId)
+    .offset(TICKETS_PER_STRETCH - 1);
+  const upTo = order === 'desc' ? '>=' : '<=';
+  const rows = [];
+  do {
+    const edge = await fetchPage(lastOfStretch, { ...paging, limit: 1 });
+    const page = await fetchPage(
+      edge.cursor ? query.where('tickets.id', upTo, edge.rows[0].id) : query,
+      { ...paging, limit: limit - rows.length },
+    );
+    rows.push(...page.rows);
+    paging.cursor = page.cursor ?? edge.cursor;
+    await nextTurn();
+  } while (paging.cursor && rows.length < limit);
+  return { rows, cursor: paging.cursor };
+}
+
 /** A page of an event's tickets in order of issue, for its organizer. */
 export async function pageOfAttendees(db, event, filters, page) {
-  const { rows, cursor } = await fetchPage(
+  const { rows, cursor } = await fetchGently(
+    db,
+    event.id,
     selectTickets(db)
       .select('registrations.createdAt')
       .where(is => is.and(conditionsOf(db, event, filters, is))),
-    { ...page, by: ['tickets.id'] },
+    page,
   );
   const levels = keyedBy('id', event.levels);
   const limitsOf = limitsByLevel(event);

@@ -34,6 +34,8 @@ export async function up(db) {
   }).execute();
   await createIndex(db, 'tickets', 'eventId', 'version').execute();
   await createIndex(db, 'tickets', 'registrationId').execute();
+  // Without it, each page of the attendee list sorts the whole event.
+  await createIndex(db, 'tickets', 'eventId', 'id').execute();
   await createIndex(db, 'tickets', 'holderEmail').execute();
 
   // Every code that a ticket has or had.
