@@ -92,8 +92,7 @@ export const pageQuery = object({
   limit: wholeNumber(1, 200).default(PAGE_SIZE),
 });
 
-/** Gives `{ value }`, cast and stripped, or `{ fields: { [path]: problem } }`. */
-export function check(schema, input) {
+function validate(schema, input) {
   try {
     const options = { abortEarly: false, stripUnknown: true };
     return { value: schema.validateSync(input, options) };
@@ -105,5 +104,29 @@ export function check(schema, input) {
         firstLast.map(({ path, errors }) => [path || 'body', errors[0]]),
       ),
     };
+  }
+}
+
+// Deeper than any schema reaches.
+const MAX_DEPTH = 10;
+
+function defused(value, depth = 0) {
+  if (typeof value !== 'object' || value === null) return value;
+  if (depth > MAX_DEPTH) return null;
+  if (Array.isArray(value)) return value.map(each => defused(each, depth + 1));
+  return Object.fromEntries(
+    Object.entries(value)
+      .filter(([key]) => !(key in Object.prototype))
+      .map(([key, each]) => [key, defused(each, depth + 1)]),
+  );
+}
+
+/** Gives `{ value }`, cast and stripped, or `{ fields: { [path]: problem } }`. */
+export function check(schema, input) {
+  try {
+    return validate(schema, input);
+  } catch {
+    // yup throws on a key such as "toString", and on endless nesting.
+    return validate(schema, defused(input));
   }
 }
