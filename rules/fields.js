@@ -70,18 +70,20 @@ export const number = () =>
 
 export const wholeNumber = (min, max) => number().integer().min(min).max(max);
 
-function inUtc(value) {
-  const time = ISO_TIME.test(value) && new Date(value).toJSON();
-  return time || value;
-}
+// Date itself reads 30 February as a day in March.
+const isTime = value =>
+  ISO_TIME.test(value) &&
+  !Number.isNaN(Date.parse(value)) &&
+  new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
+
+const inUtc = value => (isTime(value) ? new Date(value).toJSON() : value);
 
 /** An ISO 8601 time, cast to UTC so that stored times sort as text. */
 export const time = () =>
   tidied(inUtc).test(
     'time',
     problem('not_time'),
-    value =>
-      !value || (ISO_TIME.test(value) && !Number.isNaN(Date.parse(value))),
+    value => !value || isTime(value),
   );
 
 export const idParams = object({ id: id().required() });
