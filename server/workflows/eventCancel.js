@@ -3,15 +3,11 @@ import {
   notify,
   wordedBy,
 } from '../features/notifications/notify.js';
+import { cancelOffers } from '../features/tickets/change.js';
 import { isAnyOf } from '../platform/database/dialect.js';
 
-/** The holders and buyers of these tickets who have not heard yet. */
-function whoToTell(trx, event, tickets, orders) {
-  const ids = [
-    ...tickets.map(ticket => ticket.holderUserId),
-    ...orders.map(order => order.buyerId),
-  ].filter(Boolean);
-  const emails = tickets.map(ticket => ticket.holderEmail);
+/** The accounts among these people, each with `told` if it has heard. */
+function findAccounts(trx, event, ids, emails) {
   // A cancelled event is never saved again, so `updatedAt` is when it happened.
   const told = trx
     .selectFrom('notifications')
@@ -22,17 +18,44 @@ function whoToTell(trx, event, tickets, orders) {
     .where('targetId', '=', event.id);
   return trx
     .selectFrom('users')
-    .select(['id', 'locale'])
+    .select(['id', 'email', 'locale', told.limit(1).as('told')])
     .where('deletionRequestedAt', 'is', null)
     .where(({ or }) =>
       or([isAnyOf(trx, 'id', ids), isAnyOf(trx, 'email', emails)]),
     )
-    .where(({ not, exists }) => not(exists(told)))
     .execute();
 }
 
-/** Cancels some of a cancelled event's tickets, and tells each person once. */
-export async function cancelTicketsOf({ bus }, commit, event, tickets) {
+/** Notifies each holder and buyer once, and mails holders with no account. */
+async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
+  const { trx } = commit;
+  const buyerIds = orders.map(order => order.buyerId).filter(Boolean);
+  const emails = new Set(tickets.map(it => it.holderEmail).filter(Boolean));
+  const users = await findAccounts(trx, event, buyerIds, [...emails]);
+  const wording = wordedBy('events:cancelled', { event: event.title });
+  const notice = { kind: 'registration', targetId: event.id, wording };
+  const noticeIds = await notify(
+    trx,
+    users.filter(user => !user.told).map(user => ({ user, ...notice })),
+  );
+
+  users.forEach(user => emails.delete(user.email));
+  const { locale } = await trx
+    .selectFrom('users')
+    .select('locale')
+    .where('id', '=', event.organizerId)
+    .executeTakeFirstOrThrow();
+  const { title: subject, body: text } = wording(locale);
+  await mailQueue.add(
+    trx,
+    [...emails].map(to => ({ to, subject, text })),
+  );
+  commit.afterCommit(() => announce(bus, noticeIds));
+  commit.afterCommit(mailQueue.flush);
+}
+
+/** Cancels some of a cancelled event's tickets, with all that hangs on them. */
+export async function cancelTicketsOf(services, commit, event, tickets) {
   if (tickets.length === 0) return;
   const { trx } = commit;
   const ids = tickets.map(ticket => ticket.id);
@@ -44,12 +67,8 @@ export async function cancelTicketsOf({ bus }, commit, event, tickets) {
     .where(isAnyOf(trx, 'id', orderIds))
     .returning('buyerId')
     .execute();
-  await trx
-    .updateTable('transfers')
-    .set({ status: 'cancelled' })
-    .where(isAnyOf(trx, 'ticketId', ids))
-    .where('status', '=', 'pending')
-    .execute();
+  const offerIds = await cancelOffers(trx, ids);
+  await services.mailQueue.withdraw(trx, [...ids, ...offerIds]);
   for (const levelId of new Set(tickets.map(ticket => ticket.levelId))) {
     const freed = tickets.filter(ticket => ticket.levelId === levelId).length;
     await trx
@@ -58,17 +77,5 @@ export async function cancelTicketsOf({ bus }, commit, event, tickets) {
       .where('id', '=', levelId)
       .execute();
   }
-
-  const wording = wordedBy('events:cancelled', { event: event.title });
-  const users = await whoToTell(trx, event, tickets, orders);
-  const noticeIds = await notify(
-    trx,
-    users.map(user => ({
-      user,
-      kind: 'registration',
-      targetId: event.id,
-      wording,
-    })),
-  );
-  commit.afterCommit(() => announce(bus, noticeIds));
+  await tell(services, commit, event, tickets, orders);
 }

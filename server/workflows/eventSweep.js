@@ -24,7 +24,7 @@ async function step(services, commit) {
   const tickets = await trx
     .selectFrom('tickets')
     .select(['id', 'version', 'status', 'registrationId', 'levelId'])
-    .select(['holderUserId', 'holderEmail'])
+    .select('holderEmail')
     .where(...ofEvent)
     .where('version', '>', sweep.doneUpTo)
     .$if(!isCancelled, query => query.where('version', '<', sweep.lastVersion))

@@ -1,4 +1,4 @@
-import { sumOf } from '../../../rules/events.js';
+import { placesLeft } from '../../../rules/registrations.js';
 
 /** The columns of `events` that a list shows. */
 export const SUMMARY_COLUMNS = [
@@ -8,16 +8,11 @@ export const SUMMARY_COLUMNS = [
 
 /** What a client gets of `readEvent`; `role` is `organizer`, `staff` or null. */
 export function eventView({ searchKey, ...event }, role) {
-  const room = event.capacity - sumOf(event.levels, 'sold');
-  const remainingIn = ({ quantity, sold }) =>
-    event.status === 'cancelled'
-      ? 0
-      : Math.max(0, Math.min(quantity - sold, room));
   return {
     ...event,
     levels: event.levels.map(level => ({
       ...level,
-      remaining: remainingIn(level),
+      remaining: event.status === 'cancelled' ? 0 : placesLeft(event, level),
     })),
     role,
   };

@@ -29,26 +29,21 @@ const openRole = (trx, eventId, email) =>
     .returningAll()
     .executeTakeFirst();
 
-function mailInvitation({ config, log, mail }, role, locale, values) {
-  if (!mail.enabled) return;
-  const link = `${config.publicUrl}/app/doors/${role.eventId}?invitation=${role.id}`;
-  // Not awaited: the invitation stands, and shows in the app, without its mail.
-  mail
-    .send({
-      to: role.email,
-      subject: translate(locale, 'staff:invitation.title', values),
-      text: [
-        translate(locale, 'staff:invitation.body', values),
-        translate(locale, 'staff:invitation.howToAccept'),
-        link,
-      ].join('\n\n'),
-    })
-    .catch(err => log.warn({ err }, 'A staff invitation was not mailed'));
+function invitationMail({ publicUrl }, role, locale, values) {
+  const say = key => translate(locale, `staff:invitation.${key}`, values);
+  const path = `/app/doors/${role.eventId}?invitation=${role.id}`;
+  const link = new URL(path, publicUrl).href;
+  return {
+    to: role.email,
+    aboutId: role.id,
+    subject: say('title'),
+    text: [say('body'), say('howToAccept'), link].join('\n\n'),
+  };
 }
 
 /** Gives `{ role, isNew }`. Inviting someone twice tells them once. */
 export async function invite(services, organizer, eventId, email) {
-  const { db, bus } = services;
+  const { config, db, bus, log, mailQueue } = services;
   const event = await findOwnEvent(db, eventId, organizer.id);
   if (event.status === 'cancelled') {
     throw conflict('event_cancelled', 'This event is cancelled.');
@@ -66,19 +61,19 @@ export async function invite(services, organizer, eventId, email) {
     organizer: organizer.displayName || organizer.email,
   };
   const wording = wordedBy('staff:invitation', values);
+  const { locale } = user ?? organizer;
 
-  const { role, noticeIds } = await db.transaction().execute(async trx => {
-    const opened = await openRole(trx, eventId, email);
-    const notices =
-      opened && user
-        ? [{ user, kind: 'staff_invite', targetId: opened.id, wording }]
-        : [];
-    return { role: opened, noticeIds: await notify(trx, notices) };
+  const opened = await db.transaction().execute(async trx => {
+    const role = await openRole(trx, eventId, email);
+    if (!role) return null;
+    await mailQueue.add(trx, [invitationMail(config, role, locale, values)]);
+    const notice = { user, kind: 'staff_invite', targetId: role.id, wording };
+    return { role, noticeIds: await notify(trx, user ? [notice] : []) };
   });
-  if (role) {
-    announce(bus, noticeIds);
-    mailInvitation(services, role, (user ?? organizer).locale, values);
-    return { role, isNew: true };
+  if (opened) {
+    announce(bus, opened.noticeIds);
+    mailQueue.flush().catch(err => log.error({ err }, 'Sending mail failed'));
+    return { role: opened.role, isNew: true };
   }
   const standing = await db
     .selectFrom('staffRoles')
@@ -108,7 +103,7 @@ export async function acceptInvitation({ db, bus }, user, roleId) {
   return role;
 }
 
-export async function removeFromStaff({ db, bus }, user, roleId) {
+export async function removeFromStaff({ db, bus, mailQueue }, user, roleId) {
   const { eventId } = await findRole(db, roleId);
   await findOwnEvent(db, eventId, user.id);
   const role = await db
@@ -117,6 +112,7 @@ export async function removeFromStaff({ db, bus }, user, roleId) {
     .where('id', '=', roleId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await mailQueue.withdraw(db, [roleId]);
   bus.publish(STAFF_CHANGED, { eventId });
   return role;
 }

@@ -32,6 +32,19 @@ const REGION_NAMES = {
     08 Western Australia|WA`,
 };
 
+const REGIONS = new Map(
+  Object.entries(REGION_NAMES).flatMap(([country, regions]) =>
+    [...regions.matchAll(/(\w\w) ([^,]+)/g)].map(([, code, names]) => [
+      `${country}.${code}`,
+      names.split('|'),
+    ]),
+  ),
+);
+
+/** What tells one Springfield from another; null outside REGION_NAMES. */
+export const regionName = (country, region) =>
+  REGIONS.get(`${country}.${region}`)?.[0] ?? null;
+
 function listAreas() {
   const areas = new Map();
   const add = (area, names) => {
@@ -51,11 +64,7 @@ function listAreas() {
   for (const [code, names] of Object.entries(COUNTRY_NAMES)) {
     add(code, names.split('|'));
   }
-  for (const [country, regions] of Object.entries(REGION_NAMES)) {
-    for (const [, code, names] of regions.matchAll(/(\w\w) ([^,]+)/g)) {
-      add(`${country}.${code}`, [code, ...names.split('|')]);
-    }
-  }
+  for (const [area, names] of REGIONS) add(area, [area.slice(3), ...names]);
   return areas;
 }
 

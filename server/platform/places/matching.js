@@ -6,13 +6,14 @@ const MAX_NAME_WORDS = 6;
 const WELL_KNOWN_POPULATION = 100_000;
 // "Rue de Lyon" is not in Lyon.
 const NAMES_A_STREET = new Set(['de', 'del', 'di', 'du', 'of', 'via']);
-// In "Torino TO" the letters are a province's, and not Tonga's.
-const WRITES_REGION_INITIALS = new Set(['IT', 'BR', 'CH', 'IN', 'MX']);
+// In "Torino TO" the letters are a province's, and not Tonga's. Dutch
+// postcodes end in two letters as well.
+const WRITES_INITIALS = new Set(['IT', 'BR', 'CH', 'IN', 'MX', 'NL']);
 
 /** The runs of words between commas, house numbers and postcodes. */
 const phrasesOf = text =>
   text
-    .split(/[,;()\n]/)
+    .split(/[,;()\n]| [-–] /)
     .flatMap(part =>
       placeWords(part)
         .join(' ')
@@ -46,7 +47,7 @@ function weigh(city, { name, isFirst, wordBefore, rest, later }) {
   const isInside = key => liesIn(city, areasNamed(key));
   const confirmations = areaKeys.filter(isInside).length;
   const contradicts = key =>
-    key.length > 2 || !WRITES_REGION_INITIALS.has(city.country);
+    key.length > 2 || !WRITES_INITIALS.has(city.country);
   if (!confirmations && areaKeys.some(contradicts)) return null;
 
   const endsPhrase = !rest || areaKeys[0] === rest;

@@ -1,4 +1,5 @@
 import zoneAt from '@photostructure/tz-lookup';
+import { regionName } from './areas.js';
 import { loadGazetteer } from './gazetteer.js';
 import { matchCities } from './matching.js';
 import { placeKey } from './words.js';
@@ -8,9 +9,10 @@ const MIN_TYPED_LETTERS = 2;
 
 export const timezoneAt = ({ lat, lng }) => zoneAt(lat, lng);
 
-const toPlace = ({ name, country, lat, lng }) => ({
+const toPlace = ({ name, country, region, lat, lng }) => ({
   name,
   country,
+  region: regionName(country, region),
   lat,
   lng,
   timezone: timezoneAt({ lat, lng }),

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { rm } from 'node:fs/promises';
+import { after, test } from 'node:test';
+import { action, seedDoor } from '../testing/door.js';
+import { spawnServer } from '../testing/process.js';
+import { seedTickets } from '../testing/seed.js';
+import {
+  apiClient,
+  freshEnv,
+  openServer,
+  startServer,
+} from '../testing/server.js';
+import { startSmtp } from '../testing/smtp.js';
+import { assertRefused, openSale, orderOf } from '../testing/tickets.js';
+import { SWEEP_JOB, TICKETS_PER_STEP } from './eventSweep.js';
+
+const smtp = await startSmtp();
+const server = await startServer({ SMTP_URL: smtp.url });
+after(async () => {
+  await server.close();
+  await smtp.close();
+});
+
+const cancel = ({ organizer, event }) =>
+  organizer.put(`/events/${event.id}`, { status: 'cancelled' });
+
+const statusesOf = async ({ rows, event }, table) => [
+  ...new Set((await rows(table, { eventId: event.id })).map(it => it.status)),
+];
+
+test('cancelling ends tickets, orders and offers, and tells each person once', async () => {
+  const sale = await openSale(server);
+  const { buyer, event, rows } = sale;
+  const { user: friend } = await server.newUser({ locale: 'es' });
+  const emails = [buyer.user.email, friend.email, friend.email];
+  const [ticket] = await sale.buy(emails.map(email => ({ email })));
+  const { body: offer } = await buyer.post(`/tickets/${ticket.id}/transfer`, {
+    toEmail: 'someone@example.com',
+  });
+
+  const { body } = await cancel(sale);
+  assert.deepEqual(
+    [body.status, body.levels[0].sold, body.levels[0].remaining],
+    ['cancelled', 0, 0],
+  );
+  assert.deepEqual(await statusesOf(sale, 'tickets'), ['cancelled']);
+  assert.deepEqual(await statusesOf(sale, 'registrations'), ['cancelled']);
+  assert.equal((await sale.stored('transfers', offer)).status, 'cancelled');
+  const told = await rows('notifications', { targetId: event.id });
+  assert.deepEqual(told.map(it => [it.userId, it.kind, it.title]).sort(), [
+    [buyer.user.id, 'registration', 'Harbour Lights is cancelled'],
+    [friend.id, 'registration', 'Se ha cancelado Harbour Lights'],
+  ]);
+});
+
+test('a holder with no account hears by mail', async () => {
+  const sale = await openSale(server);
+  const email = 'no-account@example.com';
+  await seedTickets(server.services, sale.event.plain, [
+    { name: 'Noa', email },
+  ]);
+  await cancel(sale);
+  assert.equal(
+    (await smtp.mailTo(email)).subject,
+    'Harbour Lights is cancelled',
+  );
+});
+
+test('a cancelled event stays so: no edit, sale or entry', async () => {
+  const door = await seedDoor(server);
+  const { organizer, staff, event } = door;
+  await cancel(door);
+  const edit = await organizer.put(`/events/${event.id}`, {
+    status: 'published',
+  });
+  assertRefused(edit, 409, 'event_cancelled');
+  const sale = await staff.post('/registrations', orderOf(event.plain));
+  assertRefused(sale, 409, 'event_cancelled');
+  const [result] = await door.send(
+    action('checkin', door.ticket, { live: true }),
+  );
+  assert.deepEqual([result.outcome, result.reason], ['refused', 'cancelled']);
+});
+
+test('a cancellation cut off by a crash is finished after the restart', async t => {
+  const env = await freshEnv();
+  const first = await openServer(env);
+  const { organizer, buyer, event } = await openSale(first);
+  const guests = Array(TICKETS_PER_STEP * 40).fill({ name: 'Guest' });
+  await seedTickets(first.services, event.plain, guests, {
+    buyerId: buyer.user.id,
+  });
+  await first.close();
+
+  const doomed = await spawnServer(env);
+  const answer = await cancel({
+    organizer: apiClient(doomed.url, organizer.token),
+    event,
+  }).finally(() => doomed.kill());
+  assert.equal(answer.status, 200);
+  assert.equal(answer.body.levels[0].sold, guests.length - TICKETS_PER_STEP);
+
+  const { db, services, close } = await openServer(env);
+  t.after(async () => {
+    await close();
+    await rm(env.DATA_DIR, { recursive: true });
+  });
+  await services.jobs.runNow(SWEEP_JOB);
+  const distinct = (table, column) =>
+    db.selectFrom(table).select(column).distinct().execute();
+  assert.deepEqual(await distinct('tickets', 'status'), [
+    { status: 'cancelled' },
+  ]);
+  assert.deepEqual(await distinct('levels', 'sold'), [{ sold: 0 }]);
+  assert.equal((await distinct('notifications', 'id')).length, 1);
+  assert.deepEqual(await distinct('eventSweeps', 'eventId'), []);
+});
