@@ -86,6 +86,12 @@ export const time = () =>
     value => !value || isTime(value),
   );
 
+/** Cut short first: yup checks every element, however far past `max`. */
+export const listOf = (element, max) =>
+  array(element)
+    .transform(list => (Array.isArray(list) ? list.slice(0, max + 1) : list))
+    .max(max);
+
 export const idParams = object({ id: id().required() });
 
 export const PAGE_SIZE = 30;

@@ -1,9 +1,10 @@
 import { mixed } from 'yup';
+import { EVENT_LIMITS, sumOf } from './events.js';
 import {
-  array,
   boolean,
   email,
   id,
+  listOf,
   object,
   pageQuery,
   problem,
@@ -11,9 +12,8 @@ import {
   text,
 } from './fields.js';
 
-export const MAX_PER_ORDER = 10;
-export const MAX_NAME_LENGTH = 120;
-export const MAX_ANSWER_LENGTH = 1000;
+const MAX_NAME_LENGTH = 120;
+const MAX_ANSWER_LENGTH = 1000;
 export const MAX_PAYMENTS_AT_ONCE = 500;
 export const PAYMENT_STATUSES = ['pending', 'paid', 'waived'];
 export const TICKET_STATUSES = ['valid', 'checked_in', 'cancelled'];
@@ -47,15 +47,15 @@ export const uncheckedAnswers = () =>
   );
 
 const attendeeList = (answers, max) =>
-  array(
+  listOf(
     object({
       name: text(MAX_NAME_LENGTH).required(),
       email: email().required(),
       answers,
     }).required(),
+    max,
   )
     .min(1)
-    .max(max)
     .required();
 
 /** The registration form of an event, as `GET /events/:id` gives it. */
@@ -66,7 +66,10 @@ export const registrationSchema = object({
   id: id().required(),
   eventId: id().required(),
   levelId: id().required(),
-  attendees: attendeeList(uncheckedAnswers().nullable(), MAX_PER_ORDER),
+  attendees: attendeeList(
+    uncheckedAnswers().nullable(),
+    EVENT_LIMITS.maxPerOrder,
+  ),
 });
 
 /** Why nobody can register for this event, or null. */
@@ -78,14 +81,13 @@ export function registrationFault(event, now = Date.now()) {
 
 /** Both the level's quantity and the event's capacity bind. */
 export function placesLeft({ capacity, levels }, level) {
-  const sold = levels.reduce((sum, each) => sum + each.sold, 0);
-  return Math.max(0, Math.min(level.quantity - level.sold, capacity - sold));
+  const room = capacity - sumOf(levels, 'sold');
+  return Math.max(0, Math.min(level.quantity - level.sold, room));
 }
 
 export const paymentsSchema = object({
-  registrationIds: array(id().required())
+  registrationIds: listOf(id().required(), MAX_PAYMENTS_AT_ONCE)
     .min(1)
-    .max(MAX_PAYMENTS_AT_ONCE)
     .required(),
   paymentStatus: string().oneOf(PAYMENT_STATUSES).required(),
 });

@@ -152,6 +152,7 @@ test('a malformed body is refused with the name of its field', async () => {
     [{ ...order, id: 'one' }, 'id'],
     [{ ...order, levelId: undefined }, 'levelId'],
     [{ ...order, attendees: [] }, 'attendees'],
+    [orderOf(event.plain, Array(5000).fill({})), 'attendees'],
     [{ ...order, attendees: 'Ada' }, 'attendees'],
     [{ ...order, attendees: [null] }, 'attendees[0]'],
     [guest({ name: ' ' }), 'attendees[0].name'],

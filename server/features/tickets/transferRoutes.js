@@ -22,7 +22,7 @@ async function describe(db, transfers) {
       ...transferView(transfer),
       fromName: senders.get(transfer.fromUserId).displayName,
       event: eventSummary(event),
-      levelName: level?.name ?? '',
+      levelName: level.name,
       fault: acceptFault({ transfer, event, ticket }),
     };
   });

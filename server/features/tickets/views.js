@@ -45,8 +45,7 @@ export const transferredView = ticket => ({
 /** The organizer's view, which holds no code. */
 export const attendeeView = (ticket, { event, level }) => ({
   ...ticketIds(ticket),
-  // A level can be removed once all its tickets are cancelled.
-  levelName: level?.name ?? '',
+  levelName: level.name,
   holderUserId: ticket.holderUserId,
   holderName: ticket.holderName,
   holderEmail: ticket.holderEmail,
@@ -61,7 +60,7 @@ export const attendeeView = (ticket, { event, level }) => ({
 export const ownView = (ticket, { event, level, offer, itemsGiven }) => ({
   ...attendeeView(ticket, { event, level }),
   code: ticket.code,
-  priceText: level?.priceText ?? '',
+  priceText: level.priceText,
   event: eventSummary(event),
   transfer: offer ? transferView(offer) : null,
   canTransfer: !offer && !transferFault({ event, ticket }),
