@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { formatDay, formatDayAndTime, formatTime } from '../../utils/dates';
-import { Button, Section } from '../common';
+import { Section } from '../common';
 import BarChart from './BarChart';
+import Disclosure from './Disclosure';
 
 const DAY_MINUTES = 1440;
 
@@ -21,7 +21,6 @@ function timeFormat({ minutes, bars }) {
 
 function Chart({ arrivals, timezone }) {
   const { t } = useTranslation('overview');
-  const [isListed, setListed] = useState(false);
   const { bars, minutes } = arrivals;
   const timeOf = bar => timeFormat(arrivals)(bar.at, timezone);
   const peak = bars.reduce((top, bar) => (bar.count > top.count ? bar : top));
@@ -39,17 +38,8 @@ function Chart({ arrivals, timezone }) {
         from={from}
         to={to}
       />
-      <Button
-        small
-        look="plain"
-        icon={isListed ? 'chevron-up' : 'chevron-down'}
-        label={t('arrivals.list')}
-        aria-expanded={isListed}
-        className="self-start px-0"
-        onPress={() => setListed(!isListed)}
-      />
-      {isListed &&
-        bars.map(bar => (
+      <Disclosure label={t('arrivals.list')}>
+        {bars.map(bar => (
           <View key={bar.at} accessible className="flex-row gap-3">
             <Text className="flex-1 text-base text-ink">{timeOf(bar)}</Text>
             <Text className="text-base font-semibold text-ink">
@@ -57,6 +47,7 @@ function Chart({ arrivals, timezone }) {
             </Text>
           </View>
         ))}
+      </Disclosure>
     </>
   );
 }

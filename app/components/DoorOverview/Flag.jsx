@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useMarkFlag } from '../../hooks/useDoorOverview';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatDay, formatDayAndTime, formatTime } from '../../utils/dates';
 import { Badge, Button } from '../common';
 
-export default function Flag({ event, flag }) {
+export default function Flag({ event, flag, now }) {
   const { t } = useTranslation('overview');
   const mark = useMarkFlag(event.id);
   const { id, kind, reason, handled, checkedInAt } = flag;
-  const timeOf = time => formatDayAndTime(time, event.timezone);
+  const dayOf = time => formatDay(time, event.timezone);
+  const timeOf = time =>
+    (dayOf(time) === dayOf(now) ? formatTime : formatDayAndTime)(
+      time,
+      event.timezone,
+    );
   const holder = flag.ticketId
     ? flag.holderName || t('flags.erasedHolder')
     : t('flags.noTicket');

@@ -5,7 +5,8 @@ import { Choices, Empty, PagedList } from '../common';
 import Adoption from './Adoption';
 import Flag from './Flag';
 
-export default function Flags({ overview: { event, flagged, removedStaff } }) {
+export default function Flags({ overview }) {
+  const { event, flagged, removedStaff, serverTime } = overview;
   const { t } = useTranslation('overview');
   const [handled, setHandled] = useState(false);
   const query = useDoorFlags(event.id, handled);
@@ -40,7 +41,7 @@ export default function Flags({ overview: { event, flagged, removedStaff } }) {
       }
       // The key keeps a recycled row from showing another flag's spinner.
       renderItem={({ item }) => (
-        <Flag key={item.id} event={event} flag={item} />
+        <Flag key={item.id} event={event} flag={item} now={serverTime} />
       )}
     />
   );

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
-import { Button, Section } from '../common';
+import { Text } from 'react-native';
+import { Section } from '../common';
+import Disclosure from './Disclosure';
 import Share from './Share';
 
 function Handed({ name, counts: { given, owed } }) {
@@ -19,26 +19,17 @@ function Handed({ name, counts: { given, owed } }) {
 // Nothing says which question is about which item, so each waits to be opened.
 function ByAnswer({ itemName, question: { label, answers } }) {
   const { t } = useTranslation('overview');
-  const [isOpen, setOpen] = useState(false);
   const nameOf = ({ answer, isOther }) =>
     answer ?? t(isOther ? 'items.otherAnswers' : 'items.noAnswer');
   return (
-    <View className="gap-3">
-      <Button
-        small
-        look="plain"
-        icon={isOpen ? 'chevron-up' : 'chevron-down'}
-        label={label}
-        aria-label={t('items.byAnswer', { item: itemName, question: label })}
-        aria-expanded={isOpen}
-        className="self-start px-0"
-        onPress={() => setOpen(!isOpen)}
-      />
-      {isOpen &&
-        answers.map(row => (
-          <Handed key={nameOf(row)} name={nameOf(row)} counts={row} />
-        ))}
-    </View>
+    <Disclosure
+      label={label}
+      aria-label={t('items.byAnswer', { item: itemName, question: label })}
+    >
+      {answers.map(row => (
+        <Handed key={nameOf(row)} name={nameOf(row)} counts={row} />
+      ))}
+    </Disclosure>
   );
 }
 

@@ -2,28 +2,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAgo } from '../../utils/dates';
 import { Badge, Empty, Row } from '../common';
-import { troublesOf } from './phoneTroubles';
+import { isSilent } from './phoneTroubles';
+
+function badgesOf(t, device, now) {
+  const { role, listComplete, waiting } = device;
+  if (role === 'removed') return [['neutral', t('phones.removed')]];
+  return [
+    ...(isSilent(device, now) ? [['neutral', t('phones.silent')]] : []),
+    listComplete
+      ? ['good', t('phones.complete')]
+      : ['caution', t('phones.incomplete')],
+    [waiting ? 'caution' : 'good', t('phones.waiting', { count: waiting })],
+  ];
+}
 
 function Phone({ device, now }) {
   const { t } = useTranslation('overview');
-  const { byName, listComplete, waiting, lastContactAt } = device;
-  const { isSilent } = troublesOf(device, now);
+  const ago = formatAgo(device.lastContactAt, now);
   return (
     <Row
-      icon={isSilent ? 'cloud-offline-outline' : 'phone-portrait-outline'}
-      title={byName || t('someone')}
-      detail={t('phones.lastContact', { ago: formatAgo(lastContactAt, now) })}
+      icon={
+        isSilent(device, now)
+          ? 'cloud-offline-outline'
+          : 'phone-portrait-outline'
+      }
+      title={device.byName || t('someone')}
+      detail={t('phones.lastContact', { ago })}
     >
       <View className="flex-row flex-wrap gap-1.5 pt-1">
-        {isSilent && <Badge label={t('phones.silent')} />}
-        <Badge
-          tone={listComplete ? 'good' : 'caution'}
-          label={t(listComplete ? 'phones.complete' : 'phones.incomplete')}
-        />
-        <Badge
-          tone={waiting ? 'caution' : 'good'}
-          label={t('phones.waiting', { count: waiting })}
-        />
+        {badgesOf(t, device, now).map(([tone, label]) => (
+          <Badge key={label} tone={tone} label={label} />
+        ))}
       </View>
     </Row>
   );

@@ -5,23 +5,23 @@ import { Badge, Button, HeroCard, Row, Section } from '../common';
 import Arrivals from './Arrivals';
 import Item from './Item';
 import Meter from './Meter';
-import { troublesOf } from './phoneTroubles';
+import { phonesBehind } from './phoneTroubles';
 import Share from './Share';
 
 export default function Summary({ overview, isOrganizer, onShow }) {
   const { t } = useTranslation('overview');
   const { event, tickets, checkedIn, flagged, levels, promoItems } = overview;
   const log = useShareDoorLog(event.id);
-  const troubled = overview.devices.filter(
-    device => troublesOf(device, overview.serverTime).isBehind,
-  );
+  const behind = phonesBehind(overview);
 
   return (
     <>
       <HeroCard lead={event.title} title={t('inside', { checkedIn, tickets })}>
         <Meter part={checkedIn} whole={tickets} track="bg-raised" />
         <Text className="text-base text-haze">
-          {t('toCome', { count: tickets - checkedIn })}
+          {tickets > 0
+            ? t('toCome', { count: tickets - checkedIn })
+            : t('noTickets')}
         </Text>
       </HeroCard>
       {isOrganizer && flagged > 0 && (
@@ -33,10 +33,10 @@ export default function Summary({ overview, isOrganizer, onShow }) {
           <Badge tone="caution" label={t('attention.needsYou')} />
         </Row>
       )}
-      {troubled.length > 0 && (
+      {behind.length > 0 && (
         <Row
           icon="phone-portrait"
-          title={t('attention.phones', { count: troubled.length })}
+          title={t('attention.phones', { count: behind.length })}
           detail={t('attention.phonesDetail')}
           onPress={() => onShow('phones')}
         />

@@ -1,7 +1,17 @@
 const SILENT_AFTER_MS = 3 * 60_000;
 
-/** What a phone's last report says against it, at the server's time `now`. */
-export const troublesOf = ({ listComplete, waiting, lastContactAt }, now) => ({
-  isSilent: Date.parse(now) - Date.parse(lastContactAt) > SILENT_AFTER_MS,
-  isBehind: !listComplete || waiting > 0,
-});
+export const isSilent = ({ lastContactAt }, now) =>
+  Date.parse(now) - Date.parse(lastContactAt) > SILENT_AFTER_MS;
+
+/** The phones that may know less than the server, or more. */
+export function phonesBehind({ devices, event, checkedIn, serverTime }) {
+  // Before the first guest and after the end, a phone is rightly put away.
+  const isRunning = checkedIn > 0 && serverTime < event.endAt;
+  return devices.filter(
+    device =>
+      device.role !== 'removed' &&
+      (device.waiting > 0 ||
+        !device.listComplete ||
+        (isRunning && isSilent(device, serverTime))),
+  );
+}

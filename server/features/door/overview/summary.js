@@ -1,20 +1,32 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { partsOf } from '../../events/queries.js';
+import { rolesAt } from '../../staff/roles.js';
 import { chartArrivals } from './arrivals.js';
 import { countOpenFlags, listRemovedStaff } from './flags.js';
 
 const MAX_DEVICES = 200;
 
-const listDevices = (db, eventId) =>
-  db
+async function listDevices(db, event) {
+  const devices = await db
     .selectFrom('doorDevices')
     .innerJoin('users', 'users.id', 'doorDevices.userId')
     .select(['deviceId', 'userId', 'users.displayName as byName'])
     .select(['listComplete', 'waiting', 'lastContactAt'])
-    .where('eventId', '=', eventId)
+    .where('eventId', '=', event.id)
     .orderBy('lastContactAt', 'desc')
     .limit(MAX_DEVICES)
     .execute();
+  const roles = await rolesAt(
+    db,
+    event,
+    devices.map(device => device.userId),
+  );
+  return devices.map(device => ({
+    ...device,
+    role: roles.get(device.userId) ?? 'removed',
+  }));
+}
 
 // An item given on a code that is none of this event's still left the table.
 async function givenWithoutTicket(db, eventId) {
@@ -62,11 +74,12 @@ async function withOptions(db, { event, questions }) {
 export async function summarize(db, tallyOf, setup) {
   const { event, levels, promoItems, limits } = setup;
   const questions = await withOptions(db, setup);
-  const [flagged, removedStaff, devices, strays] = await Promise.all(
-    [countOpenFlags, listRemovedStaff, listDevices, givenWithoutTicket].map(
-      read => read(db, event.id),
-    ),
-  );
+  const devices = await listDevices(db, event);
+  // Each of these grows with the flags, so the doors have a turn before it.
+  const inTurn = read => nextTurn().then(() => read(db, event.id));
+  const flagged = await inTurn(countOpenFlags);
+  const removedStaff = await inTurn(listRemovedStaff);
+  const strays = await inTurn(givenWithoutTicket);
 
   // Nothing waits after this, so no later reader is halfway through the tally.
   const tally = await tallyOf(event.id, { limits, questions });
@@ -79,7 +92,7 @@ export async function summarize(db, tallyOf, setup) {
     checkedIn: totals.checkedIn[id] ?? 0,
   }));
   return {
-    event: { id: event.id, title: event.title, timezone: event.timezone },
+    event,
     tickets: sumOf(headcounts, 'tickets'),
     checkedIn: sumOf(headcounts, 'checkedIn'),
     flagged,

@@ -220,6 +220,7 @@ test('each phone is listed with its owner and its last report', async () => {
     deviceId,
     userId: door.staff.user.id,
     byName: 'Sam',
+    role: 'staff',
     ...report,
   });
   assert.ok(lastContactAt >= before);
