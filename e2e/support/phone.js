@@ -25,6 +25,8 @@ export const launchBrowser = (args = []) =>
 export const signInAs = (context, { token, user }) =>
   context.addInitScript(
     stored => {
+      // A new tab's blank page has no storage.
+      if (window.location.protocol === 'about:') return;
       if (localStorage.getItem('persist:foyer')) return;
       Object.entries(stored).forEach(entry => localStorage.setItem(...entry));
     },
