@@ -30,6 +30,10 @@ jest.mock('expo-audio', () => ({
     seekTo: async () => {},
   })),
 }));
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
+}));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
