@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import './global.css';
 import App from './App';
+import { launch } from './services/launch';
 
-registerRootComponent(App);
+launch(() => registerRootComponent(App));

@@ -5,6 +5,8 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT, exportApp, run, sourceFiles } from './shell.js';
 
+const FINISH_WEB_APP = 'scripts/finishWebApp.js';
+
 const read = file => readFileSync(path.join(ROOT, file));
 const exists = file => existsSync(path.join(ROOT, file));
 
@@ -31,6 +33,7 @@ function install() {
 function buildWebApp() {
   console.log('Building the web app. This takes about a minute.');
   exportApp(['--platform', 'web']);
+  run('node', [FINISH_WEB_APP]);
 }
 
 const appSources = [...sourceFiles('app'), ...sourceFiles('rules')].filter(
@@ -38,4 +41,8 @@ const appSources = [...sourceFiles('app'), ...sourceFiles('rules')].filter(
 );
 
 refresh('node_modules/.foyer-stamp', ['package-lock.json'], install);
-refresh('app/dist/.stamp', ['package-lock.json', ...appSources], buildWebApp);
+refresh(
+  'app/dist/.stamp',
+  ['package-lock.json', FINISH_WEB_APP, ...appSources],
+  buildWebApp,
+);

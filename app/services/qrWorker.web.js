@@ -8,7 +8,7 @@ import {
 // The longest side in pixels: a frame must be quick, a picture may be a page.
 const FRAME_SIDE = 960;
 const STILL_SIDE = 3000;
-const OPTIONS = { formats: ['QRCode'], maxNumberOfSymbols: 4 };
+const OPTIONS = { formats: ['QRCodeModel2'], maxNumberOfSymbols: 4 };
 
 const canvas = new OffscreenCanvas(1, 1);
 const pen = canvas.getContext('2d', { willReadFrequently: true });

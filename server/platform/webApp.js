@@ -1,11 +1,24 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
-const BUILD = fileURLToPath(new URL('../../app/dist', import.meta.url));
-const HASHED_NAME = /[-.][\da-f]{32}(@\dx)?\.\w+$/;
+export const BUILD = fileURLToPath(new URL('../../app/dist', import.meta.url));
+export const HASHED_NAME = /[-.][\da-f]{32}(@\dx)?\.\w+(\.br)?$/;
+export const SETTINGS_SLOT = '-SETTINGS';
+
+// Phones keep the page with its content security policy, which depends on the
+// settings. Naming those in the page's revision makes phones fetch it again.
+async function serviceWorkerFor(settings) {
+  const source = await readFile(path.join(BUILD, 'sw.js'), 'utf8');
+  const digest = createHash('sha256')
+    .update(JSON.stringify(settings))
+    .digest('hex');
+  return source.replace(SETTINGS_SLOT, digest);
+}
 
 export async function serveWebApp(app, { config }) {
   app.addHook('onRoute', route => {
@@ -34,6 +47,7 @@ export async function serveWebApp(app, { config }) {
   await app.register(staticFiles, {
     root: BUILD,
     serve: false,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (response, file) =>
       response.setHeader(
@@ -41,8 +55,15 @@ export async function serveWebApp(app, { config }) {
         HASHED_NAME.test(file) ? 'max-age=31536000, immutable' : 'no-cache',
       ),
   });
+  app.get('/app/sw.js', async (request, reply) =>
+    reply
+      .type('text/javascript')
+      .headers({ 'cache-control': 'no-cache', 'service-worker-allowed': '/' })
+      .send(await serviceWorkerFor(tileOrigins)),
+  );
   app.get('/app/*', (request, reply) => {
     const file = request.params['*'];
+    reply.header('vary', 'accept-encoding');
     // An address that names no file is a screen, which the app routes.
     return reply.sendFile(path.extname(file) ? file : 'index.html');
   });

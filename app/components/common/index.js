@@ -11,6 +11,7 @@ export { default as HeroCard } from './HeroCard';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as Input } from './Input';
+export { default as InstallHint } from './InstallHint';
 export { default as NameField } from './NameField';
 export { default as PagedList } from './PagedList';
 export { default as Pending } from './Pending';

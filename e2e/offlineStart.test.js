@@ -1,0 +1,162 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test } from 'node:test';
+import { chromium } from 'playwright-core';
+import { BUILD } from '../server/platform/webApp.js';
+import { freshEnv, openServer, startServer } from '../server/testing/server.js';
+import { BROWSER, PHONE, newPhone } from './support/phone.js';
+
+const TILES = 'https://tiles.example.com';
+
+/** A server that can be stopped, and a browser that can be restarted. */
+async function venue(t) {
+  const env = await freshEnv();
+  const profile = await mkdtemp(path.join(tmpdir(), 'foyer-profile-'));
+  let server = await openServer(env);
+  let context;
+  t.after(async () => {
+    await context?.close();
+    await server?.close();
+    await rm(profile, { recursive: true });
+    await rm(env.DATA_DIR, { recursive: true });
+  });
+  return {
+    url: server.url,
+    async stopServer() {
+      await server.close();
+      server = null;
+    },
+    async startServer(settings) {
+      server = await openServer({ ...env, ...settings });
+    },
+    async restartBrowser() {
+      await context?.close();
+      context = await chromium.launchPersistentContext(profile, {
+        ...BROWSER,
+        ...PHONE,
+      });
+      return context.newPage();
+    },
+  };
+}
+
+const isShown = page => page.getByRole('button').first().waitFor();
+
+async function install(page, url) {
+  await page.goto(`${url}/app/`);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+}
+
+test('every screen opens with no server after the browser restarts', async t => {
+  const { url, stopServer, restartBrowser } = await venue(t);
+  await install(await restartBrowser(), url);
+  await stopServer();
+  const page = await restartBrowser();
+
+  for (const address of ['/', '/app', '/app/', '/app/doors/1?from=mail']) {
+    await page.goto(url + address);
+    await isShown(page);
+  }
+
+  const answers = address =>
+    page.evaluate(
+      it =>
+        fetch(it).then(
+          ({ ok }) => ok,
+          () => false,
+        ),
+      address,
+    );
+  const needed = (await readdir(BUILD, { recursive: true })).filter(file =>
+    /^(assets|_expo).*\.(js|wasm|ttf|wav)$/.test(file),
+  );
+  assert.ok(needed.some(file => file.endsWith('.wasm')));
+  for (const file of needed) assert.ok(await answers(`/app/${file}`), file);
+  assert.equal(await answers('/health'), false);
+  await assert.rejects(page.goto(`${url}/health`));
+});
+
+test('a new version waits until the only tab starts, and keeps what is stored', async t => {
+  const site = await venue(t);
+  const page = await site.restartBrowser();
+  const runsNewVersion = () =>
+    page.evaluate(async tiles => {
+      const { headers } = await fetch('/app/index.html');
+      return headers.get('content-security-policy').includes(tiles);
+    }, TILES);
+  await install(page, site.url);
+  await page.evaluate(async () => {
+    window.isSamePage = true;
+    await new Promise(resolve => {
+      indexedDB.open('kept').onsuccess = resolve;
+    });
+  });
+
+  await site.stopServer();
+  await site.startServer({ MAP_TILES_URL: `${TILES}/{z}/{x}/{y}.png` });
+  await page.evaluate(async () => {
+    window.registration = await navigator.serviceWorker.ready;
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.waitForFunction(() => window.registration.waiting);
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(`${site.url}/app/`);
+  await isShown(secondTab);
+  await secondTab.close();
+  assert.equal(await runsNewVersion(), false);
+  assert.equal(await page.evaluate(() => window.isSamePage), true);
+
+  await site.stopServer();
+  await page.reload({ waitUntil: 'commit' });
+  await isShown(page);
+  assert.equal(await runsNewVersion(), true);
+  const stored = await page.evaluate(() => indexedDB.databases());
+  assert.ok(stored.some(({ name }) => name === 'kept'));
+});
+
+test('the browser offers to install the app', async t => {
+  const { url, restartBrowser } = await venue(t);
+  const page = await restartBrowser();
+  await install(page, url);
+  const devTools = await page.context().newCDPSession(page);
+  assert.deepEqual(await devTools.send('Page.getInstallabilityErrors'), {
+    installabilityErrors: [],
+  });
+});
+
+test('the app starts on plain http from another host', async t => {
+  const server = await startServer();
+  const browser = await chromium.launch({
+    ...BROWSER,
+    args: [
+      '--host-resolver-rules=MAP foyer.test 127.0.0.1, MAP * ~NOTFOUND',
+      '--no-proxy-server',
+    ],
+  });
+  const page = await newPhone(t, browser);
+  t.after(() => Promise.all([browser.close(), server.close()]));
+  await page.goto(`http://foyer.test:${server.env.PORT}/`);
+  await isShown(page);
+  assert.equal(await page.evaluate(() => window.isSecureContext), false);
+});
+
+test('the bundle comes compressed, and cached for good', async t => {
+  const server = await startServer();
+  t.after(server.close);
+  const { body: html } = await server.stranger.get('/app/');
+  const bundle = server.url + html.match(/<script src="(.+?)"/)[1];
+  const sources = new Set();
+  for (const encoding of ['br', 'gzip']) {
+    const answer = await fetch(bundle, {
+      headers: { 'accept-encoding': encoding },
+    });
+    assert.equal(answer.headers.get('content-encoding'), encoding);
+    assert.match(answer.headers.get('content-type'), /javascript/);
+    assert.match(answer.headers.get('cache-control'), /immutable/);
+    assert.match(answer.headers.get('vary'), /accept-encoding/i);
+    sources.add(await answer.text());
+  }
+  assert.equal(sources.size, 1);
+});
