@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useColors } from '../hooks/useColors';
 import { useAppliedLanguage } from '../hooks/useLanguage';
+import { useLastDoor } from '../hooks/useLastDoor';
 import { useRestoredSession, useUser } from '../hooks/useSession';
 import BackButton from './BackButton';
 import { linking } from './linking';
@@ -45,11 +46,16 @@ export default function RootNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
   const user = useUser();
+  const lastDoor = useLastDoor();
   useAppliedLanguage();
   if (!useRestoredSession()) return null;
 
   return (
-    <NavigationContainer linking={linking} theme={themeOf(colors)}>
+    <NavigationContainer
+      linking={linking}
+      theme={themeOf(colors)}
+      {...lastDoor}
+    >
       <StatusBar />
       {user && <SignedInWork key={user.id} />}
       {/* A link opened while signed out is followed after signing in. */}

@@ -1,19 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { readToken } from '../services/tokenStore';
 import {
   codeFor,
   newUser,
+  press,
   renderApp,
   restartApp,
   serverUrl,
   setOnline,
+  type,
 } from '../testing';
 import { newId } from '../utils/ids';
-
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function askForCode(email) {
   await type('E-mail', email);

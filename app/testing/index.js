@@ -1,3 +1,4 @@
+export { press, type } from './gestures';
 export { setOnline } from './network';
 export { renderApp, restartApp } from './renderApp';
 export * from './server';

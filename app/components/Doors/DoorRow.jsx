@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDayAndTime } from '../../utils/dates';
+import { Badge, Row } from '../common';
+
+export default function DoorRow({ event, onPress }) {
+  const { t } = useTranslation('account');
+  const when = formatDayAndTime(event.startAt, event.timezone);
+  return (
+    <Row
+      icon="scan"
+      title={event.title}
+      detail={[when, event.city].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    >
+      <View className="flex-row flex-wrap gap-1.5 pt-1">
+        <Badge
+          label={t(`doors.${event.role}`)}
+          tone={event.role === 'invited' ? 'accent' : 'neutral'}
+        />
+        {event.status === 'draft' && <Badge label={t('doors.draft')} />}
+        {event.status === 'cancelled' && (
+          <Badge tone="bad" label={t('doors.cancelled')} />
+        )}
+        {event.isStored && <Badge tone="good" label={t('doors.stored')} />}
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,52 @@
+import { screen, within } from '@testing-library/react-native';
+import {
+  newUser,
+  press,
+  renderApp,
+  seedEvent,
+  seedStaff,
+  setOnline,
+} from '../testing';
+
+test('with no doors it says how to get one', async () => {
+  const ada = await newUser({ displayName: 'Ada' });
+  await renderApp({ as: ada });
+  expect(await screen.findByText(/Ask an organizer/)).toHaveTextContent(
+    ada.user.email,
+    { exact: false },
+  );
+  expect(screen.getByText('Ada')).toBeVisible();
+  expect(screen.queryByText('This is a demo')).toBeNull();
+});
+
+test('it lists my own events, those I staff and my invitations, and no others', async () => {
+  const [ada, other] = [await newUser(), await newUser()];
+  await seedEvent(ada.user.id, { title: 'Mine' });
+  await seedEvent(other.user.id, { title: 'Foreign' });
+  const staffed = await seedEvent(other.user.id, { title: 'Staffed' });
+  await seedStaff(staffed.id, ada.user);
+  const offered = await seedEvent(other.user.id, { title: 'Offered' });
+  await other.post(`/events/${offered.id}/staff`, { email: ada.user.email });
+
+  await renderApp({ as: ada });
+  for (const [name, role] of [
+    ['Mine', /Organizer$/],
+    ['Staffed', /Staff$/],
+    ['Offered', /Invited/],
+  ]) {
+    const row = await screen.findByRole('button', { name });
+    expect(within(row).getByText(role)).toBeVisible();
+  }
+  expect(screen.queryByText('Foreign')).toBeNull();
+});
+
+test('with no network it offers a retry', async () => {
+  const ada = await newUser();
+  await seedEvent(ada.user.id);
+  setOnline(false);
+  await renderApp({ as: ada });
+  await screen.findByText(/No connection/);
+  setOnline(true);
+  await press('Try again');
+  expect(await screen.findByText('Harbour Lights')).toBeVisible();
+});

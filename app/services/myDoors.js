@@ -1,0 +1,4 @@
+import { api } from './api';
+
+export const fetchMyDoors = cursor =>
+  api.get('/me/doors', { params: { cursor } });
