@@ -2,59 +2,102 @@ import {
   array,
   boolean,
   id,
+  isUuid,
+  listOf,
+  mixed,
   object,
   string,
   text,
-  time,
+  utcTime,
   wholeNumber,
 } from './fields.js';
 
 export const MAX_ACTIONS_PER_REQUEST = 1000;
 export const MAX_MARKS = 50;
 const MAX_HANDOUT_COUNT = 1000;
+const CODE_HASH = /^[\da-f]{32}$/;
+const KINDS = ['checkin', 'handout', 'undo'];
 
-export const codeHashField = () =>
-  string()
-    .matches(/^[\da-f]{32}$/)
-    .required();
+const uuidProblem = value => (isUuid(value) ? null : { problem: 'not_uuid' });
 
-const common = {
-  id: id().required(),
-  codeHash: codeHashField(),
-  at: time().required(),
-};
-const handout = {
-  promoItemId: id().required(),
-  count: wholeNumber(1, MAX_HANDOUT_COUNT).default(1),
-};
-const kindOf = (...kinds) => string().oneOf(kinds).required();
-const actionOf = (kind, fields) =>
-  object({
-    ...common,
-    kind: kindOf(kind),
-    live: boolean().nullable(),
-    ...fields,
-  });
+function countProblem(count) {
+  if (!Number.isInteger(count)) return { problem: 'not_whole' };
+  if (count < 1) return { problem: 'too_small', limit: 1 };
+  return count > MAX_HANDOUT_COUNT
+    ? { problem: 'too_large', limit: MAX_HANDOUT_COUNT }
+    : null;
+}
 
-const BY_KIND = new Map([
-  ['checkin', actionOf('checkin')],
-  ['handout', actionOf('handout', handout)],
-  ['undo', actionOf('undo', { undoes: id().required() })],
-]);
-const NO_KIND = object({ kind: kindOf(...BY_KIND.keys()) }).required();
+/**
+ * Checks one action, so that a bad one blocks no other, and answers as `check`
+ * does. A yup schema here would be a third of the cost of storing the action.
+ */
+export function checkAction(sent) {
+  const {
+    kind,
+    codeHash,
+    at,
+    live,
+    promoItemId,
+    count = 1,
+    undoes,
+  } = sent ?? {};
+  if (!KINDS.includes(kind)) {
+    return {
+      fields: { kind: { problem: 'not_option', limit: KINDS.join(', ') } },
+    };
+  }
+  const value = { id: sent.id, kind, codeHash, at: utcTime(at), live };
+  let fields;
+  const note = (name, problem) => {
+    if (problem) fields = { ...fields, [name]: problem };
+  };
+  note('id', uuidProblem(sent.id));
+  note(
+    'codeHash',
+    !(typeof codeHash === 'string' && CODE_HASH.test(codeHash)) && {
+      problem: 'invalid',
+    },
+  );
+  note('at', !value.at && { problem: 'not_time' });
+  note(
+    'live',
+    typeof (live ?? false) !== 'boolean' && {
+      problem: 'wrong_type',
+      limit: 'boolean',
+    },
+  );
+  if (kind === 'handout') {
+    Object.assign(value, { promoItemId, count });
+    note('promoItemId', uuidProblem(promoItemId));
+    note('count', countProblem(count));
+  }
+  if (kind === 'undo') {
+    value.undoes = undoes;
+    note('undoes', uuidProblem(undoes));
+  }
+  return fields ? { fields } : { value };
+}
 
-/** Actions are checked one by one, so that a bad one blocks no other. */
-export const schemaOfAction = action => BY_KIND.get(action?.kind) ?? NO_KIND;
+export const codeHashField = () => string().matches(CODE_HASH).required();
 
 const sender = { eventId: id().required(), deviceId: text(100).required() };
 
 export const checkinsSchema = object({
   ...sender,
   actions: array().max(MAX_ACTIONS_PER_REQUEST).required(),
-  marks: array(text(40).required()).max(MAX_MARKS),
+  marks: listOf(text(40).required(), MAX_MARKS),
 });
 
-export const handoutSchema = object({ ...sender, ...common, ...handout });
+// `checkAction` judges the action's own fields.
+export const handoutSchema = object({
+  ...sender,
+  id: mixed().required(),
+  codeHash: mixed().required(),
+  promoItemId: mixed().required(),
+  count: mixed(),
+  at: mixed().required(),
+});
 
 export const deviceReportSchema = object({
   listComplete: boolean().required(),

@@ -29,7 +29,7 @@ yup.setLocale({
   array: { min: problem('too_few', 'min'), max: problem('too_many', 'max') },
 });
 
-export const { array, boolean, object, string } = yup;
+export const { array, boolean, mixed, object, string } = yup;
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const STORABLE = /^[^\0\p{Surrogate}]*$/u;
@@ -60,6 +60,8 @@ export const email = () =>
     'not_email',
   ).max(254);
 
+export const isUuid = value => typeof value === 'string' && UUID.test(value);
+
 export const id = () => shaped(yup.string(), UUID, 'not_uuid');
 
 export const number = () =>
@@ -70,20 +72,20 @@ export const number = () =>
 
 export const wholeNumber = (min, max) => number().integer().min(min).max(max);
 
-// Date itself reads 30 February as a day in March.
-const isTime = value =>
-  ISO_TIME.test(value) &&
-  !Number.isNaN(Date.parse(value)) &&
-  new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
+/** An ISO 8601 time in UTC, so that stored times sort as text; else null. */
+export function utcTime(value) {
+  if (typeof value !== 'string' || !ISO_TIME.test(value)) return null;
+  // Date itself reads 30 February as a day in March.
+  const isDay =
+    new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
+  return isDay ? new Date(value).toJSON() : null;
+}
 
-const inUtc = value => (isTime(value) ? new Date(value).toJSON() : value);
-
-/** An ISO 8601 time, cast to UTC so that stored times sort as text. */
 export const time = () =>
-  tidied(inUtc).test(
+  tidied(value => utcTime(value) ?? value).test(
     'time',
     problem('not_time'),
-    value => !value || isTime(value),
+    value => !value || utcTime(value) !== null,
   );
 
 /** Cut short first: yup checks every element, however far past `max`. */

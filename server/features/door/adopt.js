@@ -1,5 +1,5 @@
 import { updateMany } from '../../platform/database/dialect.js';
-import { loadSetup } from './queries.js';
+import { loadSetup } from './setup.js';
 import { storeFolds } from './refold.js';
 import { subjectsOfCodes, voidOf } from './subjects.js';
 

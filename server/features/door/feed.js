@@ -11,7 +11,7 @@ import {
 import { TICKETS_CHANGED } from '../tickets/writer.js';
 import { listPage } from './list.js';
 import { cursorAt, markOf, readCursor, readHead } from './marks.js';
-import { loadSetup } from './queries.js';
+import { loadSetup } from './setup.js';
 
 // Changes that come faster than this share a push.
 const PUSH_GAP_MS = 50;

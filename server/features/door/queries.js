@@ -1,42 +1,4 @@
-import { limitsByLevel } from '../../../rules/fold.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { notFound } from '../../platform/errors.js';
-import { partsOf } from '../events/queries.js';
-
-const pick =
-  (...keys) =>
-  row =>
-    Object.fromEntries(keys.map(key => [key, row[key]]));
-
-/** What a door knows of its event. Only answers marked for it reach staff. */
-export async function loadSetup(db, eventId) {
-  const event = await db
-    .selectFrom('events')
-    .select([
-      'id',
-      'organizerId',
-      'title',
-      'status',
-      'startAt',
-      'endAt',
-      'timezone',
-    ])
-    .where('id', '=', eventId)
-    .executeTakeFirst();
-  if (!event) throw notFound('event');
-  const levels = await partsOf(db, 'levels', eventId);
-  const promoItems = await partsOf(db, 'promoItems', eventId);
-  const questions = await partsOf(db, 'questions', eventId);
-  return {
-    limits: limitsByLevel({ levels, promoItems }),
-    event,
-    levels: levels.map(pick('id', 'name', 'promoItemIds')),
-    promoItems: promoItems.map(pick('id', 'name', 'perTicket')),
-    questions: questions
-      .filter(question => question.showAtDoor)
-      .map(pick('id', 'label')),
-  };
-}
 
 const selectTickets = db =>
   db

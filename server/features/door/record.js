@@ -1,10 +1,9 @@
-import { schemaOfAction } from '../../../rules/doorActions.js';
-import { check } from '../../../rules/fields.js';
+import { checkAction } from '../../../rules/doorActions.js';
 import { notStaff, rolesAt } from '../staff/roles.js';
 import { noteContacts } from './devices.js';
 import { openLedger } from './ledger.js';
 import { cursorGone, knownMarks, markOf, readHead } from './marks.js';
-import { loadSetup } from './queries.js';
+import { loadSetup } from './setup.js';
 import { wireRow } from './rows.js';
 
 // A request with more live actions than this is a backlog, not a waiting guest.
@@ -89,7 +88,7 @@ export async function recordActions(
   user,
   { eventId, deviceId, actions, marks = [] },
 ) {
-  const checked = actions.map(action => check(schemaOfAction(action), action));
+  const checked = actions.map(checkAction);
   const receivedAt = new Date().toISOString();
   const request = {
     eventId,

@@ -243,8 +243,8 @@ test('a malformed action names its field and blocks no other', async () => {
   const door = await seedDoor(server);
   const good = action('checkin', door.ticket);
   const bad = [
-    ['body', null],
-    ['body', 7],
+    ['kind', null],
+    ['kind', 7],
     ['kind', { ...good, kind: 'constructor' }],
     ['id', { ...good, id: 'a\0' }],
     ['codeHash', { ...good, codeHash: door.ticket.code }],

@@ -1,5 +1,6 @@
 import { insertMany, updateMany } from '../../platform/database/dialect.js';
-import { loadSetup, ticketsById } from './queries.js';
+import { ticketsById } from './queries.js';
+import { readSetup } from './setup.js';
 import { stateOf, subjectsOfTickets } from './subjects.js';
 
 function doorColumns(ticket, { checkin }) {
@@ -49,5 +50,5 @@ export async function refoldTickets(commit, ticketIds) {
     trx,
     await ticketsById(trx, ticketIds),
   );
-  await storeFolds(commit, await loadSetup(trx, eventId), subjects);
+  await storeFolds(commit, await readSetup(trx, eventId), subjects);
 }

@@ -7,14 +7,14 @@ import {
   handoutSchema,
 } from '../../../rules/doorActions.js';
 import { id, idParams, object, text } from '../../../rules/fields.js';
-import { Refusal } from '../../platform/errors.js';
+import { Refusal, malformed } from '../../platform/errors.js';
 import { findEvent, findOwnEvent } from '../events/queries.js';
 import { requireStaff } from '../staff/roles.js';
 import { adoptActions } from './adopt.js';
 import { saveDevice } from './devices.js';
 import { feedDoors } from './feed.js';
 import { listPage, lookUpCode } from './list.js';
-import { loadSetup } from './queries.js';
+import { loadSetup } from './setup.js';
 import { recordActions } from './record.js';
 
 const HANDOUT_REFUSALS = {
@@ -104,6 +104,7 @@ export async function addDoorRoutes(app, services) {
         results: [result],
         ...stamps
       } = await recordActions(services, user, { eventId, deviceId, actions });
+      if (result.fields) throw malformed(result.fields);
       if (result.outcome === 'refused') {
         throw new Refusal(422, result.reason, HANDOUT_REFUSALS[result.reason]);
       }

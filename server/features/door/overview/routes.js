@@ -8,7 +8,7 @@ import {
 import { sendCsv } from '../../../platform/csv.js';
 import { findOwnEvent } from '../../events/queries.js';
 import { requireStaff } from '../../staff/roles.js';
-import { loadSetup } from '../queries.js';
+import { loadSetup } from '../setup.js';
 import { listFlags, markFlag } from './flags.js';
 import { LOG_HEADER, logPages } from './log.js';
 import { summarize } from './summary.js';

@@ -19,8 +19,18 @@ const change = (door, { id }, columns) =>
   server.services.writer.alone(door.event.id, commit =>
     commit.updateTickets([{ id, ...columns }]),
   );
-const edit = (table, { id }, columns) =>
-  server.db.updateTable(table).set(columns).where('id', '=', id).execute();
+async function edit(table, { id, eventId }, columns) {
+  await server.db
+    .updateTable(table)
+    .set(columns)
+    .where('id', '=', id)
+    .execute();
+  await server.db
+    .updateTable('events')
+    .set({ updatedAt: new Date().toISOString() })
+    .where('id', '=', eventId)
+    .execute();
+}
 
 async function itemsOf(door) {
   const { promoItems } = await overviewOf(door);
