@@ -11,7 +11,6 @@ import {
 import { TICKETS_CHANGED } from '../tickets/writer.js';
 import { listPage } from './list.js';
 import { cursorAt, markOf, readCursor, readHead } from './marks.js';
-import { loadSetup } from './setup.js';
 
 // Changes that come faster than this share a push.
 const PUSH_GAP_MS = 50;
@@ -41,15 +40,14 @@ export function feedDoors({ db, bus, sockets, log }) {
 
   async function push(feed) {
     const { eventId, cursor } = feed;
-    const setup = await loadSetup(db, eventId);
-    const page = await listPage(db, setup, { cursor, limit: ROWS_PER_PUSH });
+    const page = await listPage(db, eventId, { cursor, limit: ROWS_PER_PUSH });
     // After a flood the phones fetch the rest, each at its own pace.
     feed.cursor = page.more ? await headCursor(eventId) : page.cursor;
 
     const clients = [...feed.clients];
     const roles = await rolesAt(
       db,
-      setup.event,
+      page.event,
       clients.map(({ user }) => user.id),
     );
     const from = readCursor(cursor).position;

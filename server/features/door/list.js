@@ -8,6 +8,7 @@ import {
 } from './marks.js';
 import { ticketsChangedAfter } from './queries.js';
 import { wireRow } from './rows.js';
+import { loadSetup } from './setup.js';
 import { stateOf, subjectsOfCodes, subjectsOfTickets } from './subjects.js';
 
 // Building a page holds the thread, and so every scan, for about 15 ms.
@@ -16,11 +17,9 @@ const ROWS_PER_PAGE = 2000;
 /** The rows that changed after a cursor, oldest change first. */
 export async function listPage(
   db,
-  setup,
+  eventId,
   { cursor, marks = [], limit = ROWS_PER_PAGE },
 ) {
-  const { limits, ...shown } = setup;
-  const eventId = setup.event.id;
   const from = readCursor(cursor);
   await requireMarks(db, eventId, [from.mark, ...marks]);
 
@@ -31,8 +30,10 @@ export async function listPage(
     limit + 1,
   );
   const subjects = await subjectsOfTickets(db, changed.slice(0, limit));
-  // Read last, so that the mark covers all that the rows hold.
+  // Read after the rows, so that neither is older than what the rows hold.
+  const setup = await loadSetup(db, eventId);
   const head = await readHead(db, eventId);
+  const { limits, ...shown } = setup;
   const position = subjects.at(-1)?.ticket.version ?? from.position;
   return {
     ...shown,
@@ -46,19 +47,20 @@ export async function listPage(
   };
 }
 
-export async function lookUpCode(db, setup, { codeHash, marks = [] }) {
-  const { event } = setup;
-  await requireMarks(db, event.id, marks);
-  const subject = (await subjectsOfCodes(db, event.id, [codeHash])).get(
+export async function lookUpCode(db, eventId, { codeHash, marks = [] }) {
+  await requireMarks(db, eventId, marks);
+  const subject = (await subjectsOfCodes(db, eventId, [codeHash])).get(
     codeHash,
   );
   const { ticket, stray } = subject;
+  const setup = await loadSetup(db, eventId);
+  const { event } = setup;
   return {
     verdict:
       stray ??
       verdictOf({ event, ticket, codeHash, state: stateOf(subject, setup) }),
     ticket: ticket ? wireRow(subject, setup) : undefined,
-    mark: markOf(await readHead(db, event.id)),
+    mark: markOf(await readHead(db, eventId)),
     serverTime: new Date().toISOString(),
   };
 }

@@ -48,11 +48,12 @@ const selectActions = db =>
     .selectAll('doorActions')
     .select('users.displayName as byName');
 
+// Filtered here: asked for the event too, a database may read all its actions.
+const ofEvent = async (eventId, query) =>
+  (await query.execute()).filter(action => action.eventId === eventId);
+
 export const actionsById = (db, eventId, ids) =>
-  selectActions(db)
-    .where('eventId', '=', eventId)
-    .where(isAnyOf(db, 'doorActions.id', ids))
-    .execute();
+  ofEvent(eventId, selectActions(db).where(isAnyOf(db, 'doorActions.id', ids)));
 
 export const actionsOfTickets = (db, ticketIds) =>
   selectActions(db)
@@ -62,10 +63,10 @@ export const actionsOfTickets = (db, ticketIds) =>
 /** Actions on codes that are no ticket of this event. */
 export async function actionsOnStrayCodes(db, eventId, codeHashes) {
   if (codeHashes.length === 0) return [];
-  // Asking by event too would make SQLite read all of the event's actions.
-  const actions = await selectActions(db)
-    .where('ticketId', 'is', null)
-    .where(isAnyOf(db, 'codeHash', codeHashes))
-    .execute();
-  return actions.filter(action => action.eventId === eventId);
+  return ofEvent(
+    eventId,
+    selectActions(db)
+      .where('ticketId', 'is', null)
+      .where(isAnyOf(db, 'codeHash', codeHashes)),
+  );
 }

@@ -14,7 +14,6 @@ import { adoptActions } from './adopt.js';
 import { saveDevice } from './devices.js';
 import { feedDoors } from './feed.js';
 import { listPage, lookUpCode } from './list.js';
-import { loadSetup } from './setup.js';
 import { recordActions } from './record.js';
 
 const HANDOUT_REFUSALS = {
@@ -33,10 +32,8 @@ export async function addDoorRoutes(app, services) {
   const { db } = services;
   feedDoors(services);
 
-  async function openDoor({ params, user }) {
-    const setup = await loadSetup(db, params.id);
-    return { setup, role: await requireStaff(db, setup.event, user.id) };
-  }
+  const roleAtDoor = async ({ params, user }) =>
+    requireStaff(db, await findEvent(db, params.id), user.id);
 
   await app.register(async compressed => {
     // A fifth of the bytes over a venue's network, for little work.
@@ -54,9 +51,9 @@ export async function addDoorRoutes(app, services) {
         },
       },
       async request => {
-        const { setup, role } = await openDoor(request);
+        const role = await roleAtDoor(request);
         const from = { cursor: request.query.cursor, marks: marksOf(request) };
-        return { role, ...(await listPage(db, setup, from)) };
+        return { role, ...(await listPage(db, request.params.id, from)) };
       },
     );
   });
@@ -71,8 +68,8 @@ export async function addDoorRoutes(app, services) {
       },
     },
     async request => {
-      const { setup } = await openDoor(request);
-      return lookUpCode(db, setup, {
+      await roleAtDoor(request);
+      return lookUpCode(db, request.params.id, {
         codeHash: request.params.codeHash,
         marks: marksOf(request),
       });
@@ -122,8 +119,9 @@ export async function addDoorRoutes(app, services) {
         body: deviceReportSchema,
       },
     },
-    async ({ user, params: { id: eventId, deviceId }, body }) => {
-      await requireStaff(db, await findEvent(db, eventId), user.id);
+    async ({ user, params, body }) => {
+      await roleAtDoor({ params, user });
+      const { id: eventId, deviceId } = params;
       await saveDevice(db, { eventId, deviceId, userId: user.id }, body);
       return { serverTime: new Date().toISOString() };
     },

@@ -22,8 +22,9 @@ export async function up(db) {
     undone: 'boolean',
     handled: 'boolean',
   })
-    .addPrimaryKeyConstraint('doorActions_key', ['eventId', 'id'])
+    .addPrimaryKeyConstraint('doorActions_key', ['id', 'eventId'])
     .execute();
+  await createIndex(db, 'doorActions', 'eventId', 'id').execute();
   await createIndex(db, 'doorActions', 'ticketId')
     .where('ticketId', 'is not', null)
     .execute();
