@@ -1,0 +1,65 @@
+import Checkbox from 'expo-checkbox';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View } from 'react-native';
+import { useColors } from '../../hooks/useColors';
+import { Button } from '../common';
+
+const BOX = { width: 30, height: 30 };
+
+function Item({ item, busy, onGive }) {
+  const { t } = useTranslation('door');
+  const colors = useColors();
+  const { name, limit, given, owed } = item;
+  const count = t('items.given', { given, limit });
+  return (
+    <View className="flex-row items-center gap-2 rounded-xl bg-card pr-2">
+      <Pressable
+        role="checkbox"
+        aria-checked={owed > 0 && given > 0 ? 'mixed' : owed === 0}
+        aria-label={`${name}, ${count}`}
+        disabled={busy}
+        // A tick is never taken back by a stray tap: asking for one more gets
+        // the refusal that says why, and Undo is in the history.
+        onPress={() => onGive(item, Math.max(owed, 1))}
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-1 pl-3 active:opacity-60"
+      >
+        {/* The row is the control: on the web the box cannot take a label. */}
+        <View aria-hidden inert style={{ pointerEvents: 'none' }}>
+          <Checkbox
+            value={owed === 0}
+            color={owed === 0 ? colors.good : colors.muted}
+            style={BOX}
+          />
+        </View>
+        <View className="flex-1">
+          <Text className="text-lg font-bold leading-6 text-ink">{name}</Text>
+          <Text
+            className={`text-base leading-5 ${given > limit ? 'font-bold text-danger' : 'text-muted'}`}
+          >
+            {count}
+          </Text>
+        </View>
+      </Pressable>
+      {limit > 1 && owed > 0 && (
+        <Button
+          small
+          look="outlined"
+          label={t('items.giveOne')}
+          aria-label={t('items.giveOneOf', { name })}
+          disabled={busy}
+          onPress={() => onGive(item, 1)}
+        />
+      )}
+    </View>
+  );
+}
+
+export default function Checklist({ items, ...rest }) {
+  return (
+    <View className="gap-1">
+      {items.map(item => (
+        <Item key={item.id} item={item} {...rest} />
+      ))}
+    </View>
+  );
+}

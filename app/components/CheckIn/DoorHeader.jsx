@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner, IconButton } from '../common';
+import StatusStrip from './StatusStrip';
+
+export default function DoorHeader({ door, status, eventId }) {
+  const { t } = useTranslation('door');
+  const navigation = useNavigation();
+  const { event, headcount, role, storeFailed } = status;
+  return (
+    <View className="bg-night" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <View className="w-full max-w-2xl self-center pb-2">
+        <View className="flex-row items-center p-1">
+          <IconButton
+            icon="chevron-back"
+            color="snow"
+            label={t('common:back')}
+            onPress={() => navigation.goBack()}
+          />
+          <View className="flex-1">
+            <Text
+              role="heading"
+              numberOfLines={1}
+              className="text-center text-sm font-medium text-haze"
+            >
+              {event?.title ?? t('common:titles.checkIn')}
+            </Text>
+            {event && (
+              <Text className="text-center text-xl font-bold text-snow">
+                {t('status.headcount', headcount)}
+              </Text>
+            )}
+          </View>
+          {role === 'organizer' ? (
+            <IconButton
+              icon="stats-chart"
+              color="snow"
+              label={t('common:titles.doorOverview')}
+              onPress={() => navigation.navigate('DoorOverview', { eventId })}
+            />
+          ) : (
+            <View className="w-12" />
+          )}
+        </View>
+        <StatusStrip door={door} status={status} />
+        {storeFailed && (
+          <View className="px-3 pt-2">
+            <Banner tone="bad" icon="warning" text={t('store.failed')} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { Pressable, Text, View } from 'react-native';
+import { useDoorWords } from '../../hooks/useDoorWords';
+import { Button, Icon, TONES } from '../common';
+
+function markOf({ action, flag, undone, pending }) {
+  if (undone) return { tone: 'neutral', icon: 'arrow-undo' };
+  if (flag) return { tone: 'bad', icon: 'flag' };
+  if (pending) return { tone: 'neutral', icon: 'cloud-upload' };
+  return { tone: 'good', icon: action.kind === 'handout' ? 'gift' : 'enter' };
+}
+
+/**
+ * One action in a log. With `onOpen` it stands among other tickets' actions,
+ * so it names its holder and leads to their card.
+ */
+export default function EntryRow({ entry, checkIn, busy, onUndo, onOpen }) {
+  const words = useDoorWords(checkIn);
+  const { t } = words;
+  const { action, flag, undone, pending, here } = entry;
+  const { tone, icon } = markOf(entry);
+  const title = [onOpen && words.whose(entry), words.what(entry)]
+    .filter(Boolean)
+    .join(' · ');
+  const Body = onOpen ? Pressable : View;
+  return (
+    <View className="flex-row items-center gap-2 rounded-xl bg-card pr-2">
+      <Body
+        {...(onOpen && { role: 'button', onPress: () => onOpen(entry.ref) })}
+        className={`flex-1 flex-row items-center gap-3 py-2 pl-3 ${onOpen ? 'active:opacity-60' : ''}`}
+      >
+        <View
+          className={`h-9 w-9 items-center justify-center rounded-full ${TONES[tone].fill}`}
+        >
+          <Icon name={icon} size={20} color={TONES[tone].color} />
+        </View>
+        <View className="flex-1">
+          <Text
+            numberOfLines={3}
+            className={`text-base font-semibold ${undone ? 'text-muted line-through' : 'text-ink'}`}
+          >
+            {title}
+          </Text>
+          {Boolean(flag) && !undone && (
+            <Text className="text-sm font-bold text-danger">
+              {t(`flags.${flag}`)}
+            </Text>
+          )}
+          <Text className="text-sm text-muted">{words.when(action.at)}</Text>
+          <Text className="text-sm text-muted">
+            {pending
+              ? t('entry.pending')
+              : words.who({ byName: action.byName, here })}
+          </Text>
+        </View>
+      </Body>
+      {undone ? (
+        <Text className="px-2 text-base text-muted">{t('entry.undone')}</Text>
+      ) : (
+        <Button
+          small
+          look="outlined"
+          label={t('buttons.undo')}
+          aria-label={t('buttons.undoWhat', { what: title })}
+          disabled={busy}
+          onPress={() => onUndo(entry)}
+        />
+      )}
+    </View>
+  );
+}

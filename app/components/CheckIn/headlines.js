@@ -1,0 +1,21 @@
+/** The colour and icon of each headline. Its words are `headlines.<name>`. */
+export const HEADLINES = {
+  valid: { tone: 'good', icon: 'ticket' },
+  admitted: { tone: 'good', icon: 'checkmark-circle' },
+  checked_in: { tone: 'caution', icon: 'time' },
+  cancelled: { tone: 'bad', icon: 'ban' },
+  replaced: { tone: 'bad', icon: 'swap-horizontal' },
+  other_event: { tone: 'bad', icon: 'calendar' },
+  unknown: { tone: 'bad', icon: 'close-circle' },
+  no_ticket: { tone: 'bad', icon: 'qr-code' },
+  not_listed: { tone: 'bad', icon: 'list-circle' },
+  unchecked: { tone: 'neutral', icon: 'help-circle' },
+  trusted: { tone: 'neutral', icon: 'hourglass' },
+  trusted_before: { tone: 'caution', icon: 'hourglass' },
+  owed: { tone: 'good', icon: 'gift' },
+  handed_out: { tone: 'good', icon: 'checkmark-circle' },
+  all_given: { tone: 'caution', icon: 'checkmark-done' },
+  no_items: { tone: 'caution', icon: 'remove-circle' },
+  refused: { tone: 'bad', icon: 'hand-left' },
+  not_saved: { tone: 'bad', icon: 'warning' },
+};

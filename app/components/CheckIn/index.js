@@ -1,0 +1,2 @@
+export { default as Door } from './Door';
+export { default as Invitation } from './Invitation';

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { api } from '../services/api';
+
+/** Accepts the staff invitation in the door's link, then drops it from there. */
+export function useDoorInvitation(invitationId) {
+  const navigation = useNavigation();
+  const skip = useCallback(
+    () => navigation.setParams({ invitation: undefined }),
+    [navigation],
+  );
+  const { mutate: accept, error } = useMutation({
+    mutationFn: () =>
+      api.post(`/staff/${encodeURIComponent(invitationId)}/accept`),
+    onSuccess: skip,
+    // The screen shows the error; this keeps it out of a toast as well.
+    onError() {},
+  });
+  useEffect(() => accept(), [accept, invitationId]);
+  return { error, accept, skip };
+}
