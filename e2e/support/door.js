@@ -1,0 +1,187 @@
+import assert from 'node:assert/strict';
+import { after, before } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  seedEvent,
+  seedStaff,
+  seedTickets,
+} from '../../server/testing/seed.js';
+import { startServer } from '../../server/testing/server.js';
+import { attachCamera, soundsPlayed } from './camera.js';
+import { openLink } from './link.js';
+import { launchBrowser, newPhone } from './phone.js';
+
+const PATIENCE_MS = 45_000;
+
+/** Waits until `read()` gives `expected`. */
+export async function eventually(read, expected) {
+  const end = Date.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      return assert.deepEqual(await read(), expected);
+    } catch (error) {
+      if (Date.now() > end) throw error;
+      await sleep(50);
+    }
+  }
+}
+
+/** What staff do on a page that shows the Check-in screen. */
+export function staffAt(page, { link, camera }) {
+  page.setDefaultTimeout(PATIENCE_MS);
+  const card = page.getByRole('region', { name: 'Ticket' });
+  const button = name => page.getByRole('button', { name, exact: true });
+  const phone = {
+    page,
+    link,
+    camera,
+    card,
+    button,
+    tap: name => button(name).tap(),
+    sees: text => page.getByText(text, { exact: true }).first().waitFor(),
+    /** Waits for a card with this headline, and for this holder if given. */
+    async reads(headline, holder) {
+      await card
+        .filter({ hasText: holder?.holderName ?? '' })
+        .getByRole('heading', { name: headline, exact: true })
+        .waitFor();
+    },
+    /** The colour behind the headline, as `#RRGGBB`. */
+    async colour() {
+      const rgb = await card
+        .getByRole('alert')
+        .evaluate(top => getComputedStyle(top).backgroundColor);
+      const bytes = Buffer.from(rgb.match(/\d+/g).map(Number));
+      return `#${bytes.toString('hex').toUpperCase()}`;
+    },
+    item: name => card.getByRole('checkbox', { name }),
+    sounds: () => soundsPlayed(page),
+    hears: sound => eventually(async () => (await phone.sounds()).at(-1), sound),
+    /** Takes the code out of view for a second. */
+    async takeAway() {
+      await camera.hide();
+      await sleep(1000);
+    },
+    /** As a keyboard-type scanner sends a code. */
+    async type(text, end = 'Enter') {
+      await page.keyboard.type(text);
+      await page.keyboard.press(end);
+    },
+    async checkIn(ticket) {
+      await camera.show(ticket.code);
+      await phone.reads('Valid ticket', ticket);
+      await phone.tap('Check in');
+      await phone.reads('Checked in', ticket);
+    },
+    setMode: name => page.getByRole('radio', { name }).tap(),
+    hasList: () => page.getByText(/^List: (just now|.* ago)$/).waitFor(),
+    async goOffline() {
+      link.cut();
+      await page.context().setOffline(true);
+      await phone.sees('Offline');
+    },
+    async goOnline() {
+      link.mend();
+      await page.context().setOffline(false);
+    },
+  };
+  return phone;
+}
+
+/**
+ * Gives a test file one server and one browser. `newDoor(t)` then makes an event
+ * with an organizer, and the means to sell its tickets and to staff its door.
+ */
+export function doorTests() {
+  let server;
+  let sharedBrowser;
+  before(async () => {
+    [server, sharedBrowser] = await Promise.all([
+      startServer(),
+      launchBrowser(),
+    ]);
+  });
+  after(() => Promise.all([sharedBrowser.close(), server.close()]));
+
+  return async function newDoor(t, fields) {
+    const organizer = await server.newUser({
+      displayName: 'Olga',
+      isOrganizer: true,
+    });
+    const event = await seedEvent(server, organizer.user.id, fields);
+    const door = {
+      server,
+      organizer,
+      event,
+      path: `/app/doors/${event.id}`,
+      /** `level` is `plain` or `vip`; an attendee may be just a name. */
+      sell: (level, attendees, order) =>
+        seedTickets(
+          server.services,
+          event[level],
+          attendees.map(name => (name.name ? name : { name })),
+          order,
+        ),
+      async hire(displayName) {
+        const staff = await server.newUser({ displayName });
+        const role = await seedStaff(server, event.id, staff.user);
+        return { ...staff, role };
+      },
+      /** A signed-in phone that has opened nothing yet. */
+      async phoneOf(as, options = {}) {
+        const { browser = sharedBrowser, ownCamera, ...context } = options;
+        const page = await newPhone(t, browser, { as, ...context });
+        const link = await openLink(t, server.url);
+        const camera = ownCamera ? null : await attachCamera(page.context());
+        return staffAt(page, { link, camera });
+      },
+      /** A phone at the door with its list: a user's, or new staff's by name. */
+      async open(who = 'Sam', options = {}) {
+        const as = who.token ? who : await door.hire(who);
+        const phone = await door.phoneOf(as, options);
+        await phone.page.goto(phone.link.url + door.path);
+        await phone.hasList();
+        return phone;
+      },
+      /** Waits for these counts in the organizer's summary. */
+      counts: expected =>
+        eventually(async () => {
+          const { body } = await organizer.get(`/events/${event.id}/door`);
+          const given = ({ id }) =>
+            body.promoItems.find(item => item.id === id).given;
+          const all = {
+            ...body,
+            shirts: given(event.shirt),
+            drinks: given(event.drink),
+          };
+          return Object.fromEntries(
+            Object.keys(expected).map(name => [name, all[name]]),
+          );
+        }, expected),
+      statusOf: async ({ id }) =>
+        (
+          await server.db
+            .selectFrom('tickets')
+            .select('status')
+            .where('id', '=', id)
+            .executeTakeFirstOrThrow()
+        ).status,
+      storedActions: () =>
+        server.db
+          .selectFrom('doorActions')
+          .select(['kind', 'flag'])
+          .where('eventId', '=', event.id)
+          .orderBy('at')
+          .execute(),
+    };
+    return door;
+  };
+}
+
+/** The theme's colours for verdicts. */
+export const [GREEN, AMBER, RED, GREY] = [
+  '#0B7A35',
+  '#FFC42E',
+  '#C01010',
+  '#55546A',
+];
