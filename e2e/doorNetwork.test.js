@@ -114,7 +114,7 @@ test('two offline phones admit one ticket and give its one shirt: both show the 
 
   for (const phone of phones) {
     await phone.tap('Recent, 2 flagged');
-    await phone.sees('Second entry');
+    await phone.sees('Entered twice');
     await phone.sees('Over the limit');
     await phone.tap('Close');
     await phone.button('Recent').waitFor();
@@ -122,8 +122,8 @@ test('two offline phones admit one ticket and give its one shirt: both show the 
   await door.counts({ checkedIn: 1, shirts: 2, flagged: 2 });
   const { page, tap } = await door.open(door.organizer);
   await tap('Door overview');
-  await page.getByText(/second entry/i).waitFor();
-  await page.getByText(/over the limit/i).waitFor();
+  await page.getByText('Entered twice').waitFor();
+  await page.getByText('Over the limit').waitFor();
 });
 
 test('a ticket still in the outbox is scanned again just as the network returns: amber', async t => {

@@ -34,7 +34,7 @@ test('a queue of valid, unknown, valid: all three are settled', async t => {
     [null, 'unknown', null],
   );
   await phone.tap('Recent, 1 flagged');
-  await phone.sees('No such ticket');
+  await phone.sees('Not a valid ticket');
 });
 
 test("a poster's QR between two tickets: the second ticket still scans", async t => {

@@ -53,13 +53,13 @@ export function useVisit({ door, mode, blocked }) {
       frozen: card,
       owed: visit.owed || owesItems(card),
     });
-    const { confirmed, reason } = await action();
+    const { confirmed, reason, partly } = await action();
     running.current = null;
     signal(confirmed ? 'confirmed' : 'refused');
     change({
       frozen: null,
-      refusal: confirmed ? null : { reason, subject },
-      ...(admits && { admitted: confirmed }),
+      refusal: confirmed ? null : { reason, subject, partly },
+      ...(admits && { admitted: confirmed || partly }),
     });
   }
 

@@ -12,7 +12,8 @@
  * @property {boolean} [owed] items were owed when they did
  * @property {boolean} [admitted] its check-in was confirmed during this visit
  * @property {object} [frozen] the card as it was, while an action has no answer
- * @property {{ reason: string, subject?: string }} [refusal] the last action's
+ * @property {{ reason: string, subject?: string, partly?: boolean }} [refusal]
+ *   the last action's; `partly` if the check-in stands and only items failed
  */
 
 export const isGood = card => ['valid', 'checked_in'].includes(card.verdict);

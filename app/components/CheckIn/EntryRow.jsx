@@ -42,7 +42,7 @@ export default function EntryRow({ entry, checkIn, busy, onUndo, onOpen }) {
           </Text>
           {Boolean(flag) && !undone && (
             <Text className="text-sm font-bold text-danger">
-              {t(`flags.${flag}`)}
+              {t(`overview:flags.reasons.${flag}`)}
             </Text>
           )}
           <Text className="text-sm text-muted">{words.when(action.at)}</Text>

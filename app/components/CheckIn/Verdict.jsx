@@ -21,6 +21,7 @@ function detailOf({ headline, card, refusal }, status, words) {
   switch (headline) {
     case 'refused':
     case 'not_saved':
+      if (refusal.partly) return t('details.partly');
       return [refusal.subject, words.why(refusal.reason)]
         .filter(Boolean)
         .join(': ');
