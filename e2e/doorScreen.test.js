@@ -132,7 +132,9 @@ test('with the camera denied, staff are told how to allow it, and work by search
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.tap('Picture');
   const buffer = await qrPicture(ben.code);
-  await (await chooser).setFiles({ name: 'a.png', mimeType: 'image/png', buffer });
+  await (
+    await chooser
+  ).setFiles({ name: 'a.png', mimeType: 'image/png', buffer });
   await phone.reads('Valid ticket', ben);
 });
 
@@ -178,7 +180,9 @@ test("an invitation's link leads to the door with its list, until the person is 
   );
   const follow = async user => {
     const phone = await door.phoneOf(user);
-    await phone.page.goto(`${phone.link.url}${door.path}?invitation=${role.id}`);
+    await phone.page.goto(
+      `${phone.link.url}${door.path}?invitation=${role.id}`,
+    );
     return phone;
   };
 

@@ -1,12 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { readTicketCode } from '../../rules/ticketCode';
 import { signal } from '../services/signals';
-import {
-  headlineOf,
-  isExpressEntry,
-  owesItems,
-  staysUp,
-} from '../utils/visit';
+import { headlineOf, isExpressEntry, owesItems, staysUp } from '../utils/visit';
 
 // A headline that is not a verdict sounds like the verdict that it resembles.
 const SOUNDS_LIKE = {

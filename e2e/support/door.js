@@ -56,7 +56,8 @@ export function staffAt(page, { link, camera }) {
     },
     item: name => card.getByRole('checkbox', { name }),
     sounds: () => soundsPlayed(page),
-    hears: sound => eventually(async () => (await phone.sounds()).at(-1), sound),
+    hears: sound =>
+      eventually(async () => (await phone.sounds()).at(-1), sound),
     /** Takes the code out of view for a second. */
     async takeAway() {
       await camera.hide();

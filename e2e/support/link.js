@@ -28,7 +28,9 @@ export async function openLink(t, serverUrl) {
     if (!isUp || !carriesPushes) return socket.destroy();
     const onward = connect(port, host);
     const lines = Object.entries(request.headers).map(pair => pair.join(': '));
-    onward.write([`GET ${request.url} HTTP/1.1`, ...lines, '\r\n'].join('\r\n'));
+    onward.write(
+      [`GET ${request.url} HTTP/1.1`, ...lines, '\r\n'].join('\r\n'),
+    );
     for (const [from, to] of [
       [socket, onward],
       [onward, socket],

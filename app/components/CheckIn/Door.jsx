@@ -1,7 +1,6 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { useCheckIn } from '../../hooks/useCheckIn';
 import { useStayAwake } from '../../hooks/useStayAwake';
@@ -48,7 +47,7 @@ export default function Door({ eventId }) {
   const hasCamera = camera.state === 'granted';
   return (
     <View className="flex-1 bg-night">
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <StatusBar barStyle="light-content" />}
       {isFocused && hasCamera && (
         <Camera onCode={checkIn.scan} torch={torch} paused={checkIn.paused} />
       )}
