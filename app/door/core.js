@@ -19,6 +19,7 @@ export function createCore(ports, eventId, onChange) {
   const core = { eventId, keys, saver, onChange };
   let shelf = null;
   let loading = null;
+  let leaving = null;
   let follower = null;
   let isRemoved = false;
 
@@ -28,11 +29,19 @@ export function createCore(ports, eventId, onChange) {
     onChange();
   }
 
+  function putAway(last) {
+    const saved = last.save().then(() => {
+      last.close();
+      if (leaving?.shelf === last) leaving = null;
+    });
+    leaving = { shelf: last, saved };
+  }
+
   async function loadList() {
     const next = createShelf(ports, core);
     loading = next;
     try {
-      await core.loaded;
+      await Promise.all([core.loaded, leaving?.saved]);
       // An erasure that is still deferred must not be read past.
       await saver.write();
       await next.load();
@@ -53,6 +62,7 @@ export function createCore(ports, eventId, onChange) {
     isRemoved: () => isRemoved,
 
     eraseList() {
+      leaving?.shelf.close();
       saver.deferClear(keys.head);
       saver.deferClear(keys.chunks);
       if (shelf || loading) {
@@ -93,7 +103,7 @@ export function createCore(ports, eventId, onChange) {
     async sync() {
       await core.loaded;
       const { courier } = core;
-      const check = follower ? follower.poll : courier.checkForRestore;
+      const check = follower ? follower.poll : courier.touchBase;
       await Promise.all([courier.send(), check()]);
     },
     open: loadList,
@@ -101,9 +111,9 @@ export function createCore(ports, eventId, onChange) {
       follower?.stop();
       follower = null;
       loading = null;
-      const closing = shelf;
+      if (shelf) putAway(shelf);
       shelf = null;
-      return closing?.save().then(closing.close);
+      onChange();
     },
   });
   core.outbox = createOutbox(ports, core);

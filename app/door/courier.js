@@ -3,6 +3,9 @@ import { createRepeater } from './repeater.js';
 const MAX_BATCH = 200;
 // These may be the fault of one action in the batch.
 const BATCH_FAULTS = [400, 413, 422, 500];
+const TURNED_AWAY = [401, 403, 404];
+const RETRY_TURNED_AWAY_MS = 30_000;
+const NO_CODE_HASH = '0'.repeat(32);
 
 /** Carries actions to the server: the backlog in batches, live ones at once. */
 export function createCourier(ports, parts) {
@@ -51,29 +54,29 @@ export function createCourier(ports, parts) {
 
   const backlog = createRepeater(ports, async () => {
     if (outbox.countWaiting() === 0) return undefined;
-    await tabs.oneAtATime(`${user.id}/${eventId}`, sendBatch);
-    return 0;
-  });
-
-  // With no list to poll, any lookup will do to have the marks checked.
-  const restoreCheck = createRepeater(ports, async () => {
-    const [codeHash] = outbox.hashes();
-    if (!codeHash) return;
     try {
-      await link.call(
-        marks => network.lookup(eventId, codeHash, marks),
-        () => saver.write(),
-        { checksMarks: true },
-      );
+      await tabs.oneAtATime(`${user.id}/${eventId}`, sendBatch);
+      return 0;
     } catch (error) {
-      if (![403, 404].includes(error.status)) throw error;
+      if (TURNED_AWAY.includes(error.status)) return RETRY_TURNED_AWAY_MS;
+      throw error;
     }
   });
+
+  // With no list to poll, any lookup tells of a restore or of being removed.
+  const touchBase = () =>
+    link
+      .call(
+        marks => network.lookup(eventId, NO_CODE_HASH, marks),
+        () => saver.write(),
+        { checksMarks: true },
+      )
+      .catch(() => {});
 
   return {
     send: backlog.run,
     nudge: backlog.nudge,
-    checkForRestore: restoreCheck.run,
+    touchBase,
     /** Asks live, behind the entries of the same ticket that still wait. */
     ask(live, entriesOfTicket) {
       const ahead = entriesOfTicket.filter(({ action }) =>
@@ -81,9 +84,6 @@ export function createCourier(ports, parts) {
       );
       return post(ahead.slice(-MAX_BATCH), live);
     },
-    stop() {
-      backlog.stop();
-      restoreCheck.stop();
-    },
+    stop: backlog.stop,
   };
 }

@@ -1,5 +1,11 @@
 import { createDoor } from './door.js';
-import { DEVICE_KEY, doorKeys, headsOf, outboxesOf } from './keys.js';
+import {
+  ALL_HEADS,
+  DEVICE_KEY,
+  doorKeys,
+  headsOf,
+  outboxesOf,
+} from './keys.js';
 import { readEach, readValue } from './reading.js';
 
 const DAY_MS = 86_400_000;
@@ -42,15 +48,15 @@ export async function openDoors(given) {
 
   async function readAll(prefix) {
     const found = [];
-    await readEach(ports, prefix, 100, (value, eventId) =>
-      found.push({ eventId, value }),
+    await readEach(ports, prefix, 100, (value, name) =>
+      found.push({ name, value }),
     );
     return found;
   }
 
   async function withOutboxes() {
     const found = await readAll(outboxesOf(user.id));
-    const cores = found.map(({ eventId }) => doorAt(eventId).core);
+    const cores = found.map(({ name }) => doorAt(name).core);
     await Promise.all(cores.map(core => core.loaded));
     return cores;
   }
@@ -70,9 +76,16 @@ export async function openDoors(given) {
   }
 
   async function eraseExpired() {
-    for (const { eventId, value } of await readAll(headsOf(user.id))) {
-      const { core, users } = doorAt(eventId);
-      if (hasExpired(value) && users === 0) await core.eraseList();
+    for (const { name, value } of await readAll(ALL_HEADS)) {
+      const [userId, eventId] = name.split('/');
+      if (userId === user.id) {
+        const { core, users } = doorAt(eventId);
+        if (hasExpired(value) && users === 0) await core.eraseList();
+      } else if (hasExpired(value)) {
+        // Their session ended with no sign-out, and they never came back.
+        const { head, chunks } = doorKeys(userId, eventId);
+        await store.write({ clear: [head, chunks] });
+      }
     }
     for (const core of (await withOutboxes()).filter(isSpent)) {
       const { entries, hasOutbox, seenFlags } = doorKeys(user.id, core.eventId);
@@ -123,7 +136,7 @@ export async function openDoors(given) {
     },
     async eraseLists() {
       const heads = await readAll(headsOf(user.id));
-      heads.forEach(({ eventId }) => doorAt(eventId));
+      heads.forEach(({ name }) => doorAt(name));
       const outcomes = [...doors.values()].map(({ core }) => {
         core.close();
         return core.eraseList();

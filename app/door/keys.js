@@ -1,6 +1,7 @@
 // Where things live in the store. docs/sync.md describes each value.
 export const DEVICE_KEY = 'device';
-export const headsOf = userId => `heads/${userId}/`;
+export const ALL_HEADS = 'heads/';
+export const headsOf = userId => `${ALL_HEADS}${userId}/`;
 export const outboxesOf = userId => `outboxes/${userId}/`;
 
 export const doorKeys = (userId, eventId) => ({

@@ -7,10 +7,12 @@ const isSilence = ({ status }) => !status || status >= 500;
 export function createLink({ clock }, parts) {
   const { marks, serverClock, onChange, onRestore, onRemoved } = parts;
   let restores = 0;
+  let contacts = 0;
 
   const link = {
     isOnline: true,
     noteReach(isOnline) {
+      if (isOnline) contacts += 1;
       if (link.isOnline === isOnline) return;
       link.isOnline = isOnline;
       onChange();
@@ -25,13 +27,16 @@ export function createLink({ clock }, parts) {
       const sent = checksMarks ? marks.toCheck() : [];
       const sentAt = clock.now();
       const restoresBefore = restores;
+      const contactsBefore = contacts;
       let answer;
       try {
         answer = await request(sent);
         // A venue's Wi-Fi may answer with its own sign-in page.
         if (!answer?.serverTime) throw new Error('Not the server’s answer.');
       } catch (error) {
-        link.noteReach(!isSilence(error));
+        if (!isSilence(error)) link.noteReach(true);
+        // One lost request says nothing once later ones were answered.
+        else if (contacts === contactsBefore) link.noteReach(false);
         if (error.word === 'cursor_gone' && restores === restoresBefore) {
           restores += 1;
           onRestore();

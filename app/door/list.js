@@ -18,8 +18,9 @@ export const hasSameHolder = (a, b) =>
   a.holderName === b.holderName && a.holderEmail === b.holderEmail;
 
 /**
- * An event's tickets in memory. A record is `{ row, key, chunk, tally }`: the
- * search key, the stored chunk that holds it, and its part in the headcount.
+ * An event's tickets in memory. A record is a `row` with its search `key`, the
+ * stored `chunk` that holds it, the chunks with older `traces` of it, and its
+ * `tally` in the headcount.
  */
 export function createList() {
   const records = [];
@@ -62,7 +63,14 @@ export function createList() {
         record.key = key;
       } else {
         const previousInOrder = byOrder.get(row.registrationId);
-        record = { row, key, previousInOrder, chunk: null, tally: null };
+        record = {
+          row,
+          key,
+          previousInOrder,
+          chunk: null,
+          traces: null,
+          tally: null,
+        };
         records.push(record);
         byId.set(row.id, record);
         byOrder.set(row.registrationId, record);

@@ -35,8 +35,16 @@ export function createListStore(ports, parts, list) {
     chunks.add(chunk);
     return chunk;
   }
+  function leaveTrace(record, chunk) {
+    record.traces = [...(record.traces ?? []), chunk].filter(one =>
+      chunks.has(one),
+    );
+  }
   function move(record, chunk) {
-    record.chunk?.records.delete(record);
+    if (record.chunk) {
+      record.chunk.records.delete(record);
+      leaveTrace(record, record.chunk);
+    }
     record.chunk = chunk;
     chunk.records.add(record);
   }
@@ -116,7 +124,7 @@ export function createListStore(ports, parts, list) {
         if (record) {
           move(record, chunk);
           onRecord(record);
-        }
+        } else leaveTrace(list.withId(pair[0].id), chunk);
       }
     });
   }
@@ -141,7 +149,7 @@ export function createListStore(ports, parts, list) {
       unsaved.add(record);
       // A holder who left, or erased their account, leaves no old copy.
       if (record.chunk && !hasSameHolder(rowBefore, record.row)) {
-        evict(record.chunk);
+        [record.chunk, ...(record.traces ?? [])].forEach(evict);
       }
     },
     save: saving.run,

@@ -1,10 +1,10 @@
-import Database from 'better-sqlite3';
+const Database = require('better-sqlite3');
 
 /**
  * The part of expo-sqlite's API that the door uses, on a real SQLite. A name
  * that is an absolute path is a file; any other is kept in memory.
  */
-export async function openDatabaseAsync(name) {
+async function openDatabaseAsync(name) {
   const db = new Database(name.startsWith('/') ? name : ':memory:');
   const query =
     method =>
@@ -20,3 +20,5 @@ export async function openDatabaseAsync(name) {
     isInTransactionAsync: async () => db.inTransaction,
   };
 }
+
+module.exports = { openDatabaseAsync };

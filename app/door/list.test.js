@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openScene } from '../../e2e/simulation/scene.js';
+
+const crowd = (count, name = 'Guest') =>
+  Array.from({ length: count }, (_, at) => `${name} ${at}`);
+
+test('search forgives case, accents, word order and script', async t => {
+  const guests = [
+    'Ada Müller',
+    'Søren Kay',
+    'Liam O’Brien',
+    '李明',
+    'Мария Иванова',
+  ];
+  const { openDoor, turn, doorOf } = await openScene(t, { guests });
+  const { phone } = await openDoor();
+  await turn(phone, 'offline');
+  const door = await doorOf(phone.restart());
+  const found = text => door.search(text).map(hit => hit.ticket.holderName);
+  const typed = [' MULLER ada', 'soren', 'obrien', '李明', 'иванова'];
+  assert.deepEqual(
+    typed.map(found),
+    guests.map(name => [name]),
+  );
+  assert.deepEqual(found('guest1@example.com'), ['Søren Kay']);
+  assert.deepEqual(['a', '', '!!', 'nobody'].flatMap(found), []);
+});
+
+test('a whole word is not crowded out by longer names', async t => {
+  const guests = [...crowd(60, 'Joanna'), ...crowd(60, 'Annabel'), 'Ann Zu'];
+  const { door } = await (await openScene(t, { guests })).openDoor();
+  const names = door.search('ann').map(hit => hit.ticket.holderName);
+  assert.deepEqual([names.length, names[0]], [50, 'Ann Zu']);
+  assert.match(names[49], /^Annabel/);
+});
+
+test('a card has the door’s answers and the rest of the order', async t => {
+  const { openDoor, ticket, tickets } = await openScene(t);
+  const { door } = await openDoor();
+  const card = door.card(door.scan(` ${ticket.code.toLowerCase()}\r\n`));
+  assert.deepEqual(card.doorAnswers, [{ label: 'Shirt size', value: 'M' }]);
+  assert.deepEqual([card.level.name, card.unpaid], ['VIP', false]);
+  assert.deepEqual(
+    card.orderMates.map(({ ref }) => ref),
+    [door.refOf(tickets[1].id)],
+  );
+});
+
+test('the stored list stays small as every ticket changes, a few rows at a time', async t => {
+  const scene = await openScene(t, { guests: crowd(600) });
+  const { door, phone, tab } = await scene.openDoor();
+  let written = 0;
+  const rowsIn = pairs =>
+    pairs
+      .filter(([key, text]) => key.startsWith('chunks/') && text)
+      .reduce((sum, [, text]) => sum + JSON.parse(text).length, 0);
+  tab.onWrite = ({ changes }) => {
+    written += rowsIn(changes);
+  };
+  for (const [at, { id }] of scene.tickets.entries()) {
+    await scene.until(door.checkIn(door.refOf(id)));
+    if (at === 9) assert.ok(written <= 20, `10 scans wrote ${written} rows.`);
+  }
+  await scene.pass(2000);
+  const chunks = await scene.storeOf(phone, 'chunks/');
+  assert.ok(rowsIn(chunks) <= 1200 && chunks.length <= 25);
+  assert.ok((await scene.storeOf(phone, 'marks/')).length <= 50);
+
+  phone.weather = 'offline';
+  const { headcount } = (await scene.doorOf(phone.restart())).status();
+  assert.deepEqual(headcount, { checkedIn: 600, tickets: 600 });
+});
+
+test('the store holds no code, and no trace of a former holder', async t => {
+  const scene = await openScene(t);
+  const { ticket, until, pass } = scene;
+  const { door, phone } = await scene.openDoor();
+  await until(door.handOut(door.scan(ticket.code), scene.event.drink.id, 1));
+  await pass(2000);
+  const everything = async () => JSON.stringify(await scene.storeOf(phone));
+  assert.match(await everything(), /Müller/);
+  assert.ok(!(await everything()).includes(ticket.code));
+  await scene.venue.transfer(ticket);
+  await pass(2000);
+  assert.doesNotMatch(await everything(), /Müller/);
+});

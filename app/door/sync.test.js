@@ -1,0 +1,201 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openScene } from '../../e2e/simulation/scene.js';
+
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+
+async function oneDoor(t, settings) {
+  const scene = await openScene(t);
+  const opened = await scene.openDoor(settings);
+  const checkIn = (ticket, door = opened.door) =>
+    scene.until(door.checkIn(door.scan(ticket.code)));
+  return { ...scene, ...opened, checkIn };
+}
+
+test('a download that broke off is grey for the rest, and resumes', async t => {
+  const { addPhone, pass, turn, doorOf, tickets } = await openScene(t);
+  const phone = addPhone({ pageSize: 2 });
+  const tab = phone.openTab();
+  while (!tab.door?.status().loaded) await pass(1);
+  await turn(phone, 'offline');
+  const door = await doorOf(phone.restart());
+  const { loaded, total, listComplete } = door.status();
+  assert.deepEqual([loaded, total, listComplete], [2, 6, false]);
+  const verdicts = () =>
+    [0, 5].map(at => door.card(door.scan(tickets[at].code)).verdict);
+  assert.deepEqual(verdicts(), ['valid', 'unchecked']);
+
+  phone.requests.length = 0;
+  await turn(phone, 'good');
+  assert.match(
+    phone.requests.find(({ url }) => url.includes('codes?')).url,
+    /cursor=2\./,
+  );
+  assert.deepEqual(verdicts(), ['valid', 'valid']);
+});
+
+test('a change is pushed to another door between its polls', async t => {
+  const { checkIn, ticket, openDoor, tia, pass } = await oneDoor(t);
+  const other = await openDoor({ user: tia });
+  other.phone.requests.length = 0;
+  await checkIn(ticket);
+  await pass(300);
+  assert.deepEqual(other.door.status().headcount, { checkedIn: 1, tickets: 6 });
+  assert.deepEqual(other.phone.requests, []);
+});
+
+test('the outbox outlives a sign-out, counts for the next user, and goes as its own', async t => {
+  const scene = await oneDoor(t);
+  const { phone, tab, ticket, sam, tia, until, storeOf, doorOf } = scene;
+  await scene.turn(phone, 'offline');
+  await scene.checkIn(ticket);
+  assert.equal(await until(tab.doors.countWaiting()), 1);
+  await until(tab.doors.eraseLists());
+  assert.doesNotMatch(JSON.stringify(await storeOf(phone)), /Müller|guest0/);
+
+  phone.weather = 'good';
+  const door = await doorOf(phone.restart(tia));
+  assert.equal(door.card(door.scan(ticket.code)).verdict, 'checked_in');
+  assert.deepEqual(await scene.stored(), []);
+
+  const back = phone.restart(sam);
+  back.enter = () => {};
+  await doorOf(back);
+  assert.deepEqual(
+    (await scene.stored()).map(one => one.byUserId),
+    [sam.id],
+  );
+});
+
+test('removed staff lose the list, and their outbox still arrives', async t => {
+  const { phone, door, venue, olga, ticket, turn, checkIn, ...scene } =
+    await oneDoor(t);
+  await turn(phone, 'offline');
+  await checkIn(ticket);
+  await venue.request(olga, 'DELETE', `/staff/${venue.roles[0].id}`);
+  await turn(phone, 'good');
+  const { removed, loaded, waiting } = door.status();
+  assert.deepEqual([removed, loaded, waiting], [true, 0, 0]);
+  assert.deepEqual(await scene.storeOf(phone, 'chunks/'), []);
+  assert.equal((await scene.stored())[0].void, 'staff_removed');
+  assert.equal((await checkIn(ticket)).reason, 'staff_removed');
+});
+
+test('a closed door’s list is erased when its user is removed', async t => {
+  const { phone, tab, venue, olga, turn, storeOf } = await oneDoor(t);
+  tab.leave();
+  await venue.request(olga, 'DELETE', `/staff/${venue.roles[0].id}`);
+  await turn(phone, 'good');
+  assert.deepEqual(await storeOf(phone, 'chunks/'), []);
+});
+
+test('a network’s own sign-in page or refusal erases nothing', async t => {
+  const { phone, door, turn, checkIn, ticket } = await oneDoor(t, {
+    hasSocket: false,
+  });
+  for (const status of [403, 200]) {
+    phone.intercept = () => ({ status, body: '<html>' });
+    await turn(phone, 'good');
+    assert.equal(door.status().loaded, 6);
+  }
+  await checkIn(ticket);
+  assert.deepEqual([door.status().online, door.status().waiting], [false, 1]);
+});
+
+for (const user of ['sam', 'tia']) {
+  test(`Sam’s list is erased a week after the event, with ${user} signed in`, async t => {
+    const { phone, storeOf, doorOf, turn, ...scene } = await oneDoor(t);
+    await turn(phone, 'offline');
+    async function chunksAfter(days) {
+      phone.skew = 54 * HOUR_MS + days * DAY_MS;
+      const tab = phone.restart(scene[user]);
+      tab.enter = () => {};
+      await doorOf(tab);
+      return (await storeOf(phone, 'chunks/')).length;
+    }
+    assert.equal(await chunksAfter(6.9), 1);
+    assert.equal(await chunksAfter(7.1), 0);
+  });
+}
+
+for (const isOpen of [true, false]) {
+  test(`a restore gets the actions again, with the door ${isOpen ? 'open' : 'closed'}`, async t => {
+    const { phone, tab, venue, ticket, checkIn, turn, stored } = await oneDoor(
+      t,
+      { hasSocket: false },
+    );
+    await venue.backUp();
+    await checkIn(ticket);
+    if (!isOpen) tab.leave();
+    await venue.restore();
+    assert.equal((await stored()).length, 0);
+    await turn(phone, 'good');
+    assert.equal((await stored()).length, 1);
+  });
+}
+
+test('an action that the server chokes on blocks no other', async t => {
+  const { phone, door, tickets, checkIn, turn, pass, stored } =
+    await oneDoor(t);
+  await turn(phone, 'offline');
+  for (const ticket of tickets) await checkIn(ticket);
+  phone.intercept = body =>
+    body?.actions?.some(({ codeHash }) => codeHash === tickets[0].codeHash)
+      ? { status: 500, body: {} }
+      : null;
+  await turn(phone, 'good');
+  await pass(60_000);
+  assert.deepEqual([(await stored()).length, door.status().waiting], [5, 1]);
+});
+
+test('a wrong clock is corrected, also after a restart offline', async t => {
+  const { phone, time, turn, doorOf } = await oneDoor(t, {
+    skew: -5 * HOUR_MS,
+  });
+  await turn(phone, 'offline');
+  const door = await doorOf(phone.restart());
+  assert.ok(Math.abs(door.now() - time.now()) < 500);
+  phone.skew -= DAY_MS;
+  assert.ok(door.now() >= Date.parse(door.status().syncedAt));
+});
+
+test('a second tab sees the first one’s actions, and loses none of its own', async t => {
+  const { phone, tickets, checkIn, turn, doorOf, pass, stored } =
+    await oneDoor(t);
+  const second = phone.openTab();
+  await doorOf(second);
+  await turn(phone, 'offline');
+  await checkIn(tickets[0], second.door);
+  await pass(10);
+  assert.equal((await checkIn(tickets[0])).reason, 'duplicate');
+  await checkIn(tickets[1]);
+  second.kill();
+  await turn(phone, 'good');
+  assert.equal((await stored()).length, 2);
+});
+
+test('either tab stores the list once the other is gone', async t => {
+  for (const gone of [0, 1]) {
+    await t.test(`tab ${gone}`, async sub => {
+      const { phone, venue, ticket, doorOf, pass } = await oneDoor(sub);
+      await doorOf(phone.openTab());
+      await pass(20_000);
+      phone.tabs[gone].kill();
+      await venue.cancel(ticket);
+      await pass(120_000);
+      phone.weather = 'offline';
+      const door = await doorOf(phone.restart());
+      assert.equal(door.card(door.scan(ticket.code)).verdict, 'cancelled');
+    });
+  }
+});
+
+test('the organizer hears how a phone stands', async t => {
+  const { venue, olga, event } = await oneDoor(t);
+  const { body } = await venue.request(olga, 'GET', `/events/${event.id}/door`);
+  assert.deepEqual(
+    body.devices.map(({ listComplete, waiting }) => [listComplete, waiting]),
+    [[true, 0]],
+  );
+});

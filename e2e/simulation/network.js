@@ -1,0 +1,104 @@
+import { cursorAt } from '../../server/features/door/marks.js';
+
+const TIMEOUT_MS = 15_000;
+const RECONNECT_MS = 2000;
+
+/** Chances of each fault, and the longest delay each way. */
+export const WEATHER = {
+  good: { delay: 200 },
+  flaky: { delay: 900, lost: 0.2, replyLost: 0.2, repeated: 0.2, late: 0.15 },
+  slow: { delay: 200, extra: 5000 },
+  deaf: { delay: 200, replyLost: 1 },
+  offline: { delay: 0, isCut: true },
+};
+
+const failure = fields => Object.assign(new Error(fields.word), fields);
+const queryOf = ({ cursor, marks }) =>
+  new URLSearchParams({
+    ...(cursor && { cursor }),
+    ...(marks.length > 0 && { marks: marks.join(',') }),
+  });
+
+/** The page that a server with a smaller page size would have given. */
+function cutPage(page, size) {
+  if (page.tickets.length <= size) return page;
+  const tickets = page.tickets.slice(0, size);
+  const position = tickets.at(-1).version;
+  const cursor = cursorAt(position, page.mark);
+  return { ...page, tickets, position, cursor, more: true };
+}
+
+/** The engine's network for one tab, through its phone's weather. */
+export function createNetwork({ time, venue, random }, phone, tab) {
+  const weather = () => WEATHER[phone.weather];
+  const happens = fault => random() < (weather()[fault] ?? 0);
+  const delay = () =>
+    1 +
+    (weather().extra ?? 0) +
+    random() * (happens('late') ? 20_000 : weather().delay);
+
+  const call = (method, url, payload) =>
+    new Promise((resolve, reject) => {
+      const fail = word => () => reject(failure({ word }));
+      if (!tab.isAlive) return;
+      phone.requests.push({ method, url, payload });
+      if (weather().isCut) {
+        tab.after(1, fail('no_network'));
+        return;
+      }
+      tab.after(TIMEOUT_MS, fail('timeout'));
+      async function arrive() {
+        const answer =
+          phone.intercept?.(payload) ??
+          (await venue.request(tab.user, method, url, payload));
+        if (happens('replyLost') || weather().isCut) return;
+        tab.after(delay(), () => {
+          if (!answer) fail('no_network')();
+          else if (answer.status < 300) resolve(answer.body);
+          else
+            reject(failure({ status: answer.status, word: answer.body.error }));
+        });
+      }
+      if (happens('repeated')) time.after(delay() * 2, arrive);
+      if (!happens('lost')) time.after(delay(), arrive);
+    });
+
+  function watch(eventId, listener) {
+    let isWanted = true;
+    let drop = null;
+    let lastArrival = 0;
+    // A socket keeps its messages in order, or breaks.
+    function hear(message) {
+      if (message.type === 'close') drop = null;
+      else if (happens('lost') || happens('replyLost') || weather().isCut) {
+        drop?.();
+        return;
+      }
+      lastArrival = Math.max(lastArrival, time.now() + delay());
+      tab.after(lastArrival - time.now(), () => isWanted && listener(message));
+    }
+    async function keepConnected() {
+      if (!isWanted || !tab.isAlive || weather().isCut) drop?.();
+      else if (phone.hasSocket) drop ??= await venue.watch(tab.user, hear);
+      if (isWanted && tab.isAlive) time.after(RECONNECT_MS, keepConnected);
+    }
+    time.after(delay(), keepConnected);
+    return () => {
+      isWanted = false;
+    };
+  }
+
+  return {
+    codes: async (eventId, from) =>
+      cutPage(
+        await call('GET', `/events/${eventId}/codes?${queryOf(from)}`),
+        phone.pageSize,
+      ),
+    lookup: (eventId, codeHash, marks) =>
+      call('GET', `/events/${eventId}/codes/${codeHash}?${queryOf({ marks })}`),
+    send: body => call('POST', '/checkins', body),
+    report: (eventId, deviceId, body) =>
+      call('PUT', `/events/${eventId}/devices/${deviceId}`, body),
+    watch,
+  };
+}

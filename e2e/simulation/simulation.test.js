@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { test } from 'node:test';
+import { Worker } from 'node:worker_threads';
+
+const { env } = process;
+const HISTORIES = Number(env.HISTORIES ?? 200);
+const SEED = Number(env.SEED ?? 1);
+const WORKERS = Number(env.WORKERS ?? 4);
+const PROGRESS_EVERY = 1000;
+
+// Worker n plays its share from seed SEED + n, and a failure names that seed.
+const startWorker = n =>
+  new Worker(new URL('worker.js', import.meta.url), {
+    workerData: {
+      seed: SEED + n,
+      numRuns: Math.ceil((HISTORIES - n) / WORKERS),
+      endOnFailure: !env.SHRINK,
+    },
+  });
+
+test(`the door keeps its promises in ${HISTORIES} histories`, async t => {
+  const totals = { histories: 0 };
+  function add(counts) {
+    totals.histories += 1;
+    for (const [name, count] of Object.entries(counts)) {
+      totals[name] = (totals[name] ?? 0) + count;
+    }
+    if (totals.histories % PROGRESS_EVERY === 0) {
+      process.stderr.write(`${JSON.stringify(totals)}\n`);
+    }
+  }
+  const workers = Array.from({ length: WORKERS }, (_, n) => startWorker(n));
+  t.after(() => workers.forEach(worker => worker.terminate()));
+  await Promise.all(workers.map(one => once(one.on('message', add), 'exit')));
+  t.diagnostic(JSON.stringify(totals));
+  assert.equal(totals.histories, HISTORIES);
+  assert.ok(totals.confirmed > 0, 'The histories did nothing.');
+});

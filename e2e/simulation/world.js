@@ -1,0 +1,35 @@
+import { createPhone } from './phone.js';
+import { seededRandom, startVirtualTime } from './time.js';
+import { openVenue } from './venue.js';
+
+const GUESTS = [
+  'Ada Müller',
+  'Søren Kay',
+  'Liam O’Brien',
+  'Ann Lee',
+  'Anna Leeds',
+  '李明',
+];
+
+/** A server and any number of phones, on virtual time. One at a time. */
+export async function openWorld({ seed = 1, guests = GUESTS } = {}) {
+  const time = startVirtualTime();
+  const venue = await openVenue(guests);
+  const world = {
+    time,
+    venue,
+    random: seededRandom(seed),
+    phones: [],
+    addPhone(settings) {
+      const phone = createPhone(world, { user: venue.people.sam, ...settings });
+      world.phones.push(phone);
+      return phone;
+    },
+    async close() {
+      world.phones.flatMap(phone => phone.tabs).forEach(tab => tab.kill());
+      await venue.close();
+      time.stop();
+    },
+  };
+  return world;
+}
