@@ -1,5 +1,5 @@
-/** An event's door actions, each with the names of what it refers to. */
-export const namedActions = (db, eventId) =>
+/** Door actions, each with the names of what it refers to. */
+export const namedActions = db =>
   db
     .selectFrom('doorActions as action')
     .leftJoin('users as actor', 'actor.id', 'action.byUserId')
@@ -24,5 +24,4 @@ export const namedActions = (db, eventId) =>
       'tickets.holderEmail',
       'levels.name as levelName',
       'promoItems.name as itemName',
-    ])
-    .where('action.eventId', '=', eventId);
+    ]);

@@ -38,9 +38,10 @@ export const listRemovedStaff = (db, eventId) =>
 
 /** Newest first. `checkedIn…` tell of the ticket's check-in that stands. */
 export async function listFlags(db, eventId, { handled, ...page }) {
-  const query = namedActions(db, eventId)
+  const query = namedActions(db)
     .leftJoin('users as admitter', 'admitter.id', 'tickets.checkedInBy')
     .select(['tickets.checkedInAt', 'admitter.displayName as checkedInByName'])
+    .where('action.eventId', '=', eventId)
     .where('action.flag', 'is not', null)
     .where('action.handled', '=', handled);
   const { rows, cursor } = await fetchPage(query, {

@@ -31,12 +31,11 @@ export const LOG_HEADER = Object.keys(COLUMNS);
 
 const outlineAfter = (db, eventId, id) =>
   db
-    .selectFrom('doorActions as action')
-    .leftJoin('users', 'users.id', 'action.byUserId')
-    .select(['action.id', 'at', 'undoes', 'void', 'displayName as byName'])
+    .selectFrom('doorActions')
+    .select(['id', 'at', 'undoes', 'void'])
     .where('eventId', '=', eventId)
-    .where('action.id', '>', id)
-    .orderBy('action.id')
+    .where('id', '>', id)
+    .orderBy('id')
     .limit(SLICE_ACTIONS)
     .execute();
 
@@ -63,14 +62,20 @@ export async function* logPages(db, event) {
 
   const clock = wallClock(event.timezone);
   async function linesOf(ids) {
-    const actions = await namedActions(db, event.id)
-      .select(['action.receivedAt', 'action.undoes', 'action.undone'])
-      .where(isAnyOf(db, 'action.id', ids))
+    const undoIds = ids.flatMap(id => firstUndos.get(id)?.id ?? []);
+    // Asked by event too, PostgreSQL may read all of the event's actions.
+    const actions = await namedActions(db)
+      .select(['action.eventId', 'receivedAt', 'undoes', 'undone'])
+      .where(isAnyOf(db, 'action.id', [...ids, ...undoIds]))
       .execute();
-    const byId = new Map(actions.map(action => [action.id, action]));
+    const byId = new Map(
+      actions
+        .filter(action => action.eventId === event.id)
+        .map(action => [action.id, action]),
+    );
     return ids.map(id => {
       const action = byId.get(id);
-      action.undo = action.undone ? firstUndos.get(id) : undefined;
+      if (action.undone) action.undo = byId.get(firstUndos.get(id)?.id);
       return Object.values(COLUMNS).map(cell => cell(action, clock));
     });
   }

@@ -49,6 +49,21 @@ test('a log of several slices has each action once, oldest first', async () => {
   );
 });
 
+test('an id that another event also has shows nothing of that event', async () => {
+  const doors = [await seedDoor(server), await seedDoor(server)];
+  const { id } = action('checkin', doors[0].ticket);
+  for (const door of doors) {
+    await door.send(action('checkin', door.ticket, { id }));
+  }
+  for (const door of doors) {
+    const log = await logOf(door);
+    assert.deepEqual(
+      log.map(line => line.ticketId),
+      [door.ticket.id],
+    );
+  }
+});
+
 test('a name stays text in a spreadsheet', async () => {
   const door = await seedDoor(server, 0);
   assert.deepEqual(await logOf(door), []);
