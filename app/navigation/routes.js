@@ -19,10 +19,30 @@ export const NAMELESS_ROUTES = [route('Name', 'name', 'titles.name', BARE)];
 
 export const TAB_ROUTES = [
   route('Doors', '', 'titles.doors', { icon: 'scan' }),
+  route('Discover', 'discover', 'titles.discover', { icon: 'search' }),
+  route('MyTickets', 'tickets', 'titles.myTickets', { icon: 'ticket' }),
+  route('Messages', 'messages', 'titles.messages', {
+    icon: 'chatbubble-ellipses',
+  }),
   route('Profile', 'profile', 'titles.profile', { icon: 'person' }),
 ];
 
 export const STACK_ROUTES = [
+  route('Favorites', 'favorites', 'titles.favorites'),
+  route('Event', 'events/:eventId', 'titles.event'),
+  route('Registration', 'events/:eventId/register', 'titles.registration'),
+  route('Ticket', 'tickets/:ticketId', 'titles.ticket'),
+  route('Transfer', 'tickets/:ticketId/transfer', 'titles.transfer'),
+  route('TransferOffer', 'transfers/:transferId', 'titles.transferOffer'),
+  route('Notifications', 'notifications', 'titles.notifications'),
+  route('Conversation', 'groups/:groupId', 'titles.conversation'),
+  route('MyEvents', 'organize', 'titles.myEvents'),
+  route('ManageEvent', 'organize/:eventId', 'titles.manageEvent'),
+  route('EventEditor', 'editor/:eventId?', 'titles.eventEditor'),
+  route('Attendees', 'organize/:eventId/attendees', 'titles.attendees'),
+  route('Staff', 'organize/:eventId/staff', 'titles.staff'),
+  route('Broadcast', 'organize/:eventId/broadcast', 'titles.broadcast'),
+  route('PostNews', 'organize/:eventId/news', 'titles.postNews'),
   route('CheckIn', 'doors/:eventId', 'titles.checkIn', BARE),
   route('DoorOverview', 'doors/:eventId/overview', 'titles.doorOverview'),
 ];
