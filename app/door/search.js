@@ -6,28 +6,26 @@ const MAX_HITS = 50;
 // Keys begin and end with a space. Whole words rank first, then beginnings.
 const RANKS = [word => ` ${word} `, word => ` ${word}`, word => word];
 
-function matching(records, words, limit) {
-  const found = [];
-  const [longest] = words;
-  for (let at = 0; at < records.length && found.length < limit; at += 1) {
-    const { key } = records[at];
-    if (key.includes(longest) && (words.length < 2 || keyMatches(key, words))) {
-      found.push(records[at]);
-    }
-  }
-  return found;
-}
+const byKey = (a, b) => (a.key < b.key ? -1 : 1);
 
+/** One pass, which gives up on a rank once it and those above fill the page. */
 export function searchRecords(records, text) {
   const words = searchWords(text).sort((a, b) => b.length - a.length);
   if (words.join('').length < MIN_LETTERS) return [];
-  const candidates = matching(records, words, Infinity);
-  const hits = new Set();
-  for (const shape of RANKS) {
-    if (hits.size >= MAX_HITS) break;
-    matching(candidates, words.map(shape), MAX_HITS)
-      .sort((a, b) => (a.key < b.key ? -1 : 1))
-      .forEach(record => hits.add(record));
+  const ranks = RANKS.map(shape => ({ words: words.map(shape), hits: [] }));
+  const open = [...ranks];
+  const rankOf = key => open.find(rank => keyMatches(key, rank.words));
+  const isFull = () => open.flatMap(rank => rank.hits).length >= MAX_HITS;
+
+  // With no JIT, a record that cannot match must cost one native call.
+  let [needed] = open.at(-1).words;
+  for (let at = 0; at < records.length && needed; at += 1) {
+    const { key } = records[at];
+    if (key.includes(needed) && keyMatches(key, open.at(-1).words)) {
+      rankOf(key).hits.push(records[at]);
+      while (isFull()) open.pop();
+      needed = open.at(-1)?.words[0];
+    }
   }
-  return [...hits].slice(0, MAX_HITS);
+  return ranks.flatMap(rank => rank.hits.sort(byKey)).slice(0, MAX_HITS);
 }
