@@ -1,4 +1,4 @@
-import { Screen } from '../components/common';
+import { InstallHint, Screen } from '../components/common';
 import { DoorList, Greeting, SampleTickets } from '../components/Doors';
 
 export default function Doors() {
@@ -8,6 +8,7 @@ export default function Doors() {
         header={
           <>
             <Greeting />
+            <InstallHint />
             <SampleTickets />
           </>
         }

@@ -7,9 +7,13 @@ export const BROWSER = {
     process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim(),
   // Every host but this machine is blocked.
   args: [
-    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--host-resolver-rules=MAP foyer.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--no-proxy-server',
   ],
 };
+
+/** A local server's address under a name that the browser does not trust. */
+export const overPlainHttp = url => url.replace('127.0.0.1', 'foyer.test');
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

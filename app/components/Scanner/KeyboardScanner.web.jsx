@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { readTicketCode } from '../../../rules/ticketCode';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { createTypedLine } from './typedLine';
 
@@ -16,34 +15,15 @@ function swallow(event) {
   event.stopPropagation();
 }
 
-function takeOutOf(field, typed) {
-  const end = field.selectionEnd;
-  if (!end || !field.value.slice(0, end).endsWith(typed)) return;
-  field.setRangeText('', end - typed.length, end);
-  field.dispatchEvent(new Event('input', { bubbles: true }));
-}
-
 function listen(onCode) {
   const line = createTypedLine();
   // Enter and Space press a button only for someone who came to it by Tab.
   // After a tap it has the focus too, and a scanner's keys must pass it by.
   let isTabbing = false;
 
-  function onKeyInField(event) {
-    if (isCharacter(event)) line.add(event.key, event.timeStamp);
-    if (!endsLine(event)) return;
-    const typed = line.end(event.timeStamp);
-    if (!readTicketCode(typed)) {
-      isTabbing ||= event.key === 'Tab';
-      return;
-    }
-    swallow(event);
-    isTabbing = false;
-    takeOutOf(event.target, typed);
-    onCode(typed.trim());
-  }
-
-  function onKeyElsewhere(event) {
+  function onKey(event) {
+    // A browser's autofill sends events without a key.
+    if (!event.key || event.target.matches(FIELDS)) return;
     if (isCharacter(event)) {
       if (event.key !== ' ') isTabbing = false;
       if (isTabbing) return;
@@ -59,16 +39,7 @@ function listen(onCode) {
 
   const listening = new AbortController();
   const options = { capture: true, signal: listening.signal };
-  window.addEventListener(
-    'keydown',
-    event => {
-      // A browser's autofill sends events without a key.
-      if (!event.key) return;
-      if (event.target.matches(FIELDS)) onKeyInField(event);
-      else onKeyElsewhere(event);
-    },
-    options,
-  );
+  window.addEventListener('keydown', onKey, options);
   window.addEventListener(
     'pointerdown',
     event => {
