@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { doorTests, eventually } from './support/door.js';
+import { overPlainHttp } from './support/phone.js';
+
+const newDoor = doorTests();
+
+async function doorWithTickets(t) {
+  const door = await newDoor(t);
+  const tickets = await door.sell('plain', ['Ana Ruiz', 'Ben Okafor']);
+  return { door, tickets, phone: await door.open() };
+}
+
+test('a blank QR and 2 KB of text are red, and a ticket beside a poster wins', async t => {
+  const { phone, tickets } = await doorWithTickets(t);
+  await phone.camera.show(' ');
+  await phone.reads('Not a valid ticket');
+  await phone.camera.show('x'.repeat(2048));
+  await eventually(phone.sounds, ['unknown', 'unknown']);
+  await phone.camera.show('https://example.com', tickets[0].code);
+  await phone.reads('Valid ticket', tickets[0]);
+  await eventually(phone.sounds, ['unknown', 'unknown', 'valid']);
+});
+
+test("a scanner's keys pass a focused button by, and a keyboard user's press it", async t => {
+  const { door, phone, tickets } = await doorWithTickets(t);
+  const { keyboard } = phone.page;
+  await phone.type(tickets[0].code);
+  await phone.button('Check in').focus();
+  await keyboard.type(`\n ${tickets[1].code} \n`);
+  await keyboard.press('Control+j');
+  await phone.reads('Valid ticket', tickets[1]);
+  assert.deepEqual(await door.storedActions(), []);
+
+  await keyboard.press('Tab');
+  await phone.button('Check in').focus();
+  await keyboard.press('Enter');
+  await phone.reads('Checked in', tickets[1]);
+  await door.counts({ checkedIn: 1 });
+});
+
+test('typing in the search field stays there, and a code typed into it is scanned', async t => {
+  const { phone, tickets } = await doorWithTickets(t);
+  await phone.tap('Search by name');
+  const field = phone.page.getByLabel('Name or e-mail');
+  await field.pressSequentially('ana ru\n');
+  assert.equal(await field.inputValue(), 'ana ru');
+  assert.deepEqual(await phone.sounds(), []);
+
+  await field.clear();
+  await field.pressSequentially(`${tickets[1].code}\n`);
+  await phone.reads('Valid ticket', tickets[1]);
+});
+
+test('the camera comes back after something else took it', async t => {
+  const { phone, tickets } = await doorWithTickets(t);
+  await phone.page.waitForFunction(
+    () => document.querySelector('video')?.srcObject,
+  );
+  await phone.page.evaluate(() => {
+    const [track] = document.querySelector('video').srcObject.getTracks();
+    track.stop();
+    track.dispatchEvent(new Event('ended'));
+  });
+  await phone.camera.show(tickets[0].code);
+  await phone.reads('Valid ticket', tickets[0]);
+});
+
+test('the torch follows its button, and the screen is kept awake until the door is left', async t => {
+  const door = await newDoor(t);
+  const { page, link, hasList } = await door.phoneOf(door.organizer);
+  await page.addInitScript(() => {
+    const device = { torch: false, awake: false };
+    window.device = device;
+    Object.assign(MediaStreamTrack.prototype, {
+      getCapabilities: () => ({ torch: true }),
+      applyConstraints: async ({ advanced }) =>
+        Object.assign(device, ...advanced),
+    });
+    navigator.wakeLock.request = async () => {
+      device.awake = true;
+      return { release: () => Object.assign(device, { awake: false }) };
+    };
+  });
+  const device = () => page.evaluate(() => window.device);
+  await page.goto(link.url + door.path);
+  await hasList();
+  await page.getByLabel('Torch').tap();
+  await eventually(device, { torch: true, awake: true });
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await eventually(async () => (await device()).awake, false);
+});
+
+test('on plain http, staff are told why there is no camera, and a keyboard-type scanner works', async t => {
+  const door = await newDoor(t);
+  const [ticket] = await door.sell('plain', ['Ana Ruiz']);
+  const phone = await door.phoneOf(door.organizer);
+  await phone.page.goto(overPlainHttp(phone.link.url) + door.path);
+  await phone.sees('The camera needs HTTPS');
+  await phone.hasList();
+  await phone.type(ticket.code);
+  await phone.tap('Check in');
+  await door.counts({ checkedIn: 1 });
+});
+
+test('after one visit, a door opens offline and scans', async t => {
+  const { phone, tickets } = await doorWithTickets(t);
+  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await phone.goOffline();
+  await phone.page.reload();
+  await phone.hasList();
+  await phone.checkIn(tickets[0]);
+  await phone.hears('confirmed');
+});
+
+test("only an iPhone's browser is told to add the app to the Home Screen first", async t => {
+  const door = await newDoor(t);
+  const hints = [];
+  for (const standalone of [false, true, undefined]) {
+    const { page, link } = await door.phoneOf(door.organizer);
+    await page.addInitScript(flag => {
+      navigator.standalone = flag;
+    }, standalone);
+    await page.goto(`${link.url}/app/`);
+    await page.getByText(door.event.title).first().waitFor();
+    hints.push(await page.getByText('Add to Home Screen').count());
+  }
+  assert.deepEqual(hints, [1, 0, 0]);
+});
