@@ -103,6 +103,23 @@ test('on plain http, staff are told why there is no camera, and a keyboard-type 
   await door.counts({ checkedIn: 1 });
 });
 
+test('a decoder whose download failed is fetched again', async t => {
+  const door = await newDoor(t);
+  const [ticket] = await door.sell('plain', ['Ana Ruiz']);
+  const phone = await door.phoneOf(door.organizer, { serviceWorkers: 'block' });
+  const failed = new Set();
+  await phone.page.context().route(/qrWorker|\.wasm/, route => {
+    const url = route.request().url();
+    if (failed.has(url)) return route.continue();
+    failed.add(url);
+    return route.abort();
+  });
+  await phone.page.goto(phone.link.url + door.path);
+  await phone.camera.show(ticket.code);
+  await phone.reads('Valid ticket', ticket);
+  assert.equal(failed.size, 2);
+});
+
 test('after one visit, a door opens offline and scans', async t => {
   const { phone, tickets } = await doorWithTickets(t);
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller);

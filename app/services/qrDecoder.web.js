@@ -2,25 +2,35 @@ import { Asset } from 'expo-asset';
 import decoderFile from 'zxing-wasm/reader/zxing_reader.wasm';
 
 let worker;
+const waiting = new Set();
 
 export function prepareDecoder() {
   if (worker) return;
   worker = new Worker(new URL('./qrWorker.web', window.location.href));
+  // Its script did not arrive. The next frame tries again.
+  worker.onerror = () => {
+    worker.terminate();
+    worker = null;
+    waiting.forEach(settle => settle({ failure: 'The decoder did not load.' }));
+  };
   // Left alone, the decoder would fetch itself from a CDN.
   worker.postMessage({ decoderUrl: Asset.fromModule(decoderFile).uri });
 }
 
 async function decode(source, isStill) {
-  prepareDecoder();
   const bitmap = await createImageBitmap(source);
+  prepareDecoder();
   const { port1: answers, port2: reply } = new MessageChannel();
   worker.postMessage({ bitmap, isStill, reply }, [bitmap, reply]);
   return new Promise((resolve, reject) => {
-    answers.onmessage = ({ data: { texts, failure } }) => {
+    const settle = ({ texts, failure }) => {
+      waiting.delete(settle);
       answers.close();
       if (texts) resolve(texts);
       else reject(new Error(failure));
     };
+    waiting.add(settle);
+    answers.onmessage = ({ data }) => settle(data);
   });
 }
 

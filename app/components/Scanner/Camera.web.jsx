@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useCameraStream } from '../../hooks/useCameraStream.web';
 import { decodeFrame, prepareDecoder } from '../../services/qrDecoder.web';
 
+const RETRY_MS = 500;
 const FILL = { width: '100%', height: '100%', objectFit: 'cover' };
 
 export default function Camera({ torch, onLook }) {
@@ -19,8 +20,12 @@ export default function Camera({ torch, onLook }) {
     async function look() {
       const texts = await decodeFrame(video).catch(() => null);
       if (!isOn) return;
+      if (!texts) {
+        setTimeout(look, RETRY_MS);
+        return;
+      }
       video.requestVideoFrameCallback(look);
-      if (texts) onLook(texts);
+      onLook(texts);
     }
     video.srcObject = stream;
     video.requestVideoFrameCallback(look);
