@@ -1,26 +1,20 @@
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
 import { openDoors } from '../door/doors';
+import { realClock } from '../door/realClock';
 import { store, tabs } from '../door/stores/device';
 import { selectUser } from '../redux/sessionSlice';
 import { doorNetwork } from '../services/door';
 import { newId } from '../utils/ids';
 import { useUser } from './useSession';
 
-const clock = {
-  now: Date.now,
-  after(ms, work) {
-    const timer = setTimeout(work, ms);
-    return () => clearTimeout(timer);
-  },
-};
-
 const engines = new Map();
 
 function startEngine(id, redux) {
   const signedIn = () => selectUser(redux.getState());
   const engine = openDoors({
-    ...{ store, tabs, clock, newId },
+    ...{ store, tabs, newId },
+    clock: realClock,
     user: {
       id,
       get displayName() {

@@ -20,6 +20,7 @@ export function checkStaffsView(attempts, stored, { clocksHeld }) {
     if (isTimed && confirmed)
       assert.ok(actions.length, 'Confirmed, unwritten.');
     for (const action of actions) {
+      assert.ok(attempt.shown.includes(action.id), 'Confirmed, not shown.');
       const copies = stored.filter(({ id }) => id === action.id);
       assert.equal(copies.length, 1, `A confirmed ${action.kind} was lost.`);
       const error = Math.abs(Date.parse(copies[0].at) - time);

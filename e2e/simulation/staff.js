@@ -22,6 +22,7 @@ export function createStaff({ venue, time }) {
   };
 
   function attempt(tab, ref, act, { actions = [], forbidden, isTimed } = {}) {
+    const { door } = tab;
     tab.attempts ??= new Map();
     tab.onWrite ??= overhear(tab);
     if (tab.attempts.has(ref)) return;
@@ -29,6 +30,7 @@ export function createStaff({ venue, time }) {
     attempts.push(made);
     tab.attempts.set(ref, made);
     act().then(outcome => {
+      made.shown = door.card(ref).history.map(({ action }) => action.id);
       Object.assign(made, outcome, { took: time.now() - made.time });
       tab.attempts.delete(ref);
     });
