@@ -24,7 +24,7 @@ export default function CardButtons({ checkIn, actions }) {
     : t('buttons.next');
   const choice = name =>
     name === 'next'
-      ? { label: next, onPress: dismiss, look: 'outlined' }
+      ? { label: next, onPress: dismiss }
       : { label: t(`buttons.${name}`), onPress: actions[name] };
   return (
     <View className="gap-2 p-3">
@@ -48,7 +48,12 @@ export default function CardButtons({ checkIn, actions }) {
             />
           </View>
         )}
-        <Button className="flex-1" busy={visit.busy} {...choice(main)} />
+        <Button
+          className="flex-1"
+          look={main === 'next' && !second ? 'outlined' : 'filled'}
+          busy={visit.busy}
+          {...choice(main)}
+        />
       </View>
     </View>
   );

@@ -56,15 +56,8 @@ export default function Door({ eventId }) {
         enabled={isFocused && panel !== 'search'}
       />
       <DoorHeader door={door} status={status} eventId={eventId} />
-      <View className="w-full max-w-2xl flex-1 self-center">
-        {!panel && (
-          <Viewfinder
-            access={camera}
-            mode={checkIn.mode}
-            covered={Boolean(visit)}
-            paused={checkIn.paused}
-          />
-        )}
+      <View className="w-full max-w-2xl flex-1 justify-end self-center">
+        {!panel && !visit && <Viewfinder access={camera} mode={checkIn.mode} />}
         {!panel && !visit && (
           <Controls
             mode={checkIn.mode}

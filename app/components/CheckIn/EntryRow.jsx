@@ -34,11 +34,16 @@ export default function EntryRow({ entry, checkIn, busy, onUndo, onOpen }) {
           <Icon name={icon} size={20} color={TONES[tone].color} />
         </View>
         <View className="flex-1">
+          {onOpen && (
+            <Text numberOfLines={2} className="text-base font-bold text-ink">
+              {words.whose(entry)}
+            </Text>
+          )}
           <Text
-            numberOfLines={3}
-            className={`text-base font-semibold ${undone ? 'text-muted line-through' : 'text-ink'}`}
+            numberOfLines={2}
+            className={`text-base ${onOpen ? '' : 'font-semibold'} ${undone ? 'text-muted line-through' : 'text-ink'}`}
           >
-            {title}
+            {words.what(entry)}
           </Text>
           {Boolean(flag) && !undone && (
             <Text className="text-sm font-bold text-danger">

@@ -55,6 +55,13 @@ export default function StatusStrip({ door, status }) {
           text={t(waiting ? 'status.waiting' : 'status.allSent', { waiting })}
           warns={waiting > 0 && !online}
         />
+        {status.flagged > 0 && (
+          <Fact
+            warns
+            icon="flag"
+            text={t('status.flagged', { count: status.flagged })}
+          />
+        )}
       </View>
       {!listComplete && (
         <Download label={t('status.download')} loaded={loaded} total={total} />

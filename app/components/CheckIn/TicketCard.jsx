@@ -62,6 +62,8 @@ export default function TicketCard({ eventId, checkIn }) {
   const { card, busy } = visit;
   const actions = useVisitActions({ door, eventId, visit });
   const good = isGood(card);
+  // At full height, a growing history cannot move the checklist under a thumb.
+  const isTall = good && card.items.length > 0 && checkIn.paused;
   const history = card.history.filter(({ action }) => action.kind !== 'undo');
 
   const parts = [
@@ -92,7 +94,9 @@ export default function TicketCard({ eventId, checkIn }) {
         {card.orderMates.map(mate => (
           <TicketRow
             key={mate.ticket.id}
-            {...{ ticket: mate.ticket, verdict: mate.verdict, busy }}
+            ticket={mate.ticket}
+            verdict={mate.verdict}
+            busy={busy}
             onOpen={() => checkIn.open(mate.ref)}
             onCheckIn={mode !== 'items' && (() => actions.checkInMate(mate))}
           />
@@ -115,12 +119,16 @@ export default function TicketCard({ eventId, checkIn }) {
   ].filter(Boolean);
 
   return (
-    <Tray role="region" aria-label={t('card')} className="shrink">
+    <Tray
+      role="region"
+      aria-label={t('card')}
+      className={isTall ? 'flex-1' : 'shrink'}
+    >
       <Verdict checkIn={checkIn} />
       {parts.length > 0 && (
         <ScrollView
           persistentScrollbar
-          className="shrink grow-0 border-b border-line"
+          className="border-b border-line"
           contentContainerClassName="gap-2 p-3"
         >
           {parts}

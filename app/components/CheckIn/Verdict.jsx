@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Text, View } from 'react-native';
 import { useDoorWords } from '../../hooks/useDoorWords';
 import { useTick } from '../../hooks/useTick';
-import { itemsOwed } from '../../utils/visit';
+import { isGood, itemsOwed } from '../../utils/visit';
 import { Icon, TONES } from '../common';
 import { HEADLINES } from './headlines';
 
@@ -88,6 +88,11 @@ export default function Verdict({ checkIn }) {
                 {card.level.name}
               </Text>
             </View>
+          )}
+          {isGood(card) && card.orderMates.length > 0 && (
+            <Text className={`text-base font-semibold ${text}`}>
+              {words.t('moreInOrder', { count: card.orderMates.length })}
+            </Text>
           )}
         </View>
       )}

@@ -8,6 +8,8 @@ import { Scanner } from '../Scanner';
 export const Camera = memo(props => (
   <View className="absolute inset-0">
     <Scanner {...props} />
+    {/* Dimmed, to show that nothing is being scanned. */}
+    {props.paused && <View className="absolute inset-0 bg-black/80" />}
   </View>
 ));
 
@@ -46,18 +48,13 @@ function Caption({ text }) {
   );
 }
 
-/** The room between the header and the controls or the card. */
-export default function Viewfinder({ access, mode, covered, paused }) {
+/** The room between the header and the controls. */
+export default function Viewfinder({ access, mode }) {
   const { t } = useTranslation('door');
-  const hasCamera = access.state === 'granted';
-  if (covered) {
-    // Dimmed while the card stays, to show that nothing is being scanned.
-    return <View className={`-mb-6 flex-1 ${paused ? 'bg-black/70' : ''}`} />;
-  }
-  if (!hasCamera) return <NoCamera access={access} />;
+  if (access.state !== 'granted') return <NoCamera access={access} />;
   return (
     <View className="flex-1 items-center justify-center gap-3 p-4">
-      <View className="aspect-square max-h-72 max-w-full flex-1 rounded-3xl border-4 border-white/80" />
+      <View className="aspect-square max-h-72 max-w-full flex-1 rounded-3xl border-4 border-accent" />
       <Caption text={t(`modes.hints.${mode}`)} />
     </View>
   );
