@@ -5,7 +5,7 @@ import { qrVideoArgs } from './support/camera.js';
 import { AMBER, GREEN, RED, doorTests } from './support/door.js';
 import { launchBrowser } from './support/phone.js';
 
-const newDoor = doorTests();
+const newDoor = await doorTests();
 
 test('acceptance 5: a valid QR is green, is checked in, and is amber with its time when scanned again', async t => {
   const door = await newDoor(t, { timezone: 'Asia/Tokyo' });

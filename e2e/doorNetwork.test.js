@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AMBER, GREY, doorTests } from './support/door.js';
 
-const newDoor = doorTests();
+const newDoor = await doorTests();
 const ONE_CLEAN_ENTRY = [{ kind: 'checkin', flag: null }];
 const isAction = request => request.url === '/checkins';
 
@@ -32,14 +32,11 @@ test('the download breaks off halfway and the network stays down: grey for the m
   const names = Array.from({ length: 4000 }, (_, n) => `Guest ${n}`);
   const tickets = await door.sell('plain', names);
   const phone = await door.phoneOf(await door.hire('Sam'));
-  phone.link.meddle(request => {
-    if (!/\/codes\?.*cursor=[^&]/.test(request.url)) return undefined;
-    phone.link.cut();
-    return 'lose request';
-  });
+  const isLaterPage = ({ url }) => /\/codes\?.*cursor=[^&]/.test(url);
+  phone.link.meddle(request => isLaterPage(request) && 'lose request');
   await phone.page.goto(phone.link.url + door.path);
   await phone.sees('List: 2000 of 4000');
-  await phone.sees('Offline');
+  await phone.goOffline();
 
   await phone.camera.show(tickets.at(-1).code);
   await phone.reads("Can't check yet");

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { newTicketCode } from '../rules/ticketCode.js';
 import { AMBER, GREEN, RED, doorTests } from './support/door.js';
 
-const newDoor = doorTests();
+const newDoor = await doorTests();
 
 test('a queue of valid, unknown, valid: all three are settled', async t => {
   const door = await newDoor(t);

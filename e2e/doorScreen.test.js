@@ -5,7 +5,7 @@ import { qrPicture } from './support/camera.js';
 import { AMBER, RED, doorTests } from './support/door.js';
 import { launchBrowser } from './support/phone.js';
 
-const newDoor = doorTests();
+const newDoor = await doorTests();
 
 async function search(phone, text) {
   await phone.tap('Search by name');

@@ -13,7 +13,7 @@ import { RED, doorTests, staffAt } from './support/door.js';
 import { openLink } from './support/link.js';
 import { BROWSER, PHONE, signInAs } from './support/phone.js';
 
-const newDoor = doorTests();
+const newDoor = await doorTests();
 
 /** `start()` opens the door in a browser that can be killed and keeps its disk. */
 async function phoneWithDisk(t, door, staff) {
@@ -54,7 +54,6 @@ test('offline, 50 check-ins, the browser killed and reopened, a 401 and a new si
   const device = await phoneWithDisk(t, door, staff);
   let phone = await device.start();
   await phone.hasList();
-  await phone.page.evaluate(() => navigator.serviceWorker.ready);
   await phone.setMode('Express');
   await phone.goOffline();
   for (const ticket of tickets) {

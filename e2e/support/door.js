@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before } from 'node:test';
+import { after } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   seedEvent,
@@ -76,7 +76,11 @@ export function staffAt(page, { link, camera }) {
     },
     setMode: name => page.getByRole('radio', { name }).tap(),
     hasList: () => page.getByText(/^List: (just now|.* ago)$/).waitFor(),
+    /** Waits until the app and its decoder are kept for use with no network. */
+    hasApp: () =>
+      page.waitForFunction(() => navigator.serviceWorker.controller),
     async goOffline() {
+      await phone.hasApp();
       link.cut();
       await page.context().setOffline(true);
       await phone.sees('Offline');
@@ -93,15 +97,10 @@ export function staffAt(page, { link, camera }) {
  * Gives a test file one server and one browser. `newDoor(t)` then makes an event
  * with an organizer, and the means to sell its tickets and to staff its door.
  */
-export function doorTests() {
-  let server;
-  let sharedBrowser;
-  before(async () => {
-    [server, sharedBrowser] = await Promise.all([
-      startServer(),
-      launchBrowser(),
-    ]);
-  });
+export async function doorTests() {
+  const server = await startServer();
+  // An emulated GPU spends whole cores on drawing the camera.
+  const sharedBrowser = await launchBrowser(['--disable-gpu']);
   after(() => Promise.all([sharedBrowser.close(), server.close()]));
 
   return async function newDoor(t, fields) {
@@ -141,7 +140,7 @@ export function doorTests() {
         const as = who.token ? who : await door.hire(who);
         const phone = await door.phoneOf(as, options);
         await phone.page.goto(phone.link.url + door.path);
-        await phone.hasList();
+        await Promise.all([phone.hasList(), phone.hasApp()]);
         return phone;
       },
       /** Waits for these counts in the organizer's summary. */
