@@ -119,6 +119,7 @@ test('two offline phones admit one ticket and give its one shirt: both show the 
   await door.counts({ checkedIn: 1, shirts: 2, flagged: 2 });
   const { page, tap } = await door.open(door.organizer);
   await tap('Door overview');
+  await page.getByRole('radio', { name: 'Flags' }).tap();
   await page.getByText('Entered twice').waitFor();
   await page.getByText('Over the limit').waitFor();
 });
