@@ -3,8 +3,10 @@ import {
   newUser,
   press,
   renderApp,
+  restartApp,
   seedEvent,
   seedStaff,
+  seedTickets,
   setOnline,
 } from '../testing';
 
@@ -49,4 +51,18 @@ test('with no network it offers a retry', async () => {
   setOnline(true);
   await press('Try again');
   expect(await screen.findByText('Harbour Lights')).toBeVisible();
+});
+
+test('a phone closed at a door opens on it again, with no network', async () => {
+  const ada = await newUser();
+  const event = await seedEvent(ada.user.id);
+  await seedTickets(event.plain, [{ name: 'Guest' }]);
+  await renderApp({ as: ada });
+  await press(event.title);
+  await screen.findByText('0 of 1 in');
+  setOnline(false);
+  await restartApp();
+  await screen.findByText('0 of 1 in');
+  await press('Back');
+  expect(await screen.findByText('On this phone')).toBeVisible();
 });

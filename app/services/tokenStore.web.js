@@ -4,3 +4,8 @@ const KEY = 'foyer.token';
 export const readToken = async () => localStorage.getItem(KEY);
 export const writeToken = async token => localStorage.setItem(KEY, token);
 export const eraseToken = async () => localStorage.removeItem(KEY);
+
+// Tabs share one session: when it ends in one, the others must not carry on.
+window.addEventListener('storage', ({ key, oldValue }) => {
+  if (key === KEY && oldValue) window.location.reload();
+});

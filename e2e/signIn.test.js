@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { seedEvent } from '../server/testing/seed.js';
+import { startServer } from '../server/testing/server.js';
+import { startSmtp } from '../server/testing/smtp.js';
+import { launchBrowser, newPhone } from './support/phone.js';
+
+let browser;
+let server;
+let smtp;
+before(async () => {
+  smtp = await startSmtp();
+  server = await startServer({ SMTP_URL: smtp.url });
+  browser = await launchBrowser();
+});
+after(() => Promise.all([browser.close(), server.close(), smtp.close()]));
+
+const button = (page, name) => page.getByRole('button', { name });
+
+async function signIn(page, email) {
+  await page.getByLabel('E-mail').fill(email);
+  await button(page, 'Send me a code').click();
+  const [code] = /\d{6}/.exec((await smtp.mailTo(email)).text);
+  await page.getByLabel('Code').fill(code);
+  await page.keyboard.press('Enter');
+}
+
+async function giveName(page, name) {
+  await page.getByLabel('Name').fill(name);
+  await button(page, 'Continue').click();
+}
+
+test('a new user signs in by mail, gives a name, and stays signed in', async t => {
+  const page = await newPhone(t, browser);
+  await page.goto(server.url);
+  await signIn(page, 'ada@example.com');
+  await giveName(page, 'Ada Okafor');
+  await page.getByText('No doors yet').waitFor();
+  await page.reload();
+  await page.getByRole('heading', { name: 'Ada Okafor' }).waitFor();
+});
+
+test("an invitation's link survives signing in and naming", async t => {
+  const organizer = await server.newUser();
+  const event = await seedEvent(server.services, organizer.user.id);
+  const email = 'volunteer@example.com';
+  const route = `/events/${event.id}/staff`;
+  const { body: role } = await organizer.post(route, { email });
+  await smtp.mailTo(email);
+  smtp.messages.length = 0;
+
+  const page = await newPhone(t, browser);
+  await page.goto(`${server.url}/app/doors/${event.id}?invitation=${role.id}`);
+  await signIn(page, email);
+  await giveName(page, 'Sam');
+  await page.getByText('0 of 0 in').waitFor();
+  assert.equal((await organizer.get(route)).body.staff[0].status, 'active');
+});
+
+test('a 401 returns to Sign-in, and signing in again works', async t => {
+  const ada = await server.newUser();
+  const page = await newPhone(t, browser, { as: ada });
+  await page.goto(`${server.url}/app/profile`);
+  await page.waitForLoadState('networkidle');
+  await ada.post('/auth/sign-out');
+  await page.getByRole('switch', { name: 'I organize events' }).click();
+  await page.getByLabel('E-mail').waitFor();
+  assert.equal(
+    await page.evaluate(() => localStorage.getItem('foyer.token')),
+    null,
+  );
+  await signIn(page, ada.user.email);
+  await page.getByText('No doors yet').waitFor();
+});
+
+// The browser times a request out by itself, on a clock that cannot be faked.
+test('a silent server shows a spinner, then a retry prompt after 15 s', async t => {
+  const page = await newPhone(t, browser, {
+    as: await server.newUser(),
+    serviceWorkers: 'block',
+  });
+  let isSilent = true;
+  await page.route('**/me/doors*', route => isSilent || route.continue());
+  const openedAt = Date.now();
+  await page.goto(server.url);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await page
+    .getByText('The server is taking too long')
+    .waitFor({ timeout: 60_000 });
+  assert.ok(Date.now() - openedAt >= 15_000);
+  isSilent = false;
+  await button(page, 'Try again').click();
+  await page.getByText('No doors yet').waitFor();
+});
+
+test("the page's language follows the device, then the choice", async t => {
+  const page = await newPhone(t, browser, {
+    as: await server.newUser(),
+    locale: 'es-MX',
+  });
+  await page.goto(`${server.url}/app/profile`);
+  await page.getByRole('switch', { name: 'Organizo eventos' }).press('Space');
+  await page.getByRole('switch', { checked: true }).waitFor();
+  assert.equal(await page.getAttribute('html', 'lang'), 'es');
+  await page.getByRole('radio', { name: 'English' }).click();
+  await button(page, 'Sign out').waitFor();
+  assert.equal(await page.getAttribute('html', 'lang'), 'en');
+});
+
+test('signing out in one tab signs out the others', async t => {
+  const page = await newPhone(t, browser, { as: await server.newUser() });
+  await page.goto(server.url);
+  await page.getByText('No doors yet').waitFor();
+  const other = await page.context().newPage();
+  await other.route('**/auth/sign-out', route => route.abort());
+  await other.goto(`${server.url}/app/profile`);
+  await button(other, 'Sign out').click();
+  await page.getByLabel('E-mail').waitFor();
+});
