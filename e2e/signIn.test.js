@@ -61,9 +61,9 @@ test('a 401 returns to Sign-in, and signing in again works', async t => {
   const ada = await server.newUser();
   const page = await newPhone(t, browser, { as: ada });
   await page.goto(`${server.url}/app/profile`);
-  await page.waitForLoadState('networkidle');
+  await button(page, 'Sign out').waitFor();
   await ada.post('/auth/sign-out');
-  await page.getByRole('switch', { name: 'I organize events' }).click();
+  await page.reload();
   await page.getByLabel('E-mail').waitFor();
   assert.equal(
     await page.evaluate(() => localStorage.getItem('foyer.token')),

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   newUser,
   press,
@@ -63,6 +63,7 @@ test('a phone closed at a door opens on it again, with no network', async () => 
   setOnline(false);
   await restartApp();
   await screen.findByText('0 of 1 in');
-  await press('Back');
+  // The native header is rendered even where it is hidden, so there are two.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Back' })[0]);
   expect(await screen.findByText('On this phone')).toBeVisible();
 });

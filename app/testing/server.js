@@ -3,6 +3,8 @@ import axios from 'axios';
 
 const http = axios.create({
   adapter: 'http',
+  // On a busy machine the server may close an idle connection as it is reused.
+  headers: { connection: 'close' },
   proxy: false,
   validateStatus: null,
 });

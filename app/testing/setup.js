@@ -34,6 +34,15 @@ jest.mock('expo-network', () => ({
   ...jest.requireActual('expo-network'),
   addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
 }));
+jest.mock('expo-camera', () => {
+  const permission = jest.fn(async () => ({ granted: false }));
+  return {
+    Camera: {
+      requestCameraPermissionsAsync: permission,
+      getCameraPermissionsAsync: permission,
+    },
+  };
+});
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

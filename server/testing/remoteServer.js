@@ -1,6 +1,7 @@
 // The server for screen tests, in a process of its own: Jest's React Native
 // sandbox cannot load it. A second port lets those tests call the seeds.
 import { once } from 'node:events';
+import { rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import * as seeds from './seed.js';
@@ -26,8 +27,9 @@ const control = createServer(async (request, response) => {
 });
 await once(control.listen(0, '127.0.0.1'), 'listening');
 
-process.once('disconnect', async () => {
-  await server.close();
+// No graceful close: it can wait on clients that went with Jest.
+process.once('disconnect', () => {
+  rmSync(server.env.DATA_DIR, { recursive: true });
   process.exit();
 });
 process.send({
