@@ -3,12 +3,19 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistCombineReducers, persistStore } from 'redux-persist';
 import preferences from './preferencesSlice';
 import session from './sessionSlice';
+import tickets, { storedTicketsLimit } from './ticketsSlice';
 
 export const store = configureStore({
   reducer: persistCombineReducers(
-    // With a timeout, a slow read would be overwritten by the empty state.
-    { key: 'foyer', version: 1, storage: AsyncStorage, timeout: 0 },
-    { preferences, session },
+    {
+      key: 'foyer',
+      version: 1,
+      storage: AsyncStorage,
+      // With a timeout, a slow read would be overwritten by the empty state.
+      timeout: 0,
+      transforms: [storedTicketsLimit],
+    },
+    { preferences, session, tickets },
   ),
   // redux-persist's own actions carry functions.
   middleware: defaults => defaults({ serializableCheck: false }),
