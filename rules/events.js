@@ -1,14 +1,18 @@
 import {
-  array,
   boolean,
   id,
+  listOf,
   number,
   object,
+  pageQuery,
   problem,
   text,
   time,
   wholeNumber,
 } from './fields.js';
+import { uploadUrl } from './uploads.js';
+
+export const EVENT_STATUSES = ['draft', 'published', 'cancelled'];
 
 export const EVENT_LIMITS = {
   levels: 50,
@@ -40,14 +44,6 @@ export const EVENT_DEFAULTS = {
   questions: [],
   schedule: [],
 };
-
-// yup checks every element of a list, however far past its limit the list is.
-const listOf = (element, max) =>
-  array(element)
-    .transform(value =>
-      Array.isArray(value) ? value.slice(0, max + 1) : value,
-    )
-    .max(max);
 
 const rowsOf = (shape, max) =>
   listOf(object({ id: id().required(), ...shape }).required(), max);
@@ -81,6 +77,7 @@ const timezone = () =>
       zone => !zone || Boolean(resolveZone(zone)),
     );
 
+const status = () => text(20).oneOf(EVENT_STATUSES);
 const latitude = () => number().min(-90).max(90);
 const longitude = () => number().min(-180).max(180);
 
@@ -118,9 +115,7 @@ const scheduleItem = {
 const eventFields = object({
   title: text(120).min(3).required(),
   description: text(5000),
-  coverUrl: text(2000)
-    .matches(/^(https?:\/)?\/[^\s/]\S*$/i, { excludeEmptyString: true })
-    .nullable(),
+  coverUrl: uploadUrl(),
   venueName: text(200),
   address: text(300),
   city: text(120),
@@ -134,7 +129,7 @@ const eventFields = object({
     0,
     EVENT_LIMITS.quantity * EVENT_LIMITS.levels,
   ).nullable(),
-  status: text(20).oneOf(['draft', 'published', 'cancelled']),
+  status: status(),
   featured: boolean(),
   featuredRequested: boolean(),
   transferAllowed: boolean(),
@@ -202,3 +197,5 @@ export const placesQuery = object({
   lat: neededWithoutQuery(latitude()),
   lng: neededWithoutQuery(longitude()),
 });
+
+export const myEventsQuery = pageQuery.shape({ status: status() });

@@ -4,11 +4,13 @@ import { addDoorRoutes } from './features/door/routes.js';
 import { addEventRoutes } from './features/events/routes.js';
 import { addStaffRoutes } from './features/staff/routes.js';
 import { addTicketRoutes } from './features/tickets/routes.js';
+import { addUploadRoutes } from './platform/uploads/routes.js';
 import { addEventWorkflowRoutes } from './workflows/eventRoutes.js';
 
 /** Each entry is `(app, services) => void`, and adds one group of routes. */
 export const ROUTES = [
   addAccountRoutes,
+  addUploadRoutes,
   addEventRoutes,
   addStaffRoutes,
   addTicketRoutes,

@@ -9,6 +9,7 @@ import {
   updateEvent,
 } from '../features/events/store.js';
 import { conflict } from '../platform/errors.js';
+import { requireOwnUpload } from '../platform/uploads/store.js';
 import { guardLiveEvent } from './eventGuards.js';
 import { startSweep } from './eventSweep.js';
 
@@ -62,6 +63,7 @@ export async function editEvent(services, userId, eventId, changes) {
   }
   if (changes.updatedAt && changes.updatedAt !== stored.updatedAt)
     throw stale();
+  await requireOwnUpload(db, userId, changes, 'coverUrl');
   const event = await composeEvent(changes, stored);
   return writer.alone(eventId, commit =>
     save(services, commit, { ...event, updatedAt: stored.updatedAt }),

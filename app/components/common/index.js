@@ -15,6 +15,7 @@ export { default as InstallHint } from './InstallHint';
 export { default as NameField } from './NameField';
 export { default as PagedList } from './PagedList';
 export { default as Pending } from './Pending';
+export { default as Picture } from './Picture';
 export { default as Row } from './Row';
 export { default as Screen } from './Screen';
 export { default as Section } from './Section';

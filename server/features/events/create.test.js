@@ -33,7 +33,7 @@ test('every field is stored as given, and PUT takes what GET gave', async () => 
   const given = eventBody({
     id: randomUUID(),
     description: 'Two lines\n<b>and</b> 🎉',
-    coverUrl: 'https://example.com/cover.jpg',
+    coverUrl: null,
     venueName: 'Pier 4',
     address: 'Moll de la Fusta 4',
     city: 'Barcelona',

@@ -19,7 +19,7 @@ const CASES = [
   ['title', 'wrong_type', { title: ['abc'] }],
   ['title', 'bad_character', { title: 'ab\0c' }],
   ['description', 'too_long', { description: 'x'.repeat(5001) }],
-  ['coverUrl', 'invalid', { coverUrl: 'data:text/html,hello' }],
+  ['coverUrl', 'unknown_picture', { coverUrl: 'https://example.com/a.jpg' }],
   ['startAt', 'not_time', { startAt: 'tomorrow' }],
   ['startAt', 'not_time', { startAt: '2020-02-30T10:00:00Z' }],
   ['endAt', 'ends_before_start', { endAt: inHours(47) }],

@@ -1,8 +1,14 @@
 import { v7 as newId } from 'uuid';
-import { newEventSchema, placesQuery } from '../../../rules/events.js';
+import {
+  myEventsQuery,
+  newEventSchema,
+  placesQuery,
+} from '../../../rules/events.js';
 import { forbidden } from '../../platform/errors.js';
 import { nearestPlace, suggestPlaces } from '../../platform/places/places.js';
+import { requireOwnUpload } from '../../platform/uploads/store.js';
 import { composeEvent } from './compose.js';
+import { listMyEvents } from './mine.js';
 import { fieldConflict } from './parts.js';
 import { insertEvent, readEvent } from './store.js';
 import { eventView } from './views.js';
@@ -11,6 +17,7 @@ async function createEvent(db, user, body) {
   if (!user.isOrganizer) {
     throw forbidden('Turn on "organizer" in your profile to create events.');
   }
+  await requireOwnUpload(db, user.id, body, 'coverUrl');
   const id = body.id ?? newId();
   const event = { ...(await composeEvent(body)), id, organizerId: user.id };
   const stored = await db.transaction().execute(async trx => {
@@ -36,6 +43,17 @@ export function addEventRoutes(app, { db }) {
       const event = await createEvent(db, user, body);
       return reply.code(201).send(event);
     },
+  );
+
+  app.get(
+    '/me/events',
+    {
+      schema: {
+        summary: 'The events that I organize, the latest start first',
+        querystring: myEventsQuery,
+      },
+    },
+    ({ user, query }) => listMyEvents(db, user.id, query),
   );
 
   app.get(
