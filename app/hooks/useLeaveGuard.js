@@ -1,18 +1,28 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { warnBeforeClosing } from '../services/closeWarning';
 import { useConfirm } from './useConfirm';
 
-/** While `hasUnsaved`, leaving the screen asks first. */
-export function useLeaveGuard(hasUnsaved) {
+/**
+ * Asks before a screen with unsaved changes is left. Gives a function to call
+ * once they are saved, just before navigating away.
+ */
+export function useLeaveGuard(hasChanges) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  usePreventRemove(hasUnsaved, async ({ data }) => {
-    const mayLeave = await confirm({
-      title: t('leave.title'),
-      body: t('leave.body'),
-      action: t('leave.action'),
-    });
-    if (mayLeave) navigation.dispatch(data.action);
+  const mayLeave = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const question = t('leave', { returnObjects: true });
+    if (mayLeave.current || (await confirm(question))) {
+      navigation.dispatch(data.action);
+    }
   });
+  useEffect(() => (hasChanges ? warnBeforeClosing() : undefined), [hasChanges]);
+
+  return () => {
+    mayLeave.current = true;
+  };
 }
