@@ -115,7 +115,10 @@ export function createDesk({ user, clock, newId }, parts) {
   async function checkInAndGiveAll(ref) {
     const admitted = await checkIn(ref);
     if (!admitted.confirmed) return admitted;
-    const owed = cards.card(ref).items.filter(item => item.owed > 0);
+    const { ticket, items } = cards.card(ref);
+    // A restore or a removal erased the list meanwhile.
+    if (!ticket) return { ...refused('unknown'), partly: true };
+    const owed = items.filter(item => item.owed > 0);
     if (owed.length === 0) return admitted;
     const { checkin } = fold(ref).state;
     const isSlow = Boolean(checkin) && outbox.isWaiting(checkin.id);

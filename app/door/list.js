@@ -59,6 +59,11 @@ export function createList() {
           ? record.key
           : ` ${searchKey(row.holderName, row.holderEmail)} `);
       if (record) {
+        // A restored server may send a row that lacks a code it once had.
+        if (record.row.codeHash !== row.codeHash) {
+          byHash.delete(record.row.codeHash);
+        }
+        record.row.formerCodeHashes.forEach(former => byHash.delete(former));
         record.row = row;
         record.key = key;
       } else {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openScene } from '../../e2e/simulation/scene.js';
+import { createList } from './list.js';
 
 const crowd = (count, name = 'Guest') =>
   Array.from({ length: count }, (_, at) => `${name} ${at}`);
@@ -84,4 +85,18 @@ test('the store holds no code, and no trace of a former holder', async t => {
   await scene.venue.transfer(ticket);
   await pass(2000);
   assert.doesNotMatch(await everything(), /Müller/);
+});
+
+test('a code that a restored server never issued leads to no ticket', () => {
+  const list = createList();
+  const row = { id: 'ticket', holderName: 'Ada', holderEmail: 'a@example.com' };
+  list.put({
+    ...row,
+    version: 2,
+    codeHash: 'lost',
+    formerCodeHashes: ['first'],
+  });
+  list.put({ ...row, version: 3, codeHash: 'first', formerCodeHashes: [] });
+  assert.equal(list.withHash('lost'), undefined);
+  assert.equal(list.withHash('first').row.version, 3);
 });
