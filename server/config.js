@@ -10,6 +10,11 @@ export function readConfig(env) {
     publicUrl: env.PUBLIC_URL ?? `http://localhost:${port}`,
     smtpUrl: env.SMTP_URL,
     mapTilesUrl: env.MAP_TILES_URL,
+    googleClientId: env.GOOGLE_CLIENT_ID,
+    facebookAppId: env.FACEBOOK_APP_ID,
+    facebookAppSecret: env.FACEBOOK_APP_SECRET,
+    // For tests: one origin that answers in place of Google and Facebook.
+    providersUrl: env.SIGN_IN_PROVIDERS_URL,
     rateLimits: env.RATE_LIMITS !== 'off',
     demo: false,
   };
