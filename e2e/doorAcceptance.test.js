@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { formatInTimeZone } from 'date-fns-tz';
 import { qrVideoArgs } from './support/camera.js';
 import { AMBER, GREEN, RED, doorTests } from './support/door.js';
-import { launchBrowser } from './support/phone.js';
 
 const newDoor = await doorTests();
 
@@ -11,11 +10,8 @@ test('acceptance 5: a valid QR is green, is checked in, and is amber with its ti
   const door = await newDoor(t, { timezone: 'Asia/Tokyo' });
   const [ada] = await door.sell('plain', ['Ada Okafor']);
   // A real video file: the ticket, three seconds of nothing, and round again.
-  const browser = await launchBrowser(
-    qrVideoArgs([ada.code, null, null, null]),
-  );
-  const phone = await door.open('Sam', { browser, ownCamera: true });
-  t.after(() => browser.close());
+  const cameraArgs = qrVideoArgs([ada.code, null, null, null]);
+  const phone = await door.open('Sam', { cameraArgs });
 
   await phone.reads('Valid ticket', ada);
   assert.equal(await phone.colour(), GREEN);

@@ -3,7 +3,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { qrPicture } from './support/camera.js';
 import { AMBER, RED, doorTests } from './support/door.js';
-import { launchBrowser } from './support/phone.js';
 
 const newDoor = await doorTests();
 
@@ -116,12 +115,11 @@ test('search works offline without accents, and Recent undoes', async t => {
 test('with the camera denied, staff are told how to allow it, and work by search and picture', async t => {
   const door = await newDoor(t);
   const [ada, ben] = await door.sell('plain', ['Ada Okafor', 'Ben']);
-  const browser = await launchBrowser([
+  const cameraArgs = [
     '--use-fake-device-for-media-stream',
     '--deny-permission-prompts',
-  ]);
-  const phone = await door.open('Sam', { browser, ownCamera: true });
-  t.after(() => browser.close());
+  ];
+  const phone = await door.open('Sam', { cameraArgs });
   await phone.sees('The camera is blocked');
 
   await search(phone, 'ok');

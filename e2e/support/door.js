@@ -99,9 +99,15 @@ export function staffAt(page, { link, camera }) {
  */
 export async function doorTests() {
   const server = await startServer();
-  // An emulated GPU spends whole cores on drawing the camera.
-  const sharedBrowser = await launchBrowser(['--disable-gpu']);
-  after(() => Promise.all([sharedBrowser.close(), server.close()]));
+  const browsers = [];
+  async function launch(args = []) {
+    // An emulated GPU spends whole cores on drawing the camera.
+    const browser = await launchBrowser(['--disable-gpu', ...args]);
+    browsers.push(browser);
+    return browser;
+  }
+  const sharedBrowser = await launch();
+  after(() => Promise.all([server, ...browsers].map(part => part.close())));
 
   return async function newDoor(t, fields) {
     const organizer = await server.newUser({
@@ -127,12 +133,13 @@ export async function doorTests() {
         const role = await seedStaff(server, event.id, staff.user);
         return { ...staff, role };
       },
-      /** A signed-in phone that has opened nothing yet. */
+      /** A signed-in phone that has opened nothing yet. `cameraArgs` are Chromium's. */
       async phoneOf(as, options = {}) {
-        const { browser = sharedBrowser, ownCamera, ...context } = options;
+        const { cameraArgs, ...context } = options;
+        const browser = cameraArgs ? await launch(cameraArgs) : sharedBrowser;
         const page = await newPhone(t, browser, { as, ...context });
         const link = await openLink(t, server.url);
-        const camera = ownCamera ? null : await attachCamera(page.context());
+        const camera = cameraArgs ? null : await attachCamera(page.context());
         return staffAt(page, { link, camera });
       },
       /** A phone at the door with its list: a user's, or new staff's by name. */

@@ -40,7 +40,8 @@ export async function openLink(t, serverUrl) {
     }
     return pushes.add(socket);
   });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  // A failed clean-up before this one skips it, and must not hang the run.
+  await once(proxy.listen(0, '127.0.0.1').unref(), 'listening');
 
   const dropPushes = () => pushes.forEach(socket => socket.destroy());
   function cut() {
