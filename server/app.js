@@ -1,19 +1,18 @@
 import Fastify from 'fastify';
 import { requireSessions } from './features/accounts/guard.js';
-import { setUpHttp } from './platform/http.js';
+import { HTTP_OPTIONS, setUpHttp } from './platform/http.js';
 import { loggerOptions } from './platform/logging.js';
 import { serveWebApp } from './platform/webApp.js';
 import { ROUTES } from './routes.js';
 import { openServices } from './services.js';
 
-const BODY_LIMIT_BYTES = 1024 * 1024;
 const toConsole = line => process.stdout.write(`${line}\n`);
 
 /** Builds the server without listening. `print` writes to the operator. */
 export async function buildApp(config, { print = toConsole } = {}) {
   const app = Fastify({
     logger: loggerOptions,
-    bodyLimit: BODY_LIMIT_BYTES,
+    ...HTTP_OPTIONS,
   });
   const services = await openServices(config, { log: app.log, print });
   app.decorate('services', services);

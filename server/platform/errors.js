@@ -1,4 +1,6 @@
+import { STATUS_CODES } from 'node:http';
 import { describeProblem } from '../../rules/problems.js';
+import { outageOf } from './database/outage.js';
 
 /** A refusal that the client is told of: a stable word and a sentence. */
 export class Refusal extends Error {
@@ -27,22 +29,69 @@ export const describeFields = fields =>
 export const malformed = fields =>
   new Refusal(400, 'malformed', describeFields(fields), fields);
 
-const FRAMEWORK_WORDS = {
-  404: 'not_found',
-  413: 'too_large',
-  415: 'unsupported_type',
-  429: 'rate_limited',
+const OUTAGE_MESSAGES = {
+  unavailable: 'The server cannot reach its database. Try again shortly.',
+  storage_full: 'The server’s disk is full. Tell whoever runs it.',
 };
 
+/** What to tell a client of any error. One that is no refusal is logged. */
+export function refusalFor(err, log, context) {
+  if (err instanceof Refusal) return err;
+  log.error({ err, ...context }, 'A request failed');
+  const word = outageOf(err);
+  return word
+    ? new Refusal(503, word, OUTAGE_MESSAGES[word])
+    : new Refusal(
+        500,
+        'server_error',
+        'The server could not do that. Try again.',
+      );
+}
+
+export const bodyOf = ({ word, message, fields }) => ({
+  error: word,
+  message,
+  fields,
+});
+
+const FRAMEWORK_WORDS = {
+  404: 'not_found',
+  408: 'timeout',
+  413: 'too_large',
+  414: 'too_large',
+  415: 'unsupported_type',
+  429: 'rate_limited',
+  431: 'too_large',
+};
+
+const frameworkRefusal = (statusCode, message) =>
+  new Refusal(statusCode, FRAMEWORK_WORDS[statusCode] ?? 'malformed', message);
+
 export function answerError(error, request, reply) {
-  const { statusCode, word, message, fields } = error;
-  if (word || (statusCode >= 400 && statusCode < 500)) {
-    const stableWord = word ?? FRAMEWORK_WORDS[statusCode] ?? 'malformed';
-    return reply.code(statusCode).send({ error: stableWord, message, fields });
-  }
-  request.log.error({ err: error, req: request }, 'A request failed');
-  return reply.code(500).send({
-    error: 'server_error',
-    message: 'The server could not do that. Try again.',
-  });
+  const { statusCode, word, message } = error;
+  const refusal =
+    !word && statusCode >= 400 && statusCode < 500
+      ? frameworkRefusal(statusCode, message)
+      : refusalFor(error, request.log, { req: request });
+  if (refusal.statusCode === 503) reply.header('retry-after', 1);
+  return reply.code(refusal.statusCode).send(bodyOf(refusal));
+}
+
+const UNREADABLE = {
+  ERR_HTTP_REQUEST_TIMEOUT: [408, 'The request took too long to arrive.'],
+  HPE_HEADER_OVERFLOW: [431, 'The address and headers are too long.'],
+};
+
+/** Answers a request that Node gave up reading, which has no reply object. */
+export function answerUnreadable({ code }, socket) {
+  const [status, message] = UNREADABLE[code] ?? [400, 'That is not HTTP.'];
+  const body = JSON.stringify(bodyOf(frameworkRefusal(status, message)));
+  const lines = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write(`${lines.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -1,36 +1,73 @@
 import rateLimit from '@fastify/rate-limit';
 import { sql } from 'kysely';
-import { check } from '../../rules/fields.js';
-import { answerError, malformed, notFound } from './errors.js';
+import { Refusal, answerError, answerUnreadable, notFound } from './errors.js';
+import { readInput } from './input.js';
 
-const REQUESTS_PER_MINUTE = 6000;
+export const MAX_BODY_BYTES = 1024 * 1024;
+export const MAX_PARAM_LENGTH = 100;
+export const MAX_REQUEST_MS = 60_000;
+// Room for 50 phones on one account, all downloading a million tickets.
+export const REQUESTS_PER_MINUTE = 60_000;
+export const WRONG_TOKENS_PER_MINUTE = 600;
 
 /** Route options for the few routes that need no session. */
 export const PUBLIC = { config: { public: true } };
 
+/** Fastify's options for the limits that hold before any route is found. */
+export const HTTP_OPTIONS = {
+  bodyLimit: MAX_BODY_BYTES,
+  requestTimeout: MAX_REQUEST_MS,
+  http: { connectionsCheckingInterval: 1000 },
+  routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
+  frameworkErrors: answerError,
+  clientErrorHandler: answerUnreadable,
+};
+
+const hasNoBody = headers =>
+  !headers['transfer-encoding'] && !Number(headers['content-length']);
+
+/** Gives the error handler: a 401 ends its request before the limits' hook. */
+async function limitRates(app) {
+  await app.register(rateLimit, {
+    max: REQUESTS_PER_MINUTE,
+    timeWindow: '1 minute',
+    // By account where there is one: a whole venue shares one address.
+    keyGenerator: request => request.user?.id ?? request.ip,
+  });
+  const countWrongToken = app.createRateLimit({ max: WRONG_TOKENS_PER_MINUTE });
+
+  return async (error, request, reply) => {
+    const count =
+      error.word === 'signed_out' && (await countWrongToken(request));
+    if (!count.isExceeded) return answerError(error, request, reply);
+    reply.header('retry-after', count.ttlInSeconds);
+    const message = 'Too many requests without a valid session.';
+    return answerError(
+      new Refusal(429, 'rate_limited', message),
+      request,
+      reply,
+    );
+  };
+}
+
 export async function setUpHttp(app, { config, db }) {
   // A route's `body`, `params` and `querystring` schemas are yup's, from rules/.
-  app.setValidatorCompiler(({ schema }) => input => {
-    const { value, fields } = check(schema, input ?? {});
-    return fields ? { error: malformed(fields) } : { value };
-  });
-  app.setErrorHandler(answerError);
+  app.setValidatorCompiler(
+    ({ schema }) =>
+      input =>
+        readInput(schema, input),
+  );
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler(config.rateLimits ? await limitRates(app) : answerError);
   app.setNotFoundHandler(() => {
     throw notFound('route');
   });
-  app.addHook('onRequest', (request, reply, done) => {
+  app.addHook('onRequest', ({ raw }, reply, done) => {
     reply.header('x-content-type-options', 'nosniff');
+    // Many clients name a type even when they send nothing.
+    if (hasNoBody(raw.headers)) delete raw.headers['content-type'];
     done();
   });
-
-  if (config.rateLimits) {
-    await app.register(rateLimit, {
-      max: REQUESTS_PER_MINUTE,
-      timeWindow: '1 minute',
-      // By account where there is one: a whole venue shares one address.
-      keyGenerator: request => request.user?.id ?? request.ip,
-    });
-  }
 
   app.get('/health', PUBLIC, async () => {
     await sql`select 1`.execute(db);

@@ -1,5 +1,25 @@
+import { outageOf } from './database/outage.js';
+
+const OUTAGE_LINE_EVERY_MS = 10_000;
+const quietUntil = new Map();
+
+// An outage fails every request and job alike: one line speaks for them all.
+function logMethod(given, write) {
+  const word = outageOf(given[0]?.err);
+  if (word) {
+    if (performance.now() < quietUntil.get(word)) return;
+    quietUntil.set(word, performance.now() + OUTAGE_LINE_EVERY_MS);
+  }
+  write.apply(this, given);
+}
+
+// A log on a full disk loses lines, and must not end the server.
+process.stdout.on('error', () => {});
+
 export const loggerOptions = {
   level: 'warn',
+  stream: process.stdout,
+  hooks: { logMethod },
   serializers: {
     // A query may hold a session token, and a database error a row's values.
     req: request => ({

@@ -1,12 +1,14 @@
 import { EventEmitter } from 'node:events';
 import websocket from '@fastify/websocket';
-import { check } from '../../rules/fields.js';
-import { Refusal, malformed } from './errors.js';
+import { Refusal, bodyOf, malformed, refusalFor } from './errors.js';
+import { readInput } from './input.js';
 
-const MAX_MESSAGE_BYTES = 16 * 1024;
-const MAX_MESSAGES_PER_BEAT = 600;
+export const MAX_MESSAGE_BYTES = 16 * 1024;
+export const MAX_MESSAGES_PER_BEAT = 600;
+export const MAX_SOCKETS_PER_ACCOUNT = 200;
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 const BEAT_MS = 30_000;
+const TRY_AGAIN_LATER = 1013;
 
 /**
  * The one WebSocket, at /ws?token=. Messages are JSON with a `type`. A client
@@ -14,6 +16,7 @@ const BEAT_MS = 30_000;
  */
 export function createSockets({ config, log }) {
   const handlers = new Map();
+  const socketCounts = new Map();
   const lifecycle = new EventEmitter();
 
   async function dispatch(client, data) {
@@ -25,18 +28,16 @@ export function createSockets({ config, log }) {
     }
     const handler = handlers.get(message?.type);
     if (!handler) throw malformed({ type: { problem: 'invalid' } });
-    const { value, fields } = check(handler.schema, message);
-    if (fields) throw malformed(fields);
+    const { value, error } = readInput(handler.schema, message);
+    if (error) throw error;
     await handler.handle(client, value);
   }
 
-  function report(client, err) {
-    if (!(err instanceof Refusal)) log.error({ err }, 'A message failed');
-    const { word, message, fields } =
-      err instanceof Refusal
-        ? err
-        : { word: 'server_error', message: 'The server could not do that.' };
-    client.send({ type: 'error', error: word, message, fields });
+  function countSockets(userId, change) {
+    const count = (socketCounts.get(userId) ?? 0) + change;
+    if (count > 0) socketCounts.set(userId, count);
+    else socketCounts.delete(userId);
+    return count;
   }
 
   function accept(socket, request) {
@@ -58,6 +59,25 @@ export function createSockets({ config, log }) {
     };
     socket.setMaxListeners(0);
 
+    function report(error) {
+      const refusal = refusalFor(error, log);
+      client.send({ type: 'error', ...bodyOf(refusal) });
+      return refusal;
+    }
+    function turnAway(word, message) {
+      report(new Refusal(429, word, message));
+      socket.close(TRY_AGAIN_LATER);
+    }
+
+    client.onClose(() => countSockets(request.user.id, -1));
+    if (countSockets(request.user.id, 1) > MAX_SOCKETS_PER_ACCOUNT) {
+      turnAway(
+        'too_many_sockets',
+        `An account may hold ${MAX_SOCKETS_PER_ACCOUNT} sockets at most.`,
+      );
+      return;
+    }
+
     let isAlive = true;
     let messagesThisBeat = 0;
     const beat = setInterval(() => {
@@ -74,14 +94,18 @@ export function createSockets({ config, log }) {
     // One message at a time, so that a `join` is done before what follows it.
     let turn = Promise.resolve();
     socket.on('message', data => {
+      if (socket.readyState !== socket.OPEN) return;
       messagesThisBeat += 1;
       if (config.rateLimits && messagesThisBeat > MAX_MESSAGES_PER_BEAT) {
-        report(client, new Refusal(429, 'rate_limited', 'Too many messages.'));
+        turnAway('rate_limited', 'Too many messages.');
         return;
       }
       turn = turn
         .then(() => dispatch(client, data))
-        .catch(error => report(client, error));
+        .catch(error => {
+          // A client asks for everything again on a new socket, and only then.
+          if (report(error).statusCode === 503) socket.close(TRY_AGAIN_LATER);
+        });
     });
     lifecycle.emit('connect', client);
   }
@@ -92,6 +116,12 @@ export function createSockets({ config, log }) {
     async serve(app) {
       await app.register(websocket, {
         options: { maxPayload: MAX_MESSAGE_BYTES },
+        // A bad frame is the client's fault, and ws has told it which.
+        errorHandler(err, socket) {
+          if (err.code?.startsWith('WS_ERR_')) return;
+          log.error({ err }, 'A socket failed');
+          socket.terminate();
+        },
       });
       app.get(
         '/ws',

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import {
@@ -11,6 +11,7 @@ import {
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import pg from 'pg';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
@@ -36,34 +37,49 @@ function owner() {
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
-/** A PostgreSQL server of its own, on loopback, in a temporary folder. */
-export async function startPostgres() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'foyer-postgres-'));
+/** A PostgreSQL server of its own, on loopback, in a new folder of `parent`. */
+export async function startPostgres(parent = tmpdir()) {
+  const folder = mkdtempSync(path.join(parent, 'foyer-postgres-'));
   const user = owner();
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const port = await freePort();
-  const call = (name, ...args) =>
-    execFileSync(
-      programPath(name),
-      ['-D', path.join(folder, 'data'), ...args],
-      {
-        ...user,
-        cwd: folder,
-      },
-    );
+  const data = path.join(folder, 'data');
+  const pidFile = path.join(data, 'postmaster.pid');
+  const command = (name, ...args) => [
+    programPath(name),
+    ['-D', data, ...args],
+    { ...user, cwd: folder },
+  ];
+  const call = (...given) => promisify(execFile)(...command(...given));
   const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -N 200`;
   const start = () =>
     call('pg_ctl', '-l', 'log', '-o', settings, '-w', 'start');
-  const crash = () => call('pg_ctl', '-m', 'immediate', '-w', 'stop');
+  const crashing = ['pg_ctl', '-m', 'immediate', '-w', 'stop'];
+  const isRunning = () => existsSync(pidFile);
 
-  call('initdb', '-U', 'foyer', '-A', 'trust', '-E', 'UTF8', '--no-sync');
-  start();
+  await call('initdb', '-U', 'foyer', '-A', 'trust', '-E', 'UTF8', '--no-sync');
+  await start();
   return {
     url: `postgres://foyer@127.0.0.1:${port}/postgres`,
     start,
-    crash,
+    isRunning,
+    isReady: () =>
+      promisify(execFile)(programPath('pg_isready'), [
+        '-h',
+        folder,
+        '-p',
+        port,
+        '-U',
+        'foyer',
+        '-d',
+        'postgres',
+      ]).then(
+        () => true,
+        () => false,
+      ),
+    crash: () => call(...crashing),
     remove() {
-      crash();
+      if (isRunning()) execFileSync(...command(...crashing));
       rmSync(folder, { recursive: true });
     },
   };

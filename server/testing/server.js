@@ -8,11 +8,14 @@ import { insertUser } from '../features/accounts/users.js';
 import { createDatabase, freePort } from './postgres.js';
 
 /** Settings for a server with empty storage: PostgreSQL in that test stage. */
-export async function freshEnv(postgresUrl = process.env.TEST_POSTGRES_URL) {
+export async function freshEnv(
+  postgresUrl = process.env.TEST_POSTGRES_URL,
+  parent = tmpdir(),
+) {
   return {
     HOST: '127.0.0.1',
     PORT: String(await freePort()),
-    DATA_DIR: await mkdtemp(path.join(tmpdir(), 'foyer-data-')),
+    DATA_DIR: await mkdtemp(path.join(parent, 'foyer-data-')),
     RATE_LIMITS: 'off',
     ...(postgresUrl && { DATABASE_URL: await createDatabase(postgresUrl) }),
   };

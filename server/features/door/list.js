@@ -12,7 +12,7 @@ import { loadSetup } from './setup.js';
 import { stateOf, subjectsOfCodes, subjectsOfTickets } from './subjects.js';
 
 // Building a page holds the thread, and so every scan, for about 15 ms.
-const ROWS_PER_PAGE = 2000;
+export const ROWS_PER_PAGE = 2000;
 
 /** The rows that changed after a cursor, oldest change first. */
 export async function listPage(

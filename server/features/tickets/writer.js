@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { outageOf } from '../../platform/database/outage.js';
 import { Refusal } from '../../platform/errors.js';
 import { openCommit } from './commit.js';
 
@@ -7,7 +8,7 @@ export const TICKETS_CHANGED = 'tickets.changed';
 
 // Keeps one commit, and so a live scan's wait behind it, short.
 const MAX_COMMIT_WEIGHT = 500;
-const MAX_WAITING_WEIGHT = 200_000;
+export const MAX_WAITING_WEIGHT = 200_000;
 // Urgent work goes first, but leaves every few commits to the rest.
 const URGENT_STREAK = 4;
 
@@ -62,7 +63,8 @@ export function createTicketWriter({ db, bus, log }) {
     try {
       await write(eventId, batch);
     } catch (error) {
-      if (batch.length === 1) batch[0].reject(error);
+      if (batch.length === 1 || outageOf(error))
+        batch.forEach(job => job.reject(error));
       // One request must not fail those that shared its commit.
       else for (const job of batch) await settle(eventId, [job]);
     }

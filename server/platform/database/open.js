@@ -4,6 +4,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { createLocalBus, createPostgresBus } from './bus.js';
+import { Pool } from './pool.js';
 import { sqliteDialect } from './sqlite.js';
 
 const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url));
@@ -35,7 +36,7 @@ async function migrate(db) {
 }
 
 async function openPostgres(connectionString, log) {
-  const pool = new pg.Pool({
+  const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
     onConnect: client => client.query(PLANNER_SETTINGS),
