@@ -2,9 +2,11 @@ import { addAccountRoutes } from './features/accounts/routes.js';
 import { addOverviewRoutes } from './features/door/overview/routes.js';
 import { addDoorRoutes } from './features/door/routes.js';
 import { addEventRoutes } from './features/events/routes.js';
+import { addNotificationRoutes } from './features/notifications/routes.js';
 import { addStaffRoutes } from './features/staff/routes.js';
 import { addTicketRoutes } from './features/tickets/routes.js';
 import { addUploadRoutes } from './platform/uploads/routes.js';
+import { addBroadcastRoutes } from './workflows/broadcasts.js';
 import { addEventWorkflowRoutes } from './workflows/eventRoutes.js';
 
 /** Each entry is `(app, services) => void`, and adds one group of routes. */
@@ -17,4 +19,6 @@ export const ROUTES = [
   addDoorRoutes,
   addOverviewRoutes,
   addEventWorkflowRoutes,
+  addNotificationRoutes,
+  addBroadcastRoutes,
 ];

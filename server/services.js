@@ -1,10 +1,12 @@
 import { createSessions } from './features/accounts/sessions.js';
+import { createPushGateway } from './features/notifications/pushGateway.js';
 import { createTicketWriter } from './features/tickets/writer.js';
 import { openDatabase } from './platform/database/open.js';
 import { createJobs } from './platform/jobs.js';
 import { createMailer } from './platform/mail.js';
 import { createMailQueue } from './platform/mailQueue.js';
 import { createSockets } from './platform/sockets.js';
+import { createFanOuts } from './workflows/fanOuts.js';
 
 /** The long-lived parts that routes share. */
 export async function openServices(config, { log, print }) {
@@ -16,10 +18,13 @@ export async function openServices(config, { log, print }) {
   services.mailQueue = createMailQueue(services);
   services.sessions = createSessions(services);
   services.writer = createTicketWriter(services);
+  services.push = createPushGateway(services);
+  services.fanOuts = createFanOuts(services);
 
   services.close = async () => {
     await services.mailQueue.close();
     await services.jobs.stop();
+    await services.fanOuts.idle();
     await services.writer.idle();
     services.mail.close();
     await bus.close();

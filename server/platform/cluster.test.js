@@ -1,5 +1,6 @@
 // Two `foyer serve` processes on a PostgreSQL of this file's own.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { after, test } from 'node:test';
@@ -7,10 +8,14 @@ import { action, seedDoor } from '../testing/door.js';
 import { freePort, startPostgres } from '../testing/postgres.js';
 import { spawnServer } from '../testing/process.js';
 import { startRelay } from '../testing/relay.js';
+import { inHours, seedAudience, seedTickets } from '../testing/seed.js';
 import { apiClient, freshEnv, openServer } from '../testing/server.js';
 import { openSocket } from '../testing/socket.js';
+import { openSale } from '../testing/tickets.js';
 import { until } from '../testing/until.js';
+import { FAN_OUT_JOB } from '../workflows/fanOuts.js';
 import { BUS_GAP } from './database/bus.js';
+import { updateMany } from './database/dialect.js';
 
 const postgres = await startPostgres();
 const env = await freshEnv(postgres.url);
@@ -58,6 +63,42 @@ test('a check-in at one process is pushed to a door at the other', async t => {
   await checkIn(first, door, door.ticket);
   const { id, status } = await nextRow(watcher);
   assert.deepEqual([id, status], [door.ticket.id, 'checked_in']);
+});
+
+test('a broadcast at one process is pushed to an attendee at the other', async t => {
+  const { organizer, buyer, event, buy } = await openSale(local);
+  await buy();
+  const socket = await openSocket(t, second.url, buyer);
+  await apiClient(first.url, organizer.token).post(
+    `/events/${event.id}/broadcasts`,
+    { id: randomUUID(), title: 'Gate B', body: 'Use gate B.' },
+  );
+  let heard;
+  while (heard?.kind !== 'broadcast') {
+    heard = (await socket.next('notification')).notification;
+  }
+  assert.deepEqual([heard.title, heard.body], ['Gate B', 'Use gate B.']);
+});
+
+test('a reminder that two servers send at once reaches each holder once', async t => {
+  const other = await openServer(await onFreePort());
+  t.after(other.close);
+  const { event, rows } = await openSale(local, { startAt: inHours(30) });
+  const guests = Array(1000).fill({ name: 'Guest' });
+  await seedTickets(local.services, event.plain, guests);
+  await seedAudience(local.services, event.id);
+  await updateMany(local.db, 'events', [{ id: event.id, startAt: inHours(5) }]);
+  await Promise.all(
+    [local, other].map(({ services }) => services.jobs.runNow(FAN_OUT_JOB)),
+  );
+  await until('it is sent', async () => {
+    const [{ doneUpTo }] = await rows('fanOuts', { eventId: event.id });
+    return doneUpTo === guests.length;
+  });
+  await Promise.all([local, other].map(it => it.services.fanOuts.idle()));
+  const told = await rows('notifications', { targetId: event.id });
+  assert.equal(told.length, guests.length);
+  assert.equal(new Set(told.map(it => it.userId)).size, guests.length);
 });
 
 test('live check-ins that race across both admit each ticket once', async () => {

@@ -16,7 +16,7 @@ const TRY_AGAIN_LATER = 1013;
  */
 export function createSockets({ config, log }) {
   const handlers = new Map();
-  const socketCounts = new Map();
+  const clientsByUser = new Map();
   const lifecycle = new EventEmitter();
 
   async function dispatch(client, data) {
@@ -33,11 +33,16 @@ export function createSockets({ config, log }) {
     await handler.handle(client, value);
   }
 
-  function countSockets(userId, change) {
-    const count = (socketCounts.get(userId) ?? 0) + change;
-    if (count > 0) socketCounts.set(userId, count);
-    else socketCounts.delete(userId);
-    return count;
+  /** Lists a client while it is open, and gives how many its user has. */
+  function enrol(client) {
+    const userId = client.user.id;
+    const clients = clientsByUser.get(userId) ?? new Set();
+    clientsByUser.set(userId, clients.add(client));
+    client.onClose(() => {
+      clients.delete(client);
+      if (clients.size === 0) clientsByUser.delete(userId);
+    });
+    return clients.size;
   }
 
   function accept(socket, request) {
@@ -69,8 +74,7 @@ export function createSockets({ config, log }) {
       socket.close(TRY_AGAIN_LATER);
     }
 
-    client.onClose(() => countSockets(request.user.id, -1));
-    if (countSockets(request.user.id, 1) > MAX_SOCKETS_PER_ACCOUNT) {
+    if (enrol(client) > MAX_SOCKETS_PER_ACCOUNT) {
       turnAway(
         'too_many_sockets',
         `An account may hold ${MAX_SOCKETS_PER_ACCOUNT} sockets at most.`,
@@ -113,6 +117,8 @@ export function createSockets({ config, log }) {
   return {
     on: (type, schema, handle) => handlers.set(type, { schema, handle }),
     onConnect: listener => lifecycle.on('connect', listener),
+    clientsOf: userId => [...(clientsByUser.get(userId) ?? [])],
+    clients: () => [...clientsByUser.values()].flatMap(clients => [...clients]),
     async serve(app) {
       await app.register(websocket, {
         options: { maxPayload: MAX_MESSAGE_BYTES },

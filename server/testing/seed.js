@@ -1,8 +1,9 @@
 // Writes straight to the database: quick enough for 100,000 tickets.
+import { randomUUID } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import { searchKey } from '../../rules/search.js';
 import { newTicket } from '../features/tickets/newTicket.js';
-import { insertMany } from '../platform/database/dialect.js';
+import { insertMany, insertNew } from '../platform/database/dialect.js';
 
 const HOUR_MS = 3_600_000;
 const TICKETS_PER_COMMIT = 5000;
@@ -140,3 +141,16 @@ export const seedStaff = ({ db }, eventId, { id: userId, email }) =>
     .values({ id: newId(), eventId, userId, email, status: 'active' })
     .returningAll()
     .executeTakeFirst();
+
+/** Gives each holder of an event's tickets an account. */
+export async function seedAudience({ db }, eventId) {
+  const holders = await db
+    .selectFrom('tickets')
+    .select(['holderEmail as email', 'holderName as displayName'])
+    .where('eventId', '=', eventId)
+    .execute();
+  const rest = { isOrganizer: false, locale: 'en', createdAt: inHours(0) };
+  // People sign up in no relation to the order in which they buy.
+  const users = holders.map(it => ({ id: randomUUID(), ...it, ...rest }));
+  await insertNew(db, 'users', users);
+}

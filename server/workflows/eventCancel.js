@@ -6,19 +6,10 @@ import {
 import { cancelOffers } from '../features/tickets/change.js';
 import { isAnyOf } from '../platform/database/dialect.js';
 
-/** The accounts among these people, each with `told` if it has heard. */
-function findAccounts(trx, event, ids, emails) {
-  // A cancelled event is never saved again, so `updatedAt` is when it happened.
-  const told = trx
-    .selectFrom('notifications')
-    .select('notifications.id')
-    .whereRef('userId', '=', 'users.id')
-    .where('notifications.createdAt', '>=', event.updatedAt)
-    .where('kind', '=', 'registration')
-    .where('targetId', '=', event.id);
+function findAccounts(trx, ids, emails) {
   return trx
     .selectFrom('users')
-    .select(['id', 'email', 'locale', told.limit(1).as('told')])
+    .select(['id', 'email', 'locale'])
     .where('deletionRequestedAt', 'is', null)
     .where(({ or }) =>
       or([isAnyOf(trx, 'id', ids), isAnyOf(trx, 'email', emails)]),
@@ -31,12 +22,18 @@ async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
   const { trx } = commit;
   const buyerIds = orders.map(order => order.buyerId).filter(Boolean);
   const emails = new Set(tickets.map(it => it.holderEmail).filter(Boolean));
-  const users = await findAccounts(trx, event, buyerIds, [...emails]);
+  const users = await findAccounts(trx, buyerIds, [...emails]);
   const wording = wordedBy('events:cancelled', { event: event.title });
-  const notice = { kind: 'registration', targetId: event.id, wording };
-  const noticeIds = await notify(
+  const notice = {
+    kind: 'registration',
+    targetType: 'event',
+    targetId: event.id,
+    sourceId: event.id,
+    wording,
+  };
+  const told = await notify(
     trx,
-    users.filter(user => !user.told).map(user => ({ user, ...notice })),
+    users.map(user => ({ user, ...notice })),
   );
 
   users.forEach(user => emails.delete(user.email));
@@ -50,7 +47,7 @@ async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
     trx,
     [...emails].map(to => ({ to, subject, text })),
   );
-  commit.afterCommit(() => announce(bus, noticeIds));
+  commit.afterCommit(() => announce(bus, told));
   commit.afterCommit(mailQueue.flush);
 }
 

@@ -1,5 +1,6 @@
 export { default as Badge } from './Badge';
 export { default as Banner } from './Banner';
+export { default as Bell } from './Bell';
 export { default as Button } from './Button';
 export { default as Choices } from './Choices';
 export { default as ConfirmProvider } from './ConfirmProvider';

@@ -1,11 +1,12 @@
 import { v7 as newId } from 'uuid';
-import { insertMany } from '../../platform/database/dialect.js';
+import { insertNew } from '../../platform/database/dialect.js';
 import { translate } from '../../platform/texts.js';
 
-/** Published with `{ ids }` of Notifications once they are committed. */
+/** Published with a list of `{ id, userId }` once they are committed. */
 export const NOTIFIED = 'notified';
 
-const IDS_PER_MESSAGE = 150;
+// As many as fit in a bus message.
+const PER_MESSAGE = 75;
 
 /** The `title` and `body` under a key of server/locales, for `notify`. */
 export const wordedBy = (key, values) => locale => ({
@@ -14,26 +15,30 @@ export const wordedBy = (key, values) => locale => ({
 });
 
 /**
- * Stores a Notification for each `{ user: { id, locale }, kind, targetId,
- * wording(locale) }`. Pass the ids it gives to `announce` after the commit.
+ * Stores a Notification for each `{ user: { id, locale }, kind, targetType,
+ * targetId, wording(locale), sourceId?, namedUserId? }`, unless that user has
+ * one from that source. Pass what it gives to `announce` after the commit.
  */
 export async function notify(trx, notices) {
   const createdAt = new Date().toISOString();
-  const rows = notices.map(({ user, kind, targetId, wording }) => ({
+  const rows = notices.map(({ user, wording, ...about }) => ({
     id: newId(),
     userId: user.id,
-    kind,
-    targetId,
+    sourceId: null,
+    namedUserId: null,
+    ...about,
     ...wording(user.locale),
     read: false,
     createdAt,
   }));
-  await insertMany(trx, 'notifications', rows);
-  return rows.map(row => row.id);
+  const stored = new Set(await insertNew(trx, 'notifications', rows));
+  return rows
+    .filter(row => stored.has(row.id))
+    .map(({ id, userId }) => ({ id, userId }));
 }
 
-export function announce(bus, ids) {
-  for (let at = 0; at < ids.length; at += IDS_PER_MESSAGE) {
-    bus.publish(NOTIFIED, { ids: ids.slice(at, at + IDS_PER_MESSAGE) });
+export function announce(bus, stored) {
+  for (let at = 0; at < stored.length; at += PER_MESSAGE) {
+    bus.publish(NOTIFIED, stored.slice(at, at + PER_MESSAGE));
   }
 }

@@ -67,11 +67,18 @@ export async function invite(services, organizer, eventId, email) {
     const role = await openRole(trx, eventId, email);
     if (!role) return null;
     await mailQueue.add(trx, [invitationMail(config, role, locale, values)]);
-    const notice = { user, kind: 'staff_invite', targetId: role.id, wording };
-    return { role, noticeIds: await notify(trx, user ? [notice] : []) };
+    const notice = {
+      user,
+      kind: 'staff_invite',
+      targetType: 'staff_role',
+      targetId: role.id,
+      namedUserId: organizer.id,
+      wording,
+    };
+    return { role, told: await notify(trx, user ? [notice] : []) };
   });
   if (opened) {
-    announce(bus, opened.noticeIds);
+    announce(bus, opened.told);
     mailQueue.flush().catch(err => log.error({ err }, 'Sending mail failed'));
     return { role: opened.role, isNew: true };
   }

@@ -14,7 +14,7 @@ const timeFormats = new LRUCache({
   },
 });
 
-const startOf = (event, locale) =>
+export const startOf = (event, locale) =>
   timeFormats
     .memo(`${locale} ${event.timezone}`)
     .format(new Date(event.startAt));
@@ -29,8 +29,8 @@ function oncePerLocale(wording) {
 
 export function createNotices({ bus, config, mail, mailQueue }) {
   async function tell(commit, notices) {
-    const ids = await notify(commit.trx, notices);
-    commit.afterCommit(() => announce(bus, ids));
+    const stored = await notify(commit.trx, notices);
+    commit.afterCommit(() => announce(bus, stored));
   }
 
   async function post(commit, mails) {
@@ -83,6 +83,7 @@ export function createNotices({ bus, config, mail, mailQueue }) {
   const aboutTransfer = (user, transfer, key, values) => ({
     user,
     kind: 'transfer',
+    targetType: 'transfer',
     targetId: transfer.id,
     wording: wordedBy(`tickets:${key}`, values),
   });
@@ -103,6 +104,7 @@ export function createNotices({ bus, config, mail, mailQueue }) {
         return [...byUser.values()].map(([user, ticket]) => ({
           user,
           kind: 'registration',
+          targetType: 'ticket',
           targetId: ticket.id,
           wording: wordings[user.id === buyer.id ? 0 : 1],
         }));
@@ -126,7 +128,7 @@ export function createNotices({ bus, config, mail, mailQueue }) {
       };
       if (recipient) {
         const notice = aboutTransfer(recipient, transfer, 'offered', values);
-        return tell(commit, [notice]);
+        return tell(commit, [{ ...notice, namedUserId: sender.id }]);
       }
       const words = letter('offerMail', {
         ...values,
@@ -141,7 +143,9 @@ export function createNotices({ bus, config, mail, mailQueue }) {
 
     async accepted(commit, { event, transfer, sender, ...holding }) {
       const values = { title: event.title, email: transfer.toEmail };
-      await tell(commit, [aboutTransfer(sender, transfer, 'accepted', values)]);
+      const notice = aboutTransfer(sender, transfer, 'accepted', values);
+      const namedUserId = holding.ticket.holderUserId;
+      await tell(commit, [{ ...notice, namedUserId }]);
       await mailTickets(commit, event, [holding]);
     },
 
@@ -151,6 +155,7 @@ export function createNotices({ bus, config, mail, mailQueue }) {
         users.map(user => ({
           user,
           kind: 'registration',
+          targetType: 'ticket',
           targetId: ticket.id,
           wording: wordedBy('tickets:cancelled', { title: event.title }),
         })),

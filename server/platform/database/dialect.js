@@ -32,13 +32,24 @@ function selectRows(db, table, rows) {
   return sql`select ${sql.raw(list.join())} from jsonb_each(${JSON.stringify(tuples)})`;
 }
 
+function inserting(db, table, rows) {
+  const columns = sql.raw(Object.keys(rows[0]).map(quoted).join());
+  return sql`insert into ${sql.id(table)} (${columns}) ${selectRows(db, table, rows)}`;
+}
+
 /** All rows have the first one's keys. A `json` column takes its value as is. */
 export async function insertMany(db, table, rows) {
   if (rows.length === 0) return;
-  const columns = sql.raw(Object.keys(rows[0]).map(quoted).join());
-  await sql`insert into ${sql.id(table)} (${columns}) ${selectRows(db, table, rows)}`.execute(
-    db,
-  );
+  await inserting(db, table, rows).execute(db);
+}
+
+/** Skips the rows that a unique index refuses, and gives the others' ids. */
+export async function insertNew(db, table, rows) {
+  if (rows.length === 0) return [];
+  // Without a `where`, SQLite reads `on` as the start of a join's condition.
+  const inserted = await sql`${inserting(db, table, rows)} where true
+    on conflict do nothing returning id`.execute(db);
+  return inserted.rows.map(row => row.id);
 }
 
 /** Like `insertMany`, for rows that exist: `keys` find each, the rest is set. */

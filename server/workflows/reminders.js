@@ -1,0 +1,23 @@
+import { v7 as newId } from 'uuid';
+import { REMINDER_MS } from '../../rules/reminders.js';
+
+/** A fan-out for each event that starts within the day and has none for it. */
+export async function dueReminders(db) {
+  const now = Date.now();
+  const opened = db
+    .selectFrom('fanOuts')
+    .select('fanOuts.id')
+    .whereRef('fanOuts.eventId', '=', 'events.id')
+    .whereRef('fanOuts.startAt', '=', 'events.startAt');
+  const events = await db
+    .selectFrom('events')
+    .select(['id as eventId', 'startAt'])
+    .where('status', '=', 'published')
+    .where('startAt', '>', new Date(now).toISOString())
+    .where('startAt', '<=', new Date(now + REMINDER_MS).toISOString())
+    .where(({ not, exists }) => not(exists(opened)))
+    .orderBy('startAt')
+    .orderBy('id')
+    .execute();
+  return events.map(event => ({ id: newId(), kind: 'reminder', ...event }));
+}
