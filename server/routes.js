@@ -1,6 +1,7 @@
 import { addAccountRoutes } from './features/accounts/routes.js';
 import { addOverviewRoutes } from './features/door/overview/routes.js';
 import { addDoorRoutes } from './features/door/routes.js';
+import { addDiscoveryRoutes } from './features/events/discovery/routes.js';
 import { addEventRoutes } from './features/events/routes.js';
 import { addNotificationRoutes } from './features/notifications/routes.js';
 import { addStaffRoutes } from './features/staff/routes.js';
@@ -14,6 +15,7 @@ export const ROUTES = [
   addAccountRoutes,
   addUploadRoutes,
   addEventRoutes,
+  addDiscoveryRoutes,
   addStaffRoutes,
   addTicketRoutes,
   addDoorRoutes,

@@ -16,6 +16,8 @@ const light = {
   caution: '#FFC42E',
   bad: '#C01010',
   neutral: '#55546A',
+  sea: '#CBDCEB',
+  land: '#FBFAF6',
 };
 
 const dark = {
@@ -29,6 +31,8 @@ const dark = {
   raised: '#48434C',
   link: '#FF9A5C',
   danger: '#FF8F8F',
+  sea: '#16202B',
+  land: '#332F36',
 };
 
 /** Each name is a Tailwind colour too. LOOK.md says what each is for. */

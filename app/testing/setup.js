@@ -21,6 +21,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(80),
   };
 });
+jest.mock('react-native-maps', () => require('./systemMap'));
 jest.mock('expo-sqlite', () => require('./expoSqlite.cjs'));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),

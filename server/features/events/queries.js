@@ -19,3 +19,12 @@ export async function findOwnEvent(db, id, userId) {
   if (!event || event.status === 'draft') throw notFound('event');
   throw forbidden('Only the organizer of this event may do that.');
 }
+
+/** The event, unless it is someone else's draft. */
+export async function findVisibleEvent(db, id, userId) {
+  const event = await findEvent(db, id);
+  if (!event || (event.status === 'draft' && event.organizerId !== userId)) {
+    throw notFound('event');
+  }
+  return event;
+}

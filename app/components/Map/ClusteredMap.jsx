@@ -1,0 +1,83 @@
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServerConfig } from '../../hooks/useServer';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { IconButton } from '../common';
+import { clusterPins } from './clusters';
+import { MAX_ZOOM, boxInView, clamp } from './mercator';
+import { Surface, hasOwnStreets } from './Surface';
+import { useCamera } from './useCamera';
+
+const NO_PINS = [];
+const ZOOM_BUTTONS = [
+  { icon: 'add', name: 'zoomIn', steps: 1 },
+  { icon: 'remove', name: 'zoomOut', steps: -1 },
+];
+
+const shortCount = count =>
+  count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
+
+export default function ClusteredMap({
+  pins = NO_PINS,
+  center,
+  radiusKm,
+  width,
+  height,
+  still = false,
+  onPinPress,
+  onPick,
+  onViewChange,
+}) {
+  const { t } = useTranslation('discover');
+  const { mapTilesUrl } = useServerConfig();
+  const { target, camera, onMove, zoomBy, split } = useCamera({
+    center,
+    radiusKm,
+    pixels: Math.min(width, height),
+    hasStreets: hasOwnStreets || Boolean(mapTilesUrl),
+  });
+
+  const reportView = useStableCallback(box => onViewChange?.(box));
+  useEffect(() => {
+    reportView(boxInView(camera, width, height));
+  }, [camera, width, height, reportView]);
+
+  const zoom = clamp(Math.round(camera.zoom), 0, MAX_ZOOM);
+  const markers = useMemo(
+    () =>
+      clusterPins(pins, zoom).map(pin => ({
+        ...pin,
+        key: `${pin.lat} ${pin.lng} ${pin.count}`,
+        text: pin.count > 1 ? shortCount(pin.count) : '',
+        label: pin.title || t('map.events', { count: pin.count }),
+      })),
+    [pins, zoom, t],
+  );
+
+  return (
+    <View className="flex-1">
+      <View className="flex-1" pointerEvents={still ? 'none' : 'auto'}>
+        <Surface
+          {...{ target, camera, markers, width, height, still, onMove, onPick }}
+          label={t('map.label')}
+          tilesUrl={mapTilesUrl}
+          onMarkerPress={marker => split(marker) || onPinPress?.(marker)}
+        />
+      </View>
+      {!still && (
+        <View className="absolute right-2 top-2 gap-2">
+          {ZOOM_BUTTONS.map(({ icon, name, steps }) => (
+            <IconButton
+              key={name}
+              icon={icon}
+              label={t(`map.${name}`)}
+              className="border border-line bg-card"
+              onPress={() => zoomBy(steps)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { Image } from 'expo-image';
+import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { useColors } from '../../hooks/useColors';
+import { outlinePath, tilesIn } from './drawing';
+import { TILE } from './mercator';
+
+const TILE_STYLE = { position: 'absolute', width: TILE, height: TILE };
+
+function Ground({ tilesUrl, camera, width, height }) {
+  const colors = useColors();
+  const view = { camera, width, height };
+  if (tilesUrl) {
+    return tilesIn(view, tilesUrl).map(({ key, uri, ...place }) => (
+      <Image key={key} source={{ uri }} style={[TILE_STYLE, place]} />
+    ));
+  }
+  return (
+    <Svg width={width} height={height}>
+      <Path d={outlinePath(view)} fill={colors.land} stroke={colors.line} />
+    </Svg>
+  );
+}
+
+export default memo(Ground);

@@ -1,0 +1,2 @@
+export const hasOwnStreets = false;
+export { default as Surface } from './LeafletSurface';

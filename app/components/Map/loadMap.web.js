@@ -1,0 +1,7 @@
+import { ApiError } from '../../services/api';
+
+/** A file of its own, so that a door starts without the map's weight. */
+export const loadMap = () =>
+  import('./ClusteredMap').catch(error => {
+    throw new ApiError(error);
+  });

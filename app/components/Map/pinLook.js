@@ -1,0 +1,7 @@
+export const PIN_SIZE = 44;
+
+/** The classes of a marker's disc and of its number, on every surface. */
+export const pinClasses = ({ text }) => ({
+  disc: `flex items-center justify-center rounded-full border-night bg-accent ${text ? 'h-11 w-11 border-2' : 'h-6 w-6 border-4'}`,
+  number: 'text-sm font-bold text-night',
+});

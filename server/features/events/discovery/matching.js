@@ -1,0 +1,52 @@
+import geolib from 'geolib';
+import { sql } from 'kysely';
+import { DEFAULT_RADIUS_KM } from '../../../../rules/discovery.js';
+import { searchWords } from '../../../../rules/search.js';
+
+const EARTH_RADIUS_KM = 6371;
+// geolib's Earth is a little larger, which would make its box a little small.
+const BOX_METRES_PER_KM = 1010;
+
+const radians = degrees => (degrees * Math.PI) / 180;
+
+function inBox({ west, south, east, north }) {
+  const joint = sql.raw(west > east ? 'or' : 'and');
+  return sql`(lat between ${south} and ${north} and (lng >= ${west} ${joint} lng <= ${east}))`;
+}
+
+/** The box comes first, and spares most rows the haversine. */
+function inCircle({ lat, lng, radius = DEFAULT_RADIUS_KM }) {
+  const [low, high] = geolib.getBoundsOfDistance(
+    { lat, lng },
+    radius * BOX_METRES_PER_KM,
+  );
+  const box = inBox({
+    west: low.longitude,
+    south: low.latitude,
+    east: high.longitude,
+    north: high.latitude,
+  });
+  const haversine = sql`power(sin(radians(lat - ${lat}) / 2), 2)
+    + ${Math.cos(radians(lat))} * cos(radians(lat)) * power(sin(radians(lng - ${lng}) / 2), 2)`;
+  return sql`${box} and ${haversine} <= ${Math.sin(radius / EARTH_RADIUS_KM / 2) ** 2}`;
+}
+
+// A search word is letters and digits, so it holds none of LIKE's wildcards.
+function holdsWords(query) {
+  const words = [...new Set(searchWords(query))];
+  if (words.length === 0) return sql`false`;
+  return sql.join(
+    words.map(word => sql`"searchKey" like ${`%${word}%`}`),
+    sql` and `,
+  );
+}
+
+/** The published events that are not over, and pass an `eventsQuery`'s filters. */
+export const matchingEvents = (db, filters) =>
+  db
+    .selectFrom('events')
+    .where('status', '=', 'published')
+    .where('endAt', '>', new Date().toISOString())
+    .$if(filters.west !== undefined, all => all.where(inBox(filters)))
+    .$if(filters.lat !== undefined, all => all.where(inCircle(filters)))
+    .$if(Boolean(filters.query), all => all.where(holdsWords(filters.query)));

@@ -1,0 +1,100 @@
+import {
+  eventsQuery,
+  newsSchema,
+  pinsQuery,
+} from '../../../../rules/discovery.js';
+import { idParams, pageQuery } from '../../../../rules/fields.js';
+import { findVisibleEvent } from '../queries.js';
+import { directionsTo } from './directions.js';
+import {
+  addFavorite,
+  isFavorite,
+  listFavorites,
+  removeFavorite,
+} from './favorites.js';
+import { listEvents } from './list.js';
+import { listNews, postNews } from './news.js';
+import { listPins } from './pins.js';
+
+const ofEvent = (summary, rest) => ({
+  schema: { summary, params: idParams, ...rest },
+});
+
+export function addDiscoveryRoutes(app, services) {
+  const { db } = services;
+
+  app.get(
+    '/events',
+    {
+      schema: {
+        summary: 'Find upcoming events by words and by `radius` in km',
+        querystring: eventsQuery,
+      },
+    },
+    ({ user, query }) => listEvents(db, user.id, query),
+  );
+
+  app.get(
+    '/events/pins',
+    {
+      schema: {
+        summary: 'Count the upcoming events in a box, as pins for a map',
+        querystring: pinsQuery,
+      },
+    },
+    async ({ query }) => ({ pins: await listPins(db, query) }),
+  );
+
+  app.get(
+    '/me/favorites',
+    { schema: { summary: 'List my favorite events', querystring: pageQuery } },
+    ({ user, query }) => listFavorites(db, user.id, query),
+  );
+
+  app.get(
+    '/events/:id/favorite',
+    ofEvent('Tell whether an event is among my favorites'),
+    async ({ user, params }) => ({
+      favorite: await isFavorite(db, user.id, params.id),
+    }),
+  );
+
+  app.put(
+    '/events/:id/favorite',
+    ofEvent('Add an event to my favorites'),
+    async ({ user, params }) => {
+      await addFavorite(db, user.id, params.id);
+      return { favorite: true };
+    },
+  );
+
+  app.delete(
+    '/events/:id/favorite',
+    ofEvent('Take an event out of my favorites'),
+    async ({ user, params }) => {
+      await removeFavorite(db, user.id, params.id);
+      return { favorite: false };
+    },
+  );
+
+  app.get(
+    '/events/:id/directions',
+    ofEvent("Get links that open the venue in a device's maps app"),
+    async ({ user, params }) => ({
+      links: directionsTo(await findVisibleEvent(db, params.id, user.id)),
+    }),
+  );
+
+  app.get(
+    '/events/:id/news',
+    ofEvent("List an event's news, newest first", { querystring: pageQuery }),
+    ({ user, params, query }) => listNews(db, user.id, params.id, query),
+  );
+
+  app.post(
+    '/events/:id/news',
+    ofEvent('Post news, and tell the ticket holders', { body: newsSchema }),
+    async ({ user, params, body }, reply) =>
+      reply.code(201).send(await postNews(services, user.id, params.id, body)),
+  );
+}
