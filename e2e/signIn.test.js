@@ -35,7 +35,7 @@ test('a new user signs in by mail, gives a name, and stays signed in', async t =
   await page.goto(server.url);
   await signIn(page, 'ada@example.com');
   await giveName(page, 'Ada Okafor');
-  await page.getByText('No doors yet').waitFor();
+  await page.getByText('Upcoming events').waitFor();
   await page.reload();
   await page.getByRole('heading', { name: 'Ada Okafor' }).waitFor();
 });
@@ -70,7 +70,7 @@ test('a 401 returns to Sign-in, and signing in again works', async t => {
     null,
   );
   await signIn(page, ada.user.email);
-  await page.getByText('No doors yet').waitFor();
+  await page.getByText('Upcoming events').waitFor();
 });
 
 // The browser times a request out by itself, on a clock that cannot be faked.
@@ -80,7 +80,7 @@ test('a silent server shows a spinner, then a retry prompt after 15 s', async t 
     serviceWorkers: 'block',
   });
   let isSilent = true;
-  await page.route('**/me/doors*', route => isSilent || route.continue());
+  await page.route('**/events', route => isSilent || route.continue());
   const openedAt = Date.now();
   await page.goto(server.url);
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
@@ -90,7 +90,7 @@ test('a silent server shows a spinner, then a retry prompt after 15 s', async t 
   assert.ok(Date.now() - openedAt >= 15_000);
   isSilent = false;
   await button(page, 'Try again').click();
-  await page.getByText('No doors yet').waitFor();
+  await page.getByText(/No events yet|Harbour Lights/).waitFor();
 });
 
 test("the page's language follows the device, then the choice", async t => {
@@ -110,7 +110,7 @@ test("the page's language follows the device, then the choice", async t => {
 test('signing out in one tab signs out the others', async t => {
   const page = await newPhone(t, browser, { as: await server.newUser() });
   await page.goto(server.url);
-  await page.getByText('No doors yet').waitFor();
+  await page.getByText('Upcoming events').waitFor();
   const other = await page.context().newPage();
   await other.route('**/auth/sign-out', route => route.abort());
   await other.goto(`${server.url}/app/profile`);

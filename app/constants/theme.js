@@ -37,3 +37,13 @@ const dark = {
 
 /** Each name is a Tailwind colour too. LOOK.md says what each is for. */
 export const PALETTES = { light, dark };
+
+/** For the covers drawn for events that have none; the same in light and dark. */
+export const COVER_PALETTES = [
+  ['#110E11', '#F87627', '#FBE8D3', '#7A2E12'],
+  ['#12304F', '#F87627', '#F6E7CF', '#3E7CB1'],
+  ['#0F3B36', '#F2B544', '#F4EEDC', '#2E8573'],
+  ['#3A1740', '#F8895B', '#FBDCD5', '#A23E6E'],
+  ['#1D1B4B', '#FFC42E', '#E8E4FB', '#5B54C7'],
+  ['#5A1A1A', '#F4A259', '#FBEBD7', '#C8452F'],
+];

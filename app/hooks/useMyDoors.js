@@ -1,10 +1,14 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { fetchMyDoors } from '../services/myDoors';
 import { queryClient } from '../services/queryClient';
 import { onSocket } from '../services/socket';
 import { useStoredDoors } from './useDoorKeeper';
 import { usePagedQuery } from './usePagedQuery';
+
+const SHORTCUTS = 2;
+// An event may run late.
+const OVERTIME_MS = 2 * 3_600_000;
 
 const refresh = () =>
   ['myDoors', 'storedDoors'].forEach(name =>
@@ -16,7 +20,7 @@ const refresh = () =>
 
 /**
  * A `usePagedQuery` of the doors that I run, joined with those whose lists are
- * on this phone (`isStored`), and my `invitations`.
+ * on this phone (`isStored`), after those to which I have an `invitation`.
  */
 export function useMyDoors() {
   const stored = useStoredDoors();
@@ -45,15 +49,20 @@ export function useMyDoors() {
       isStored: storedIds.has(event.id),
     }));
   }, [isWholeList, listed, stored]);
-  return {
-    ...query,
-    items,
-    invitations: query.data?.pages[0].invitations ?? [],
-  };
+  const invited = (query.data?.pages[0].invitations ?? []).map(
+    ({ id, event }) => ({ ...event, role: 'invited', invitation: id }),
+  );
+  return { ...query, items: [...invited, ...items] };
 }
 
-/** The Check-in screen accepts an `invitation` before it opens its door. */
-export function useOpenDoor() {
-  const navigation = useNavigation();
-  return params => navigation.navigate('CheckIn', params);
+/** The next door to open, then the invitations, then the doors after it. */
+export function mostPressing(doors) {
+  const current = doors
+    .filter(({ status }) => !['draft', 'cancelled'].includes(status))
+    .filter(({ endAt }) => Date.parse(endAt) > Date.now() - OVERTIME_MS)
+    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+  const [next, ...later] = current.filter(door => !door.invitation);
+  return [next, ...current.filter(door => door.invitation), ...later]
+    .filter(Boolean)
+    .slice(0, SHORTCUTS);
 }

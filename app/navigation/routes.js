@@ -18,7 +18,7 @@ export const SIGNED_OUT_ROUTES = [
 export const NAMELESS_ROUTES = [route('Name', 'name', 'titles.name', BARE)];
 
 export const TAB_ROUTES = [
-  route('Doors', '', 'titles.doors', { icon: 'scan' }),
+  route('Feed', '', 'titles.feed', { icon: 'home' }),
   route('Discover', 'discover', 'titles.discover', { icon: 'search' }),
   route('MyTickets', 'tickets', 'titles.myTickets', { icon: 'ticket' }),
   route('Messages', 'messages', 'titles.messages', {
@@ -43,6 +43,7 @@ export const STACK_ROUTES = [
   route('Staff', 'organize/:eventId/staff', 'titles.staff'),
   route('Broadcast', 'organize/:eventId/broadcast', 'titles.broadcast'),
   route('PostNews', 'organize/:eventId/news', 'titles.postNews'),
+  route('Doors', 'doors', 'titles.doors'),
   route('CheckIn', 'doors/:eventId', 'titles.checkIn', BARE),
   route('DoorOverview', 'doors/:eventId/overview', 'titles.doorOverview'),
 ];

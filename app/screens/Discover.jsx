@@ -1,5 +1,17 @@
 import { Screen } from '../components/common';
+import { CitySheet, Controls, Results } from '../components/Discover';
+import { useDiscovery } from '../hooks/useDiscovery';
 
 export default function Discover() {
-  return <Screen />;
+  const discovery = useDiscovery();
+  const { near } = discovery;
+  return (
+    <Screen scroll={false}>
+      <Controls {...discovery} />
+      <Results {...discovery} />
+      {near.asksForCity && (
+        <CitySheet onChoose={near.startFrom} onClose={near.stopAsking} />
+      )}
+    </Screen>
+  );
 }

@@ -1,18 +1,10 @@
-import { InstallHint, Screen } from '../components/common';
-import { DoorList, Greeting, SampleTickets } from '../components/Doors';
+import { Screen } from '../components/common';
+import { DoorList } from '../components/Doors';
 
 export default function Doors() {
   return (
     <Screen scroll={false}>
-      <DoorList
-        header={
-          <>
-            <Greeting />
-            <InstallHint />
-            <SampleTickets />
-          </>
-        }
-      />
+      <DoorList />
     </Screen>
   );
 }

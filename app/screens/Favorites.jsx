@@ -1,5 +1,21 @@
-import { Screen } from '../components/common';
+import { useTranslation } from 'react-i18next';
+import { Empty, EventList, Screen } from '../components/common';
+import { useFavorites } from '../hooks/useFavorites';
 
 export default function Favorites() {
-  return <Screen />;
+  const { t } = useTranslation('discover');
+  return (
+    <Screen scroll={false}>
+      <EventList
+        query={useFavorites()}
+        empty={
+          <Empty
+            icon="heart-outline"
+            title={t('favorites.emptyTitle')}
+            hint={t('favorites.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -8,6 +8,7 @@ export { default as Doors } from './Doors';
 export { default as Event } from './Event';
 export { default as EventEditor } from './EventEditor';
 export { default as Favorites } from './Favorites';
+export { default as Feed } from './Feed';
 export { default as ManageEvent } from './ManageEvent';
 export { default as Messages } from './Messages';
 export { default as MyEvents } from './MyEvents';

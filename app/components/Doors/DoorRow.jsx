@@ -1,17 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDayAndTime } from '../../utils/dates';
 import { Badge, Row } from '../common';
 
-export default function DoorRow({ event, onPress }) {
+/** Opens the door. The Check-in screen accepts its `invitation` first. */
+export default function DoorRow({ event }) {
   const { t } = useTranslation('account');
+  const navigation = useNavigation();
   const when = formatDayAndTime(event.startAt, event.timezone);
   return (
     <Row
       icon="scan"
       title={event.title}
       detail={[when, event.city].filter(Boolean).join(' · ')}
-      onPress={onPress}
+      onPress={() =>
+        navigation.navigate('CheckIn', {
+          eventId: event.id,
+          invitation: event.invitation,
+        })
+      }
     >
       <View className="flex-row flex-wrap gap-1.5 pt-1">
         <Badge

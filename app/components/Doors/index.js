@@ -1,3 +1,2 @@
 export { default as DoorList } from './DoorList';
-export { default as Greeting } from './Greeting';
-export { default as SampleTickets } from './SampleTickets';
+export { default as DoorRow } from './DoorRow';

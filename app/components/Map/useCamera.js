@@ -16,7 +16,7 @@ export function useCamera({ center, radiusKm, pixels, hasStreets }) {
   const { lat, lng } = center ?? {};
   const isPlaced = Number.isFinite(lat) && Number.isFinite(lng);
   const usualZoom = hasStreets ? STREET_ZOOM : OUTLINE_ZOOM;
-  let zoom = WORLD.zoom;
+  let { zoom } = WORLD;
   if (isPlaced) {
     zoom = radiusKm ? zoomToShow(center, radiusKm, pixels) : usualZoom;
   }

@@ -11,9 +11,15 @@ const EDITABLE = [
   ...['capacity', 'maxPerOrder', 'transferAllowed', 'paymentInstructions'],
 ];
 
+// It is indexed, and PostgreSQL takes no index row over 2,704 bytes.
+const MAX_KEY_LENGTH = 2400;
+
 const toRow = event => ({
   ...toColumns(event, EDITABLE),
-  searchKey: searchKey(event.title, event.city, ...event.tags),
+  searchKey: searchKey(event.title, event.city, ...event.tags).slice(
+    0,
+    MAX_KEY_LENGTH,
+  ),
 });
 
 /** An event with its lists and its organizer's name, or undefined. */

@@ -8,7 +8,9 @@ const SMALLEST_CELL_DEGREES = 2 ** -20;
 // A power of two, so that cells stay where they are while the map is dragged.
 const cellSize = span =>
   2 **
-  Math.ceil(Math.log2(Math.max(span / MAX_CELLS_ACROSS, SMALLEST_CELL_DEGREES)));
+  Math.ceil(
+    Math.log2(Math.max(span / MAX_CELLS_ACROSS, SMALLEST_CELL_DEGREES)),
+  );
 
 /**
  * Every matching event in a box, counted by the cells of a grid. A pin has the

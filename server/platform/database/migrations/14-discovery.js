@@ -14,5 +14,11 @@ export async function up(db) {
       .columns(['status', ...columns, 'searchKey'])
       .execute();
   }
-  await createIndex(db, 'favorites', 'userId', 'createdAt', 'eventId').execute();
+  await createIndex(
+    db,
+    'favorites',
+    'userId',
+    'createdAt',
+    'eventId',
+  ).execute();
 }

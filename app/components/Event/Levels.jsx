@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { LevelFacts, Section } from '../common';
+
+export default function Levels({ event: { levels, promoItems }, isOpen }) {
+  const { t } = useTranslation('discover');
+  return (
+    <Section icon="ticket-outline" title={t('event.levels')}>
+      {levels.length === 0 && (
+        <Text className="text-base text-muted">{t('event.noLevels')}</Text>
+      )}
+      {levels.map((level, at) => (
+        <View
+          key={level.id}
+          className={`flex-row items-center gap-3 ${at > 0 ? 'border-t border-line pt-3' : ''}`}
+        >
+          <LevelFacts level={level} items={promoItems} showsPlaces={isOpen} />
+        </View>
+      ))}
+    </Section>
+  );
+}

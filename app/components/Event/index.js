@@ -1,0 +1,2 @@
+export { default as EventPage } from './EventPage';
+export { default as Unavailable } from './Unavailable';

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View } from 'react-native';
+import { formatDayAndTime } from '../../utils/dates';
+import { kmBetween } from '../../utils/distance';
+import Badge from './Badge';
+import Cover from './Cover';
+import Heart from './Heart';
+
+function badgeOf({ status, endAt, featured }) {
+  if (status === 'cancelled') return ['cancelled', 'bad'];
+  if (status === 'draft') return ['draft', 'neutral'];
+  if (Date.parse(endAt) <= Date.now()) return ['ended', 'neutral'];
+  return featured ? ['featured', 'accent'] : [];
+}
+
+/** Opens its event. With an `origin`, it says how far the event is from there. */
+export default function EventCard({ event, origin, onOpen }) {
+  const { t } = useTranslation('discover');
+  const navigation = useNavigation();
+  const [badge, tone] = badgeOf(event);
+  const distance =
+    origin &&
+    event.lat !== null &&
+    t('card.distance', { km: kmBetween(origin, event) });
+  const where = [event.city, distance || event.venueName].filter(Boolean);
+  return (
+    <View role="article" className="overflow-hidden rounded-2xl bg-card">
+      <Pressable
+        role="link"
+        className="active:opacity-60"
+        onPress={() => {
+          onOpen?.();
+          navigation.navigate('Event', { eventId: event.id });
+        }}
+      >
+        <Cover event={event} className="aspect-[12/5] w-full" />
+        <View className="gap-0.5 p-3">
+          <Text className="text-sm font-semibold text-link">
+            {formatDayAndTime(event.startAt, event.timezone)}
+          </Text>
+          <Text numberOfLines={2} className="text-xl font-semibold text-ink">
+            {event.title}
+          </Text>
+          {where.length > 0 && (
+            <Text numberOfLines={1} className="text-base text-muted">
+              {where.join(' · ')}
+            </Text>
+          )}
+        </View>
+        {badge && (
+          <View className="absolute left-3 top-3">
+            <Badge tone={tone} label={t(`card.${badge}`)} />
+          </View>
+        )}
+      </Pressable>
+      <Heart
+        event={event}
+        favorite={event.favorite}
+        className="absolute right-2 top-2"
+      />
+    </View>
+  );
+}

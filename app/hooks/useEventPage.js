@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+import { fetchDirections, fetchNews } from '../services/events';
+import { shareLink } from '../services/shareLink';
+import { toastError, toastSuccess } from '../utils/toast';
+import { usePagedQuery } from './usePagedQuery';
+import { useServerUrl } from './useServer';
+
+const NEWS_AT_ONCE = 5;
+
+export const useNews = eventId =>
+  usePagedQuery({
+    queryKey: ['news', eventId],
+    listName: 'news',
+    fetchPage: cursor => fetchNews(eventId, { cursor, limit: NEWS_AT_ONCE }),
+  });
+
+// A phone's browser can open the phone's maps app too.
+function deviceKind() {
+  if (Platform.OS !== 'web') return Platform.OS;
+  if (/iPhone|iPad/.test(navigator.userAgent)) return 'ios';
+  return /Android/.test(navigator.userAgent) ? 'android' : 'web';
+}
+
+/** Opens the way to the venue; undefined until there is a link. */
+export function useDirections(eventId) {
+  // Fetched ahead, since a browser opens a window only straight after a tap.
+  const { data } = useQuery({
+    queryKey: ['directions', eventId],
+    queryFn: () => fetchDirections(eventId),
+  });
+  const url = data?.links?.[deviceKind()];
+  return url && (() => Linking.openURL(url).catch(toastError));
+}
+
+export function useShareEvent({ id, title }) {
+  const { t } = useTranslation('discover');
+  const [serverUrl] = useServerUrl();
+  return () =>
+    shareLink(title, `${serverUrl}/app/events/${id}`).then(
+      isCopied => isCopied && toastSuccess(t('event.copied')),
+      toastError,
+    );
+}
