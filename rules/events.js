@@ -144,6 +144,8 @@ const eventFields = object({
   schedule: rowsOf(scheduleItem, EVENT_LIMITS.schedule),
 });
 
+export const zoneSchema = object({ timezone: timezone().required() });
+
 export const newEventSchema = eventFields.shape({ id: id().min(1) });
 
 /** A field that is left out stays as it is. */
@@ -192,8 +194,10 @@ const neededWithoutQuery = schema =>
     query === undefined ? schema.required() : schema,
   );
 
+export const MAX_PLACE_QUERY = 300;
+
 export const placesQuery = object({
-  query: text(300),
+  query: text(MAX_PLACE_QUERY),
   lat: neededWithoutQuery(latitude()),
   lng: neededWithoutQuery(longitude()),
 });

@@ -17,6 +17,7 @@ export const PROBLEMS = {
   not_option: 'Choose one of: {{limit}}.',
   bad_character: 'This holds a character that cannot be stored.',
   not_timezone: 'Use a time zone like Europe/Madrid.',
+  skipped_time: 'The clocks change that day and skip this time.',
   ends_before_start: 'The end must come after the start.',
   id_taken: 'This id is already in use.',
   unknown_item: 'This names an item that the event does not have.',

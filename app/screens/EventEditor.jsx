@@ -1,5 +1,10 @@
-import { Screen } from '../components/common';
+import { NewEvent, StoredEvent } from '../components/EventEditor';
 
-export default function EventEditor() {
-  return <Screen />;
+export default function EventEditor({ route }) {
+  const eventId = route.params?.eventId;
+  return eventId ? (
+    <StoredEvent key={eventId} eventId={eventId} />
+  ) : (
+    <NewEvent />
+  );
 }

@@ -1,5 +1,23 @@
-import { Screen } from '../components/common';
+import { useTranslation } from 'react-i18next';
+import { Button, Screen } from '../components/common';
+import { MyEventList } from '../components/MyEvents';
 
-export default function MyEvents() {
-  return <Screen />;
+export default function MyEvents({ navigation }) {
+  const { t } = useTranslation('editor');
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        <Button
+          icon="add"
+          label={t('mine.new')}
+          onPress={() => navigation.navigate('EventEditor')}
+        />
+      }
+    >
+      <MyEventList
+        onOpen={eventId => navigation.navigate('ManageEvent', { eventId })}
+      />
+    </Screen>
+  );
 }

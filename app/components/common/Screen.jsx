@@ -10,7 +10,7 @@ const COLUMN = 'w-full max-w-2xl self-center';
  * A page that stays clear of the system bars and the keyboard. `footer` holds
  * its main action. A page that is a list sets `scroll` to false.
  */
-export default function Screen({ children, footer, scroll = true }) {
+export default function Screen({ children, footer, scroll = true, scrollRef }) {
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -29,6 +29,7 @@ export default function Screen({ children, footer, scroll = true }) {
       >
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
           >

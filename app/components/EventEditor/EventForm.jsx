@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useErrorReveal } from '../../hooks/useErrorReveal';
+import { EditingContext, useEventForm } from '../../hooks/useEventForm';
+import { useEventSave } from '../../hooks/useEventSave';
+import { Button, Screen } from '../common';
+import SaveBar from './SaveBar';
+import Sections from './Sections';
+
+/** Edits `event` as it was when this opened, or makes a new one. */
+export default function EventForm({ event }) {
+  const { t } = useTranslation('editor');
+  const { form, editing, upload } = useEventForm(event);
+  const saving = useEventSave(form, event);
+  const { scroll, content, reveal } = useErrorReveal(saving.failure);
+  const context = useMemo(() => ({ ...editing, reveal }), [editing, reveal]);
+
+  return (
+    <EditingContext.Provider value={context}>
+      <Screen
+        scrollRef={scroll}
+        footer={
+          <SaveBar
+            saving={saving}
+            errors={form.errors}
+            isWaiting={upload.isPending}
+          />
+        }
+      >
+        <View ref={content} collapsable={false} className="gap-4">
+          <Sections
+            values={form.values}
+            upload={upload}
+            isFeatured={event?.featured}
+          />
+          {event && (
+            <Button
+              small
+              look="danger"
+              label={t('cancel.button')}
+              busy={saving.savingAs === 'cancelled'}
+              onPress={saving.cancelEvent}
+            />
+          )}
+        </View>
+      </Screen>
+    </EditingContext.Provider>
+  );
+}

@@ -1,0 +1,75 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useEditing } from '../../hooks/useEventForm';
+import { stepsOf } from '../../utils/eventForm';
+import { FieldError, Input, Toggle } from '../common';
+import DateTimeField from './DateTimeField';
+
+/** The translation key of the label of the field at `path`. */
+export function labelKeyOf(path) {
+  const [key, , inRow] = stepsOf(path);
+  return inRow ? `${key}.${inRow}` : `fields.${key}`;
+}
+
+/** Marks where the field at `path` is, so that its error can be scrolled to. */
+export function Anchor({ path, className, children }) {
+  const { errors, reveal } = useEditing();
+  const view = useRef(null);
+  const error = errors[path];
+  useEffect(() => {
+    if (error) reveal(path, view.current);
+  }, [error, path, reveal]);
+  return (
+    <View ref={view} collapsable={false} className={className}>
+      {children}
+    </View>
+  );
+}
+
+function useField(path) {
+  const { t } = useTranslation('editor');
+  const { errors, set } = useEditing();
+  return {
+    label: t(labelKeyOf(path)),
+    error: errors[path],
+    onChange: value => set(path, value),
+  };
+}
+
+export function TextField({ path, className, ...input }) {
+  const { onChange, ...field } = useField(path);
+  return (
+    <Anchor path={path} className={className}>
+      <Input {...field} onChangeText={onChange} {...input} />
+    </Anchor>
+  );
+}
+
+export function CountField(props) {
+  return <TextField inputMode="numeric" {...props} />;
+}
+
+export function TimeField({ path, ...picker }) {
+  return (
+    <Anchor path={path}>
+      <DateTimeField {...useField(path)} {...picker} />
+    </Anchor>
+  );
+}
+
+export function ToggleField({ path, ...toggle }) {
+  const { label, onChange } = useField(path);
+  return <Toggle label={label} onChange={onChange} {...toggle} />;
+}
+
+/** The error of something that has no input of its own. */
+export function Fault({ path }) {
+  const error = useEditing().errors[path];
+  if (!error) return null;
+  return (
+    <Anchor path={path}>
+      <FieldError error={error} />
+    </Anchor>
+  );
+}

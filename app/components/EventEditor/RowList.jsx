@@ -1,0 +1,108 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View } from 'react-native';
+import { EVENT_LIMITS } from '../../../rules/events';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useEditing } from '../../hooks/useEventForm';
+import { isWithin } from '../../utils/eventForm';
+import { Button, Icon } from '../common';
+import { Fault } from './Field';
+
+const Card = memo(({ list, at, row, kind, ...shared }) => {
+  const { t } = useTranslation('editor');
+  const confirm = useConfirm();
+  const { errors, removeRow } = useEditing();
+  const [isOpen, setOpen] = useState(Boolean(row.isNew));
+  const path = `${list}[${at}]`;
+  if (!isOpen && Object.keys(errors).some(key => isWithin(key, path))) {
+    setOpen(true);
+  }
+
+  const name = t(`${list}.row`, { number: at + 1 });
+  const typed = row[kind.titleKey].trim();
+  const detail = isOpen ? '' : kind.describe(row, t);
+  const remove = async () => {
+    const question = {
+      title: t('rows.removeQuestion', { name: typed }),
+      action: t('rows.remove'),
+    };
+    if (!typed || (await confirm(question))) removeRow(list, row.id);
+  };
+
+  return (
+    <View role="group" aria-label={name} className="rounded-xl bg-page">
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        className="min-h-12 flex-row items-center gap-3 p-3 active:opacity-60"
+      >
+        <View className="flex-1 gap-0.5">
+          <Text numberOfLines={2} className="text-base font-semibold text-ink">
+            {(!isOpen && typed) || name}
+          </Text>
+          {Boolean(detail) && (
+            <Text numberOfLines={2} className="text-sm text-muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <Icon
+          name={isOpen ? 'chevron-up' : 'chevron-down'}
+          color="muted"
+          size={20}
+        />
+      </Pressable>
+      {isOpen && (
+        <View className="gap-3 px-3 pb-3">
+          <kind.Fields row={row} path={path} {...shared} />
+          {!row.sold && (
+            <Button
+              small
+              look="plain"
+              icon="trash-outline"
+              label={t('rows.remove')}
+              className="self-end"
+              onPress={remove}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+});
+
+/**
+ * One of the event's lists, a folding card to a row. `kind` is
+ * `{ titleKey, describe(row, t), Fields }`; other props go to its `Fields`.
+ */
+function RowList({ list, rows, ...card }) {
+  const { t } = useTranslation('editor');
+  const { addRow } = useEditing();
+  return (
+    <>
+      {rows.length === 0 && (
+        <Text className="text-base text-muted">{t(`${list}.empty`)}</Text>
+      )}
+      <Fault path={list} />
+      {rows.map((row, at) => (
+        <Card key={row.id} list={list} at={at} row={row} {...card} />
+      ))}
+      {rows.length < EVENT_LIMITS[list] ? (
+        <Button
+          small
+          look="outlined"
+          icon="add"
+          label={t(`${list}.add`)}
+          onPress={() => addRow(list)}
+        />
+      ) : (
+        <Text className="text-base text-muted">
+          {t('rows.full', { limit: EVENT_LIMITS[list] })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export default memo(RowList);

@@ -1,0 +1,2 @@
+export { default as NewEvent } from './NewEvent';
+export { default as StoredEvent } from './StoredEvent';

@@ -1,0 +1,1 @@
+export { default as MyEventList } from './MyEventList';

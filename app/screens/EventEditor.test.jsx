@@ -1,0 +1,128 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import {
+  newUser,
+  press,
+  renderApp,
+  seedEvent,
+  seedTickets,
+  setOnline,
+  type,
+} from '../testing';
+
+async function pickOnIos(label, picked) {
+  await press(label);
+  const picker = await screen.findByTestId('picker');
+  expect(picker.props.timeZoneName).toBe('UTC');
+  fireEvent(picker, 'change', { nativeEvent: { timestamp: +picked } });
+  await press('Done');
+}
+
+async function pickOnAndroid(label, picked) {
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  await press(label);
+  for (const mode of ['date', 'time']) {
+    const [dialog] = open.mock.lastCall;
+    expect(dialog).toMatchObject({ mode, timeZoneName: 'UTC' });
+    act(() => dialog.onValueChange({}, picked));
+  }
+}
+
+const pick = Platform.select({ ios: pickOnIos, android: pickOnAndroid });
+
+async function openStored() {
+  const olga = await newUser({ isOrganizer: true });
+  const event = await seedEvent(olga.user.id);
+  await renderApp({ as: olga, path: `editor/${event.id}` });
+  await screen.findByLabelText('Title');
+  const stored = async () => (await olga.get(`/events/${event.id}`)).body;
+  return { olga, event, stored };
+}
+
+test("a draft is saved in its city's zone, and shows under Drafts", async () => {
+  const olga = await newUser({ isOrganizer: true });
+  await renderApp({ as: olga, path: 'organize' });
+  await screen.findByText('No published events');
+  await press('New event');
+  await press('Save draft');
+  await screen.findByText('Not saved. Check: Title, Starts, Ends and 1 more.');
+
+  await type('Title', 'Night Market');
+  await pick('Starts', new Date('2031-05-17T20:00Z'));
+  await type('Places', '40');
+  await type('City', 'tokyo');
+  await press('Save draft');
+  await screen.findByText('Draft saved');
+  expect((await olga.get('/me/events')).body.events).toMatchObject([
+    {
+      status: 'draft',
+      timezone: 'Asia/Tokyo',
+      startAt: '2031-05-17T11:00:00.000Z',
+      endAt: '2031-05-17T13:00:00.000Z',
+    },
+  ]);
+  await press('Back');
+  await press('Drafts', 'radio');
+  await screen.findByRole('button', { name: /Night Market/ });
+});
+
+test('a failed save, and one that came second, lose nothing', async () => {
+  const { olga, event, stored } = await openStored();
+  await type('Title', 'Typed here');
+  setOnline(false);
+  await press('Save');
+  await screen.findByText(/No connection/);
+  setOnline(true);
+  await olga.put(`/events/${event.id}`, { description: 'Saved elsewhere' });
+  await press('Save');
+  await screen.findByText(/was changed elsewhere/);
+  await press('Save');
+  await screen.findByText('Changes saved');
+  expect(await stored()).toMatchObject({
+    title: 'Typed here',
+    description: 'Saved elsewhere',
+  });
+});
+
+test('a level that sold meanwhile comes back, and cannot fall below its sales', async () => {
+  const { event, stored } = await openStored();
+  await seedTickets(
+    event.plain,
+    ['A', 'B', 'C'].map(name => ({ name })),
+  );
+  await press(/^General/);
+  await press('Remove');
+  await screen.findByText('Remove “General”?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  await press('Save');
+  await screen.findByText('General has tickets, so it cannot be removed.');
+
+  await press(/^General/);
+  await type('Places', '2');
+  await press('Save');
+  await screen.findByText('3 are taken already, so it cannot be lower.');
+  expect((await stored()).levels[0].quantity).toBe(event.plain.quantity);
+});
+
+test('leaving with changes asks first, and so does cancelling the event', async () => {
+  const { stored } = await openStored();
+  await type('Title', 'Typed here');
+  await press('Back');
+  await press('Go back');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Typed here');
+
+  await press('Cancel the event');
+  await screen.findByText('Cancel this event?');
+  expect((await stored()).status).toBe('published');
+  await press('Yes, cancel it');
+  await screen.findByText('Event cancelled');
+  expect((await stored()).status).toBe('cancelled');
+});
+
+test("another organizer's event opens no form", async () => {
+  const event = await seedEvent((await newUser()).user.id);
+  await renderApp({ as: await newUser(), path: `editor/${event.id}` });
+  await screen.findByText('Only its organizer can edit this event.');
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});

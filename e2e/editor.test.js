@@ -1,0 +1,207 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startServer } from '../server/testing/server.js';
+import { plainPicture } from '../server/testing/uploads.js';
+import { launchBrowser, newPhone } from './support/phone.js';
+
+const server = await startServer();
+const browser = await launchBrowser();
+after(() => Promise.all([browser.close(), server.close()]));
+
+const named = (within, role, name) =>
+  within.getByRole(role, { name, exact: true });
+const tap = (within, name, role = 'button') =>
+  named(within, role, name).click();
+
+async function fill(within, fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    await within.getByLabel(label, { exact: true }).fill(text);
+  }
+}
+
+async function openNewEvent(t) {
+  const olga = await server.newUser({ isOrganizer: true });
+  // A zone whose clocks change on other days than the events' do.
+  const timezoneId = 'America/New_York';
+  const page = await newPhone(t, browser, { as: olga, timezoneId });
+  await page.goto(`${server.url}/app/organize`);
+  await page.getByText('No published events').waitFor();
+  await tap(page, 'New event');
+  async function stored() {
+    const { events } = (await olga.get('/me/events')).body;
+    assert.equal(events.length, 1);
+    return (await olga.get(`/events/${events[0].id}`)).body;
+  }
+  return { page, stored };
+}
+
+const assertHas = (actual, expected) =>
+  assert.deepEqual(actual, { ...actual, ...expected });
+
+test("acceptance check 2: a published event of two places is in another user's Feed", async t => {
+  const { page, stored } = await openNewEvent(t);
+  await fill(page, {
+    Title: 'Rooftop Duet',
+    City: 'Lisbon',
+    Starts: '2031-05-17T20:00',
+    Places: '2',
+  });
+  await tap(page, 'Publish');
+  await page.getByText('Event published').waitFor();
+  assert.deepEqual(
+    (await stored()).levels.map(level => level.remaining),
+    [2],
+  );
+
+  const other = await newPhone(t, browser, { as: await server.newUser() });
+  await other.goto(`${server.url}/app/`);
+  await other.getByText('Rooftop Duet').waitFor();
+  await other.getByText(/May 17, 2031 · 8:00 PM/).waitFor();
+});
+
+test('every field is stored as typed, and survives being opened and saved again', async t => {
+  const { page, stored } = await openNewEvent(t);
+  const addRow = async (button, name, fields, ...switches) => {
+    if (button) await tap(page, button);
+    const row = named(page, 'group', name);
+    await fill(row, fields);
+    for (const label of switches) await tap(row, label, 'switch');
+  };
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Add a cover');
+  const buffer = await plainPicture().png().toBuffer();
+  await (
+    await chooser
+  ).setFiles({ name: 'a.png', mimeType: 'image/png', buffer });
+  await named(page, 'button', 'Change cover').waitFor();
+  await fill(page, {
+    Title: 'Fallas <b>Night</b>',
+    Description: 'Fire.\nAnd music.',
+    Tags: 'Fire, LIVE music,fire',
+    Venue: 'La Marina',
+    Address: 'Moll de Ponent 1',
+    City: 'valencia',
+    // Clocks skip this hour in the browser's zone, but not in the event's.
+    Starts: '2031-03-09T02:30',
+    Ends: '2031-03-30T04:00',
+    'Payment instructions': 'Cash at the door',
+    Capacity: '1.200',
+    'Limit per order': '4',
+  });
+  await page
+    .getByRole('radio', { name: /^Valencia.* ES$/ })
+    .first()
+    .click();
+  await addRow(null, 'Level 1', { Places: '1,000' }, 'Free');
+  await addRow('Add a level', 'Level 2', {
+    'Level name': 'VIP',
+    Places: '300',
+    Price: '€45',
+  });
+  await addRow(
+    'Add an item',
+    'Item 1',
+    { 'Item name': 'Drink', 'Per ticket': '3' },
+    'General admission',
+  );
+  await addRow('Add a session', 'Session 1', {
+    'Session title': 'Opening',
+    From: '2031-03-10T18:00',
+    Room: 'Dock',
+  });
+  await addRow(
+    'Add a question',
+    'Question 1',
+    { 'What to ask': 'Size', Options: 'S\n M, tall \n\n' },
+    'Required',
+    'Show at the door',
+  );
+  await tap(page, 'Allow transfers', 'switch');
+  await tap(page, 'Ask to be featured', 'switch');
+  await tap(page, 'Save draft');
+  await page.getByText('Draft saved').waitFor();
+
+  const draft = await stored();
+  assertHas(draft, {
+    status: 'draft',
+    title: 'Fallas <b>Night</b>',
+    description: 'Fire.\nAnd music.',
+    tags: ['fire', 'live music'],
+    venueName: 'La Marina',
+    address: 'Moll de Ponent 1',
+    city: 'Valencia',
+    timezone: 'Europe/Madrid',
+    startAt: '2031-03-09T01:30:00.000Z',
+    endAt: '2031-03-30T02:00:00.000Z',
+    paymentInstructions: 'Cash at the door',
+    capacity: 1200,
+    maxPerOrder: 4,
+    transferAllowed: true,
+    featuredRequested: true,
+    featured: false,
+  });
+  assert.equal(Math.round(draft.lat), 39);
+  assert.equal((await server.stranger.get(draft.coverUrl)).status, 200);
+  const [drink] = draft.promoItems;
+  assertHas(drink, { name: 'Drink', perTicket: 3 });
+  assertHas(draft.levels[0], { quantity: 1000, free: true, promoItemIds: [] });
+  assertHas(draft.levels[1], {
+    name: 'VIP',
+    priceText: '€45',
+    promoItemIds: [drink.id],
+  });
+  assertHas(draft.schedule[0], {
+    title: 'Opening',
+    room: 'Dock',
+    startsAt: '2031-03-10T17:00:00.000Z',
+    endsAt: '2031-03-10T18:00:00.000Z',
+  });
+  assertHas(draft.questions[0], {
+    label: 'Size',
+    options: ['S', 'M, tall'],
+    required: true,
+    showAtDoor: true,
+  });
+
+  await page.goto(`${server.url}/app/editor/${draft.id}`);
+  assert.equal(
+    await page.getByLabel('Starts', { exact: true }).inputValue(),
+    '2031-03-09T02:30',
+  );
+  await tap(page, 'Publish');
+  await page.getByText('Event published').waitFor();
+  const { updatedAt, ...published } = await stored();
+  assertHas(draft, { ...published, status: 'draft' });
+  assert.equal(published.status, 'published');
+});
+
+test('a wrong field comes into view, a reload asks, and a retry makes one event', async t => {
+  const { page, stored } = await openNewEvent(t);
+  await fill(page, { Title: 'No', Starts: '2031-05-17T20:00', Places: '2' });
+  await tap(page, 'Ask to be featured', 'switch');
+  await tap(page, 'Save draft');
+  await page.getByText('Not saved. Check: Title.').waitFor();
+  await page.waitForFunction(
+    input => input.getBoundingClientRect().top > 0,
+    await named(page, 'textbox', 'Title').elementHandle(),
+  );
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => {
+    setTimeout(() => window.location.reload());
+  });
+  await (await asked).dismiss();
+
+  const loseAnswer = async route => {
+    await route.fetch();
+    await route.abort();
+  };
+  await page.route(`${server.url}/events`, loseAnswer, { times: 1 });
+  await fill(page, { Title: 'First try' });
+  await tap(page, 'Save draft');
+  await page.getByText(/No connection/).waitFor();
+  await fill(page, { Title: 'Second try' });
+  await tap(page, 'Save draft');
+  await page.getByText('Draft saved').waitFor();
+  assert.equal((await stored()).title, 'Second try');
+});
