@@ -1,11 +1,26 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { boolean, email, object, problem, string, text } from './fields.js';
 
 export const LOCALES = ['en', 'es'];
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 256;
 const MAX_NAME_LENGTH = 80;
+const MAX_TOKEN_LENGTH = 8192;
+
+/** A provider answers a phone at the first, which leads on to the second. */
+export const RETURN_PAGE_PATH = '/auth/return';
+export const APP_RETURN_URL = 'foyer://provider-answer/';
 
 const locale = () => string().oneOf(LOCALES);
+const code = () => text(64);
+const password = () => text(MAX_PASSWORD_LENGTH);
+const newPassword = () => password().min(MIN_PASSWORD_LENGTH);
+
+/** Ties a Google token to the app that asked for it, which holds `verifier`. */
+export const nonceOf = verifier => bytesToHex(sha256(utf8ToBytes(verifier)));
 
 /** A code as it was meant: people paste it with spaces and dashes. */
 export const readSignInCode = typed =>
@@ -17,7 +32,38 @@ export const codeRequestSchema = object({
 });
 
 export const signInSchema = codeRequestSchema.shape({
-  code: text(64).required(),
+  code: code().required(),
+});
+
+export const passwordSignInSchema = codeRequestSchema.shape({
+  password: password().required(),
+});
+
+export const passwordResetSchema = signInSchema.shape({
+  newPassword: newPassword().required(),
+});
+
+/** Any of the three above. */
+export const emailSignInSchema = codeRequestSchema.shape({
+  password: password(),
+  newPassword: newPassword(),
+  code: code().when(['password', 'newPassword'], ([old, fresh], it) =>
+    old && !fresh ? it : it.required(),
+  ),
+});
+
+export const providerSignInSchema = object({
+  token: text(MAX_TOKEN_LENGTH).required(),
+  verifier: text(200),
+  locale: locale(),
+  code: code(),
+  email: email().when('code', ([given], it) => (given ? it.required() : it)),
+});
+
+/** `password` is the present one, if there is one. */
+export const passwordChangeSchema = object({
+  password: password(),
+  newPassword: newPassword().required(),
 });
 
 export const nameSchema = object({

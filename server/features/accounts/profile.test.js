@@ -22,6 +22,7 @@ async function openSocket(url, token) {
 test('/config needs no session', async () => {
   assert.deepEqual((await server.stranger.get('/config')).body, {
     demo: false,
+    providers: [],
     publicUrl: `http://localhost:${server.env.PORT}`,
     mapTilesUrl: null,
   });

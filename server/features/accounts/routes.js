@@ -1,60 +1,48 @@
 import {
-  codeRequestSchema,
+  passwordChangeSchema,
   profileSchema,
-  signInSchema,
 } from '../../../rules/accounts.js';
 import { PUBLIC } from '../../platform/http.js';
+import { changePassword, storedHash } from './passwords.js';
+import { createFacebook } from './providers/facebook.js';
+import { createGoogle } from './providers/google.js';
 import { USER_CHANGED } from './sessions.js';
-import { eraseExpiredCodes, proveAddress, sendCode } from './signInCodes.js';
+import { eraseExpiredCodes } from './signInCodes.js';
+import { addSignInRoutes } from './signInRoutes.js';
 import { followSessions } from './socketSessions.js';
-import { findOrInsertUser, updateUser } from './users.js';
+import { updateUser } from './users.js';
 
-// Per IP address, and roomy: a whole venue may share one.
-const SIGN_IN_CALLS_PER_MINUTE = 600;
 const ERASE_EVERY_MS = 10 * 60_000;
 
-const SIGN_IN = {
-  config: { ...PUBLIC.config, rateLimit: { max: SIGN_IN_CALLS_PER_MINUTE } },
-};
+const describeProviders = providers =>
+  Object.entries(providers)
+    .filter(([, provider]) => provider)
+    .map(([name, { clientId, authorizationEndpoint }]) => ({
+      name,
+      clientId,
+      authorizationEndpoint,
+    }));
 
 export function addAccountRoutes(app, services) {
-  const { bus, config, db, jobs, mail, sessions } = services;
+  const { bus, config, db, jobs, sessions } = services;
   followSessions(services);
   jobs.every('expired codes', ERASE_EVERY_MS, () => eraseExpiredCodes(db));
+  jobs.every('idle sessions', ERASE_EVERY_MS, sessions.eraseIdle);
+  const providers = {
+    google: createGoogle(services),
+    facebook: createFacebook(services),
+  };
+  addSignInRoutes(app, services, providers);
 
   app.get(
     '/config',
     { ...PUBLIC, schema: { summary: 'What an app needs to know first' } },
     () => ({
       demo: config.demo,
+      providers: describeProviders(providers),
       publicUrl: config.publicUrl,
       mapTilesUrl: config.mapTilesUrl ?? null,
     }),
-  );
-
-  app.post(
-    '/auth/email/request',
-    {
-      ...SIGN_IN,
-      schema: { summary: 'Send a sign-in code', body: codeRequestSchema },
-    },
-    async ({ body }) => {
-      await sendCode(services, body);
-      return { mailed: mail.enabled };
-    },
-  );
-
-  app.post(
-    '/auth/email/verify',
-    {
-      ...SIGN_IN,
-      schema: { summary: 'Sign in with a code', body: signInSchema },
-    },
-    async ({ body }) => {
-      await proveAddress(services, body.email, body.code);
-      const user = await findOrInsertUser(db, body);
-      return { token: await sessions.start(user.id), user };
-    },
   );
 
   app.post(
@@ -80,6 +68,26 @@ export function addAccountRoutes(app, services) {
       const changed = await updateUser(db, user.id, body);
       bus.publish(USER_CHANGED, { userId: user.id });
       return changed;
+    },
+  );
+
+  app.get(
+    '/me/password',
+    { schema: { summary: 'Whether I have a password' } },
+    async ({ user }) => ({ isSet: Boolean(await storedHash(db, user.email)) }),
+  );
+
+  app.put(
+    '/me/password',
+    {
+      schema: {
+        summary: 'Set or change my password, and end my other sessions',
+        body: passwordChangeSchema,
+      },
+    },
+    async (request, reply) => {
+      await changePassword(services, request);
+      return reply.code(204).send();
     },
   );
 }

@@ -33,6 +33,7 @@ const GUESSES = [
     message: 'Too many wrong codes. Try again in a day.',
   },
 ];
+export const CODE_LIMITS = [SENDS, ...GUESSES];
 const WELL_FORMED = new RegExp(`^\\d{${CODE_DIGITS}}$`);
 
 const hashOf = (email, code) => hash('sha256', `${email} ${code}`);
@@ -91,7 +92,7 @@ export async function proveAddress({ config, db }, email, typed) {
     .where('codeHash', '=', hashOf(email, code))
     .executeTakeFirst();
   if (!numDeletedRows) throw wrongCode();
-  await forgetAttempts(db, [SENDS, ...GUESSES], email);
+  await forgetAttempts(db, CODE_LIMITS, email);
 }
 
 export async function eraseExpiredCodes(db) {

@@ -21,8 +21,10 @@ export async function up(db) {
     id: 'text key',
     userId: 'text users',
     createdAt: 'text',
+    usedAt: 'text',
   }).execute();
   await createIndex(db, 'sessions', 'userId').execute();
+  await createIndex(db, 'sessions', 'usedAt').execute();
 
   await createTable(db, 'signInCodes', {
     email: 'text key',
