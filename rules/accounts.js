@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { boolean, email, object, problem, string, text } from './fields.js';
+import { uploadUrl } from './uploads.js';
 
 export const LOCALES = ['en', 'es'];
 export const CODE_DIGITS = 6;
@@ -72,7 +73,10 @@ export const nameSchema = object({
 
 export const profileSchema = object({
   displayName: text(MAX_NAME_LENGTH).min(1, problem('required')),
+  photoUrl: uploadUrl().min(1, problem('unknown_picture')),
   isOrganizer: boolean(),
   locale: locale(),
   pushToken: text(500).nullable(),
 });
+
+export const deletionSchema = object({ cancelEvents: boolean() });

@@ -5,6 +5,7 @@ import {
   doorKeys,
   headsOf,
   outboxesOf,
+  prefixesOf,
 } from './keys.js';
 import { readEach, readValue } from './reading.js';
 
@@ -144,6 +145,13 @@ export async function openDoors(given) {
       if ((await Promise.all(outcomes)).includes('failed')) {
         throw new Error('The door lists could not be erased.');
       }
+    },
+    /** Leaves nothing of a deleted account. Call it after `close`. */
+    async eraseEverything() {
+      const entries = (await readAll(outboxesOf(user.id))).map(
+        ({ name }) => doorKeys(user.id, name).entries,
+      );
+      await store.write({ clear: [...entries, ...prefixesOf(user.id)] });
     },
     /** Stops all sending, as this user's session ends. */
     close() {

@@ -4,6 +4,12 @@ export const ALL_HEADS = 'heads/';
 export const headsOf = userId => `${ALL_HEADS}${userId}/`;
 export const outboxesOf = userId => `outboxes/${userId}/`;
 
+/** All that a user has, but for their entries, which go by event first. */
+export const prefixesOf = userId =>
+  ['heads', 'chunks', 'outboxes', 'marks', 'era', 'seen'].map(
+    kind => `${kind}/${userId}/`,
+  );
+
 export const doorKeys = (userId, eventId) => ({
   head: headsOf(userId) + eventId,
   chunks: `chunks/${userId}/${eventId}/`,

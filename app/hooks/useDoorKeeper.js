@@ -36,6 +36,8 @@ export function useDoorSignOut() {
     () => ({
       countWaiting: async () => (await getDoors())?.countWaiting() ?? 0,
       eraseLists: async () => (await getDoors())?.eraseLists(),
+      /** For a deleted account: gives a function that erases the outbox too. */
+      prepareErasure: async () => (await getDoors()).eraseEverything,
     }),
     [getDoors],
   );

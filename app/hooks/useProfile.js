@@ -6,6 +6,7 @@ import { userChanged } from '../redux/sessionSlice';
 import { fetchMe, updateMe } from '../services/account';
 import { queryClient } from '../services/queryClient';
 import { onSocket } from '../services/socket';
+import { pickAndUploadImage } from '../services/uploads';
 import { useLanguage } from './useLanguage';
 import { useUser } from './useSession';
 import { useStepForm } from './useStepForm';
@@ -44,6 +45,20 @@ export function useProfileChange(options) {
       dispatch(userChanged(user));
     },
     ...options,
+  });
+}
+
+/** A mutation that takes `choose` or `remove`. Its caller shows the error. */
+export function usePhotoChange(onSaved) {
+  const change = useProfileChange({ onError() {} });
+  return useMutation({
+    async mutationFn(action) {
+      const photoUrl = action === 'choose' ? await pickAndUploadImage() : null;
+      if (action === 'choose' && !photoUrl) return;
+      await change.mutateAsync({ photoUrl });
+      onSaved();
+    },
+    onError() {},
   });
 }
 

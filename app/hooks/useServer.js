@@ -9,7 +9,7 @@ export function useServerUrl() {
   return [chosen ?? defaultServerUrl, choose];
 }
 
-/** `{ demo, publicUrl, mapTilesUrl }`, empty until the server has answered. */
+/** `{ demo, providers, publicUrl, mapTilesUrl }`, empty until the server has answered. */
 export function useServerConfig() {
   const [serverUrl] = useServerUrl();
   const { data } = useQuery({

@@ -1,9 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { codeRequestSchema, signInSchema } from '../../rules/accounts';
+import {
+  codeRequestSchema,
+  passwordResetSchema,
+  passwordSignInSchema,
+  signInSchema,
+} from '../../rules/accounts';
 import { DEMO_ORGANIZER_EMAIL } from '../../rules/demo';
 import { object, text } from '../../rules/fields';
-import { requestCode, verifyCode } from '../services/account';
+import { requestCode, verifyAddress, verifyToken } from '../services/account';
+import { askProvider } from '../services/providers';
 import { findServer, pointApiAt } from '../services/server';
 import { toastSuccess } from '../utils/toast';
 import { useLanguage } from './useLanguage';
@@ -13,18 +19,24 @@ import { useStepForm } from './useStepForm';
 
 const serverSchema = object({ address: text(2000).required() });
 
-function useCodeCalls() {
+function useSignInCalls() {
   const [locale] = useLanguage();
   const { begin } = useSession();
   return {
     request: email => requestCode({ email, locale }),
-    verify: async typed => begin(await verifyCode({ ...typed, locale })),
+    verify: async typed => begin(await verifyAddress({ ...typed, locale })),
+    /** Gives an `unprovenEmail` instead of signing in while a code is needed. */
+    async present({ name, ...proof }, typed) {
+      const answer = await verifyToken(name, { ...proof, ...typed, locale });
+      if (answer.token) await begin(answer);
+      return answer;
+    },
   };
 }
 
 /** `onSent` gets `{ email, mailed }`. */
 export function useAddressForm(initialEmail, onSent) {
-  const { request } = useCodeCalls();
+  const { request } = useSignInCalls();
   return useStepForm({
     schema: codeRequestSchema,
     initialValues: { email: initialEmail },
@@ -40,26 +52,49 @@ export function useAddressForm(initialEmail, onSent) {
   });
 }
 
-export function useCodeForm(email) {
+export function useCodeForm({ email, purpose, link }) {
   const { t } = useTranslation('account');
-  const { request, verify } = useCodeCalls();
+  const { request, verify, present } = useSignInCalls();
   const form = useStepForm({
-    schema: signInSchema,
-    initialValues: { email, code: '' },
-    submit: verify,
+    schema: purpose === 'reset' ? passwordResetSchema : signInSchema,
+    initialValues: { email, code: '', newPassword: '' },
+    submit: typed => (link ? present(link, typed) : verify(typed)),
   });
   const resend = useMutation({
     mutationFn: () => request(email),
     onSuccess() {
-      form.resetForm();
+      form.resetForm({ values: { ...form.values, code: '' } });
       toastSuccess(t('code.resent'));
     },
   });
   return { form, resend };
 }
 
+export function usePasswordForm(email) {
+  return useStepForm({
+    schema: passwordSignInSchema,
+    initialValues: { email, password: '' },
+    submit: useSignInCalls().verify,
+  });
+}
+
+/** `onUnproven` gets `{ email, link }` if an address must be proven first. */
+export function useProviderSignIn(provider, onUnproven) {
+  const [serverUrl] = useServerUrl();
+  const { present } = useSignInCalls();
+  return useMutation({
+    async mutationFn() {
+      const proof = await askProvider(provider, serverUrl);
+      if (!proof) return;
+      const link = { name: provider.name, ...proof };
+      const { token, unprovenEmail } = await present(link);
+      if (!token) onUnproven({ email: unprovenEmail, link });
+    },
+  });
+}
+
 export function useDemoSignIn() {
-  const { verify } = useCodeCalls();
+  const { verify } = useSignInCalls();
   return useMutation({
     mutationFn: () => verify({ email: DEMO_ORGANIZER_EMAIL, code: 'demo' }),
   });

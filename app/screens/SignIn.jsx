@@ -1,23 +1,25 @@
 import { useState } from 'react';
-import { AddressStep, CodeStep, ServerStep } from '../components/SignIn';
+import * as steps from '../components/SignIn';
 import { useServerUrl } from '../hooks/useServer';
 
+const STEPS = {
+  server: steps.ServerStep,
+  address: steps.AddressStep,
+  password: steps.PasswordStep,
+  reset: steps.ProofStep,
+  link: steps.ProofStep,
+  code: steps.CodeStep,
+};
+
+/** Each step leads on with `go(name, details)`; the address goes along. */
 export default function SignIn() {
   const [serverUrl] = useServerUrl();
-  const [step, setStep] = useState(serverUrl ? 'address' : 'server');
-  const [sent, setSent] = useState({ email: '' });
-  const toAddress = () => setStep('address');
-
-  if (step === 'server') return <ServerStep onDone={toAddress} />;
-  if (step === 'code') return <CodeStep sent={sent} onBack={toAddress} />;
-  return (
-    <AddressStep
-      email={sent.email}
-      onSent={answer => {
-        setSent(answer);
-        setStep('code');
-      }}
-      onChangeServer={() => setStep('server')}
-    />
-  );
+  const [step, setStep] = useState({
+    name: serverUrl ? 'address' : 'server',
+    email: '',
+  });
+  const Step = STEPS[step.name];
+  const go = (name, details) =>
+    setStep({ email: step.email, ...details, name });
+  return <Step step={step} go={go} />;
 }

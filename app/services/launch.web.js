@@ -1,3 +1,5 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
 // A service worker keeps the app on the phone. A new version is fetched in the
 // background and takes over only here, before anything is on screen.
 const PAGE_LOCK = 'foyer.page';
@@ -37,6 +39,8 @@ function keepOnPhone() {
 }
 
 export async function launch(start) {
+  // A sign-in pop-up only hands its answer to the page that opened it.
+  if (maybeCompleteAuthSession().type === 'success') return;
   // Plain http has no service worker, and the development server builds none.
   if (!serviceWorker || process.env.NODE_ENV !== 'production') {
     start();

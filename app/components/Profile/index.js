@@ -1,3 +1,5 @@
+export { default as Account } from './Account';
 export { default as Identity } from './Identity';
 export { default as Language } from './Language';
 export { default as Organizing } from './Organizing';
+export { default as Shortcuts } from './Shortcuts';

@@ -3,12 +3,13 @@ import { CODE_MINUTES } from '../../../rules/accounts';
 import { useServerConfig } from '../../hooks/useServer';
 import { useCodeForm } from '../../hooks/useSignIn';
 import { errorText } from '../../utils/toast';
-import { Banner, Button, FormField } from '../common';
+import { Banner, Button, FormField, PasswordField } from '../common';
 import Step from './Step';
 
-export default function CodeStep({ sent: { email, mailed, refusal }, onBack }) {
+export default function CodeStep({ step, go }) {
+  const { email, mailed, refusal, purpose, link } = step;
   const { t } = useTranslation('account');
-  const { form, resend } = useCodeForm(email);
+  const { form, resend } = useCodeForm(step);
   const { demo } = useServerConfig();
   const whereItIs = mailed ? 'code.mailed' : 'code.printed';
   return (
@@ -28,6 +29,7 @@ export default function CodeStep({ sent: { email, mailed, refusal }, onBack }) {
         autoComplete="one-time-code"
         onSubmitEditing={form.submitForm}
       />
+      {purpose === 'reset' && <PasswordField form={form} isNew />}
       <Button
         small
         look="outlined"
@@ -35,7 +37,12 @@ export default function CodeStep({ sent: { email, mailed, refusal }, onBack }) {
         busy={resend.isPending}
         onPress={resend.mutate}
       />
-      <Button small look="plain" label={t('code.back')} onPress={onBack} />
+      <Button
+        small
+        look="plain"
+        label={t('code.back')}
+        onPress={() => go(purpose ?? 'address', { link })}
+      />
     </Step>
   );
 }

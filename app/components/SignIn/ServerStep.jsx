@@ -4,8 +4,9 @@ import { useServerForm } from '../../hooks/useSignIn';
 import { Button, FormField } from '../common';
 import Step from './Step';
 
-export default function ServerStep({ onDone }) {
+export default function ServerStep({ go }) {
   const { t } = useTranslation('account');
+  const onDone = () => go('address');
   const form = useServerForm(onDone);
   const [serverUrl] = useServerUrl();
   return (

@@ -21,6 +21,7 @@ export { default as LevelFacts } from './LevelFacts';
 export { default as NameField } from './NameField';
 export { default as NextPage } from './NextPage';
 export { default as PagedList } from './PagedList';
+export { default as PasswordField } from './PasswordField';
 export { default as Pending } from './Pending';
 export { default as Picture } from './Picture';
 export { default as Row } from './Row';

@@ -3,6 +3,7 @@ import {
   profileSchema,
 } from '../../../rules/accounts.js';
 import { PUBLIC } from '../../platform/http.js';
+import { requireOwnUpload } from '../../platform/uploads/store.js';
 import { changePassword, storedHash } from './passwords.js';
 import { createFacebook } from './providers/facebook.js';
 import { createGoogle } from './providers/google.js';
@@ -65,6 +66,7 @@ export function addAccountRoutes(app, services) {
     { schema: { summary: 'Change my profile', body: profileSchema } },
     async ({ body, user }) => {
       if (Object.keys(body).length === 0) return user;
+      await requireOwnUpload(db, user.id, body, 'photoUrl');
       const changed = await updateUser(db, user.id, body);
       bus.publish(USER_CHANGED, { userId: user.id });
       return changed;

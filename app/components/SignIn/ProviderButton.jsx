@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { useProviderSignIn } from '../../hooks/useSignIn';
+import { Button } from '../common';
+
+export default function ProviderButton({ provider, onUnproven }) {
+  const { t } = useTranslation('account');
+  const signIn = useProviderSignIn(provider, onUnproven);
+  return (
+    <Button
+      look="outlined"
+      icon={`logo-${provider.name}`}
+      label={t('provider.signIn', { provider: t(`provider.${provider.name}`) })}
+      busy={signIn.isPending}
+      onPress={signIn.mutate}
+    />
+  );
+}
