@@ -8,7 +8,7 @@ import { insertMany, updateMany } from '../../platform/database/dialect.js';
 import { Refusal, malformed, notFound } from '../../platform/errors.js';
 import { findEvent, partsOf } from '../events/queries.js';
 import { newTicket } from './newTicket.js';
-import { belongsTo, lookUp, pluck, selectTickets } from './queries.js';
+import { belongsTo, findRow, lookUp, pluck, selectTickets } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
 import { loadOwnViews, ownView, transferredView } from './views.js';
 
@@ -130,13 +130,22 @@ export function createRegister({ db, writer }, notices) {
     return outcomes;
   }
 
+  async function submit(request) {
+    const { id, eventId, attendees } = request;
+    try {
+      const weight = attendees.length;
+      return await writer.share(eventId, sell, request, { weight });
+    } catch (error) {
+      if (error instanceof Refusal) throw error;
+      // Two events' commits run side by side: only the key sees both take an id.
+      const rival = await findRow(db, 'registrations', id);
+      throw rival && rival.eventId !== eventId ? refusal('id_taken') : error;
+    }
+  }
+
   return async (buyer, body) => {
-    const { repeats, registration, tickets, event, level } = await writer.share(
-      body.eventId,
-      sell,
-      { ...body, buyer },
-      { weight: body.attendees.length },
-    );
+    const outcome = await submit({ ...body, buyer });
+    const { repeats, registration, tickets, event, level } = outcome;
     if (repeats) return answerAgain(db, repeats, buyer);
     return {
       registration,

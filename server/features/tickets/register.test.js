@@ -88,6 +88,25 @@ test('a used id gives nothing to another buyer or for another event', async () =
   assertRefused(await register(buyer, elsewhere), 409, 'id_taken');
 });
 
+test('one id sent to two events at once is registered for one of them', async () => {
+  const [{ buyer, event }, other] = [
+    await openSale(server),
+    await openSale(server),
+  ];
+  for (let round = 0; round < 10; round += 1) {
+    const id = randomUUID();
+    const answers = await Promise.all(
+      [event, other.event].map(({ plain }) =>
+        register(buyer, { ...orderOf(plain), id }),
+      ),
+    );
+    const [won, lost] = answers.toSorted((a, b) => a.status - b.status);
+    assert.equal(won.status, 201);
+    assertRefused(lost, 409, 'id_taken');
+  }
+  assert.equal((await buyer.get('/me/tickets')).body.tickets.length, 10);
+});
+
 test('answers are checked against the questions, field by field', async () => {
   const { buyer, edit, event, rows } = await openSale(server);
   const { size, diet } = event;
