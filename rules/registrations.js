@@ -72,6 +72,26 @@ export const registrationSchema = object({
   ),
 });
 
+const detailsOf = (levelId, name, address, answers = {}) => [
+  levelId,
+  name,
+  address,
+  Object.entries(answers)
+    .filter(([, answer]) => answer)
+    .sort(),
+];
+
+/** False when an order's id had been registered before, with other details. */
+export function isIssuedAs({ levelId, attendees }, tickets) {
+  const asked = attendees.map(each =>
+    detailsOf(levelId, each.name, each.email, each.answers),
+  );
+  const issued = tickets.map(each =>
+    detailsOf(each.levelId, each.holderName, each.holderEmail, each.answers),
+  );
+  return JSON.stringify(asked) === JSON.stringify(issued);
+}
+
 /** Why nobody can register for this event, or null. */
 export function registrationFault(event, now = Date.now()) {
   if (event.status === 'cancelled') return 'event_cancelled';

@@ -44,6 +44,10 @@ export function cancelFault({ event, ticket, itemsGiven }, now = Date.now()) {
 export const offerExpiry = transfer =>
   new Date(Date.parse(transfer.createdAt) + OFFER_MS).toISOString();
 
+/** The last moment to accept: when the offer expires or the event starts. */
+export const offerDeadline = (transfer, event) =>
+  Math.min(Date.parse(offerExpiry(transfer)), Date.parse(event.startAt));
+
 /** An offer expires by the clock: nothing has to write that down. */
 export const transferStatus = (transfer, now = Date.now()) =>
   transfer.status === 'pending' && Date.parse(offerExpiry(transfer)) <= now

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -42,7 +42,7 @@ function useTicketsQuery() {
 export function useTicketKeeper() {
   useTicketsQuery();
   useEffect(() => {
-    const stops = ['open', 'notification'].map(type =>
+    const stops = ['open', 'notification', 'notifications.missed'].map(type =>
       onSocket(type, refreshTickets),
     );
     const subscription = AppState.addEventListener(
@@ -82,4 +82,16 @@ export function useKeepTickets() {
     dispatch(ticketsChanged({ ownerId, tickets }));
     refreshTickets();
   };
+}
+
+export function useShowMyTickets() {
+  const navigation = useNavigation();
+  return useCallback(
+    () =>
+      navigation.popTo('Tabs', {
+        screen: 'MyTickets',
+        params: { period: 'upcoming' },
+      }),
+    [navigation],
+  );
 }

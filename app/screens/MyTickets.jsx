@@ -1,5 +1,10 @@
 import { Screen } from '../components/common';
+import { TicketList } from '../components/MyTickets';
 
 export default function MyTickets() {
-  return <Screen />;
+  return (
+    <Screen scroll={false}>
+      <TicketList />
+    </Screen>
+  );
 }

@@ -1,5 +1,16 @@
-import { Screen } from '../components/common';
+import { Pending, Screen } from '../components/common';
+import { Order } from '../components/Registration';
+import { useEvent } from '../hooks/useEvent';
 
-export default function Registration() {
-  return <Screen />;
+export default function Registration({ route }) {
+  const query = useEvent(route.params.eventId);
+  const event = query.data;
+  if (event) {
+    return <Order key={event.id} event={event} reloadEvent={query.refetch} />;
+  }
+  return (
+    <Screen>
+      <Pending query={query} />
+    </Screen>
+  );
 }

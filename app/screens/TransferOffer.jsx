@@ -1,5 +1,22 @@
-import { Screen } from '../components/common';
+import { Pending, Screen } from '../components/common';
+import { Decision, Outcome } from '../components/TransferOffer';
+import { useUser } from '../hooks/useSession';
+import { useTransfer } from '../hooks/useTransferOffer';
 
-export default function TransferOffer() {
-  return <Screen />;
+export default function TransferOffer({ route }) {
+  const query = useTransfer(route.params.transferId);
+  const email = useUser()?.email;
+  const transfer = query.data;
+  if (!transfer && query.error?.word !== 'not_found') {
+    return (
+      <Screen>
+        <Pending query={query} />
+      </Screen>
+    );
+  }
+  return transfer && transfer.toEmail === email && !transfer.fault ? (
+    <Decision transfer={transfer} />
+  ) : (
+    <Outcome transfer={transfer} email={email} />
+  );
 }

@@ -10,6 +10,8 @@ const inZone = pattern => (time, zone) =>
   formatInTimeZone(time, zone, pattern, { locale: locale() });
 
 export const formatTime = inZone('p');
+export const formatMonth = inZone('MMM');
+export const formatDayOfMonth = inZone('d');
 export const formatDay = inZone('EEE, PP');
 export const formatDayAndTime = inZone('EEE, PP · p');
 

@@ -97,12 +97,12 @@ function installCamera([width, height, framesASecond]) {
 
 /**
  * Gives a context a camera, before its page loads. `show(...texts)` holds QR
- * codes in front of it until the next `show` or `hide`.
+ * codes in front of it until the next `show` or `hide`. `showPicture(png)` holds
+ * up a picture, such as a screenshot, on black.
  */
 export async function attachCamera(context) {
   let picture;
-  async function show(...texts) {
-    const png = await qrPicture(...texts);
+  async function play(png) {
     picture = `data:image/png;base64,${png.toString('base64')}`;
     await Promise.all(
       context
@@ -110,11 +110,14 @@ export async function attachCamera(context) {
         .map(page => page.evaluate(() => window.refreshCamera?.())),
     );
   }
+  const show = async (...texts) => play(await qrPicture(...texts));
+  const showPicture = async png =>
+    play(await sharp(png).resize(WIDTH, HEIGHT, { fit: 'contain' }).toBuffer());
   await show();
   await context.exposeFunction('cameraPicture', () => picture);
   await context.addInitScript(installCamera, [WIDTH, HEIGHT, FRAMES_A_SECOND]);
   await listenForSounds(context);
-  return { show, hide: () => show() };
+  return { show, showPicture, hide: () => show() };
 }
 
 /**

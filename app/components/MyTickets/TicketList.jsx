@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { PERIODS, useMyTickets } from '../../hooks/useMyTickets';
+import { Banner, Button, Choices, Empty, PagedList, Row } from '../common';
+import TicketStub from './TicketStub';
+
+export default function TicketList() {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const { period, setPeriod, list, isStale, offers } = useMyTickets();
+  const header = (
+    <>
+      <Text role="heading" className="pt-2 text-3xl font-semibold text-ink">
+        {t('common:titles.myTickets')}
+      </Text>
+      {isStale && (
+        <Banner tone="neutral" icon="cloud-offline" text={t('mine.stale')} />
+      )}
+      {offers.map(offer => (
+        <Row
+          key={offer.id}
+          icon="gift-outline"
+          title={t('offer.from', { name: offer.fromName })}
+          detail={`${offer.event.title} · ${offer.levelName}`}
+          onPress={() =>
+            navigation.navigate('TransferOffer', { transferId: offer.id })
+          }
+        />
+      ))}
+      <Choices
+        label={t('mine.period')}
+        options={PERIODS.map(value => ({ value, label: t(`mine.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+    </>
+  );
+  return (
+    <PagedList
+      query={list}
+      header={header}
+      empty={
+        <Empty
+          icon="ticket-outline"
+          title={t(`mine.${period}Empty`)}
+          hint={t(`mine.${period}Hint`)}
+        >
+          {period === 'upcoming' && (
+            <Button
+              small
+              label={t('mine.find')}
+              onPress={() => navigation.navigate('Discover')}
+            />
+          )}
+        </Empty>
+      }
+      renderItem={({ item }) => <TicketStub ticket={item} />}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, Text, View } from 'react-native';
+import {
+  formatDayAndTime,
+  formatDayOfMonth,
+  formatMonth,
+} from '../../utils/dates';
+import { Icon, TicketBadges } from '../common';
+
+export default function TicketStub({ ticket }) {
+  const navigation = useNavigation();
+  const { title, startAt, timezone } = ticket.event;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
+      className="flex-row overflow-hidden rounded-xl bg-card active:opacity-60"
+    >
+      <View
+        aria-hidden
+        className="min-w-16 items-center justify-center bg-hero"
+      >
+        <Text className="text-sm font-semibold uppercase text-accent">
+          {formatMonth(startAt, timezone)}
+        </Text>
+        <Text className="text-3xl font-semibold text-snow">
+          {formatDayOfMonth(startAt, timezone)}
+        </Text>
+      </View>
+      <View className="flex-1 gap-0.5 p-3">
+        <Text numberOfLines={2} className="text-lg font-semibold text-ink">
+          {title}
+        </Text>
+        <Text className="text-sm text-muted">
+          {formatDayAndTime(startAt, timezone)}
+        </Text>
+        <Text numberOfLines={2} className="text-sm text-ink">
+          {`${ticket.holderName} · ${ticket.levelName}`}
+        </Text>
+        <TicketBadges ticket={ticket} className="pt-1" />
+      </View>
+      <View className="justify-center pr-3">
+        <Icon name="chevron-forward" color="muted" size={20} />
+      </View>
+    </Pressable>
+  );
+}

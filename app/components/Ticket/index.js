@@ -1,0 +1,2 @@
+export { default as Details } from './Details';
+export { default as Pass } from './Pass';

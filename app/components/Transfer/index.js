@@ -1,0 +1,2 @@
+export { default as OfferForm } from './OfferForm';
+export { default as OpenOffer } from './OpenOffer';

@@ -1,0 +1,2 @@
+export { default as Decision } from './Decision';
+export { default as Outcome } from './Outcome';

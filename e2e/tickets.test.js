@@ -1,0 +1,159 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test } from 'node:test';
+import { chromium } from 'playwright-core';
+import { updateMany } from '../server/platform/database/dialect.js';
+import { GREEN, RED, doorTests, staffAt } from './support/door.js';
+import { openLink } from './support/link.js';
+import { BROWSER, PHONE, signInAs } from './support/phone.js';
+
+const newDoor = await doorTests();
+
+const qrOn = ({ page }) => page.getByRole('img', { name: 'Ticket QR code' });
+const stubsOn = ({ page }) =>
+  page.getByRole('button', { name: /^Harbour Lights/ });
+const edit = (door, table, { id }, fields) =>
+  updateMany(door.server.db, table, [{ id, ...fields }]);
+
+async function open(door, as, address, options) {
+  const phone = await door.phoneOf(as, { ownCamera: true, ...options });
+  await phone.page.goto(`${phone.link.url}/app/${address}`);
+  return phone;
+}
+
+async function newHolder(door, name = 'Ada Okafor') {
+  const holder = await door.server.newUser({ displayName: name });
+  const { id: userId, email } = holder.user;
+  const [ticket] = await door.sell('plain', [{ name, email, userId }]);
+  return { ...holder, ticket };
+}
+
+test('acceptance check 3: a blank required question blocks; filled, the ticket is under Upcoming with its QR', async t => {
+  const door = await newDoor(t, { paymentInstructions: 'Cash at the bar.' });
+  await edit(door, 'questions', door.event.diet, { required: true });
+  const ada = await door.server.newUser({ displayName: 'Ada Okafor' });
+  const phone = await open(door, ada, `events/${door.event.id}/register`);
+  const { page } = phone;
+
+  await page.getByRole('radio', { name: /General/ }).tap();
+  await phone.tap('Continue');
+  await phone.tap('Continue');
+  await phone.sees('Fill this in.');
+  const diet = page.getByLabel('Diet');
+  assert.equal(await diet.getAttribute('aria-invalid'), 'true');
+
+  await diet.fill('Vegan');
+  await phone.tap('Back');
+  await phone.sees('Leave without finishing?');
+  await phone.tap('Go back');
+  await phone.tap('Continue');
+  await phone.sees('Cash at the bar.');
+  await phone.tap('Confirm');
+  await page.getByRole('radio', { name: 'Upcoming', checked: true }).waitFor();
+  await stubsOn(phone).tap();
+  await qrOn(phone).waitFor();
+
+  const { tickets } = (await ada.get('/me/tickets')).body;
+  assert.deepEqual(
+    tickets.map(({ holderName, answers }) => [holderName, answers]),
+    [['Ada Okafor', { [door.event.diet.id]: 'Vegan' }]],
+  );
+});
+
+test('acceptance check 4: a level with no places is shown sold out and leads nowhere', async t => {
+  const door = await newDoor(t);
+  await edit(door, 'levels', door.event.vip, { quantity: 1 });
+  await door.sell('vip', ['First Comer']);
+  const ada = await door.server.newUser();
+  const phone = await open(door, ada, `events/${door.event.id}/register`);
+
+  const vip = phone.page.getByRole('radio', { name: /VIP.*Sold out/ });
+  await vip.tap({ force: true });
+
+  assert.equal(await vip.isChecked(), false);
+  assert.equal(await phone.button('Continue').isDisabled(), true);
+});
+
+test("acceptance check 7: an accepted transfer is on the recipient's list, and the old QR scans red", async t => {
+  const door = await newDoor(t);
+  const ada = await newHolder(door);
+  const ben = await door.server.newUser({ displayName: 'Ben Ito' });
+  const [sender, recipient, staff] = await Promise.all([
+    open(door, ada, `tickets/${ada.ticket.id}`),
+    open(door, ben, 'tickets', { colorScheme: 'dark' }),
+    door.open(),
+  ]);
+  const oldQr = await qrOn(sender).screenshot();
+
+  await sender.tap('Transfer');
+  await sender.page.getByLabel("Recipient's e-mail").fill(ben.user.email);
+  await sender.tap('Send offer');
+  await sender.button('Cancel offer').waitFor();
+  await recipient.page.getByText('Ada Okafor offers you a ticket').tap();
+  await recipient.page.getByRole('radio', { name: 'M', exact: true }).tap();
+  await recipient.tap('Accept ticket');
+  const newQr = await qrOn(recipient).screenshot();
+  await recipient.tap('Back');
+  await stubsOn(recipient).filter({ hasText: 'Ben Ito' }).waitFor();
+  await sender.page
+    .getByText('This ticket is not in your account')
+    .last()
+    .waitFor();
+
+  await staff.camera.showPicture(oldQr);
+  await staff.card.getByText(/Transferred/).waitFor();
+  assert.equal(await staff.colour(), RED);
+  await staff.camera.showPicture(newQr);
+  await staff.reads('Valid ticket', { holderName: 'Ben Ito' });
+  assert.equal(await staff.colour(), GREEN);
+});
+
+test('acceptance check 8: an event without transfers shows no Transfer button', async t => {
+  const door = await newDoor(t, { transferAllowed: false });
+  const ada = await newHolder(door);
+  const phone = await open(door, ada, `tickets/${ada.ticket.id}`);
+
+  await phone.button('Cancel ticket').waitFor();
+
+  assert.equal(await phone.button('Transfer').count(), 0);
+});
+
+test('a ticket that was never opened scans after a restart with no network', async t => {
+  const door = await newDoor(t);
+  const ada = await newHolder(door);
+  const link = await openLink(t, door.server.url);
+  const profile = await mkdtemp(path.join(tmpdir(), 'foyer-profile-'));
+  let context;
+  t.after(async () => {
+    await context?.close();
+    await rm(profile, { recursive: true });
+  });
+  async function restart(address) {
+    await context?.close();
+    context = await chromium.launchPersistentContext(profile, {
+      ...BROWSER,
+      ...PHONE,
+    });
+    await signInAs(context, ada);
+    const phone = staffAt(await context.newPage(), { link });
+    await phone.page.goto(`${link.url}/app/${address}`);
+    return phone;
+  }
+
+  const atHome = await restart('profile');
+  await atHome.hasApp();
+  await atHome.page.waitForFunction(
+    code => localStorage.getItem('persist:foyer').includes(code),
+    ada.ticket.code,
+  );
+  link.cut();
+  const inQueue = await restart('tickets');
+  await inQueue.page.getByText(/saved on this phone/).waitFor();
+  await stubsOn(inQueue).tap();
+
+  const staff = await door.open();
+  await staff.camera.showPicture(await qrOn(inQueue).screenshot());
+  await staff.reads('Valid ticket', ada.ticket);
+});
