@@ -19,7 +19,12 @@ export default function Feed() {
             <Greeting />
             <SampleTickets />
             <DoorShortcuts />
-            <Heading title={t('feed.upcoming')} />
+            <Heading
+              title={t('feed.upcoming')}
+              label={t('common:titles.favorites')}
+              icon="heart-outline"
+              to="Favorites"
+            />
           </>
         }
         empty={

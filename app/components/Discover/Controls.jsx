@@ -5,9 +5,7 @@ import { Button, Choices, Input } from '../common';
 
 function NearMe({ origin, isLocating, locate, startFrom }) {
   const { t } = useTranslation('discover');
-  const label = origin?.name
-    ? t('search.near', { city: origin.name })
-    : t('search.nearMe');
+  const label = origin?.name ?? t('search.nearMe');
   return (
     <Button
       small

@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { Text, View } from 'react-native';
+import { Button } from '../common';
 
-export default function Heading({ title, children }) {
+/** A title, and beside it a link `to` a screen. */
+export default function Heading({ title, to, ...link }) {
+  const navigation = useNavigation();
   return (
-    <View className="min-h-9 flex-row items-center pl-1">
+    <View className="flex-row items-center pl-1">
       <Text
         role="heading"
         aria-level={2}
@@ -10,7 +14,12 @@ export default function Heading({ title, children }) {
       >
         {title}
       </Text>
-      {children}
+      <Button
+        small
+        look="plain"
+        onPress={() => navigation.navigate(to)}
+        {...link}
+      />
     </View>
   );
 }

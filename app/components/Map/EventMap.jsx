@@ -22,7 +22,7 @@ export default function EventMap({ className = 'h-60', ...map }) {
   const ClusteredMap = code.data;
   return (
     <View
-      className={`overflow-hidden rounded-xl bg-sea ${className}`}
+      className={`overflow-hidden rounded-xl border border-line bg-sea ${className}`}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered by another measures nothing on the web.
         if (layout.width > 0 && layout.height > 0) setSize(layout);

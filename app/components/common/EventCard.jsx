@@ -36,9 +36,12 @@ export default function EventCard({ event, origin, onOpen }) {
       >
         <Cover event={event} className="aspect-[12/5] w-full" />
         <View className="gap-0.5 p-3">
-          <Text className="text-sm font-semibold text-link">
-            {formatDayAndTime(event.startAt, event.timezone)}
-          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text className="text-sm font-semibold text-link">
+              {formatDayAndTime(event.startAt, event.timezone)}
+            </Text>
+            {badge && <Badge tone={tone} label={t(`card.${badge}`)} />}
+          </View>
           <Text numberOfLines={2} className="text-xl font-semibold text-ink">
             {event.title}
           </Text>
@@ -48,11 +51,6 @@ export default function EventCard({ event, origin, onOpen }) {
             </Text>
           )}
         </View>
-        {badge && (
-          <View className="absolute left-3 top-3">
-            <Badge tone={tone} label={t(`card.${badge}`)} />
-          </View>
-        )}
       </Pressable>
       <Heart
         event={event}

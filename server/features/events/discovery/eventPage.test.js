@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { assertFields } from '../../../testing/events.js';
-import { seedEvent } from '../../../testing/seed.js';
+import { seedEvent, seedTickets } from '../../../testing/seed.js';
 import { startServer } from '../../../testing/server.js';
 
 let server;
@@ -80,6 +80,23 @@ test('only the organizer posts news; a retry posts once; the newest is first', a
   );
   const elsewhere = `/events/${(await newEvent()).id}/news`;
   assert.equal((await olga.post(elsewhere, first)).status, 409);
+});
+
+test('news reaches a ticket holder once, even when it is sent twice', async () => {
+  const [{ user }, event] = [await server.newUser(), await newEvent()];
+  await seedTickets(server.services, event.plain, [
+    { name: 'Ada', email: user.email, userId: user.id },
+  ]);
+  const post = { id: randomUUID(), body: 'Doors at six' };
+  await olga.post(`/events/${event.id}/news`, post);
+  await olga.post(`/events/${event.id}/news`, post);
+  await server.services.fanOuts.idle();
+  const told = await server.db
+    .selectFrom('notifications')
+    .select(['userId', 'kind'])
+    .where('targetId', '=', event.id)
+    .execute();
+  assert.deepEqual(told, [{ userId: user.id, kind: 'news' }]);
 });
 
 test('directions lead to the street address, else to the pin', async () => {

@@ -18,9 +18,6 @@ export const removeFavorite = (db, userId, eventId) =>
     .where('eventId', '=', eventId)
     .execute();
 
-export const eraseFavorites = (db, userId) =>
-  db.deleteFrom('favorites').where('userId', '=', userId).execute();
-
 const favoritesOf = (db, userId) =>
   db
     .selectFrom('favorites')

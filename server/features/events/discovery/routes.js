@@ -16,6 +16,8 @@ import { listEvents } from './list.js';
 import { listNews, postNews } from './news.js';
 import { listPins } from './pins.js';
 
+const NEWS_PER_HOUR = 60;
+
 const ofEvent = (summary, rest) => ({
   schema: { summary, params: idParams, ...rest },
 });
@@ -93,7 +95,12 @@ export function addDiscoveryRoutes(app, services) {
 
   app.post(
     '/events/:id/news',
-    ofEvent('Post news, and tell the ticket holders', { body: newsSchema }),
+    {
+      config: { rateLimit: { max: NEWS_PER_HOUR, timeWindow: '1 hour' } },
+      ...ofEvent('Post news, and tell the ticket holders', {
+        body: newsSchema,
+      }),
+    },
     async ({ user, params, body }, reply) =>
       reply.code(201).send(await postNews(services, user.id, params.id, body)),
   );
