@@ -5,6 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { chromium } from 'playwright-core';
 import { updateMany } from '../server/platform/database/dialect.js';
+import { inHours } from '../server/testing/seed.js';
 import { GREEN, RED, doorTests, staffAt } from './support/door.js';
 import { openLink } from './support/link.js';
 import { BROWSER, PHONE, signInAs } from './support/phone.js';
@@ -118,6 +119,20 @@ test('acceptance check 8: an event without transfers shows no Transfer button', 
   await phone.button('Cancel ticket').waitFor();
 
   assert.equal(await phone.button('Transfer').count(), 0);
+});
+
+test('an offer that is over 72 hours old says that it expired', async t => {
+  const door = await newDoor(t);
+  const [ada, ben] = [await newHolder(door), await door.server.newUser()];
+  const { body: offer } = await ada.post(`/tickets/${ada.ticket.id}/transfer`, {
+    toEmail: ben.user.email,
+  });
+  await edit(door, 'transfers', offer, { createdAt: inHours(-73) });
+  const phone = await open(door, ben, `transfers/${offer.id}`);
+
+  await phone.sees('Offer expired');
+
+  assert.equal(await phone.button('Accept ticket').count(), 0);
 });
 
 test('a ticket that was never opened scans after a restart with no network', async t => {
