@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
-import { api } from '../services/api';
+import { acceptInvitation } from '../services/myDoors';
 
 /** Accepts the staff invitation in the door's link, then drops it from there. */
 export function useDoorInvitation(invitationId) {
@@ -11,8 +11,7 @@ export function useDoorInvitation(invitationId) {
     [navigation],
   );
   const { mutate: accept, error } = useMutation({
-    mutationFn: () =>
-      api.post(`/staff/${encodeURIComponent(invitationId)}/accept`),
+    mutationFn: () => acceptInvitation(invitationId),
     onSuccess: skip,
     // The screen shows the error; this keeps it out of a toast as well.
     onError() {},

@@ -1,5 +1,10 @@
 import { Screen } from '../components/common';
+import { Inbox } from '../components/Notifications';
 
 export default function Notifications() {
-  return <Screen />;
+  return (
+    <Screen scroll={false}>
+      <Inbox />
+    </Screen>
+  );
 }

@@ -31,6 +31,7 @@ jest.mock('expo-audio', () => ({
     seekTo: async () => {},
   })),
 }));
+jest.mock('expo-notifications', () => require('./expoNotifications'));
 jest.mock('expo-network', () => ({
   ...jest.requireActual('expo-network'),
   addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),

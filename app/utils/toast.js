@@ -2,8 +2,13 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
 import i18next from '../locales';
 
-function show(type, text, vibration) {
-  Toast.show({ type, text1: text });
+const PUSH_MS = 6000;
+
+let lastType = null;
+
+function show(type, text, vibration, rest) {
+  lastType = type;
+  Toast.show({ type, text1: text, ...rest });
   notificationAsync(vibration).catch(() => {});
 }
 
@@ -22,3 +27,14 @@ export const toastInfo = text =>
 
 export const toastError = error =>
   show('error', errorText(error), NotificationFeedbackType.Error);
+
+export const toastPush = ({ title, body }, onPress) =>
+  show('push', title, NotificationFeedbackType.Success, {
+    text2: body,
+    visibilityTime: PUSH_MS,
+    onPress,
+  });
+
+export function hidePushToast() {
+  if (lastType === 'push') Toast.hide();
+}

@@ -154,3 +154,11 @@ export async function seedAudience({ db }, eventId) {
   const users = holders.map(it => ({ id: randomUUID(), ...it, ...rest }));
   await insertNew(db, 'users', users);
 }
+
+/** Sends an event's reminder now, however far off it is. */
+export async function seedReminder({ db, fanOuts }, { id: eventId, startAt }) {
+  const id = newId();
+  await fanOuts.add(db, [{ id, eventId, startAt, kind: 'reminder' }]);
+  fanOuts.start(id);
+  await fanOuts.idle();
+}

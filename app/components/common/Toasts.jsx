@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import Banner from './Banner';
+import PushToast from './PushToast';
 
 const toast = (tone, icon) =>
   function SolidToast({ text1, isVisible }) {
@@ -18,6 +19,7 @@ const LOOKS = {
   success: toast('good', 'checkmark-circle'),
   error: toast('bad', 'alert-circle'),
   info: toast('neutral', 'notifications'),
+  push: props => <PushToast {...props} />,
 };
 
 export default function Toasts() {

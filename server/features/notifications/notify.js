@@ -16,8 +16,8 @@ export const wordedBy = (key, values) => locale => ({
 
 /**
  * Stores a Notification for each `{ user: { id, locale }, kind, targetType,
- * targetId, wording(locale), sourceId?, namedUserId? }`, unless that user has
- * one from that source. Pass what it gives to `announce` after the commit.
+ * targetId, wording(locale), sourceId?, namedUserId?, read? }`, unless the user
+ * has one from that source. Pass what it gives to `announce` after the commit.
  */
 export async function notify(trx, notices) {
   const createdAt = new Date().toISOString();
@@ -26,9 +26,9 @@ export async function notify(trx, notices) {
     userId: user.id,
     sourceId: null,
     namedUserId: null,
+    read: false,
     ...about,
     ...wording(user.locale),
-    read: false,
     createdAt,
   }));
   const stored = new Set(await insertNew(trx, 'notifications', rows));

@@ -107,6 +107,8 @@ export function createNotices({ bus, config, mail, mailQueue }) {
           targetType: 'ticket',
           targetId: ticket.id,
           wording: wordings[user.id === buyer.id ? 0 : 1],
+          // The buyer is looking at the confirmation already.
+          read: user.id === buyer.id,
         }));
       });
       await tell(commit, notices);

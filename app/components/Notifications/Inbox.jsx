@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { useNotifications } from '../../hooks/useNotifications';
+import { Button, Empty, PagedList, Section } from '../common';
+import Message from './Message';
+import NotificationRow from './NotificationRow';
+import Request from './Request';
+
+const renderRow = ({ item }) => <NotificationRow notification={item} />;
+
+export default function Inbox() {
+  const { t } = useTranslation('notifications');
+  const { query, requests, message, closeMessage, readAll } =
+    useNotifications();
+  const hasRequests = requests.length > 0;
+  const header = (
+    <>
+      {hasRequests && (
+        <Section icon="hourglass-outline" title={t('waiting')}>
+          {requests.map(request => (
+            <Request key={request.targetId} request={request} />
+          ))}
+        </Section>
+      )}
+      {readAll && query.items.length > 0 && (
+        <Button
+          small
+          look="plain"
+          icon="checkmark-done"
+          className="self-end"
+          label={t('readAll')}
+          busy={readAll.isPending}
+          onPress={readAll.mutate}
+        />
+      )}
+    </>
+  );
+  const empty = (
+    <Empty
+      icon="notifications-outline"
+      title={t('empty.title')}
+      hint={t('empty.hint')}
+    />
+  );
+  return (
+    <>
+      <PagedList
+        query={query}
+        header={header}
+        empty={hasRequests ? null : empty}
+        renderItem={renderRow}
+      />
+      {message && <Message notification={message} onClose={closeMessage} />}
+    </>
+  );
+}
