@@ -6,6 +6,9 @@ import {
 import { cancelOffers } from '../features/tickets/change.js';
 import { isAnyOf } from '../platform/database/dialect.js';
 
+// Not a UUID, so that no broadcast can be sent under it.
+export const cancellationOf = eventId => `${eventId} cancelled`;
+
 function findAccounts(trx, ids, emails) {
   return trx
     .selectFrom('users')
@@ -28,7 +31,7 @@ async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
     kind: 'registration',
     targetType: 'event',
     targetId: event.id,
-    sourceId: event.id,
+    sourceId: cancellationOf(event.id),
     wording,
   };
   const told = await notify(

@@ -13,6 +13,8 @@ export async function dueReminders(db) {
     .selectFrom('events')
     .select(['id as eventId', 'startAt'])
     .where('status', '=', 'published')
+    // The index by start time has this column ahead of it.
+    .where('featured', 'in', [true, false])
     .where('startAt', '>', new Date(now).toISOString())
     .where('startAt', '<=', new Date(now + REMINDER_MS).toISOString())
     .where(({ not, exists }) => not(exists(opened)))
