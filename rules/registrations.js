@@ -15,6 +15,7 @@ import {
 const MAX_NAME_LENGTH = 120;
 const MAX_ANSWER_LENGTH = 1000;
 export const MAX_PAYMENTS_AT_ONCE = 500;
+export const MAX_SEARCH_LENGTH = 200;
 export const PAYMENT_STATUSES = ['pending', 'paid', 'waived'];
 export const TICKET_STATUSES = ['valid', 'checked_in', 'cancelled'];
 
@@ -113,7 +114,7 @@ export const paymentsSchema = object({
 });
 
 export const attendeeFilters = object({
-  query: text(200),
+  query: text(MAX_SEARCH_LENGTH),
   status: string().oneOf(TICKET_STATUSES),
   levelId: id(),
   paymentStatus: string().oneOf(PAYMENT_STATUSES),

@@ -1,4 +1,4 @@
-import { cursorAt } from '../../server/features/door/marks.js';
+import { cursorAt } from '../../server/features/door/cursors.js';
 
 const TIMEOUT_MS = 15_000;
 const RECONNECT_MS = 2000;

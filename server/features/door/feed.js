@@ -9,8 +9,9 @@ import {
   runsDoor,
 } from '../staff/roles.js';
 import { TICKETS_CHANGED } from '../tickets/writer.js';
+import { markOf, readHead } from '../tickets/marks.js';
+import { cursorAt, readCursor } from './cursors.js';
 import { listPage } from './list.js';
-import { cursorAt, markOf, readCursor, readHead } from './marks.js';
 
 // Changes that come faster than this share a push.
 const PUSH_GAP_MS = 50;

@@ -1,11 +1,6 @@
 import { verdictOf } from '../../../rules/verdict.js';
-import {
-  cursorAt,
-  markOf,
-  readCursor,
-  readHead,
-  requireMarks,
-} from './marks.js';
+import { markOf, readHead } from '../tickets/marks.js';
+import { cursorAt, readCursor, requireMarks } from './cursors.js';
 import { ticketsChangedAfter } from './queries.js';
 import { wireRow } from './rows.js';
 import { loadSetup } from './setup.js';

@@ -1,8 +1,9 @@
 import { checkAction } from '../../../rules/doorActions.js';
 import { notStaff, rolesAt } from '../staff/roles.js';
+import { knownMarks, markOf, readHead } from '../tickets/marks.js';
+import { cursorGone } from './cursors.js';
 import { noteContacts } from './devices.js';
 import { openLedger } from './ledger.js';
-import { cursorGone, knownMarks, markOf, readHead } from './marks.js';
 import { loadSetup } from './setup.js';
 import { wireRow } from './rows.js';
 

@@ -1,4 +1,5 @@
 import { v7 as newId } from 'uuid';
+import { invitationPath } from '../../../rules/staff.js';
 import { conflict, forbidden, notFound } from '../../platform/errors.js';
 import { translate } from '../../platform/texts.js';
 import { findOwnEvent } from '../events/queries.js';
@@ -31,8 +32,7 @@ const openRole = (trx, eventId, email) =>
 
 function invitationMail({ publicUrl }, role, locale, values) {
   const say = key => translate(locale, `staff:invitation.${key}`, values);
-  const path = `/app/doors/${role.eventId}?invitation=${role.id}`;
-  const link = new URL(path, publicUrl).href;
+  const link = new URL(invitationPath(role), publicUrl).href;
   return {
     to: role.email,
     aboutId: role.id,

@@ -1,20 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { limitsByLevel, stillOwed } from '../../../rules/fold.js';
-import { searchWords } from '../../../rules/search.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { fetchPage } from '../../platform/database/paging.js';
+import { fetchPage, readCursor } from '../../platform/database/paging.js';
 import { partsOf } from '../events/queries.js';
-import {
-  itemsGivenOn,
-  keyedBy,
-  pluck,
-  selectTickets,
-  standingHandouts,
-} from './queries.js';
+import { readHead } from './marks.js';
+import { itemsGivenOn, keyedBy, pluck, selectTickets } from './queries.js';
 import { attendeeView } from './views.js';
 
-const TICKETS_PER_STRETCH = 5000;
+// Small enough that a scan never waits long behind a page.
+const EXPORTED_PER_PAGE = 500;
 
 /** An event with its `levels`, `promoItems` and `questions`. */
 export const withParts = async (db, event) => ({
@@ -24,77 +18,17 @@ export const withParts = async (db, event) => ({
   questions: await partsOf(db, 'questions', event.id),
 });
 
-function owes(db, { levels }, item) {
-  const entitled = levels.filter(level => level.promoItemIds.includes(item.id));
-  const given = standingHandouts(db)
-    .select(({ fn }) => fn.sum('count').as('given'))
-    .whereRef('ticketId', '=', 'tickets.id')
-    .where('promoItemId', '=', item.id);
-  return sql`(${isAnyOf(db, 'tickets.levelId', pluck(entitled, 'id'))}
-    and coalesce(${given}, 0) < ${item.perTicket})`;
-}
+const selectAttendees = db =>
+  selectTickets(db).select('registrations.createdAt');
 
-function conditionsOf(db, event, filters, is) {
-  const { query = '', status, levelId, paymentStatus } = filters;
-  const statusIs = (...statuses) =>
-    event.status === 'cancelled'
-      ? is.lit(statuses.includes('cancelled'))
-      : is('tickets.status', 'in', statuses);
-  return [
-    is('tickets.eventId', '=', event.id),
-    // A search word holds only letters and digits, so no wildcard.
-    ...searchWords(query).map(word => is('searchKey', 'like', `%${word}%`)),
-    status && statusIs(status),
-    levelId && is('tickets.levelId', '=', levelId),
-    paymentStatus && is('paymentStatus', '=', paymentStatus),
-    filters.notArrived && statusIs('valid'),
-    filters.itemsOwed &&
-      statusIs('valid', 'checked_in').and(
-        is.or(event.promoItems.map(item => owes(db, event, item))),
-      ),
-  ].filter(Boolean);
-}
+const selectListed = (db, ids) =>
+  selectAttendees(db).where(isAnyOf(db, 'tickets.id', ids));
 
-/**
- * Like `fetchPage`, a stretch of the event at a time: a filter that few tickets
- * pass reads them all, and scans at the door must get their turns meanwhile.
- */
-async function fetchGently(db, eventId, query, { cursor, limit, order }) {
-  const paging = { by: ['tickets.id'], order, cursor };
-  const lastOfStretch = db
-    .selectFrom('tickets')
-    .select('id')
-    .where('eventId', '=', eventId)
-    .offset(TICKETS_PER_STRETCH - 1);
-  const upTo = order === 'desc' ? '>=' : '<=';
-  const rows = [];
-  do {
-    const edge = await fetchPage(lastOfStretch, { ...paging, limit: 1 });
-    const page = await fetchPage(
-      edge.cursor ? query.where('tickets.id', upTo, edge.rows[0].id) : query,
-      { ...paging, limit: limit - rows.length },
-    );
-    rows.push(...page.rows);
-    paging.cursor = page.cursor ?? edge.cursor;
-    await nextTurn();
-  } while (paging.cursor && rows.length < limit);
-  return { rows, cursor: paging.cursor };
-}
-
-/** A page of an event's tickets in order of issue, for its organizer. */
-export async function pageOfAttendees(db, event, filters, page) {
-  const { rows, cursor } = await fetchGently(
-    db,
-    event.id,
-    selectTickets(db)
-      .select('registrations.createdAt')
-      .where(is => is.and(conditionsOf(db, event, filters, is))),
-    page,
-  );
+async function viewsOf(db, event, rows) {
   const levels = keyedBy('id', event.levels);
   const limitsOf = limitsByLevel(event);
   const givenOn = await itemsGivenOn(db, pluck(rows, 'id'));
-  const attendees = rows.map(row => {
+  return rows.map(row => {
     const view = attendeeView(row, { event, level: levels.get(row.levelId) });
     const given = givenOn.get(row.id) ?? {};
     const limits = view.status === 'cancelled' ? {} : limitsOf.get(row.levelId);
@@ -108,5 +42,56 @@ export async function pageOfAttendees(db, event, filters, page) {
       }));
     return { ...view, registeredAt: row.createdAt, items };
   });
-  return { attendees, cursor };
 }
+
+async function findIds({ rosterOf }, event, filters) {
+  const roster = await rosterOf(event.id, { limits: limitsByLevel(event) });
+  return roster.find(event, filters);
+}
+
+async function everyone(source, event, page) {
+  const { db, log } = source;
+  // Whoever opens the list is about to search it.
+  if (!page.cursor) {
+    findIds(source, event, {}).catch(err =>
+      log.error({ err }, 'Reading a roster failed'),
+    );
+  }
+  return {
+    query: selectAttendees(db).where('tickets.eventId', '=', event.id),
+    total: (await readHead(db, event.id)).total,
+  };
+}
+
+async function thosePassing(source, event, filters, { cursor, limit }) {
+  const [last] = cursor ? readCursor(cursor, 1) : [];
+  const ids = await findIds(source, event, filters);
+  const end = ids.findLastIndex(id => !last || id < last) + 1;
+  // One more than a page tells whether another follows.
+  const next = ids.slice(Math.max(0, end - limit - 1), end);
+  return { query: selectListed(source.db, next), total: ids.length };
+}
+
+/** A page of an event's tickets, newest first, and the `total` that pass. */
+export async function pageOfAttendees(source, event, filters, page) {
+  const { query, total } = Object.values(filters).some(Boolean)
+    ? await thosePassing(source, event, filters, page)
+    : await everyone(source, event, page);
+  const paging = { ...page, by: ['tickets.id'], order: 'desc' };
+  const { rows, cursor } = await fetchPage(query, paging);
+  return { attendees: await viewsOf(source.db, event, rows), cursor, total };
+}
+
+async function* pagesOf(db, event, ids) {
+  for (let at = 0; at < ids.length; at += EXPORTED_PER_PAGE) {
+    const rows = await selectListed(db, ids.slice(at, at + EXPORTED_PER_PAGE))
+      .orderBy('tickets.id')
+      .execute();
+    yield await viewsOf(db, event, rows);
+    await nextTurn();
+  }
+}
+
+/** All tickets that pass, in order of issue, as an async iterable of pages. */
+export const allAttendees = async (source, event, filters) =>
+  pagesOf(source.db, event, await findIds(source, event, filters));

@@ -6,6 +6,7 @@ import { hashTicketCode } from '../../../rules/ticketCode.js';
 import { inHours, seedStaff, seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
 import { assertRefused, openSale } from '../../testing/tickets.js';
+import { SLICE_TICKETS } from './digests.js';
 import { pluck } from './queries.js';
 
 const server = await startServer();
@@ -76,7 +77,8 @@ test('the list and the export pass the same filters', async () => {
     ['itemsOwed=false&paymentStatus=waived', []],
   ]) {
     const ids = pluck(expected, 'id');
-    const { attendees } = await desk.list(query);
+    const { attendees, total } = await desk.list(query);
+    assert.equal(total, ids.length, query);
     assert.deepEqual(pluck(attendees, 'id'), ids.toReversed(), query);
     assert.deepEqual(pluck(await desk.exported(query), 'ticketId'), ids, query);
   }
@@ -111,6 +113,42 @@ test('a line of the export holds answers, payment, check-in and items', async ()
     'owed: Drink': '0',
   });
   assert.equal(second.name, "'=Pat O'Brien");
+});
+
+test('the text export lists those who pass, one paragraph each', async () => {
+  const { body } = await desk.organizer.get(
+    `${desk.route}/attendees.txt?status=checked_in`,
+  );
+  assert.deepEqual(body.split('\n'), [
+    desk.event.title,
+    '',
+    '1. Jörg Müller',
+    `   ${muller.holderEmail}`,
+    '   VIP · Checked in · Paid',
+    '   Diet: No "nuts", please',
+    '   T-shirt: given 1, owed 0',
+    '   Drink: given 3, owed 0',
+    '',
+  ]);
+});
+
+test('a filter follows each change made since it was last asked', async () => {
+  const { buy, event, list, organizer, pay, route } = await openDesk();
+  const ids = async query => pluck((await list(query)).attendees, 'id');
+  const [first] = await buy([{}]);
+  assert.deepEqual(await ids('paymentStatus=pending'), [first.id]);
+  assert.deepEqual(await ids('itemsOwed=true'), []);
+
+  await pay([first]);
+  const [second] = await buy([{}]);
+  assert.deepEqual(await ids('paymentStatus=pending'), [second.id]);
+
+  await organizer.post(`/tickets/${second.id}/cancel`);
+  const { body: edited } = await organizer.get(route);
+  edited.levels[0].promoItemIds = [event.shirt.id];
+  assert.equal((await organizer.put(route, edited)).status, 200);
+  assert.deepEqual(await ids('itemsOwed=true'), [first.id]);
+  assert.equal((await list()).total, 2);
 });
 
 test('no code is in the list or the export', async () => {
@@ -152,16 +190,18 @@ test('a bad filter, cursor or payment is refused by name', async () => {
 });
 
 test('pages of a large event skip and repeat nobody', async () => {
-  const { event, exported, list } = await openDesk();
-  const rare = new Set([0, 4999, 5000, 5001, 5002, 10_001]);
+  const { event, exported, list, pay } = await openDesk();
+  const rare = new Set([0, 499, 500, SLICE_TICKETS, SLICE_TICKETS + 1]);
   const tickets = await seedTickets(
     server.services,
     event.plain,
-    Array.from({ length: 10_002 }, (_, n) => ({
+    Array.from({ length: SLICE_TICKETS + 2 }, (_, n) => ({
       name: rare.has(n) ? 'Rare' : 'Common',
     })),
     { perOrder: 10 },
   );
+  // Its versions now put the first order last.
+  await pay([tickets[0]], 'waived');
   const found = [];
   for (let cursor = ''; cursor !== null;) {
     const page = await list(`query=rare&limit=2&cursor=${cursor}`);

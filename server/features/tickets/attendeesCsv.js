@@ -1,8 +1,4 @@
-import { pageOfAttendees } from './attendees.js';
 import { lookUp, pluck } from './queries.js';
-
-// Small enough that a scan never waits long behind a page.
-const LINES_PER_PAGE = 500;
 
 const FIELDS = {
   ticketId: 'id',
@@ -33,19 +29,15 @@ const lineOf = ({ questions, promoItems }, attendee) => [
   }),
 ];
 
-export async function* csvPages(db, event, filters) {
-  let cursor;
-  do {
-    const limit = LINES_PER_PAGE;
-    const page = await pageOfAttendees(db, event, filters, { cursor, limit });
-    const staffIds = pluck(page.attendees, 'checkedInBy').filter(Boolean);
+export async function* csvPages(db, event, pages) {
+  for await (const attendees of pages) {
+    const staffIds = pluck(attendees, 'checkedInBy').filter(Boolean);
     const staff = await lookUp(db, 'users', staffIds);
-    yield page.attendees.map(attendee =>
+    yield attendees.map(attendee =>
       lineOf(event, {
         ...attendee,
         checkedInByName: staff.get(attendee.checkedInBy)?.displayName,
       }),
     );
-    ({ cursor } = page);
-  } while (cursor);
+  }
 }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { idParams } from '../../../rules/fields.js';
 import {
   attendeeFilters,
@@ -6,11 +7,14 @@ import {
 } from '../../../rules/registrations.js';
 import { sendCsv } from '../../platform/csv.js';
 import { findOwnEvent } from '../events/queries.js';
-import { pageOfAttendees, withParts } from './attendees.js';
+import { allAttendees, pageOfAttendees, withParts } from './attendees.js';
 import { csvHeader, csvPages } from './attendeesCsv.js';
+import { textPages } from './attendeesText.js';
 import { setPayments } from './payments.js';
+import { createRosters } from './rosters.js';
 
-export function addOrganizerRoutes(app, { db, writer }) {
+export function addOrganizerRoutes(app, { db, log, writer }) {
+  const source = { db, log, rosterOf: createRosters(db) };
   const ownEvent = ({ params, user }) => findOwnEvent(db, params.id, user.id);
 
   app.post(
@@ -43,8 +47,7 @@ export function addOrganizerRoutes(app, { db, writer }) {
     async request => {
       const event = await withParts(db, await ownEvent(request));
       const { cursor, limit, ...filters } = request.query;
-      const page = { cursor, limit, order: 'desc' };
-      return pageOfAttendees(db, event, filters, page);
+      return pageOfAttendees(source, event, filters, { cursor, limit });
     },
   );
 
@@ -59,8 +62,28 @@ export function addOrganizerRoutes(app, { db, writer }) {
     },
     async (request, reply) => {
       const event = await withParts(db, await ownEvent(request));
-      const pages = csvPages(db, event, request.query);
+      const attendees = await allAttendees(source, event, request.query);
+      const pages = csvPages(db, event, attendees);
       return sendCsv(reply, 'attendees.csv', csvHeader(event), pages);
+    },
+  );
+
+  app.get(
+    '/events/:id/attendees.txt',
+    {
+      schema: {
+        summary: "Export my event's tickets as a list to read",
+        params: idParams,
+        querystring: attendeeFilters,
+      },
+    },
+    async (request, reply) => {
+      const event = await withParts(db, await ownEvent(request));
+      const attendees = await allAttendees(source, event, request.query);
+      return reply
+        .type('text/plain; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="attendees.txt"')
+        .send(Readable.from(textPages(event, attendees, request.user.locale)));
     },
   );
 }

@@ -34,7 +34,7 @@ export function selectTicketsOf(db, user) {
 }
 
 /** The handouts that count towards a ticket's limits, as in rules/fold.js. */
-export const standingHandouts = db =>
+const standingHandouts = db =>
   db
     .selectFrom('doorActions')
     .where('kind', '=', 'handout')

@@ -4,7 +4,7 @@ import { malformed } from '../errors.js';
 const isStorableText = value =>
   typeof value === 'string' && !value.includes('\0');
 
-function readCursor(cursor, length) {
+export function readCursor(cursor, length) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url'));
     if (values.length === length && values.every(isStorableText)) return values;

@@ -5,7 +5,7 @@ import { action, secondsAgo, seedDoor } from '../../../testing/door.js';
 import { seedTickets } from '../../../testing/seed.js';
 import { startServer } from '../../../testing/server.js';
 import { freshCode } from '../../tickets/newTicket.js';
-import { SLICE_TICKETS } from './tallies.js';
+import { SLICE_TICKETS } from '../../tickets/digests.js';
 import { MAX_TYPED_ANSWERS } from './tally.js';
 
 const server = await startServer();

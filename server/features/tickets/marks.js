@@ -1,19 +1,11 @@
 // A mark names one commit of an event. A server restored from a backup lacks
 // the later ones, which is how a phone learns that it must start again.
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { Refusal } from '../../platform/errors.js';
 
-const NO_COMMIT = { version: 0, token: '0', total: 0 };
-const versionOf = mark => Number(/^\d{1,9}(?=\.)/.exec(mark)?.[0] ?? 0);
+export const NO_COMMIT = { version: 0, token: '0', total: 0 };
+export const versionOf = mark => Number(/^\d{1,9}(?=\.)/.exec(mark)?.[0] ?? 0);
 
 export const markOf = ({ version, token }) => `${version}.${token}`;
-
-export const cursorGone = () =>
-  new Refusal(
-    410,
-    'cursor_gone',
-    'The server does not know this cursor. Send your actions again and download the list afresh.',
-  );
 
 /** The event's newest commit, and how many tickets it has. */
 export async function readHead(db, eventId) {
@@ -41,18 +33,4 @@ export async function knownMarks(db, eventId, marks) {
         .execute()
     : [];
   return new Set([NO_COMMIT, ...commits].map(markOf));
-}
-
-export async function requireMarks(db, eventId, marks) {
-  const known = await knownMarks(db, eventId, marks);
-  if (!marks.every(mark => known.has(mark))) throw cursorGone();
-}
-
-export const cursorAt = (position, mark) => `${position}.${mark}`;
-
-export function readCursor(cursor) {
-  if (!cursor) return { position: 0, mark: markOf(NO_COMMIT) };
-  const [, position, mark] = /^(\d{1,9})\.(.+)$/.exec(cursor) ?? [];
-  if (!mark || Number(position) > versionOf(mark)) throw cursorGone();
-  return { position: Number(position), mark };
 }
