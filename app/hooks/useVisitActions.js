@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../services/api';
+import { markPayments } from '../services/attendees';
 import { itemsOwed } from '../utils/visit';
 
 /** Runs the steps in turn, as far as the first refusal. */
@@ -17,7 +17,7 @@ export function useVisitActions({ door, eventId, visit }) {
   const admit = action => () => act(action, { admits: true });
   const payment = useMutation({
     async mutationFn() {
-      await api.post(`/events/${eventId}/payments`, {
+      await markPayments(eventId, {
         registrationIds: [card.ticket.registrationId],
         paymentStatus: 'paid',
       });

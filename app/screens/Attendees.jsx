@@ -1,5 +1,6 @@
-import { Screen } from '../components/common';
+import { AttendeeList } from '../components/Attendees';
+import { OwnEvent } from '../components/common';
 
-export default function Attendees() {
-  return <Screen />;
+export default function Attendees({ route }) {
+  return <OwnEvent eventId={route.params.eventId} page={AttendeeList} />;
 }

@@ -1,5 +1,6 @@
-import { Screen } from '../components/common';
+import { OwnEvent } from '../components/common';
+import { BroadcastForm } from '../components/Broadcast';
 
-export default function Broadcast() {
-  return <Screen />;
+export default function Broadcast({ route }) {
+  return <OwnEvent eventId={route.params.eventId} page={BroadcastForm} />;
 }

@@ -1,5 +1,6 @@
-import { Screen } from '../components/common';
+import { OwnEvent } from '../components/common';
+import { Hub } from '../components/ManageEvent';
 
-export default function ManageEvent() {
-  return <Screen />;
+export default function ManageEvent({ route }) {
+  return <OwnEvent eventId={route.params.eventId} page={Hub} />;
 }

@@ -1,5 +1,6 @@
-import { Screen } from '../components/common';
+import { OwnEvent } from '../components/common';
+import { NewsForm } from '../components/PostNews';
 
-export default function PostNews() {
-  return <Screen />;
+export default function PostNews({ route }) {
+  return <OwnEvent eventId={route.params.eventId} page={NewsForm} />;
 }

@@ -1,5 +1,6 @@
-import { Screen } from '../components/common';
+import { OwnEvent } from '../components/common';
+import { StaffList } from '../components/Staff';
 
-export default function Staff() {
-  return <Screen />;
+export default function Staff({ route }) {
+  return <OwnEvent eventId={route.params.eventId} page={StaffList} />;
 }

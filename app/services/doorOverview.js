@@ -1,5 +1,5 @@
 import { api } from './api';
-import { shareCsv } from './shareFile';
+import { shareDownload } from './shareFile';
 
 const doorOf = eventId => `/events/${eventId}/door`;
 
@@ -15,4 +15,4 @@ export const adoptActions = (eventId, byUserId) =>
   api.post(`${doorOf(eventId)}/adopt`, { byUserId });
 
 export const shareDoorLog = eventId =>
-  shareCsv(`${doorOf(eventId)}/log.csv`, 'door-log.csv');
+  shareDownload(`${doorOf(eventId)}/log.csv`, 'door-log.csv');

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { Section } from '../common';
+import { Section, Share } from '../common';
 import Disclosure from './Disclosure';
-import Share from './Share';
 
 function Handed({ name, counts: { given, owed } }) {
   const { t } = useTranslation('overview');

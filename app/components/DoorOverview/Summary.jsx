@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { useShareDoorLog } from '../../hooks/useDoorOverview';
-import { Badge, Button, HeroCard, Row, Section } from '../common';
+import { Badge, Button, HeroCard, Meter, Row, Section, Share } from '../common';
 import Arrivals from './Arrivals';
 import Item from './Item';
-import Meter from './Meter';
 import { phonesBehind } from './phoneTroubles';
-import Share from './Share';
 
 export default function Summary({ overview, isOrganizer, onShow }) {
   const { t } = useTranslation('overview');

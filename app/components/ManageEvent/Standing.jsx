@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { sumOf } from '../../../rules/events';
+import { formatDayAndTime } from '../../utils/dates';
+import { Badge, HeroCard, Meter } from '../common';
+
+const TONE = { draft: 'neutral', published: 'good', cancelled: 'bad' };
+
+export default function Standing({ event }) {
+  const { t } = useTranslation('organizer');
+  const { title, status, startAt, timezone, levels, capacity } = event;
+  const sold = sumOf(levels, 'sold');
+  const places = Math.min(capacity, sumOf(levels, 'quantity'));
+  return (
+    <HeroCard lead={formatDayAndTime(startAt, timezone)} title={title}>
+      <Badge tone={TONE[status]} label={t(`hub.status.${status}`)} />
+      {status === 'published' && (
+        <Meter part={sold} whole={places} track="bg-raised" />
+      )}
+      <Text className="text-base text-haze">
+        {t(`hub.standing.${status}`, { sold, places })}
+      </Text>
+    </HeroCard>
+  );
+}

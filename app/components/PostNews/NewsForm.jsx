@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { useNewsPost } from '../../hooks/useAnnouncement';
+import { Finished, FormField, Screen, StepButton } from '../common';
+
+export default function NewsForm({ event }) {
+  const { t } = useTranslation('organizer');
+  const { form, sent } = useNewsPost(event.id);
+  if (sent) {
+    return <Finished title={t('news.posted')} hint={t('news.postedHint')} />;
+  }
+  return (
+    <Screen footer={<StepButton form={form} label={t('news.post')} />}>
+      <Text className="text-base text-ink">
+        {t('news.intro', { event: event.title })}
+      </Text>
+      <FormField multiline form={form} name="body" label={t('news.body')} />
+    </Screen>
+  );
+}
