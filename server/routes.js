@@ -1,4 +1,5 @@
 import { addAccountRoutes } from './features/accounts/routes.js';
+import { addChatRoutes } from './features/chat/routes.js';
 import { addOverviewRoutes } from './features/door/overview/routes.js';
 import { addDoorRoutes } from './features/door/routes.js';
 import { addDiscoveryRoutes } from './features/events/discovery/routes.js';
@@ -20,6 +21,7 @@ export const ROUTES = [
   addTicketRoutes,
   addDoorRoutes,
   addOverviewRoutes,
+  addChatRoutes,
   addEventWorkflowRoutes,
   addNotificationRoutes,
   addBroadcastRoutes,

@@ -1,0 +1,119 @@
+import {
+  memberParams,
+  membersQuery,
+  messagesQuery,
+  muteSchema,
+  readSchema,
+} from '../../../rules/chat.js';
+import { idParams, pageQuery } from '../../../rules/fields.js';
+import { forbidden } from '../../platform/errors.js';
+import { requireMember } from './access.js';
+import {
+  joinGroup,
+  leaveGroup,
+  markRead,
+  openThread,
+  setMuted,
+} from './membership.js';
+import { pageOfMessages } from './messages.js';
+import { serveChat } from './socket.js';
+import { groupView, listGroups, listMembers } from './views.js';
+
+const about = (summary, rest) => ({
+  schema: { summary, params: idParams, ...rest },
+});
+
+export function addChatRoutes(app, services) {
+  const { db } = services;
+  serveChat(services);
+
+  const entering =
+    enter =>
+    async ({ user, params }) =>
+      groupView(db, user.id, (await enter(services, user.id, params.id)).id);
+
+  app.post(
+    '/events/:id/group',
+    about("Join an event's group"),
+    entering(joinGroup),
+  );
+
+  app.post(
+    '/events/:id/thread',
+    about("Open my direct thread with an event's organizer"),
+    entering(openThread),
+  );
+
+  app.get(
+    '/me/groups',
+    {
+      schema: {
+        summary: 'List my groups and direct threads',
+        querystring: pageQuery,
+      },
+    },
+    ({ user, query }) => listGroups(db, user.id, query),
+  );
+
+  app.get(
+    '/groups/:id',
+    about('Read a group or a direct thread'),
+    async ({ user, params }) => {
+      await requireMember(db, params.id, user.id);
+      return groupView(db, user.id, params.id);
+    },
+  );
+
+  app.get(
+    '/groups/:id/messages',
+    about("List a group's messages, after or before a sequence number", {
+      querystring: messagesQuery,
+    }),
+    async ({ user, params, query }) => {
+      await requireMember(db, params.id, user.id);
+      return pageOfMessages(db, params.id, query);
+    },
+  );
+
+  app.put(
+    '/groups/:id/read',
+    about('Mark messages as read, up to a sequence number', {
+      body: readSchema,
+    }),
+    async ({ user, params, body }, reply) => {
+      await markRead(db, user.id, params.id, body.seq);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/groups/:id/membership',
+    about('Leave a group or a direct thread'),
+    async ({ user, params }, reply) => {
+      await leaveGroup(services, user.id, params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/groups/:id/members',
+    about("List a group's members", { querystring: membersQuery }),
+    async ({ user, params, query }) => {
+      const { organizerId } = await requireMember(db, params.id, user.id);
+      if (query.muted !== undefined && organizerId !== user.id) {
+        throw forbidden('Only the organizer may see who is muted.');
+      }
+      return listMembers(db, params.id, query);
+    },
+  );
+
+  app.put(
+    '/groups/:id/members/:userId',
+    about('Mute or unmute a member', {
+      params: memberParams,
+      body: muteSchema,
+    }),
+    ({ user, params: { id: groupId, userId }, body: { muted } }) =>
+      setMuted(services, user, { groupId, userId, muted }),
+  );
+}
