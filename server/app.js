@@ -2,6 +2,7 @@ import Fastify from 'fastify';
 import { requireSessions } from './features/accounts/guard.js';
 import { HTTP_OPTIONS, setUpHttp } from './platform/http.js';
 import { loggerOptions } from './platform/logging.js';
+import { describeApi } from './platform/openApi.js';
 import { serveWebApp } from './platform/webApp.js';
 import { ROUTES } from './routes.js';
 import { openServices } from './services.js';
@@ -13,14 +14,23 @@ export async function buildApp(config, { print = toConsole } = {}) {
   const app = Fastify({
     logger: loggerOptions,
     ...HTTP_OPTIONS,
+    https: config.tlsCert && {
+      ...HTTP_OPTIONS.http,
+      cert: config.tlsCert,
+      key: config.tlsKey,
+    },
+    trustProxy: config.trustProxy,
   });
   const services = await openServices(config, { log: app.log, print });
   app.decorate('services', services);
   app.addHook('onClose', services.close);
 
+  await describeApi(app);
+  // Its hooks go first, or a socket refused with a 401 is never closed.
+  await services.sockets.enable(app);
   requireSessions(app, services);
   await setUpHttp(app, services);
-  await services.sockets.serve(app);
+  services.sockets.serve(app);
   await app.register(serveWebApp, { config });
   for (const addRoutes of ROUTES) await addRoutes(app, services);
   return app;

@@ -1,41 +1,46 @@
 #!/usr/bin/env node
-import closeWithGrace from 'close-with-grace';
+import { createRequire } from 'node:module';
 import { program } from 'commander';
-import { DEMO_TICKETS_PATH } from '../rules/demo.js';
-import { buildApp } from './app.js';
-import { readConfig } from './config.js';
-import { buildDemo } from './demo/demo.js';
+import { backup } from './commands/backup.js';
+import { feature } from './commands/feature.js';
+import { demo, serve } from './commands/serve.js';
+import { SETTINGS } from './settings.js';
 
-async function listen(app) {
-  const { config, print } = app.services;
-  closeWithGrace(() => app.close());
-  await app
-    .listen({ port: config.port, host: config.host })
-    .catch(async error => {
-      await app.close();
-      program.error(
-        `Foyer cannot listen (${error.message}). Set another PORT or HOST.`,
-      );
-    });
-  print(`Foyer is at ${config.publicUrl}`);
-}
+const { version, description } = createRequire(import.meta.url)(
+  '../package.json',
+);
+const settings = Object.entries(SETTINGS).map(
+  ([name, { help }]) => `  ${name.padEnd(24)}${help}`,
+);
 
-program.name('foyer');
+program
+  .name('foyer')
+  .description(description)
+  .version(version)
+  .addHelpText(
+    'after',
+    `\nSettings, from the environment (none is required):\n${settings.join('\n')}`,
+  );
 
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(async () => listen(await buildApp(readConfig(process.env))));
+  .action(serve);
 
 program
   .command('demo')
   .description('serve sample events from memory, and accept any sign-in code')
-  .action(async () => {
-    const app = await buildDemo(process.env);
-    await listen(app);
-    const { config, print } = app.services;
-    print(`Sample tickets are at ${config.publicUrl}${DEMO_TICKETS_PATH}`);
-    print('This is a demo: any code signs in, and nothing is kept.');
-  });
+  .action(demo);
 
-await program.parseAsync();
+program
+  .command('backup <folder>')
+  .description('copy the database and the pictures, also while serving')
+  .action(backup);
+
+program
+  .command('feature [eventId]')
+  .description('list the events that ask to be featured, or feature one')
+  .option('--remove', 'stop featuring it')
+  .action(feature);
+
+await program.parseAsync().catch(error => program.error(error.message));

@@ -1,21 +1,61 @@
+import { isIPv6 } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { createSecureContext } from 'node:tls';
+import { SETTINGS } from './settings.js';
 
+const DEFAULTS = {
+  port: 3000,
+  host: '0.0.0.0',
+  dataDir: 'data',
+  rateLimits: true,
+  demo: false,
+};
+const PAIRS = [
+  ['TLS_CERT', 'TLS_KEY'],
+  ['FACEBOOK_APP_ID', 'FACEBOOK_APP_SECRET'],
+];
+
+export const listensEverywhere = ({ host }) => ['0.0.0.0', '::'].includes(host);
+
+export const addressAt = ({ tlsCert, port }, host) =>
+  `${tlsCert ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+
+/** The name by which others on this network reach the server. */
+function reachableHost(config) {
+  if (config.host === '127.0.0.1') return 'localhost';
+  if (!listensEverywhere(config)) return config.host;
+  const outward = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return outward?.address ?? 'localhost';
+}
+
+function naming(name, read) {
+  try {
+    return read();
+  } catch (error) {
+    throw new Error(`${name} is wrong: ${error.message}.`);
+  }
+}
+
+/** The settings, by their `key`s. A wrong one throws an error that names it. */
 export function readConfig(env) {
-  const port = Number(env.PORT ?? 3000);
-  return {
-    port,
-    host: env.HOST ?? '0.0.0.0',
-    dataDir: path.resolve(env.DATA_DIR ?? 'data'),
-    databaseUrl: env.DATABASE_URL,
-    publicUrl: env.PUBLIC_URL ?? `http://localhost:${port}`,
-    smtpUrl: env.SMTP_URL,
-    mapTilesUrl: env.MAP_TILES_URL,
-    googleClientId: env.GOOGLE_CLIENT_ID,
-    facebookAppId: env.FACEBOOK_APP_ID,
-    facebookAppSecret: env.FACEBOOK_APP_SECRET,
-    // For tests: one origin that answers in place of Google and Facebook.
-    providersUrl: env.SIGN_IN_PROVIDERS_URL,
-    rateLimits: env.RATE_LIMITS !== 'off',
-    demo: false,
-  };
+  const config = { ...DEFAULTS };
+  const given = name => env[name]?.trim();
+  for (const [name, { key, read }] of Object.entries(SETTINGS)) {
+    if (given(name)) config[key] = naming(name, () => read(given(name)));
+  }
+  for (const pair of PAIRS) {
+    if (pair.filter(given).length === 1)
+      throw new Error(`Set both ${pair.join(' and ')}, or neither.`);
+  }
+  if (config.tlsCert) {
+    naming('TLS_CERT or TLS_KEY', () =>
+      createSecureContext({ cert: config.tlsCert, key: config.tlsKey }),
+    );
+  }
+  config.dataDir = path.resolve(config.dataDir);
+  config.publicUrl ??= addressAt(config, reachableHost(config));
+  return config;
 }

@@ -69,8 +69,12 @@ export async function setUpHttp(app, { config, db }) {
     done();
   });
 
-  app.get('/health', PUBLIC, async () => {
-    await sql`select 1`.execute(db);
-    return { status: 'ok' };
-  });
+  app.get(
+    '/health',
+    { ...PUBLIC, schema: { summary: 'Whether the server can take requests' } },
+    async () => {
+      await sql`select 1`.execute(db);
+      return { status: 'ok' };
+    },
+  );
 }

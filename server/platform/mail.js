@@ -1,7 +1,8 @@
 import nodemailer from 'nodemailer';
 
 export function createMailer({ config }) {
-  const from = `Foyer <no-reply@${new URL(config.publicUrl).hostname}>`;
+  const from =
+    config.mailFrom ?? `Foyer <no-reply@${new URL(config.publicUrl).hostname}>`;
   const transport =
     config.smtpUrl && nodemailer.createTransport(config.smtpUrl, { from });
   return {

@@ -119,8 +119,8 @@ export function createSockets({ config, log }) {
     onConnect: listener => lifecycle.on('connect', listener),
     clientsOf: userId => [...(clientsByUser.get(userId) ?? [])],
     clients: () => [...clientsByUser.values()].flatMap(clients => [...clients]),
-    async serve(app) {
-      await app.register(websocket, {
+    enable: app =>
+      app.register(websocket, {
         options: { maxPayload: MAX_MESSAGE_BYTES },
         // A bad frame is the client's fault, and ws has told it which.
         errorHandler(err, socket) {
@@ -128,7 +128,8 @@ export function createSockets({ config, log }) {
           log.error({ err }, 'A socket failed');
           socket.terminate();
         },
-      });
+      }),
+    serve(app) {
       app.get(
         '/ws',
         { websocket: true, config: { tokenInQuery: true } },

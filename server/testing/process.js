@@ -1,7 +1,8 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { apiClient } from './server.js';
 import { printedCode } from './signIn.js';
 
@@ -50,9 +51,15 @@ export async function spawnServer(env, command = 'serve') {
       });
       return { user: body.user, ...apiClient(url, body.token) };
     },
-    async kill(signal = 'SIGKILL') {
+    kill(signal = 'SIGKILL') {
       child.kill(signal);
-      await exited;
+      return exited;
     },
   };
 }
+
+/** Runs a `foyer` command to its end. A failure has `code` and `stderr`. */
+export const runCli = (env, ...args) =>
+  promisify(execFile)(process.execPath, [CLI, ...args], {
+    env: { PATH: process.env.PATH, ...env },
+  });

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -19,6 +20,14 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export const sqliteFile = config => path.join(config.dataDir, 'foyer.sqlite');
+
+/** For commands that must not start an empty database by mistake. */
+export function requireDatabase(config) {
+  if (config.databaseUrl || existsSync(sqliteFile(config))) return;
+  throw new Error(
+    `There is no database in ${config.dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
+  );
+}
 
 async function loadMigrations() {
   const migrations = {};
@@ -55,14 +64,23 @@ async function openSqlite(file, log) {
   return { db, bus: createLocalBus(log) };
 }
 
-/**
- * On both databases times are ISO text in UTC, and a `json` column is written
- * as text and read as a value. SQLite has one connection: inside a transaction
- * use only its `trx`, and wait for nothing else.
- */
-export async function openDatabase(config, log) {
+async function open(config, log) {
   if (config.demo) return openSqlite(':memory:', log);
   if (config.databaseUrl) return openPostgres(config.databaseUrl, log);
   await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   return openSqlite(sqliteFile(config), log);
 }
+
+/**
+ * On both databases times are ISO text in UTC, and a `json` column is written
+ * as text and read as a value. SQLite has one connection: inside a transaction
+ * use only its `trx`, and wait for nothing else.
+ */
+export const openDatabase = (config, log) =>
+  open(config, log).catch(cause => {
+    const setting = config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new Error(
+      `The database at ${setting} cannot be opened: ${cause.message || cause.code}`,
+      { cause },
+    );
+  });
