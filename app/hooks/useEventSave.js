@@ -74,8 +74,10 @@ export function useEventSave(form, event) {
       else navigation.replace('ManageEvent', { eventId: id });
     },
     onError({ fields }) {
-      form.setValues(now => restoreRefused(form.initialValues, now, fields));
       form.setErrors(errorsOf(fields));
+      // Formik's `now` is the last drawn, and would undo a merge just made.
+      if (!fields) return;
+      form.setValues(now => restoreRefused(form.initialValues, now, fields));
     },
   });
 

@@ -36,7 +36,7 @@ export function mergeValues(base, mine, theirs) {
 }
 
 /** Puts back the removed levels and items that the server's `fields` name. */
-export function restoreRefused(base, mine, fields = {}) {
+export function restoreRefused(base, mine, fields) {
   const withRefused = (list, word) => {
     const names = Object.values(fields)
       .filter(({ problem }) => problem === word)
