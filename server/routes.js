@@ -9,6 +9,7 @@ import { addStaffRoutes } from './features/staff/routes.js';
 import { addTicketRoutes } from './features/tickets/routes.js';
 import { addUploadRoutes } from './platform/uploads/routes.js';
 import { addBroadcastRoutes } from './workflows/broadcasts.js';
+import { addDeletionRoutes } from './workflows/deletion/routes.js';
 import { addEventWorkflowRoutes } from './workflows/eventRoutes.js';
 
 /** Each entry is `(app, services) => void`, and adds one group of routes. */
@@ -23,6 +24,7 @@ export const ROUTES = [
   addOverviewRoutes,
   addChatRoutes,
   addEventWorkflowRoutes,
+  addDeletionRoutes,
   addNotificationRoutes,
   addBroadcastRoutes,
 ];

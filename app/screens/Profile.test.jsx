@@ -1,11 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
+import { store as doorStore } from '../door/stores/device';
+import { store } from '../redux/store';
 import { readToken } from '../services/tokenStore';
 import {
   newUser,
   press,
   renderApp,
   restartApp,
+  seedEvent,
+  seedTickets,
   setOnline,
   type,
 } from '../testing';
@@ -75,4 +79,50 @@ test('signing out works with no network', async () => {
   await press('Sign out');
   await screen.findByLabelText('E-mail');
   await waitFor(async () => expect(await readToken()).toBeNull());
+});
+
+test('a password is set, and changing it asks for the present one', async () => {
+  const ada = await newUser();
+  await renderApp({ as: ada, path: 'profile' });
+  await press('Set a password');
+  await type('New password', 'short');
+  expect(screen.queryByLabelText('Current password')).toBeNull();
+  await press('Save');
+  await screen.findByText('Use at least 8 characters.');
+  await type('New password', 'a first password');
+  await press('Save');
+  await screen.findByText('Password saved.');
+
+  await press('Set a password');
+  await type('Current password', 'a wrong guess');
+  await type('New password', 'a second password');
+  await press('Save');
+  expect(await screen.findByText(/does not match/)).toBeVisible();
+});
+
+test('deleting names the events that it cancels, and empties the phone', async () => {
+  const ada = await newUser({ isOrganizer: true });
+  const event = await seedEvent(ada.user.id, { title: 'Night Market' });
+  await seedTickets(event.plain, [{ name: 'Ada', email: ada.user.email }]);
+  const traces = async () => {
+    const pairs = await doorStore.read('', { limit: 10_000 });
+    return JSON.stringify([pairs, store.getState()]).includes(ada.user.id);
+  };
+  await renderApp({ as: ada, path: `doors/${event.id}` });
+  await screen.findByText('0 of 1 in');
+  await screen.unmountAsync();
+  await renderApp({ as: ada, path: 'profile' });
+
+  await press('Delete my data');
+  await screen.findByText(/will be cancelled[^]*Night Market/);
+  await press('Go back');
+  expect((await ada.get('/me')).status).toBe(200);
+  expect(await traces()).toBe(true);
+
+  await press('Delete my data');
+  await press('Delete everything');
+  await screen.findByText('Your data is deleted.');
+  expect(screen.getByLabelText('E-mail')).toBeVisible();
+  expect((await ada.get('/me')).status).toBe(401);
+  expect(await traces()).toBe(false);
 });

@@ -4,14 +4,18 @@ import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { startProviders } from './providers.js';
 import * as seeds from './seed.js';
 import { startServer } from './server.js';
 import { printedCode } from './signIn.js';
 
-const server = await startServer();
+const providers = await startProviders();
+const server = await startServer(providers.env);
 
 const calls = {
   newUser: fields => server.newUser(fields),
+  googleToken: claims => providers.googleToken(claims),
+  facebookToken: fields => providers.facebookToken(fields),
   codeFor: email => printedCode(server.printed, email),
 };
 const run = ({ name, args }) =>

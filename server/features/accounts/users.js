@@ -1,4 +1,5 @@
 import { v7 as newId } from 'uuid';
+import { conflict } from '../../platform/errors.js';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -11,6 +12,9 @@ export const USER_COLUMNS = [
   'users.createdAt',
   'users.deletionRequestedAt',
 ];
+
+const beingErased = () =>
+  conflict('being_erased', 'This account is being deleted. Try again shortly.');
 
 const inserting = (db, fields) =>
   db
@@ -31,13 +35,19 @@ export const insertUser = (db, fields) =>
 /** The account of a proven address, made with these fields if it is new. */
 export const findOrInsertUser = (db, { email, locale = 'en' }) =>
   inserting(db, { email, locale })
-    .onConflict(taken => taken.column('email').doUpdateSet({ email }))
-    .executeTakeFirstOrThrow();
+    .onConflict(taken =>
+      taken
+        .column('email')
+        .doUpdateSet({ email })
+        .where('users.deletionRequestedAt', 'is', null),
+    )
+    .executeTakeFirstOrThrow(beingErased);
 
 export const updateUser = (db, id, fields) =>
   db
     .updateTable('users')
     .set(fields)
     .where('id', '=', id)
+    .where('deletionRequestedAt', 'is', null)
     .returning(USER_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(beingErased);

@@ -19,6 +19,11 @@ export const jsonText = (db, column, key) =>
     ? sql`${sql.ref(column)} ->> ${key}::text`
     : sql`${sql.ref(column)} ->> ${`$.${JSON.stringify(key)}`}`;
 
+/** Empties SQLite's log, which holds rows as they were. PostgreSQL vacuums. */
+export async function purgeOldVersions(db) {
+  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}
+
 const quoted = name => `"${name}"`;
 
 function selectRows(db, table, rows) {

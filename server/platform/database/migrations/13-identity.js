@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { createIndex, createTable } from '../columns.js';
 
 export async function up(db) {
@@ -15,4 +16,11 @@ export async function up(db) {
     .addPrimaryKeyConstraint('providerLinks_key', ['provider', 'subject'])
     .execute();
   await createIndex(db, 'providerLinks', 'userId').execute();
+
+  // Erasing an account finds its traces, and unfinished erasures, by these.
+  await createIndex(db, 'transfers', 'fromUserId').execute();
+  await createIndex(db, 'users', 'deletionRequestedAt')
+    .where(sql.ref('deletionRequestedAt'), 'is not', null)
+    .where(sql.ref('email'), 'is not', null)
+    .execute();
 }

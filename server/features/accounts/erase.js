@@ -1,0 +1,43 @@
+// An account that is being erased has `deletionRequestedAt` and still its
+// `email`. Its row stays afterwards, nameless, for what points at it.
+import { forgetAttempts } from './attempts.js';
+import { PASSWORD_LIMITS } from './passwords.js';
+import { USER_CHANGED } from './sessions.js';
+import { CODE_LIMITS } from './signInCodes.js';
+import { USER_COLUMNS } from './users.js';
+
+export const setUser = (db, id, fields) =>
+  db.updateTable('users').set(fields).where('id', '=', id).execute();
+
+async function eraseWaysIn(trx, userId) {
+  for (const table of ['sessions', 'passwords', 'providerLinks']) {
+    await trx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}
+
+export async function disableAccount({ bus, db }, userId) {
+  await db.transaction().execute(async trx => {
+    await setUser(trx, userId, {
+      deletionRequestedAt: new Date().toISOString(),
+      isOrganizer: false,
+      pushToken: null,
+    });
+    await eraseWaysIn(trx, userId);
+  });
+  bus.publish(USER_CHANGED, { userId });
+}
+
+export const selectHalfErased = db =>
+  db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('deletionRequestedAt', 'is not', null)
+    .where('email', 'is not', null);
+
+/** The last step: from here on the address can start a new account. */
+export async function eraseAddress(trx, { id, email }) {
+  await eraseWaysIn(trx, id);
+  await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
+  await forgetAttempts(trx, [...CODE_LIMITS, ...PASSWORD_LIMITS], email);
+  await setUser(trx, id, { email: null });
+}

@@ -1,0 +1,69 @@
+// Every step can run again, and the address goes last: so after a crash the
+// job finds the account by it, and starts from the top.
+import {
+  eraseAddress,
+  selectHalfErased,
+  setUser,
+} from '../../features/accounts/erase.js';
+import { eraseMessagesOf } from '../../features/chat/erase.js';
+import { eraseNotifications } from '../../features/notifications/queries.js';
+import { purgeOldVersions } from '../../platform/database/dialect.js';
+import { translate } from '../../platform/texts.js';
+import { eraseUploadsOf } from '../../platform/uploads/store.js';
+import { eraseFromDoors } from './doors.js';
+import { eraseFromEvents } from './events.js';
+import { eraseFromTickets } from './tickets.js';
+
+export const ERASURE_JOB = 'erasures';
+const RESUME_EVERY_MS = 15_000;
+
+async function erase(services, userId) {
+  const { db, mailQueue } = services;
+  const user = await selectHalfErased(db)
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (!user) return;
+  const alias = translate(user.locale, 'accounts:deletedUser');
+
+  // Before their events are cancelled, or they would be mailed about that.
+  await eraseFromTickets(services, { ...user, alias });
+  await setUser(db, userId, { displayName: alias });
+  await eraseFromEvents(services, user);
+  await eraseFromDoors(services, user);
+  await db.transaction().execute(trx => eraseMessagesOf(trx, userId));
+  await eraseUploadsOf(services, userId);
+  await db.transaction().execute(async trx => {
+    await eraseNotifications(trx, userId);
+    await trx.deleteFrom('favorites').where('userId', '=', userId).execute();
+    await mailQueue.eraseAddress(trx, user.email);
+    await eraseAddress(trx, user);
+  });
+  await purgeOldVersions(db);
+}
+
+/** Gives a function that erases a disabled account, and says if it finished. */
+export function startErasures(services) {
+  const { db, jobs, log } = services;
+  const running = new Map();
+
+  async function attempt(userId) {
+    try {
+      await erase(services, userId);
+      return true;
+    } catch (err) {
+      log.error({ err, userId }, 'An erasure broke off, and will be resumed');
+      return false;
+    } finally {
+      running.delete(userId);
+    }
+  }
+  function finish(userId) {
+    if (!running.has(userId)) running.set(userId, attempt(userId));
+    return running.get(userId);
+  }
+
+  jobs.every(ERASURE_JOB, RESUME_EVERY_MS, async () => {
+    for (const { id } of await selectHalfErased(db).execute()) await finish(id);
+  });
+  return finish;
+}
