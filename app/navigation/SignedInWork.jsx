@@ -1,3 +1,5 @@
+import { useChatCourier } from '../hooks/useChatOutbox';
+import { useInboxKeeper } from '../hooks/useInbox';
 import { useFreshUser } from '../hooks/useProfile';
 import { usePush } from '../hooks/usePush';
 import { useTicketKeeper } from '../hooks/useTickets';
@@ -7,5 +9,7 @@ export default function SignedInWork() {
   useFreshUser();
   useTicketKeeper();
   usePush();
+  useInboxKeeper();
+  useChatCourier();
   return null;
 }

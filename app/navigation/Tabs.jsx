@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common';
 import { useColors } from '../hooks/useColors';
 import { useDoorKeeper } from '../hooks/useDoorKeeper';
+import { useUnreadBadge } from '../hooks/useInbox';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -23,6 +24,7 @@ export default function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const badges = { Messages: useUnreadBadge() };
   useDoorKeeper();
   return (
     <Tab.Navigator
@@ -34,6 +36,7 @@ export default function Tabs() {
           height: 62 + insets.bottom,
           backgroundColor: colors.card,
         },
+        tabBarBadgeStyle: { color: colors.night, fontWeight: '600' },
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
       }}
     >
@@ -42,7 +45,11 @@ export default function Tabs() {
           key={name}
           name={name}
           component={component}
-          options={{ title: t(title), tabBarIcon: tabIcon(icon) }}
+          options={{
+            title: t(title),
+            tabBarIcon: tabIcon(icon),
+            tabBarBadge: badges[name],
+          }}
         />
       ))}
     </Tab.Navigator>

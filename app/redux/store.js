@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
 import { persistCombineReducers, persistStore } from 'redux-persist';
+import chat from './chatSlice';
 import preferences from './preferencesSlice';
 import session from './sessionSlice';
 import tickets, { storedTicketsLimit } from './ticketsSlice';
@@ -15,7 +16,7 @@ export const store = configureStore({
       timeout: 0,
       transforms: [storedTicketsLimit],
     },
-    { preferences, session, tickets },
+    { chat, preferences, session, tickets },
   ),
   // redux-persist's own actions carry functions.
   middleware: defaults => defaults({ serializableCheck: false }),

@@ -1,5 +1,10 @@
 import { Screen } from '../components/common';
+import { Inbox } from '../components/Messages';
 
 export default function Messages() {
-  return <Screen />;
+  return (
+    <Screen scroll={false}>
+      <Inbox />
+    </Screen>
+  );
 }

@@ -22,6 +22,9 @@ export function sendOnSocket(message) {
   if (isSocketOpen()) socket.send(JSON.stringify(message));
 }
 
+/** For a socket that looks open and has stopped answering. */
+export const reopenSocket = () => socket.reconnect();
+
 /** Keeps the socket connected, with backoff, until the result is called. */
 export function connectSocket() {
   const opened = new ReconnectingWebSocket(socketUrl, [], {

@@ -13,6 +13,7 @@ export const formatTime = inZone('p');
 export const formatMonth = inZone('MMM');
 export const formatDayOfMonth = inZone('d');
 export const formatDay = inZone('EEE, PP');
+export const formatShortDay = inZone('P');
 export const formatDayAndTime = inZone('EEE, PP · p');
 
 export const formatAgo = (time, now = Date.now()) =>

@@ -1,0 +1,2 @@
+export { default as Room } from './Room';
+export { default as Unavailable } from './Unavailable';

@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { MAX_MESSAGES_PER_PAGE } from '../../rules/chat';
+import { fetchMessages } from '../services/chat';
+import { onSocket, sendOnSocket } from '../services/socket';
+import { mergeMessages, unbrokenRun } from '../utils/transcript';
+import { usePagedQuery } from './usePagedQuery';
+import { useSocketOpen } from './useSocketOpen';
+
+// A page of messages is fetched once, and kept while the screen is open.
+const ONCE = { staleTime: 'static', gcTime: 0 };
+
+/**
+ * A group's `messages`, oldest first and with none missing between them.
+ * `history` is the query that pages backwards.
+ */
+export function useTranscript({ id: groupId, lastSeq }) {
+  const isOpen = useSocketOpen();
+  const [later, setLater] = useState([]);
+  const [seqAtJoin, setSeqAtJoin] = useState(0);
+  const history = usePagedQuery({
+    queryKey: ['messages', groupId],
+    listName: 'messages',
+    fetchPage: before => fetchMessages(groupId, { before }),
+    getNextPageParam: page => (page.more ? page.messages[0].seq : null),
+    ...ONCE,
+  });
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const hear = (type, listener) =>
+      onSocket(type, news => news.groupId === groupId && listener(news));
+    const stops = [
+      hear('message', one => setLater(known => mergeMessages(known, [one]))),
+      hear('joined', joined => setSeqAtJoin(joined.lastSeq)),
+    ];
+    sendOnSocket({ type: 'join', groupId });
+    return () => stops.forEach(stop => stop());
+  }, [groupId, isOpen]);
+
+  const isLoaded = Boolean(history.data);
+  const messages = useMemo(
+    () =>
+      isLoaded ? unbrokenRun(mergeMessages([], history.items), later) : [],
+    [history.items, isLoaded, later],
+  );
+
+  const after = messages.at(-1)?.seq ?? 0;
+  const newest = Math.max(lastSeq, seqAtJoin, later.at(-1)?.seq ?? 0);
+  const { data: missed } = useQuery({
+    queryKey: ['missedMessages', groupId, after],
+    queryFn: () =>
+      fetchMessages(groupId, { after, limit: MAX_MESSAGES_PER_PAGE }),
+    enabled: isLoaded && isOpen && newest > after,
+    retry: true,
+    ...ONCE,
+  });
+  useEffect(() => {
+    if (missed) setLater(known => mergeMessages(known, missed.messages));
+  }, [missed]);
+
+  return { messages, history };
+}

@@ -1,0 +1,36 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { sessionEnded } from './sessionSlice';
+
+// What was typed and is not on the server yet. An outbox entry is `{ id,
+// groupId, body, failure? }`; `drafts` holds each composer's text by group id.
+const initialState = { outbox: [], drafts: {} };
+
+const without = (outbox, id) => outbox.filter(entry => entry.id !== id);
+
+const slice = createSlice({
+  name: 'chat',
+  initialState,
+  reducers: {
+    messageQueued(state, { payload: { id, groupId, body } }) {
+      state.outbox = [...without(state.outbox, id), { id, groupId, body }];
+    },
+    messageFailed(state, { payload: { id, failure } }) {
+      const entry = state.outbox.find(one => one.id === id);
+      if (entry) entry.failure = failure;
+    },
+    messageSettled(state, { payload: id }) {
+      state.outbox = without(state.outbox, id);
+    },
+    draftKept(state, { payload: { groupId, text } }) {
+      if (text) state.drafts[groupId] = text;
+      else delete state.drafts[groupId];
+    },
+  },
+  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
+});
+
+export const { messageQueued, messageFailed, messageSettled, draftKept } =
+  slice.actions;
+export const selectOutbox = state => state.chat.outbox;
+export const selectDrafts = state => state.chat.drafts;
+export default slice.reducer;
