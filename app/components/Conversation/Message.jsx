@@ -27,7 +27,7 @@ function Message({ message, previous, organizerId, onMute }) {
       )}
       <View className={`flex-row items-center ${isOwn ? 'justify-end' : ''}`}>
         <View
-          className={`max-w-[82%] rounded-2xl px-3 py-2 ${isOwn ? 'rounded-br-md bg-hero' : 'rounded-bl-md bg-card'}`}
+          className={`max-w-[82%] rounded-2xl px-3 py-2 ${isOwn ? 'rounded-br-md bg-raised' : 'rounded-bl-md bg-card'}`}
         >
           {isFromOther && opensRun && (
             <Text numberOfLines={2} className="text-sm font-semibold text-link">
