@@ -55,11 +55,11 @@ test('a draft, like an unknown id, has no group and no thread', async t => {
 });
 
 const LOSSES = {
-  'cancelling the ticket': async function (chat) {
+  'cancelling the ticket': async (chat) => {
     const ada = await chat.holder();
     return [ada, () => ada.post(`/tickets/${ada.ticket.id}/cancel`)];
   },
-  'transferring the ticket': async function ({ buy, buyer }) {
+  'transferring the ticket': async ({ buy, buyer }) => {
     const [ticket] = await buy([{ email: buyer.user.email }]);
     const heir = await server.newUser();
     const { body } = await buyer.post(`/tickets/${ticket.id}/transfer`, {
@@ -67,12 +67,12 @@ const LOSSES = {
     });
     return [buyer, () => heir.post(`/transfers/${body.id}/accept`, {})];
   },
-  'removal from the staff': async function ({ event, organizer }) {
+  'removal from the staff': async ({ event, organizer }) => {
     const sam = await server.newUser();
     const role = await seedStaff(server.services, event.id, sam.user);
     return [sam, () => organizer.delete(`/staff/${role.id}`)];
   },
-  'a cancelled event': async function ({ holder, edit, event }) {
+  'a cancelled event': async ({ holder, edit, event }) => {
     const cancel = () => edit('events', event, { status: 'cancelled' });
     return [await holder(), cancel];
   },
