@@ -98,7 +98,6 @@ export function createCore(ports, eventId, onChange) {
       onChange();
     },
     onBackOnline: () => core.sync(),
-    onRivalGone: () => loading ?? loadList(),
 
     async sync() {
       await core.loaded;

@@ -33,7 +33,7 @@ export function createCourier(ports, parts) {
         parts.onDelivered();
         return results.slice(done.length);
       },
-      options,
+      { ...options, writes: true },
     );
   }
 

@@ -1,3 +1,7 @@
+// Some requests may get through while others fail. If each return of the
+// network cut their retries' waits short, they would chase each other.
+const MIN_CATCH_UP_GAP_MS = 5000;
+
 const isSilence = ({ status }) => !status || status >= 500;
 
 /**
@@ -8,6 +12,13 @@ export function createLink({ clock }, parts) {
   const { marks, serverClock, onChange, onRestore, onRemoved } = parts;
   let restores = 0;
   let contacts = 0;
+  let caughtUpAt = -Infinity;
+
+  function catchUp() {
+    if (Math.abs(clock.now() - caughtUpAt) < MIN_CATCH_UP_GAP_MS) return;
+    caughtUpAt = clock.now();
+    parts.onBackOnline();
+  }
 
   const link = {
     isOnline: true,
@@ -16,14 +27,14 @@ export function createLink({ clock }, parts) {
       if (link.isOnline === isOnline) return;
       link.isOnline = isOnline;
       onChange();
-      if (isOnline) parts.onBackOnline();
+      if (isOnline) catchUp();
     },
 
     /**
      * Sends `request(marks)`, and hands the answer to `take` in the same turn
      * as its mark. An answer that a restore has overtaken is a failure.
      */
-    async call(request, take, { checksMarks = false } = {}) {
+    async call(request, take, { checksMarks = false, writes = false } = {}) {
       const sent = checksMarks ? marks.toCheck() : [];
       const sentAt = clock.now();
       const restoresBefore = restores;
@@ -34,9 +45,12 @@ export function createLink({ clock }, parts) {
         // A venue's Wi-Fi may answer with its own sign-in page.
         if (!answer?.serverTime) throw new Error('Not the server’s answer.');
       } catch (error) {
+        // A server that fails to write may still be read: the polls will tell.
+        // And one lost request says nothing once later ones were answered.
+        const saysNothing =
+          (writes && error.status >= 500) || contacts !== contactsBefore;
         if (!isSilence(error)) link.noteReach(true);
-        // One lost request says nothing once later ones were answered.
-        else if (contacts === contactsBefore) link.noteReach(false);
+        else if (!saysNothing) link.noteReach(false);
         if (error.word === 'cursor_gone' && restores === restoresBefore) {
           restores += 1;
           onRestore();

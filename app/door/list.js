@@ -1,7 +1,7 @@
 import { limitsByLevel } from '../../rules/fold.js';
 import { searchKey } from '../../rules/search.js';
 
-const NO_HEAD = {
+export const NO_HEAD = {
   cursor: null,
   position: 0,
   isComplete: false,

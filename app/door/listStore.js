@@ -1,4 +1,4 @@
-import { hasSameHolder } from './list.js';
+import { NO_HEAD, hasSameHolder } from './list.js';
 import { readEach, readValue } from './reading.js';
 import { createRepeater } from './repeater.js';
 
@@ -17,16 +17,18 @@ const progressOf = head =>
 /**
  * Keeps a list in the store as chunks of rows. Changes are appended as new
  * chunks, and a chunk that is mostly out of date has its rest moved on.
- * Of two browser tabs, the one that finds the head changed stops writing.
+ * Of two browser tabs, the one that finds the head changed stops writing,
+ * until the other has gone.
  */
 export function createListStore(ports, parts, list) {
   const { store, clock, newId } = ports;
-  const { keys, saver, serverClock, onRivalGone } = parts;
+  const { keys, saver, serverClock } = parts;
   const chunks = new Set();
   const unsaved = new Set();
   let headText = null;
   let savedProgress = progressOf(list.head);
   let rival = null;
+  let isReplacing = false;
   let isClosed = false;
   let cancelDelay = null;
 
@@ -76,19 +78,33 @@ export function createListStore(ports, parts, list) {
         records.map(({ row, key }) => [row, key]),
       ]);
     }
-    return { values, guard: [keys.head, headText], records, head, emptied };
+    const clear = isReplacing ? [keys.chunks] : [];
+    const guard = [keys.head, headText];
+    return { values, clear, guard, records, head, emptied };
+  }
+
+  // What the rival left is older than the list in memory, which replaces it.
+  function takeOver() {
+    headText = rival.text;
+    rival = null;
+    isReplacing = true;
+    savedProgress = progressOf(NO_HEAD);
+    chunks.clear();
+    for (const record of list.records) {
+      unsaved.add(Object.assign(record, { chunk: null, traces: null }));
+    }
   }
 
   async function watchRival() {
     unsaved.clear();
     const text = await store.get(keys.head);
     if (text !== rival.text) rival = { text, since: clock.now() };
-    else if (clock.now() - rival.since > RIVAL_SILENCE_MS) onRivalGone();
+    else if (clock.now() - rival.since > RIVAL_SILENCE_MS) takeOver();
   }
 
   async function saveSome() {
-    if (rival) return watchRival();
-    if (!list.head.event) return undefined;
+    if (rival) await watchRival();
+    if (rival || !list.head.event) return undefined;
     let write;
     const outcome = await saver.write(() => {
       write = isClosed ? undefined : nextWrite();
@@ -103,6 +119,7 @@ export function createListStore(ports, parts, list) {
       write.records.forEach(record => unsaved.add(record));
       throw new Error('The list could not be stored.');
     }
+    isReplacing = false;
     headText = JSON.stringify(write.head);
     savedProgress = progressOf(write.head);
     write.emptied.forEach(chunk => chunks.delete(chunk));

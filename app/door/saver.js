@@ -7,7 +7,7 @@ export function createSaver({ store }, onChange) {
   const clears = new Map();
   let turn = Promise.resolve();
 
-  async function commit({ values = [], guard } = {}) {
+  async function commit({ values = [], clear: own = [], guard } = {}) {
     const riders = [...deferred];
     const cleared = [...clears];
     if (values.length + riders.length + cleared.length === 0) return true;
@@ -18,7 +18,7 @@ export function createSaver({ store }, onChange) {
       key,
       value === null ? null : JSON.stringify(value),
     ]);
-    const clear = cleared.map(([prefix]) => prefix);
+    const clear = [...own, ...cleared.map(([prefix]) => prefix)];
     if (!(await store.write({ clear, guard, changes }))) return false;
     // What was deferred again meanwhile stays for the next write.
     for (const [key, rider] of riders) {
@@ -46,7 +46,7 @@ export function createSaver({ store }, onChange) {
       clears.set(prefix, {});
     },
     /**
-     * `build` gives `{ values: [[key, value]], guard? }` when its turn comes.
+     * `build` gives `{ values: [[key, value]], clear?, guard? }` in its turn.
      * @returns {Promise<'written' | 'guarded' | 'failed'>}
      */
     write(build) {

@@ -149,6 +149,36 @@ test('an action that the server chokes on blocks no other', async t => {
   assert.deepEqual([(await stored()).length, door.status().waiting], [5, 1]);
 });
 
+for (const status of [500, 502, 503, undefined]) {
+  test(`writes that fail with ${status ?? 'no answer'} are retried slowly while reads work`, async t => {
+    const { phone, door, tickets, checkIn, time, pass, stored } =
+      await oneDoor(t);
+    const states = new Set();
+    door.subscribe(() => states.add(door.status().online));
+    phone.intercept = body => body && { status, body: {} };
+    phone.requests.length = 0;
+    for (const ticket of tickets.slice(0, 2)) {
+      const tappedAt = time.now();
+      assert.equal((await checkIn(ticket)).confirmed, true);
+      assert.ok(time.now() - tappedAt < 1000);
+    }
+    await pass(60_000);
+    assert.ok(phone.requests.length < 70, `${phone.requests.length} requests`);
+    if (status) assert.deepEqual([...states], [true]);
+
+    phone.intercept = null;
+    await pass(6000);
+    assert.deepEqual([(await stored()).length, door.status().waiting], [2, 0]);
+  });
+}
+
+test('a server that fails reads too counts as offline', async t => {
+  const { phone, door, turn } = await oneDoor(t);
+  phone.intercept = () => ({ status: 503, body: { error: 'unavailable' } });
+  await turn(phone, 'good');
+  assert.equal(door.status().online, false);
+});
+
 test('a wrong clock is corrected, also after a restart offline', async t => {
   const { phone, time, turn, doorOf } = await oneDoor(t, {
     skew: -5 * HOUR_MS,
@@ -175,7 +205,7 @@ test('a second tab sees the first one’s actions, and loses none of its own', a
   assert.equal((await stored()).length, 2);
 });
 
-test('either tab stores the list once the other is gone', async t => {
+test('either tab stores its list once the other is gone, and never goes back to the older one', async t => {
   for (const gone of [0, 1]) {
     await t.test(`tab ${gone}`, async sub => {
       const { phone, venue, ticket, doorOf, pass } = await oneDoor(sub);
@@ -183,7 +213,12 @@ test('either tab stores the list once the other is gone', async t => {
       await pass(20_000);
       phone.tabs[gone].kill();
       await venue.cancel(ticket);
+      await pass(1000);
+      const [{ door: left }] = phone.tabs;
+      const counts = new Set();
+      left.subscribe(() => counts.add(left.status().headcount.tickets));
       await pass(120_000);
+      assert.deepEqual([...counts], [5]);
       phone.weather = 'offline';
       const door = await doorOf(phone.restart());
       assert.equal(door.card(door.scan(ticket.code)).verdict, 'cancelled');
