@@ -36,6 +36,14 @@ test('a whole word is not crowded out by longer names', async t => {
   assert.match(names[49], /^Annabel/);
 });
 
+test('names that hold what was typed come before those that sound like it', async t => {
+  const guests = [...crowd(60, 'Li'), 'Liam Lee', '王小李', '李明'];
+  const { door } = await (await openScene(t, { guests })).openDoor();
+  const names = door.search('李').map(hit => hit.ticket.holderName);
+  assert.deepEqual(names.slice(0, 3), ['李明', '王小李', 'Li 0']);
+  assert.equal(names.length, 50);
+});
+
 test('a card has the door’s answers and the rest of the order', async t => {
   const { openDoor, ticket, tickets } = await openScene(t);
   const { door } = await openDoor();

@@ -2,16 +2,16 @@ import { keyMatches, searchWords } from '../../rules/search.js';
 
 const MIN_LETTERS = 2;
 const MAX_HITS = 50;
+const BEYOND_ASCII = /[\u0080-\uffff]/;
 
 // Keys begin and end with a space. Whole words rank first, then beginnings.
 const RANKS = [word => ` ${word} `, word => ` ${word}`, word => word];
 
+const inLowerCase = text => text.normalize('NFC').toLowerCase();
 const byKey = (a, b) => (a.key < b.key ? -1 : 1);
 
 /** One pass, which gives up on a rank once it and those above fill the page. */
-export function searchRecords(records, text) {
-  const words = searchWords(text).sort((a, b) => b.length - a.length);
-  if (words.join('').length < MIN_LETTERS) return [];
+function bestMatches(records, words) {
   const ranks = RANKS.map(shape => ({ words: words.map(shape), hits: [] }));
   const open = [...ranks];
   const rankOf = key => open.find(rank => keyMatches(key, rank.words));
@@ -28,4 +28,22 @@ export function searchRecords(records, text) {
     }
   }
   return ranks.flatMap(rank => rank.hits.sort(byKey)).slice(0, MAX_HITS);
+}
+
+export function searchRecords(records, text) {
+  const words = searchWords(text).sort((a, b) => b.length - a.length);
+  if (words.join('').length < MIN_LETTERS) return [];
+  const hits = bestMatches(records, words);
+  const typed = inLowerCase(text)
+    .split(/[\s,]+/)
+    .filter(word => BEYOND_ASCII.test(word));
+  if (typed.length === 0) return hits;
+
+  // Keys are ASCII, where 李 is "li": names that hold 李 itself come first.
+  const asTyped = records.filter(
+    ({ key, row }) =>
+      key.includes(words[0]) && keyMatches(inLowerCase(row.holderName), typed),
+  );
+  const first = bestMatches(asTyped, words);
+  return [...new Set([...first, ...hits])].slice(0, MAX_HITS);
 }
