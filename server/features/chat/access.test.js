@@ -55,7 +55,7 @@ test('a draft, like an unknown id, has no group and no thread', async t => {
 });
 
 const LOSSES = {
-  'cancelling the ticket': async (chat) => {
+  'cancelling the ticket': async chat => {
     const ada = await chat.holder();
     return [ada, () => ada.post(`/tickets/${ada.ticket.id}/cancel`)];
   },
