@@ -21,7 +21,7 @@ export default function Inbox() {
           ))}
         </Section>
       )}
-      {readAll && query.items.length > 0 && (
+      {readAll && (
         <Button
           small
           look="plain"
