@@ -1,0 +1,95 @@
+// One event with something of every kind, and the people who stand around it.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { hashTicketCode } from '../../rules/ticketCode.js';
+import { action } from './door.js';
+import { seedEvent, seedStaff } from './seed.js';
+import { orderOf } from './tickets.js';
+
+/** `rival` organizes another event. */
+export const CALLERS = [
+  'nobody',
+  'stranger',
+  'attendee',
+  'staff',
+  'rival',
+  'owner',
+];
+
+async function post(person, route, body) {
+  const answer = await person.post(route, body);
+  assert.ok(answer.status < 300, `${route}: ${answer.body.message}`);
+  return answer.body;
+}
+
+async function gather(server) {
+  const people = { nobody: {} };
+  for (const name of [...CALLERS.slice(1), 'friend']) {
+    const isOrganizer = name === 'rival' || name === 'owner';
+    people[name] = await server.newUser({ isOrganizer });
+  }
+  return people;
+}
+
+/**
+ * The attendee holds a ticket and is in the group, and is the one to whom an
+ * offer and a staff invitation are made out. `params` has each path parameter
+ * under the segment before it, and `secrets` says who may read which text.
+ */
+export async function stage(server) {
+  const people = await gather(server);
+  const { attendee, friend, owner, rival, staff } = people;
+  const { email } = attendee.user;
+  const event = await seedEvent(server, owner.user.id);
+  const draft = await seedEvent(server, owner.user.id, {
+    status: 'draft',
+    title: 'Unannounced',
+  });
+  await seedEvent(server, rival.user.id);
+  await seedStaff(server, event.id, staff.user);
+  const route = `/events/${event.id}`;
+
+  const buy = async (buyer, guest) =>
+    (await post(buyer, '/registrations', orderOf(event.vip, [guest])))
+      .tickets[0];
+  const answers = { [event.diet.id]: 'No shellfish' };
+  const ticket = await buy(attendee, { email, answers });
+  const spare = await buy(friend, {});
+  const offer = await post(friend, `/tickets/${spare.id}/transfer`, {
+    toEmail: email,
+  });
+  const invitation = await post(owner, `${route}/staff`, { email });
+  const sender = { eventId: event.id, deviceId: randomUUID() };
+  const flagged = action('checkin', { codeHash: '0'.repeat(32) });
+  await post(staff, '/checkins', { ...sender, actions: [flagged] });
+  const { notifications } = (await attendee.get('/me/notifications')).body;
+  const codeHash = hashTicketCode(ticket.code);
+  for (const member of [attendee, staff]) await post(member, `${route}/group`);
+
+  return {
+    people,
+    event,
+    draft,
+    ticket: { ...ticket, codeHash },
+    sender,
+    params: {
+      events: event.id,
+      tickets: ticket.id,
+      transfers: offer.id,
+      staff: invitation.id,
+      notifications: notifications[0].id,
+      codes: codeHash,
+      devices: sender.deviceId,
+      flags: flagged.id,
+      groups: event.id,
+      members: attendee.user.id,
+    },
+    secrets: {
+      [ticket.code]: ['attendee'],
+      [spare.code]: [],
+      [answers[event.diet.id]]: ['attendee', 'owner'],
+      [email]: ['attendee', 'staff', 'owner'],
+      [draft.title]: ['owner'],
+    },
+  };
+}
