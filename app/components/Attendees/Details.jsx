@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { PAYMENT_STATUSES } from '../../../rules/registrations';
 import { useCancellation, usePayments } from '../../hooks/useAttendees';
 import { formatDayAndTime } from '../../utils/dates';
 import { Button } from '../common';
 import PaymentButtons from './PaymentButtons';
+
+// The likeliest choice stands last, under the thumb.
+const PAYMENT_CHOICES = ['pending', 'waived', 'paid'];
 
 function Fact({ label, text }) {
   return (
@@ -51,7 +53,7 @@ export default function Details({ event, attendee }) {
       <PaymentButtons
         small
         payments={payments}
-        statuses={PAYMENT_STATUSES.filter(each => each !== paymentStatus)}
+        statuses={PAYMENT_CHOICES.filter(each => each !== paymentStatus)}
       />
       {status !== 'cancelled' && (
         <Button

@@ -11,13 +11,13 @@ const LIVE = ['published'];
 
 /** Each screen, with the statuses of the event in which it is of use. */
 const DESTINATIONS = [
+  { name: 'EventEditor', icon: 'create-outline', when: OPEN },
   { name: 'Attendees', icon: 'people-outline', when: PUBLIC },
   { name: 'CheckIn', icon: 'scan-outline', when: LIVE },
   { name: 'DoorOverview', icon: 'stats-chart-outline', when: PUBLIC },
   { name: 'Staff', icon: 'id-card-outline', when: ALWAYS },
   { name: 'Broadcast', icon: 'megaphone-outline', when: LIVE },
   { name: 'PostNews', icon: 'newspaper-outline', when: PUBLIC },
-  { name: 'EventEditor', icon: 'create-outline', when: OPEN },
   { name: 'Event', icon: 'eye-outline', when: ALWAYS },
 ];
 
