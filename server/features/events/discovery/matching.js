@@ -9,9 +9,11 @@ const BOX_METRES_PER_KM = 1010;
 
 const radians = degrees => (degrees * Math.PI) / 180;
 
+// The `+` keeps a list on its index by start. On the one by place it would read
+// and sort every event of a large city for each page.
 function inBox({ west, south, east, north }) {
   const joint = sql.raw(west > east ? 'or' : 'and');
-  return sql`(lat between ${south} and ${north} and (lng >= ${west} ${joint} lng <= ${east}))`;
+  return sql`(+lat between ${south} and ${north} and (lng >= ${west} ${joint} lng <= ${east}))`;
 }
 
 /** The box comes first, and spares most rows the haversine. */
@@ -33,7 +35,8 @@ function inCircle({ lat, lng, radius = DEFAULT_RADIUS_KM }) {
 
 // A search word is letters and digits, so it holds none of LIKE's wildcards.
 function holdsWords(query) {
-  const words = [...new Set(searchWords(query))];
+  // The longest is likely the rarest, and rules a row out soonest.
+  const words = [...new Set(searchWords(query))].sort((a, b) => b.length - a.length);
   if (words.length === 0) return sql`false`;
   return sql.join(
     words.map(word => sql`"searchKey" like ${`%${word}%`}`),
@@ -46,7 +49,7 @@ export const matchingEvents = (db, filters) =>
   db
     .selectFrom('events')
     .where('status', '=', 'published')
-    .where('endAt', '>', new Date().toISOString())
     .$if(filters.west !== undefined, all => all.where(inBox(filters)))
     .$if(filters.lat !== undefined, all => all.where(inCircle(filters)))
-    .$if(Boolean(filters.query), all => all.where(holdsWords(filters.query)));
+    .$if(Boolean(filters.query), all => all.where(holdsWords(filters.query)))
+    .where('endAt', '>', new Date().toISOString());

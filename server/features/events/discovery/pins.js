@@ -23,13 +23,9 @@ export async function listPins(db, filters) {
   const cells = [];
   // A row of cells at a time: SQLite would hold up the doors for all of them.
   for (let row = Math.floor(south / height); row * height <= north; row += 1) {
-    const top = (row + 1) * height;
-    const band = {
-      south: Math.max(south, row * height),
-      north: Math.min(north, top),
-    };
-    const found = await matchingEvents(db, { ...filters, ...band })
-      .where('lat', '<', top)
+    const found = await matchingEvents(db, filters)
+      .where('lat', '>=', row * height)
+      .where('lat', '<', (row + 1) * height)
       .select(({ fn }) => [
         fn.countAll().as('count'),
         fn.min('lng').as('west'),
