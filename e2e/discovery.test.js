@@ -74,7 +74,7 @@ test('the map loads when asked for; a cluster splits; a pin leads to a link to s
   await page.getByRole('heading', { name: /Night Run|Cava Day/ }).waitFor();
 });
 
-test('with MAP_TILES_URL the map shows those tiles', async t => {
+test('an empty server says so, on its MAP_TILES_URL and on the Feed', async t => {
   const tiled = await startServer({
     MAP_TILES_URL: 'http://tiles.test/{z}/{x}/{y}.svg',
   });
@@ -89,4 +89,6 @@ test('with MAP_TILES_URL the map shows those tiles', async t => {
   await page.getByRole('radio', { name: 'Map' }).click();
   await page.locator('.leaflet-tile-loaded[src$="/1/1/0.svg"]').waitFor();
   await page.getByText('No events in this area').waitFor();
+  await page.goto(tiled.url);
+  await page.getByText('No events yet').waitFor();
 });

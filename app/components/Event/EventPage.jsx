@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { registrationFault } from '../../../rules/registrations';
+import { EventChatButtons } from '../Chat';
 import { Banner, Button, Screen } from '../common';
 import About from './About';
 import Headline from './Headline';
@@ -48,6 +49,7 @@ export default function EventPage({ event }) {
     <Screen footer={footer}>
       {notice && <Banner tone={notice.tone} text={t(`event.${notice.key}`)} />}
       <Headline event={event} />
+      <EventChatButtons event={event} />
       <About event={event} />
       <News event={event} />
       <Schedule event={event} />

@@ -36,7 +36,9 @@ function inCircle({ lat, lng, radius = DEFAULT_RADIUS_KM }) {
 // A search word is letters and digits, so it holds none of LIKE's wildcards.
 function holdsWords(query) {
   // The longest is likely the rarest, and rules a row out soonest.
-  const words = [...new Set(searchWords(query))].sort((a, b) => b.length - a.length);
+  const words = [...new Set(searchWords(query))].sort(
+    (a, b) => b.length - a.length,
+  );
   if (words.length === 0) return sql`false`;
   return sql.join(
     words.map(word => sql`"searchKey" like ${`%${word}%`}`),
