@@ -64,3 +64,19 @@ test('someone with no ticket is told whom the group is for', async () => {
   await renderApp({ as: await newUser(), path });
   expect(await screen.findByText(/for people with a ticket/)).toBeVisible();
 });
+
+test("an event's page leads to its organizer, and with a ticket to its group", async () => {
+  const [olga, ada] = [await newUser(), await newUser()];
+  const event = await seedEvent(olga.user.id);
+  await renderApp({ as: ada, path: `events/${event.id}` });
+  await press('Join group');
+  await screen.findByText(/for people with a ticket/);
+  await press('Message the organizer');
+  await screen.findByText(/Only the two of you/);
+
+  await seedTickets(event.plain, [{ name: 'Ada', email: ada.user.email }]);
+  await screen.unmountAsync();
+  await renderApp({ as: ada, path: `events/${event.id}` });
+  await press('Join group');
+  expect(await screen.findByText(/Say hello/)).toBeVisible();
+});
