@@ -42,15 +42,17 @@ test("acceptance check 2: a published event of two places is in another user's F
   const { page, stored } = await openNewEvent(t);
   await fill(page, {
     Title: 'Rooftop Duet',
-    City: 'Lisbon',
+    Address: 'Carrer de Colón 1, Valencia, Spain',
+    City: 'Valencia',
     Starts: '2031-05-17T20:00',
     Places: '2',
   });
   await tap(page, 'Publish');
   await page.getByText('Event published').waitFor();
+  const { levels, timezone } = await stored();
   assert.deepEqual(
-    (await stored()).levels.map(level => level.remaining),
-    [2],
+    [levels.map(level => level.remaining), timezone],
+    [[2], 'Europe/Madrid'],
   );
 
   const other = await newPhone(t, browser, { as: await server.newUser() });
@@ -175,7 +177,7 @@ test('every field is stored as typed, and survives being opened and saved again'
   assert.equal(published.status, 'published');
 });
 
-test('a wrong field comes into view, a reload asks, and a retry makes one event', async t => {
+test('a wrong field comes into view, leaving asks, and a retry makes one event', async t => {
   const { page, stored } = await openNewEvent(t);
   await fill(page, { Title: 'No', Starts: '2031-05-17T20:00', Places: '2' });
   await tap(page, 'Ask to be featured', 'switch');
@@ -191,6 +193,9 @@ test('a wrong field comes into view, a reload asks, and a retry makes one event'
     setTimeout(() => window.location.reload());
   });
   await (await asked).dismiss();
+
+  await page.goBack();
+  await tap(page, 'Go back');
 
   const loseAnswer = async route => {
     await route.fetch();

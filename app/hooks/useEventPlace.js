@@ -6,12 +6,24 @@ import { useStableCallback } from './useStableCallback';
 
 const TYPING_PAUSE_MS = 400;
 
-async function placesNamed(...texts) {
-  for (const query of texts.filter(text => text.trim())) {
-    const { places } = await fetchPlaces(query.slice(0, MAX_PLACE_QUERY));
-    if (places.length > 0) return places;
-  }
-  return [];
+async function placesIn(text) {
+  if (!text.trim()) return [];
+  return (await fetchPlaces(text.slice(0, MAX_PLACE_QUERY))).places;
+}
+
+/** The places that the form may mean, likeliest first. */
+async function placesFor(city, address) {
+  const [named, addressed] = await Promise.all([city, address].map(placesIn));
+  if (named.length === 0) return addressed;
+  // An address with its country tells one Valencia from the other.
+  const isAddressed = ({ lat, lng }) =>
+    !city.includes(',') &&
+    lat === addressed[0]?.lat &&
+    lng === addressed[0].lng;
+  return [
+    ...named.filter(isAddressed),
+    ...named.filter(it => !isAddressed(it)),
+  ];
 }
 
 /** The fields that follow from the pin, or else from the city or address. */
@@ -20,7 +32,7 @@ async function locate({ city, address, lat, lng }) {
     const { name, timezone } = await fetchPlaceAt({ lat, lng });
     return { found: { city: city || name, timezone } };
   }
-  const choices = await placesNamed(city, address);
+  const choices = await placesFor(city, address);
   const [best] = choices;
   const found = best && {
     lat: best.lat,

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   newUser,
@@ -95,6 +95,7 @@ test('a level that sold meanwhile comes back, and cannot fall below its sales', 
   await press('Remove');
   await screen.findByText('Remove “General”?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  await waitFor(() => expect(screen.queryByLabelText('Level name')).toBeNull());
   await press('Save');
   await screen.findByText('General has tickets, so it cannot be removed.');
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEditing } from '../../hooks/useEventForm';
@@ -37,14 +37,14 @@ function useField(path) {
   };
 }
 
-export function TextField({ path, className, ...input }) {
+export const TextField = memo(({ path, className, ...input }) => {
   const { onChange, ...field } = useField(path);
   return (
     <Anchor path={path} className={className}>
       <Input {...field} onChangeText={onChange} {...input} />
     </Anchor>
   );
-}
+});
 
 export function CountField(props) {
   return <TextField inputMode="numeric" {...props} />;
@@ -58,10 +58,10 @@ export function TimeField({ path, ...picker }) {
   );
 }
 
-export function ToggleField({ path, ...toggle }) {
+export const ToggleField = memo(({ path, ...toggle }) => {
   const { label, onChange } = useField(path);
   return <Toggle label={label} onChange={onChange} {...toggle} />;
-}
+});
 
 /** The error of something that has no input of its own. */
 export function Fault({ path }) {

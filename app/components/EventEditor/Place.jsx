@@ -40,6 +40,7 @@ export default function Place({ values }) {
       <TextField
         path="city"
         value={city}
+        autoCapitalize="words"
         autoCorrect={false}
         onChangeText={place.typeCity}
       />
