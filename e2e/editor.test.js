@@ -21,6 +21,8 @@ async function fill(within, fields) {
 
 async function openNewEvent(t) {
   const olga = await server.newUser({ isOrganizer: true });
+  // On a busy machine, loading the gazetteer outlasts the app's patience.
+  await olga.get('/places?query=valencia');
   // A zone whose clocks change on other days than the events' do.
   const timezoneId = 'America/New_York';
   const page = await newPhone(t, browser, { as: olga, timezoneId });

@@ -42,6 +42,8 @@ async function openStored() {
 
 test("a draft is saved in its city's zone, and shows under Drafts", async () => {
   const olga = await newUser({ isOrganizer: true });
+  // On a busy machine, loading the gazetteer outlasts the app's patience.
+  await olga.get('/places?query=tokyo');
   await renderApp({ as: olga, path: 'organize' });
   await screen.findByText('No published events');
   await press('New event');
