@@ -9,8 +9,11 @@ import { openServices } from './services.js';
 
 const toConsole = line => process.stdout.write(`${line}\n`);
 
-/** Builds the server without listening. `print` writes to the operator. */
-export async function buildApp(config, { print = toConsole } = {}) {
+/**
+ * Builds the server without listening. `print` writes to the operator. Given
+ * `only`, some of ROUTES, it has those alone: no description and no web app.
+ */
+export async function buildApp(config, { print = toConsole, only } = {}) {
   const app = Fastify({
     logger: loggerOptions,
     ...HTTP_OPTIONS,
@@ -25,13 +28,13 @@ export async function buildApp(config, { print = toConsole } = {}) {
   app.decorate('services', services);
   app.addHook('onClose', services.close);
 
-  await describeApi(app);
+  if (!only) await describeApi(app);
   // Its hooks go first, or a socket refused with a 401 is never closed.
   await services.sockets.enable(app);
   requireSessions(app, services);
   await setUpHttp(app, services);
   services.sockets.serve(app);
-  await app.register(serveWebApp, { config });
-  for (const addRoutes of ROUTES) await addRoutes(app, services);
+  if (!only) await app.register(serveWebApp, { config });
+  for (const addRoutes of only ?? ROUTES) await addRoutes(app, services);
   return app;
 }

@@ -6,10 +6,15 @@ const Database = require('better-sqlite3');
  */
 async function openDatabaseAsync(name) {
   const db = new Database(name.startsWith('/') ? name : ':memory:');
+  const statements = new Map();
+  function prepare(source) {
+    if (!statements.has(source)) statements.set(source, db.prepare(source));
+    return statements.get(source);
+  }
   const query =
     method =>
     async (source, params = []) =>
-      db.prepare(source)[method](params) ?? null;
+      prepare(source)[method](params) ?? null;
   return {
     execAsync: async source => {
       db.exec(source);

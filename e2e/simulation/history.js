@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { WEATHER } from './network.js';
 import * as promises from './promises.js';
 import { createStaff, pick } from './staff.js';
+import { DOOR_ROUTES } from './venue.js';
 import { openWorld } from './world.js';
 
 const HOUR_MS = 3_600_000;
@@ -158,7 +159,6 @@ async function play(world, { isCalm, phones: settings, steps }) {
     world.addPhone({ ...one, user: [sam, tia, uma][at] }),
   );
   const usersOf = new Map(phones.map(phone => [phone, new Set([phone.user])]));
-  await venue.backUp();
   phones.forEach(phone => phone.openTab());
   await time.pass(1000);
 
@@ -202,7 +202,7 @@ async function play(world, { isCalm, phones: settings, steps }) {
 
 /** Plays one history, throws if a promise broke, and counts what happened. */
 export async function runHistory(history) {
-  const world = await openWorld({ seed: history.seed });
+  const world = await openWorld({ seed: history.seed, only: DOOR_ROUTES });
   try {
     return await play(world, history);
   } finally {

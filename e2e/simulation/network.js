@@ -9,6 +9,7 @@ export const WEATHER = {
   flaky: { delay: 900, lost: 0.2, replyLost: 0.2, repeated: 0.2, late: 0.15 },
   slow: { delay: 200, extra: 5000 },
   deaf: { delay: 200, replyLost: 1 },
+  readOnly: { delay: 200, writeFails: 0.9 },
   offline: { delay: 0, isCut: true },
 };
 
@@ -37,6 +38,8 @@ export function createNetwork({ time, venue, random }, phone, tab) {
     (weather().extra ?? 0) +
     random() * (happens('late') ? 20_000 : weather().delay);
 
+  const serverError = () => ({ status: random() < 0.5 ? 500 : 503, body: {} });
+
   const call = (method, url, payload) =>
     new Promise((resolve, reject) => {
       const fail = word => () => reject(failure({ word }));
@@ -50,6 +53,7 @@ export function createNetwork({ time, venue, random }, phone, tab) {
       async function arrive() {
         const answer =
           phone.intercept?.(payload) ??
+          (payload && happens('writeFails') ? serverError() : null) ??
           (await venue.request(tab.user, method, url, payload));
         if (happens('replyLost') || weather().isCut) return;
         tab.after(delay(), () => {

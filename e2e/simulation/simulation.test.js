@@ -12,6 +12,8 @@ const PROGRESS_EVERY = 1000;
 // Worker n plays its share from seed SEED + n, and a failure names that seed.
 const startWorker = n =>
   new Worker(new URL('worker.js', import.meta.url), {
+    // Most of a history's garbage then dies young.
+    resourceLimits: { maxYoungGenerationSizeMb: 192 },
     workerData: {
       seed: SEED + n,
       numRuns: Math.ceil((HISTORIES - n) / WORKERS),

@@ -1,5 +1,12 @@
 // The real server on a real SQLite file, called in-process.
-import { copyFileSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import assert from 'node:assert/strict';
+import {
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
@@ -7,6 +14,9 @@ import { sql } from 'kysely';
 import { buildApp } from '../../server/app.js';
 import { readConfig } from '../../server/config.js';
 import { insertUser } from '../../server/features/accounts/users.js';
+import { addOverviewRoutes } from '../../server/features/door/overview/routes.js';
+import { addDoorRoutes } from '../../server/features/door/routes.js';
+import { addTicketRoutes } from '../../server/features/tickets/routes.js';
 import { sqliteFile } from '../../server/platform/database/open.js';
 import {
   seedEvent,
@@ -16,6 +26,12 @@ import {
 
 // A disk in memory makes the syncs free.
 const SCRATCH = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
+
+/** Every route that a history calls. A server with these alone starts sooner. */
+export const DOOR_ROUTES = [addTicketRoutes, addDoorRoutes, addOverviewRoutes];
+
+// By list of guests: what was seeded, and the database file that holds it.
+const templates = new WeakMap();
 
 async function seed(services, guests) {
   async function person(displayName) {
@@ -47,7 +63,7 @@ async function seed(services, guests) {
   return { people, event, roles, tickets, foreign };
 }
 
-export async function openVenue(guests) {
+export async function openVenue({ guests, only }) {
   const folder = mkdtempSync(path.join(SCRATCH, 'foyer-simulation-'));
   const config = readConfig({ DATA_DIR: folder, RATE_LIMITS: 'off' });
   const backupFile = path.join(folder, 'backup.sqlite');
@@ -55,7 +71,10 @@ export async function openVenue(guests) {
   let app = null;
 
   async function start() {
-    app ??= await buildApp(config, { print() {} });
+    if (app) return;
+    app = await buildApp(config, { print() {}, only });
+    // No other process opens the file, so it need not be locked for each query.
+    await sql`pragma locking_mode = exclusive`.execute(app.services.db);
     await app.ready();
   }
   async function stop() {
@@ -71,12 +90,31 @@ export async function openVenue(guests) {
     if (!app) return null;
     const headers = { authorization: `Bearer ${token}` };
     const answer = await app.inject({ method, url, payload, headers });
+    assert.doesNotMatch(answer.body, /route does not exist/, url);
     await nextTurn();
     return { status: answer.statusCode, body: answer.body && answer.json() };
   }
 
-  await start();
-  const seeded = await seed(app.services, guests);
+  async function copyDatabase() {
+    rmSync(backupFile, { force: true });
+    await sql`vacuum into ${backupFile}`.execute(app.services.db);
+    return readFileSync(backupFile);
+  }
+  async function startFrom(file) {
+    await stop();
+    writeFileSync(sqliteFile(config), file);
+    await start();
+  }
+
+  if (!templates.has(guests)) {
+    await start();
+    const made = await seed(app.services, guests);
+    templates.set(guests, { made, file: await copyDatabase() });
+  }
+  const template = templates.get(guests);
+  let backup = template.file;
+  await startFrom(backup);
+  const seeded = structuredClone(template.made);
   const { people, event } = seeded;
 
   return {
@@ -86,15 +124,10 @@ export async function openVenue(guests) {
     request,
     services: () => app.services,
     async backUp() {
-      if (!app) return;
-      rmSync(backupFile, { force: true });
-      await sql`vacuum into ${backupFile}`.execute(app.services.db);
+      if (app) backup = await copyDatabase();
     },
-    async restore() {
-      await stop();
-      copyFileSync(backupFile, sqliteFile(config));
-      await start();
-    },
+    /** Goes back to the last backup, or else to the seed. */
+    restore: () => startFrom(backup),
 
     /** A real socket that watches the door. Gives its `drop`, or null. */
     async watch({ token }, hear) {

@@ -12,9 +12,9 @@ const GUESTS = [
 ];
 
 /** A server and any number of phones, on virtual time. One at a time. */
-export async function openWorld({ seed = 1, guests = GUESTS } = {}) {
+export async function openWorld({ seed = 1, guests = GUESTS, only } = {}) {
   const time = startVirtualTime();
-  const venue = await openVenue(guests);
+  const venue = await openVenue({ guests, only });
   const world = {
     time,
     venue,
