@@ -155,7 +155,7 @@ for (const status of [500, 502, 503, undefined]) {
       await oneDoor(t);
     const states = new Set();
     door.subscribe(() => states.add(door.status().online));
-    phone.intercept = body => body && { status, body: {} };
+    phone.writeFailure = { status };
     phone.requests.length = 0;
     for (const ticket of tickets.slice(0, 2)) {
       const tappedAt = time.now();
@@ -166,7 +166,7 @@ for (const status of [500, 502, 503, undefined]) {
     assert.ok(phone.requests.length < 70, `${phone.requests.length} requests`);
     if (status) assert.deepEqual([...states], [true]);
 
-    phone.intercept = null;
+    phone.writeFailure = null;
     await pass(6000);
     assert.deepEqual([(await stored()).length, door.status().waiting], [2, 0]);
   });

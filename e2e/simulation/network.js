@@ -49,6 +49,11 @@ export function createNetwork({ time, venue, random }, phone, tab) {
         tab.after(1, fail('no_network'));
         return;
       }
+      // A test's way to fail writes sooner than any read is answered.
+      if (payload && phone.writeFailure) {
+        tab.after(1, () => reject(failure(phone.writeFailure)));
+        return;
+      }
       tab.after(TIMEOUT_MS, fail('timeout'));
       async function arrive() {
         const answer =
