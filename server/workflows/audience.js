@@ -1,9 +1,12 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as pause,
+} from 'node:timers/promises';
 import { belongsTo } from '../features/tickets/queries.js';
 import { isAnyOf } from '../platform/database/dialect.js';
 
-export const TICKETS_PER_SLICE = 250;
-const BREATH_MS = 2;
+export const TICKETS_PER_SLICE = 100;
+const BREATH_MS = 4;
 
 /** Lets waiting requests, such as a door's, go between two slices. */
 export const breathe = () => pause(BREATH_MS);
@@ -60,7 +63,7 @@ export async function countAudience(db, { eventId, levelId }) {
   const userIds = new Set();
   let slice = { doneUpTo: 0, hasMore: true };
   while (slice.hasMore) {
-    await breathe();
+    await nextTurn();
     slice = await nextSlice(db, { eventId, levelId, doneUpTo: slice.doneUpTo });
     slice.users.forEach(user => userIds.add(user.id));
   }
