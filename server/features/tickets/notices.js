@@ -151,6 +151,12 @@ export function createNotices({ bus, config, mail, mailQueue }) {
       await mailTickets(commit, event, [holding]);
     },
 
+    declined(commit, { event, transfer, sender, recipient }) {
+      const values = { title: event.title, email: transfer.toEmail };
+      const notice = aboutTransfer(sender, transfer, 'declined', values);
+      return tell(commit, [{ ...notice, namedUserId: recipient.id }]);
+    },
+
     cancelledByOrganizer: (commit, { event, ticket, users }) =>
       tell(
         commit,

@@ -110,11 +110,21 @@ export function createTransfers(services, notices) {
 
   /** The sender takes the offer back, or its recipient declines it. */
   const cancel = (user, id) =>
-    changeTransfer(user, id, async (commit, { transfer }) => {
+    changeTransfer(user, id, async (commit, { transfer, event }) => {
+      const { trx } = commit;
       if (transfer.status === 'accepted') throw refusal('transfer_accepted');
       if (transferStatus(transfer) !== 'pending') return transfer;
       await notices.withdraw(commit, [transfer.id]);
-      return setStatus(commit.trx, transfer, 'cancelled');
+      if (user.email === transfer.toEmail && user.id !== transfer.fromUserId) {
+        const sender = await findRow(trx, 'users', transfer.fromUserId);
+        await notices.declined(commit, {
+          event,
+          transfer,
+          sender,
+          recipient: user,
+        });
+      }
+      return setStatus(trx, transfer, 'cancelled');
     });
 
   return { offer, accept, cancel };

@@ -70,6 +70,24 @@ test('the buyer and the former holder lose every way to the ticket', async () =>
   ]);
 });
 
+test('a sender is told once of a declined offer, and not of one taken back', async () => {
+  const { buyer, recipient, rows, ticket, transfer } = await openOffer();
+  await takeBack(buyer, transfer);
+  const { body: second } = await offer(buyer, ticket, recipient.user.email);
+  await takeBack(recipient, second);
+  await takeBack(recipient, second);
+
+  const mine = { userId: buyer.user.id, kind: 'transfer' };
+  assert.deepEqual(
+    (await rows('notifications', mine)).map(it => [
+      it.title,
+      it.targetId,
+      it.namedUserId,
+    ]),
+    [['Offer declined', second.id, recipient.user.id]],
+  );
+});
+
 test('the recipient may give answers of their own', async () => {
   const { event, recipient, stored, ticket, transfer } = await openOffer();
   const sized = size => ({ answers: { [event.size.id]: size } });
