@@ -78,7 +78,9 @@ export function utcTime(value) {
   // Date itself reads 30 February as a day in March.
   const isDay =
     new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
-  return isDay ? new Date(value).toJSON() : null;
+  const utc = new Date(value).toJSON();
+  // An offset can carry the year out of four digits.
+  return isDay && ISO_TIME.test(utc) ? utc : null;
 }
 
 export const time = () =>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { check, number, object, text } from './fields.js';
+import { check, number, object, text, utcTime } from './fields.js';
 
 const schema = object({ name: text(10), count: number() });
 
@@ -18,4 +18,10 @@ test('endless nesting is a problem of its field', () => {
   assert.deepEqual(check(schema, { count }).fields, {
     count: { problem: 'not_number' },
   });
+});
+
+test('a time whose year in UTC would not sort as text is no time', () => {
+  assert.equal(utcTime('9999-12-31T23:00+01:00'), '9999-12-31T22:00:00.000Z');
+  assert.equal(utcTime('9999-12-31T23:00-02:00'), null);
+  assert.equal(utcTime('0000-01-01T00:00+02:00'), null);
 });
