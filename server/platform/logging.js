@@ -3,8 +3,10 @@ import { outageOf } from './database/outage.js';
 const OUTAGE_LINE_EVERY_MS = 10_000;
 const quietUntil = new Map();
 
-// An outage fails every request and job alike: one line speaks for them all.
 function logMethod(given, write) {
+  // @fastify/compress logs this, with no code, when a client stops a download.
+  if (given[0]?.message === 'premature close') return;
+  // An outage fails every request and job alike: one line speaks for them all.
   const word = outageOf(given[0]?.err);
   if (word) {
     if (performance.now() < quietUntil.get(word)) return;

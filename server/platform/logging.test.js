@@ -12,7 +12,8 @@ function runWithLog(code, stdout) {
   const script = `
     import Fastify from 'fastify';
     import { loggerOptions } from '${LOGGING}';
-    const { log } = Fastify({ logger: loggerOptions });
+    const app = Fastify({ logger: loggerOptions });
+    const { log } = app;
     ${code}`;
   return spawn(process.execPath, ['--input-type=module', '-e', script], {
     cwd: fileURLToPath(new URL('.', LOGGING)),
@@ -30,6 +31,32 @@ test('an outage is logged once, and any other error each time', async () => {
   assert.deepEqual(
     lines.map(line => JSON.parse(line).err.code),
     ['57P01', '53100', '23505', '23505'],
+  );
+});
+
+test('a compressed download that its client gives up is not logged', async () => {
+  const child = runWithLog(
+    `const { default: compress } = await import('@fastify/compress');
+     const { randomBytes } = await import('node:crypto');
+     const { once } = await import('node:events');
+     const { get } = await import('node:http');
+     const { PassThrough } = await import('node:stream');
+     const unfinished = new PassThrough();
+     unfinished.write(randomBytes(1_000_000));
+     await app.register(compress);
+     app.get('/', (request, reply) => reply.type('text/plain').send(unfinished));
+     const url = await app.listen({ host: '127.0.0.1', port: 0 });
+     const headers = { 'accept-encoding': 'gzip' };
+     const [response] = await once(get(url, { headers }), 'response');
+     response.destroy();
+     await app.close();
+     log.error('done');`,
+    'pipe',
+  );
+  const lines = (await text(child.stdout)).trim().split('\n');
+  assert.deepEqual(
+    lines.map(line => JSON.parse(line).msg),
+    ['done'],
   );
 });
 
