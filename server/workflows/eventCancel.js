@@ -20,6 +20,22 @@ function findAccounts(trx, ids, emails) {
     .execute();
 }
 
+/** Those of the addresses that have no standing ticket of the event left. */
+async function withoutTickets(trx, eventId, emails) {
+  // Filtered here: asked for the event too, a database may read all its tickets.
+  const standing = await trx
+    .selectFrom('tickets')
+    .select(['holderEmail', 'eventId'])
+    .distinct()
+    .where(isAnyOf(trx, 'holderEmail', emails))
+    .where('status', '!=', 'cancelled')
+    .execute();
+  const holding = new Set(
+    standing.filter(it => it.eventId === eventId).map(it => it.holderEmail),
+  );
+  return emails.filter(email => !holding.has(email));
+}
+
 /** Notifies each holder and buyer once, and mails holders with no account. */
 async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
   const { trx } = commit;
@@ -46,9 +62,11 @@ async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
     .where('id', '=', event.organizerId)
     .executeTakeFirstOrThrow();
   const { title: subject, body: text } = wording(locale);
+  // An address is mailed in the step that cancels the last of its tickets.
+  const addresses = await withoutTickets(trx, event.id, [...emails]);
   await mailQueue.add(
     trx,
-    [...emails].map(to => ({ to, subject, text })),
+    addresses.map(to => ({ to, subject, text })),
   );
   commit.afterCommit(() => announce(bus, told));
   commit.afterCommit(mailQueue.flush);

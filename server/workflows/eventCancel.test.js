@@ -53,16 +53,27 @@ test('cancelling ends tickets, orders and offers, and tells each person once', a
   ]);
 });
 
-test('a holder with no account hears by mail', async () => {
+test('a holder with no account is mailed once, however far apart their tickets', async () => {
   const sale = await openSale(server);
   const email = 'no-account@example.com';
+  const noa = { name: 'Noa', email };
+  const between = Array(TICKETS_PER_STEP).fill(sale.buyer.user.email);
   await seedTickets(server.services, sale.event.plain, [
-    { name: 'Noa', email },
+    noa,
+    ...between.map(address => ({ name: 'Bea', email: address })),
+    noa,
   ]);
+  const elsewhere = await openSale(server);
+  await seedTickets(server.services, elsewhere.event.plain, [noa]);
+
   await cancel(sale);
-  assert.equal(
-    (await smtp.mailTo(email)).subject,
-    'Harbour Lights is cancelled',
+  await server.services.jobs.runNow(SWEEP_JOB);
+  await server.services.mailQueue.flush();
+  assert.deepEqual(
+    smtp.messages
+      .filter(mail => mail.recipients.includes(email))
+      .map(mail => mail.subject),
+    ['Harbour Lights is cancelled'],
   );
 });
 
