@@ -5,6 +5,7 @@ import {
   placesQuery,
 } from '../../../rules/events.js';
 import { forbidden } from '../../platform/errors.js';
+import { loadGazetteer } from '../../platform/places/gazetteer.js';
 import { nearestPlace, suggestPlaces } from '../../platform/places/places.js';
 import { requireOwnUpload } from '../../platform/uploads/store.js';
 import { composeEvent } from './compose.js';
@@ -53,7 +54,15 @@ export function addEventRoutes(app, { db }) {
         querystring: myEventsQuery,
       },
     },
-    ({ user, query }) => listMyEvents(db, user.id, query),
+    ({ user, query, log }) => {
+      // The editor opens from this list, and the cities take seconds to load.
+      if (user.isOrganizer) {
+        loadGazetteer().catch(err =>
+          log.warn({ err }, 'The cities did not load'),
+        );
+      }
+      return listMyEvents(db, user.id, query);
+    },
   );
 
   app.get(
