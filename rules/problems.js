@@ -23,6 +23,8 @@ export const PROBLEMS = {
   unknown_item: 'This names an item that the event does not have.',
   unknown_place:
     'This place was not found. Name a city nearby, or set the point on the map.',
+  ambiguous_place:
+    'Several cities have this name. Add its country or state, or set the point on the map.',
   unknown_picture: 'This picture is not on the server. Upload it again.',
   below_sold: '{{limit}} are taken already, so it cannot be lower.',
   level_has_tickets: '{{limit}} has tickets, so it cannot be removed.',

@@ -32,11 +32,11 @@ export async function composeEvent(body, stored) {
   const clashes = clashesIn(event);
   if (Object.keys(clashes).length > 0) throw malformed(clashes);
 
-  const place = await locate(event);
+  const { problem, ...place } = await locate(event);
   const namesPlace = event.city || event.address;
-  if (event.status === 'published' && namesPlace && place.lat === null) {
+  if (event.status === 'published' && namesPlace && problem) {
     const field = event.city ? 'city' : 'address';
-    throw malformed({ [field]: { problem: 'unknown_place' } });
+    throw malformed({ [field]: { problem } });
   }
   return {
     ...event,

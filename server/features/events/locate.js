@@ -1,31 +1,41 @@
 import {
   findPlaces,
+  isAmbiguous,
   nearestPlace,
   timezoneAt,
 } from '../../platform/places/places.js';
 
 const ZONE_OF_NOWHERE = 'UTC';
 
+/** Gives `{ place }`, or the `{ problem }` that leaves the event without one. */
 async function findPlace({ city, address, timezone }) {
   const inCity = city ? await findPlaces(city) : [];
   const atAddress = address ? await findPlaces(address) : [];
   const candidates = inCity.length > 0 ? inCity : atAddress;
+  if (candidates.length === 0) return { problem: 'unknown_place' };
+
   // The zone, or the address's country, tells one Valencia from the other.
+  const inZone = candidates.find(place => place.timezone === timezone);
+  if (inZone) return { place: inZone };
   const isAtAddress = ({ lat, lng }) =>
     lat === atAddress[0]?.lat && lng === atAddress[0].lng;
-  return (
-    candidates.find(place => place.timezone === timezone) ??
-    (/[,(]/.test(city) ? null : candidates.find(isAtAddress)) ??
-    candidates[0]
-  );
+  const namesArea = inCity.length > 0 && /[,(]/.test(city);
+  const byAddress = namesArea ? undefined : candidates.find(isAtAddress);
+  return (await isAmbiguous(byAddress ? address : city))
+    ? { problem: 'ambiguous_place' }
+    : { place: byAddress ?? candidates[0] };
 }
 
-/** An event's city, point and zone: those it was given, and the rest found. */
+/**
+ * An event's city, point and zone: those it was given, and the rest found.
+ * Where there is no point, `problem` says why.
+ */
 export async function locate(event) {
   const hasPoint = Number.isFinite(event.lat);
-  const place = hasPoint ? null : await findPlace(event);
+  const { place, problem } = hasPoint ? {} : await findPlace(event);
   const point = hasPoint ? event : place;
   return {
+    problem,
     city:
       event.city || (point ? (place ?? (await nearestPlace(point))).name : ''),
     lat: point?.lat ?? null,

@@ -34,6 +34,7 @@ const FOUND = [
     { city: 'Paris, US', address: '1 Plaza, Paris' },
     ['Paris, US', 34, 'America/Chicago'],
   ],
+  [{ city: 'Barcelona' }, ['Barcelona', 41, 'Europe/Madrid']],
   [{ status: 'published' }, ['', null, 'UTC']],
 ];
 
@@ -52,6 +53,20 @@ test('an unknown place may be saved, and published only with a point', async () 
   });
   const pinned = await put(draft, { ...published, lat: 40.4, lng: -3.7 });
   assert.deepEqual(placeOf(pinned), ['Xanadu Heights', 40, 'Europe/Madrid']);
+});
+
+test('a name that two like cities share is not guessed at', async () => {
+  const draft = await post({ city: 'Valencia' });
+  assert.deepEqual(placeOf(draft), ['Valencia', null, 'UTC']);
+  assertFields(await put(draft, { status: 'published' }), 400, 'malformed', {
+    city: 'ambiguous_place',
+  });
+  const address = 'Calle Colón 1, Valencia';
+  assertFields(await post({ address, status: 'published' }), 400, 'malformed', {
+    address: 'ambiguous_place',
+  });
+  const named = await put(draft, { city: 'Valencia, ES', status: 'published' });
+  assert.deepEqual(placeOf(named), ['Valencia, ES', 39, 'Europe/Madrid']);
 });
 
 test('a new city moves the point and the zone, unless they are sent too', async () => {

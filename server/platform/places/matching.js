@@ -1,9 +1,11 @@
 import { areasNamed, liesIn } from './areas.js';
-import { placeWords } from './words.js';
+import { placeKey, placeWords } from './words.js';
 
 const MAX_NAME_WORDS = 6;
 // Small towns share their names with every kind of street, hall and park.
 const WELL_KNOWN_POPULATION = 100_000;
+// Of the likeliest city's population. Paris has no rival, and Valencia has.
+const RIVAL_SHARE = 0.5;
 // "Rue de Lyon" is not in Lyon.
 const NAMES_A_STREET = new Set(['de', 'del', 'di', 'du', 'of', 'via']);
 // In "Torino TO" the letters are a province's, and not Tonga's. Dutch
@@ -64,8 +66,7 @@ function weigh(city, { name, isFirst, wordBefore, rest, later }) {
   return [confirmations, isWellKnown, isWhole];
 }
 
-/** The cities that a name or a whole address may mean, the likeliest first. */
-export function matchCities(gazetteer, text) {
+function rankMatches(gazetteer, text) {
   return [...readings(phrasesOf(text))]
     .flatMap(reading =>
       gazetteer
@@ -77,6 +78,22 @@ export function matchCities(gazetteer, text) {
       (a, b) =>
         a.ranks.map((rank, at) => b.ranks[at] - rank).find(Boolean) ??
         b.city.population - a.city.population,
-    )
-    .map(match => match.city);
+    );
+}
+
+/** The cities that a name or a whole address may mean, the likeliest first. */
+export const matchCities = (gazetteer, text) =>
+  rankMatches(gazetteer, text).map(match => match.city);
+
+/** Whether the text fits a namesake of its likeliest city about as well. */
+export function fitsNamesake(gazetteer, text) {
+  const [best, ...others] = rankMatches(gazetteer, text);
+  return others.some(
+    ({ city, ranks: [confirmations] }) =>
+      confirmations === best.ranks[0] &&
+      placeKey(city.name) === placeKey(best.city.name) &&
+      (city.country !== best.city.country ||
+        city.region !== best.city.region) &&
+      city.population >= best.city.population * RIVAL_SHARE,
+  );
 }

@@ -1,7 +1,7 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { regionName } from './areas.js';
 import { loadGazetteer } from './gazetteer.js';
-import { matchCities } from './matching.js';
+import { fitsNamesake, matchCities } from './matching.js';
 import { placeKey } from './words.js';
 
 const MAX_CANDIDATES = 10;
@@ -26,6 +26,9 @@ const toCandidates = cities =>
 /** The places that a city's name or an address may mean, likeliest first. */
 export const findPlaces = async text =>
   toCandidates(matchCities(await loadGazetteer(), text));
+
+export const isAmbiguous = async text =>
+  fitsNamesake(await loadGazetteer(), text);
 
 /** Like `findPlaces`, and then the cities whose name is not typed out yet. */
 export async function suggestPlaces(text) {
