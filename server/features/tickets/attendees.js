@@ -44,18 +44,13 @@ async function viewsOf(db, event, rows) {
   });
 }
 
-async function findIds({ rosterOf }, event, filters) {
-  const roster = await rosterOf(event.id, { limits: limitsByLevel(event) });
-  return roster.find(event, filters);
-}
+const findIds = async ({ rosterOf }, event, filters) =>
+  (await rosterOf(event)).find(event, filters);
 
-async function everyone(source, event, page) {
-  const { db, log } = source;
+async function everyone({ db, log, rosterOf }, event, page) {
   // Whoever opens the list is about to search it.
   if (!page.cursor) {
-    findIds(source, event, {}).catch(err =>
-      log.error({ err }, 'Reading a roster failed'),
-    );
+    rosterOf(event).catch(err => log.error({ err }, 'Reading a roster failed'));
   }
   return {
     query: selectAttendees(db).where('tickets.eventId', '=', event.id),

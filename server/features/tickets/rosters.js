@@ -1,7 +1,7 @@
 // In SQL, a filter that few tickets pass reads every ticket with its order and
 // its handouts, and an index on any of them would slow each check-in. A roster
-// holds just what the filters ask about, and is read in a few milliseconds.
-import { stillOwed } from '../../../rules/fold.js';
+// holds just what the filters ask about, in memory.
+import { limitsByLevel, stillOwed } from '../../../rules/fold.js';
 import { keyMatches, searchWords } from '../../../rules/search.js';
 import { ticketStatus } from '../../../rules/tickets.js';
 import { createDigests } from './digests.js';
@@ -64,21 +64,21 @@ function createRoster({ limits }) {
       if (!isSorted) listed.sort(byId);
       isSorted = true;
       const words = searchWords(filters.query ?? '');
-      const passing = new Set(
-        [...states.values()].filter(state => passes(event, filters, state)),
-      );
-      const found = listed.filter(
-        ({ state, searchKey }) =>
-          passing.has(state) && keyMatches(searchKey, words),
-      );
-      return pluck(found, 'id');
+      for (const state of states.values()) {
+        state.isWanted = passes(event, filters, state);
+      }
+      const ids = [];
+      for (const { id, searchKey, state } of listed) {
+        if (state.isWanted && keyMatches(searchKey, words)) ids.push(id);
+      }
+      return ids;
     },
   };
 }
 
-/** Gives `rosterOf(eventId, { limits })`: the event's present roster. */
-export const createRosters = db =>
-  createDigests(db, {
+/** Gives `rosterOf(event)`: the present roster of an event `withParts`. */
+export function createRosters(db) {
+  const digestOf = createDigests(db, {
     tickets: selectTickets(db)
       .clearSelect()
       .select(['tickets.id', 'tickets.levelId', 'tickets.status'])
@@ -87,3 +87,5 @@ export const createRosters = db =>
     absorb: async (roster, tickets) =>
       roster.put(tickets, await itemsGivenOn(db, pluck(tickets, 'id'))),
   });
+  return event => digestOf(event.id, { limits: limitsByLevel(event) });
+}
