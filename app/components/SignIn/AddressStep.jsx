@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerConfig, useServerUrl } from '../../hooks/useServer';
 import { useAddressForm, useDemoSignIn } from '../../hooks/useSignIn';
 import { canChooseServer } from '../../services/serverUrl';
-import { Button, DemoNotice, Row } from '../common';
-import EmailField from './EmailField';
+import { Button, DemoNotice, EmailField, Row } from '../common';
 import ProviderButton from './ProviderButton';
 import Step from './Step';
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePasswordForm } from '../../hooks/useSignIn';
-import { Button, PasswordField } from '../common';
-import EmailField from './EmailField';
+import { Button, EmailField, PasswordField } from '../common';
 import Step from './Step';
 
 export default function PasswordStep({ step, go }) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAddressForm } from '../../hooks/useSignIn';
-import { Button } from '../common';
-import EmailField from './EmailField';
+import { Button, EmailField } from '../common';
 import Step from './Step';
 
 /** Asks for the address that a new password, or a provider's `link`, is for. */

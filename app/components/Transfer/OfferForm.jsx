@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { OFFER_HOURS } from '../../../rules/tickets';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOfferForm } from '../../hooks/useTicket';
-import { FormField, Row, Screen, Section, StepButton } from '../common';
+import { EmailField, Row, Screen, Section, StepButton } from '../common';
 
 export default function OfferForm({ ticket }) {
   const { t } = useTranslation('tickets');
@@ -16,15 +16,12 @@ export default function OfferForm({ ticket }) {
         title={ticket.event.title}
         detail={`${ticket.holderName} · ${ticket.levelName}`}
       />
-      <FormField
+      <EmailField
         form={form}
         name="toEmail"
         label={t('transfer.to')}
         hint={t('transfer.toHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={form.submitForm}
+        autoComplete="off"
       />
       <Section icon="information-circle-outline" title={t('transfer.how')}>
         <Text className="text-base text-ink">

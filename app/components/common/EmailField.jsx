@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../common';
+import FormField from './FormField';
 
 export default function EmailField({ form, ...input }) {
   const { t } = useTranslation('account');

@@ -7,6 +7,7 @@ export { default as Choices } from './Choices';
 export { default as ConfirmProvider } from './ConfirmProvider';
 export { default as Cover } from './Cover';
 export { default as DemoNotice } from './DemoNotice';
+export { default as EmailField } from './EmailField';
 export { default as Empty } from './Empty';
 export { default as EventCard } from './EventCard';
 export { default as EventLine } from './EventLine';
