@@ -1,5 +1,6 @@
 import ReconnectingWebSocket from 'partysocket/ws';
 import { socketUrl } from './api';
+import './messageEvent';
 
 const listeners = new Map();
 let socket = null;

@@ -78,6 +78,9 @@ jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-US' }]),
 }));
 
+// Node has this global, and a phone does not.
+delete global.MessageEvent;
+
 configure({ asyncUtilTimeout: 30_000 });
 // The real server answers when it likes, which no act() can enclose.
 beforeEach(() => {
