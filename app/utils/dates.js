@@ -6,8 +6,17 @@ import i18next from '../locales';
 
 const locale = () => ({ en: enUS, es })[i18next.resolvedLanguage];
 
-const inZone = pattern => (time, zone) =>
-  formatInTimeZone(time, zone, pattern, { locale: locale() });
+function inZone(pattern) {
+  const inUtc = pattern.replace(/p$/, "p 'UTC'");
+  return (time, zone) => {
+    try {
+      return formatInTimeZone(time, zone, pattern, { locale: locale() });
+    } catch {
+      // Zones come from the phone's system, and an old one lacks new names.
+      return formatInTimeZone(time, 'UTC', inUtc, { locale: locale() });
+    }
+  };
+}
 
 export const formatTime = inZone('p');
 export const formatMonth = inZone('MMM');
