@@ -31,6 +31,33 @@ const oneWay = layers =>
     ),
   );
 
+// Tests run on Node, which has all of these, so only the linter can miss them.
+const message = 'A phone may lack this.';
+const NOT_ON_PHONES = {
+  globals: [
+    'BroadcastChannel',
+    'Buffer',
+    'crypto',
+    'MessageChannel',
+    'navigator',
+  ],
+  methods: ['groupBy', 'toReversed', 'toSorted', 'toSpliced', 'fromAsync'],
+  intl: [
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+};
+const WEB_ONLY = [
+  'app/**/*.web.{js,jsx}',
+  'app/door/stores/idbStore.js',
+  'app/components/Map/LeafletSurface.jsx',
+];
+
 module.exports = {
   root: true,
   extends: ['airbnb', 'airbnb/hooks', 'prettier'],
@@ -72,7 +99,6 @@ module.exports = {
   overrides: [
     {
       files: ['app/**'],
-      env: { browser: true },
       rules: {
         // Metro picks a `.web.js` twin only when the extension is left out.
         'import/extensions': 'off',
@@ -81,6 +107,26 @@ module.exports = {
           { packageDir: [__dirname, `${__dirname}/app`] },
         ],
         'react/jsx-filename-extension': 'off',
+      },
+    },
+    { files: WEB_ONLY, env: { browser: true } },
+    {
+      files: ['app/**', 'rules/**'],
+      excludedFiles: [...WEB_ONLY, '**/*.test.{js,jsx}', 'app/testing/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...NOT_ON_PHONES.globals.map(name => ({ name, message })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...NOT_ON_PHONES.methods.map(property => ({ property, message })),
+          ...NOT_ON_PHONES.intl.map(property => ({
+            object: 'Intl',
+            property,
+            message,
+          })),
+        ],
       },
     },
     {

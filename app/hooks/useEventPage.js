@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
+import { deviceKind } from '../services/deviceKind';
 import { fetchDirections, fetchNews } from '../services/events';
 import { shareLink } from '../services/shareLink';
 import { toastError, toastSuccess } from '../utils/toast';
@@ -16,13 +17,6 @@ export const useNews = eventId =>
     fetchPage: cursor => fetchNews(eventId, { cursor, limit: NEWS_AT_ONCE }),
   });
 
-// A phone's browser can open the phone's maps app too.
-function deviceKind() {
-  if (Platform.OS !== 'web') return Platform.OS;
-  if (/iPhone|iPad/.test(navigator.userAgent)) return 'ios';
-  return /Android/.test(navigator.userAgent) ? 'android' : 'web';
-}
-
 /** Opens the way to the venue; undefined until there is a link. */
 export function useDirections(eventId) {
   // Fetched ahead, since a browser opens a window only straight after a tap.
@@ -30,7 +24,7 @@ export function useDirections(eventId) {
     queryKey: ['directions', eventId],
     queryFn: () => fetchDirections(eventId),
   });
-  const url = data?.links?.[deviceKind()];
+  const url = data?.links?.[deviceKind];
   return url && (() => Linking.openURL(url).catch(toastError));
 }
 
