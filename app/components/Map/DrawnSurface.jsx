@@ -1,6 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import Ground from './Ground';
 import { MAX_ZOOM, clamp, offsetOf, pointAt } from './mercator';
 import Pin from './Pin';
@@ -23,17 +27,17 @@ export default function DrawnSurface({
   onMarkerPress,
 }) {
   // The drawing follows the fingers as it is, and is made anew when they lift.
-  const [held, setHeld] = useState(AT_REST);
+  const held = useSharedValue(AT_REST);
   useEffect(() => onMove(target), [onMove, target]);
 
   const follow = gesture =>
     gesture
       .runOnJS(true)
-      .onUpdate(change => setHeld({ ...AT_REST, ...change }))
+      .onUpdate(change => held.set({ ...AT_REST, ...change }))
       .onEnd(change => {
         const { translationX, translationY, scale } = { ...AT_REST, ...change };
         const { lat, lng } = pointAt(camera, -translationX, -translationY);
-        setHeld(AT_REST);
+        held.set(AT_REST);
         onMove({
           lat: clamp(lat, -MAX_LATITUDE, MAX_LATITUDE),
           lng,
@@ -50,16 +54,21 @@ export default function DrawnSurface({
         onPick(pointAt(camera, x - width / 2, y - height / 2)),
       ),
   );
-  const transform = [
-    { translateX: held.translationX },
-    { translateY: held.translationY },
-    { scale: held.scale },
-  ];
+  const following = useAnimatedStyle(() => {
+    const { translationX, translationY, scale } = held.get();
+    return {
+      transform: [
+        { translateX: translationX },
+        { translateY: translationY },
+        { scale },
+      ],
+    };
+  });
 
   return (
     <GestureDetector gesture={gestures}>
       <View aria-label={label} collapsable={false} style={{ flex: 1 }}>
-        <View style={{ flex: 1, transform }}>
+        <Animated.View style={[{ flex: 1 }, following]}>
           <Ground {...{ tilesUrl, camera, width, height }} />
           {markers.map(marker => {
             const { right, down } = offsetOf(camera, marker);
@@ -79,7 +88,7 @@ export default function DrawnSurface({
               </Pressable>
             );
           })}
-        </View>
+        </Animated.View>
       </View>
     </GestureDetector>
   );
