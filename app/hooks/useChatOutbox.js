@@ -7,7 +7,7 @@ import {
   messageSettled,
   selectOutbox,
 } from '../redux/chatSlice';
-import { onSocket, reopenSocket, sendOnSocket } from '../services/socket';
+import { onSocketTypes, reopenSocket, sendOnSocket } from '../services/socket';
 import { newId } from '../utils/ids';
 import { useConfirm } from './useConfirm';
 import { useSocketOpen } from './useSocketOpen';
@@ -24,13 +24,12 @@ export function useChatCourier() {
     const { id } = next;
     const fail = (word, message) =>
       dispatch(messageFailed({ id, failure: { word, message } }));
-    const onAnswer = (type, listener) =>
-      onSocket(type, answer => answer.id === id && listener(answer));
-    const stops = [
-      onAnswer('message', () => dispatch(messageSettled(id))),
-      onAnswer('muted', () => fail('muted')),
-      onAnswer('error', ({ error, message }) => fail(error, message)),
-    ];
+    const ifOurs = listener => answer => answer.id === id && listener(answer);
+    const stopHearing = onSocketTypes({
+      message: ifOurs(() => dispatch(messageSettled(id))),
+      muted: ifOurs(() => fail('muted')),
+      error: ifOurs(({ error, message }) => fail(error, message)),
+    });
     // A socket can look open long after its network has gone.
     const timer = setTimeout(() => {
       reopenSocket();
@@ -39,7 +38,7 @@ export function useChatCourier() {
     sendOnSocket({ type: 'message', ...next });
     return () => {
       clearTimeout(timer);
-      stops.forEach(stop => stop());
+      stopHearing();
     };
   }, [dispatch, isOpen, next]);
 }

@@ -11,18 +11,13 @@ import {
   restoreRefused,
   valuesOf,
 } from '../utils/eventForm';
+import { failure } from '../utils/failure';
 import { newId } from '../utils/ids';
 import { toastSuccess } from '../utils/toast';
 import { useConfirm } from './useConfirm';
 import { placed } from './useEventPlace';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useStableCallback } from './useStableCallback';
-
-const malformed = fields =>
-  Object.assign(new Error('Some fields are wrong.'), {
-    word: 'malformed',
-    fields,
-  });
 
 /** Saves a `useEventForm` form as a draft or published, or cancels its event. */
 export function useEventSave(form, event) {
@@ -54,7 +49,7 @@ export function useEventSave(form, event) {
     if (status === 'cancelled') return updateEvent(id, { status });
     const values = { ...(await placed(form.values)), status };
     const { body, fields } = readValues(values, stored);
-    if (fields) throw malformed(fields);
+    if (fields) throw failure('malformed', { fields });
     if (!stored) return create(body);
     const changes = { ...body, updatedAt: stored.updatedAt };
     return updateEvent(id, changes).catch(async error => {

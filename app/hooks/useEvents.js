@@ -2,19 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { fetchEvents, fetchPins } from '../services/events';
-import { queryClient } from '../services/queryClient';
+import { refetchUnlessFetching } from '../services/queryClient';
 import { usePagedQuery } from './usePagedQuery';
 
 /** Upcoming events, featured first. `filters` are those of `GET /events`. */
 export function useEvents(filters = {}) {
-  useFocusEffect(
-    useCallback(() => {
-      queryClient.invalidateQueries(
-        { queryKey: ['events'] },
-        { cancelRefetch: false },
-      );
-    }, []),
-  );
+  useFocusEffect(useCallback(() => refetchUnlessFetching(['events']), []));
   return usePagedQuery({
     queryKey: ['events', filters],
     listName: 'events',

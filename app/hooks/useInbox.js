@@ -1,8 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { fetchGroups } from '../services/chat';
-import { queryClient } from '../services/queryClient';
-import { onSocket, sendOnSocket } from '../services/socket';
+import {
+  queryClient,
+  refetchAfresh,
+  refetchUnlessFetching,
+} from '../services/queryClient';
+import { onSocketTypes, sendOnSocket } from '../services/socket';
 import { usePagedQuery } from './usePagedQuery';
 import { useUser } from './useSession';
 import { useSocketOpen } from './useSocketOpen';
@@ -60,11 +64,7 @@ export function useInbox() {
 export const useUnreadBadge = () =>
   useInbox().items.filter(group => group.unread > 0).length || undefined;
 
-async function refresh() {
-  // A first load that is under way would not start again, and may be too old.
-  await queryClient.cancelQueries({ queryKey: ['groups'] });
-  await queryClient.invalidateQueries({ queryKey: ['groups'] });
-}
+const refresh = () => refetchAfresh(['groups']);
 
 const isListed = groupId =>
   queryClient
@@ -86,19 +86,13 @@ export function useInboxKeeper() {
         lastMessage?.seq > seq ? NOTHING : { lastMessage: message },
       );
       if (senderId === userId) noteRead(groupId, seq);
-      if (!isListed(groupId)) {
-        queryClient.invalidateQueries(
-          { queryKey: GROUPS },
-          { cancelRefetch: false },
-        );
-      }
+      if (!isListed(groupId)) refetchUnlessFetching(GROUPS);
     }
-    const stops = [
-      onSocket('message', hear),
-      onSocket('inbox.changed', refresh),
-      onSocket('muted', refresh),
-      onSocket('error', ({ groupId }) => groupId && refresh()),
-    ];
-    return () => stops.forEach(stop => stop());
+    return onSocketTypes({
+      message: hear,
+      'inbox.changed': refresh,
+      muted: refresh,
+      error: ({ groupId }) => groupId && refresh(),
+    });
   }, [userId]);
 }

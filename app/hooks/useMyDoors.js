@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { fetchMyDoors } from '../services/myDoors';
-import { queryClient } from '../services/queryClient';
+import { refetchUnlessFetching } from '../services/queryClient';
 import { onSocket } from '../services/socket';
 import { useStoredDoors } from './useDoorKeeper';
 import { usePagedQuery } from './usePagedQuery';
@@ -10,13 +10,10 @@ const SHORTCUTS = 2;
 // An event may run late.
 const OVERTIME_MS = 2 * 3_600_000;
 
-const refresh = () =>
-  ['myDoors', 'storedDoors'].forEach(name =>
-    queryClient.invalidateQueries(
-      { queryKey: [name] },
-      { cancelRefetch: false },
-    ),
-  );
+function refresh() {
+  refetchUnlessFetching(['myDoors']);
+  refetchUnlessFetching(['storedDoors']);
+}
 
 /**
  * A `usePagedQuery` of the doors that I run, joined with those whose lists are

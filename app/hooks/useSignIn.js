@@ -11,6 +11,7 @@ import { object, text } from '../../rules/fields';
 import { requestCode, verifyAddress, verifyToken } from '../services/account';
 import { askProvider } from '../services/providers';
 import { findServer, pointApiAt } from '../services/server';
+import { failure } from '../utils/failure';
 import { toastSuccess } from '../utils/toast';
 import { useLanguage } from './useLanguage';
 import { useServerUrl } from './useServer';
@@ -107,7 +108,7 @@ export function useServerForm(onDone) {
     initialValues: { address: serverUrl },
     async submit({ address }) {
       const origin = await findServer(address);
-      if (!origin) throw Object.assign(new Error(), { word: 'no_server' });
+      if (!origin) throw failure('no_server');
       pointApiAt(origin);
       choose(origin);
       onDone();

@@ -1,10 +1,8 @@
 import { useSyncExternalStore } from 'react';
-import { isSocketOpen, onSocket } from '../services/socket';
+import { isSocketOpen, onSocketTypes } from '../services/socket';
 
-function subscribe(onChange) {
-  const stops = ['open', 'close'].map(type => onSocket(type, onChange));
-  return () => stops.forEach(stop => stop());
-}
+const subscribe = onChange =>
+  onSocketTypes({ open: onChange, close: onChange });
 
 export const useSocketOpen = () =>
   useSyncExternalStore(subscribe, isSocketOpen);

@@ -9,19 +9,15 @@ import {
   ticketsChanged,
   ticketsLoaded,
 } from '../redux/ticketsSlice';
-import { queryClient } from '../services/queryClient';
-import { onSocket } from '../services/socket';
+import { refetchAfresh, refetchUnlessFetching } from '../services/queryClient';
+import { onSocketTypes } from '../services/socket';
 import { fetchMyTickets } from '../services/tickets';
 import { useUser } from './useSession';
 
 /** The key of every query about my tickets and transfers starts with this. */
 export const TICKETS = 'tickets';
 
-export async function refreshTickets() {
-  // An answer that is on its way may be older than the news.
-  await queryClient.cancelQueries({ queryKey: [TICKETS] });
-  await queryClient.invalidateQueries({ queryKey: [TICKETS] });
-}
+export const refreshTickets = () => refetchAfresh([TICKETS]);
 
 function useTicketsQuery() {
   const dispatch = useDispatch();
@@ -42,15 +38,17 @@ function useTicketsQuery() {
 export function useTicketKeeper() {
   useTicketsQuery();
   useEffect(() => {
-    const stops = ['open', 'notification', 'notifications.missed'].map(type =>
-      onSocket(type, refreshTickets),
-    );
+    const stopHearing = onSocketTypes({
+      open: refreshTickets,
+      notification: refreshTickets,
+      'notifications.missed': refreshTickets,
+    });
     const subscription = AppState.addEventListener(
       'change',
       now => now === 'active' && refreshTickets(),
     );
     return () => {
-      stops.forEach(stop => stop());
+      stopHearing();
       subscription?.remove();
     };
   }, []);
@@ -59,14 +57,7 @@ export function useTicketKeeper() {
 /** The phone's copy of my tickets, and the `query` that renews it. */
 export function useTickets() {
   const query = useTicketsQuery();
-  useFocusEffect(
-    useCallback(() => {
-      queryClient.invalidateQueries(
-        { queryKey: [TICKETS] },
-        { cancelRefetch: false },
-      );
-    }, []),
-  );
+  useFocusEffect(useCallback(() => refetchUnlessFetching([TICKETS]), []));
   return {
     query,
     tickets: useSelector(selectTickets),

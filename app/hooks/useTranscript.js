@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { MAX_MESSAGES_PER_PAGE } from '../../rules/chat';
 import { fetchMessages } from '../services/chat';
-import { onSocket, sendOnSocket } from '../services/socket';
+import { onSocketTypes, sendOnSocket } from '../services/socket';
 import { mergeMessages, unbrokenRun } from '../utils/transcript';
 import { usePagedQuery } from './usePagedQuery';
 import { useSocketOpen } from './useSocketOpen';
@@ -28,14 +28,13 @@ export function useTranscript({ id: groupId, lastSeq }) {
 
   useEffect(() => {
     if (!isOpen) return undefined;
-    const hear = (type, listener) =>
-      onSocket(type, news => news.groupId === groupId && listener(news));
-    const stops = [
-      hear('message', one => setLater(known => mergeMessages(known, [one]))),
-      hear('joined', joined => setSeqAtJoin(joined.lastSeq)),
-    ];
+    const inGroup = listener => news =>
+      news.groupId === groupId && listener(news);
     sendOnSocket({ type: 'join', groupId });
-    return () => stops.forEach(stop => stop());
+    return onSocketTypes({
+      message: inGroup(one => setLater(known => mergeMessages(known, [one]))),
+      joined: inGroup(joined => setSeqAtJoin(joined.lastSeq)),
+    });
   }, [groupId, isOpen]);
 
   const isLoaded = Boolean(history.data);

@@ -1,7 +1,5 @@
 import { api } from './api';
-import { onSocket, sendOnSocket } from './socket';
-
-const DOOR_MESSAGES = ['door.watching', 'door.changes', 'door.stale'];
+import { onSocketTypes, sendOnSocket } from './socket';
 
 const marksParam = marks => marks.join(',') || undefined;
 
@@ -23,14 +21,16 @@ export const doorNetwork = {
   watch(eventId, listener) {
     const ask = () => sendOnSocket({ type: 'door.watch', eventId });
     const hear = message => message.eventId === eventId && listener(message);
-    const stops = [
-      onSocket('open', ask),
-      onSocket('close', listener),
-      ...DOOR_MESSAGES.map(type => onSocket(type, hear)),
-    ];
+    const stopHearing = onSocketTypes({
+      open: ask,
+      close: listener,
+      'door.watching': hear,
+      'door.changes': hear,
+      'door.stale': hear,
+    });
     ask();
     return () => {
-      stops.forEach(stop => stop());
+      stopHearing();
       sendOnSocket({ type: 'door.leave', eventId });
     };
   },

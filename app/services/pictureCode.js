@@ -1,11 +1,7 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { readTicketCode } from '../../rules/ticketCode';
+import { failure } from '../utils/failure';
 import { codesInPicture } from './codesInPicture';
-
-const noCode = cause =>
-  Object.assign(new Error('No QR code in this picture.', { cause }), {
-    word: 'no_code',
-  });
 
 /** The text of the QR in a picture that the user picks, or null if cancelled. */
 export async function pickCodeFromPicture() {
@@ -14,9 +10,9 @@ export async function pickCodeFromPicture() {
     const picked = await launchImageLibraryAsync({ mediaTypes: ['images'] });
     if (picked.canceled) return null;
     texts = await codesInPicture(picked.assets[0].uri);
-  } catch (error) {
-    throw noCode(error);
+  } catch (cause) {
+    throw failure('no_code', { cause });
   }
-  if (texts.length === 0) throw noCode();
+  if (texts.length === 0) throw failure('no_code');
   return texts.find(readTicketCode) ?? texts[0];
 }

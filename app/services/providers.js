@@ -3,6 +3,7 @@ import { AuthRequest } from 'expo-auth-session';
 import { getRandomValues } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { nonceOf } from '../../rules/accounts';
+import { failure } from '../utils/failure';
 import { returnAddresses } from './providerReturn';
 
 const DIALOGS = {
@@ -20,9 +21,6 @@ const DIALOGS = {
     request: () => ({ responseType: 'token', scopes: ['email'] }),
   },
 };
-
-const failure = (word, cause) =>
-  Object.assign(new Error(word, { cause }), { word });
 
 /**
  * Opens the dialog of a provider from `GET /config`. Gives `{ token, verifier }`,
@@ -43,7 +41,7 @@ export async function askProvider(provider, serverUrl) {
     returnUrl,
   ).catch(error => {
     const isBlocked = error.code === 'ERR_WEB_BROWSER_BLOCKED';
-    throw failure(isBlocked ? 'popup_blocked' : 'bad_token', error);
+    throw failure(isBlocked ? 'popup_blocked' : 'bad_token', { cause: error });
   });
   if (!url) return null;
 

@@ -16,3 +16,14 @@ export const queryClient = new QueryClient({
     },
   }),
 });
+
+/** After news: an answer that is already on its way may be older than it. */
+export async function refetchAfresh(queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Without news: an answer that is already on its way will do. */
+export function refetchUnlessFetching(queryKey) {
+  queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}

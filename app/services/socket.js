@@ -15,6 +15,12 @@ export function onSocket(type, listener) {
   return () => listeners.get(type).delete(listener);
 }
 
+/** As `onSocket`, with a listener for each type. */
+export function onSocketTypes(listenersByType) {
+  const stops = Object.entries(listenersByType).map(pair => onSocket(...pair));
+  return () => stops.forEach(stop => stop());
+}
+
 export const isSocketOpen = () =>
   socket?.readyState === ReconnectingWebSocket.OPEN;
 

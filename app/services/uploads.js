@@ -1,12 +1,10 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { MAX_UPLOAD_BYTES } from '../../rules/uploads';
+import { failure } from '../utils/failure';
 import { api } from './api';
 
 // A photo on a slow uplink takes longer than any other call.
 const TIMEOUT_MS = 120_000;
-
-const refusal = (word, cause) =>
-  Object.assign(new Error(word, { cause }), { word });
 
 /** The `url` of a picture that the user picks, or null if they pick none. */
 export async function pickAndUploadImage() {
@@ -15,13 +13,13 @@ export async function pickAndUploadImage() {
     // These two make a phone hand over JPEG for HEIC, which the server lacks.
     quality: 0.9,
     preferredAssetRepresentationMode: 'compatible',
-  }).catch(error => {
-    throw refusal('not_picture', error);
+  }).catch(cause => {
+    throw failure('not_picture', { cause });
   });
   if (picked.canceled) return null;
 
   const [{ file, fileSize, uri, mimeType = 'image/jpeg' }] = picked.assets;
-  if (fileSize > MAX_UPLOAD_BYTES) throw refusal('picture_too_large');
+  if (fileSize > MAX_UPLOAD_BYTES) throw failure('picture_too_large');
   const form = new FormData();
   // A browser gives a File; React Native reads the file at `uri` itself.
   form.append('file', file ?? { uri, name: 'picture', type: mimeType });
