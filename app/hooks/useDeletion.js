@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteMyData, fetchDeletionEffects } from '../services/account';
 import { toastSuccess } from '../utils/toast';
 import { useConfirm } from './useConfirm';
-import { useDoorSignOut } from './useDoorKeeper';
+import { useDoorSignOut } from './useDoorSignOut';
 import { usePreference } from './usePreference';
 import { useSession } from './useSession';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { DEFAULT_RADIUS_KM } from '../../rules/discovery';
-import { fetchPlaces } from '../services/events';
+import { fetchPlaces } from '../services/places';
 import { findPosition } from '../services/position';
 import { useSettled } from './useSettled';
 
@@ -53,7 +53,7 @@ export function useCities(text) {
   const name = useSettled(text.trim());
   return useQuery({
     queryKey: ['cities', name],
-    queryFn: async () => (await fetchPlaces(name)).places,
+    queryFn: () => fetchPlaces(name),
     enabled: name.length >= MIN_CITY_LETTERS,
   });
 }

@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
 import { MAX_PLACE_QUERY } from '../../rules/events';
-import { fetchPlaces } from '../services/events';
-import { fetchPlaceAt } from '../services/myEvents';
+import { fetchPlaceAt, fetchPlaces } from '../services/places';
 import { useStableCallback } from './useStableCallback';
 
 const TYPING_PAUSE_MS = 400;
 
 async function placesIn(text) {
   if (!text.trim()) return [];
-  return (await fetchPlaces(text.slice(0, MAX_PLACE_QUERY))).places;
+  return fetchPlaces(text.slice(0, MAX_PLACE_QUERY));
 }
 
 /** The places that the form may mean, likeliest first. */

@@ -1,14 +1,26 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { fetchMyDoors } from '../services/myDoors';
 import { refetchUnlessFetching } from '../services/queryClient';
 import { onSocket } from '../services/socket';
-import { useStoredDoors } from './useDoorKeeper';
+import { useDoors } from './useDoors';
 import { usePagedQuery } from './usePagedQuery';
 
+const NONE = [];
 const SHORTCUTS = 2;
 // An event may run late.
 const OVERTIME_MS = 2 * 3_600_000;
+
+/** The events whose lists are on this phone, each with this user's `role`. */
+function useStoredDoors() {
+  const getDoors = useDoors();
+  const { data = NONE } = useQuery({
+    queryKey: ['storedDoors'],
+    queryFn: async () => (await getDoors())?.storedEvents() ?? NONE,
+  });
+  return data;
+}
 
 function refresh() {
   refetchUnlessFetching(['myDoors']);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { endSession } from '../services/account';
 import { readToken } from '../services/tokenStore';
 import { useConfirm } from './useConfirm';
-import { useDoorSignOut } from './useDoorKeeper';
+import { useDoorSignOut } from './useDoorSignOut';
 import { useSession } from './useSession';
 
 export function useSignOut() {

@@ -26,5 +26,3 @@ export const fetchNews = (eventId, page) =>
 
 export const postNews = (eventId, post) =>
   api.post(`${pathOf(eventId)}/news`, post);
-
-export const fetchPlaces = query => api.get('/places', { params: { query } });

@@ -24,7 +24,7 @@ export const itemsOwed = card =>
 export const owesItems = card => itemsOwed(card).length > 0;
 
 /** Whether a code that is not on the list was let in on trust. */
-export const isAdmittedOnTrust = card =>
+const isAdmittedOnTrust = card =>
   !card.ticket &&
   card.history.some(
     ({ action, undone, flag }) => action.kind === 'checkin' && !undone && !flag,

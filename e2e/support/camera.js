@@ -44,7 +44,7 @@ export const qrPicture = (...texts) =>
     .toBuffer();
 
 /** Lets `soundsPlayed` hear this context's pages. `attachCamera` does it too. */
-export const listenForSounds = context =>
+const listenForSounds = context =>
   context.addInitScript(() => {
     if (window.soundsPlayed) return;
     window.soundsPlayed = [];

@@ -13,7 +13,7 @@ export function labelKeyOf(path) {
 }
 
 /** Marks where the field at `path` is, so that its error can be scrolled to. */
-export function Anchor({ path, className, children }) {
+function Anchor({ path, className, children }) {
   const { errors, reveal } = useEditing();
   const view = useRef(null);
   const error = errors[path];
