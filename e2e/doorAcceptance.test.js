@@ -6,7 +6,7 @@ import { AMBER, GREEN, RED, doorTests } from './support/door.js';
 
 const newDoor = await doorTests();
 
-test('acceptance 5: a valid QR is green, is checked in, and is amber with its time when scanned again', async t => {
+test('acceptance check 5: a valid QR is green, is checked in, and is amber with its time when scanned again', async t => {
   const door = await newDoor(t, { timezone: 'Asia/Tokyo' });
   const [ada] = await door.sell('plain', ['Ada Okafor']);
   // A real video file: the ticket, three seconds of nothing, and round again.
@@ -32,7 +32,7 @@ test('acceptance 5: a valid QR is green, is checked in, and is amber with its ti
   );
 });
 
-test('acceptance 6: a ticket of another event is red, "Not for this event"', async t => {
+test('acceptance check 6: a ticket of another event is red, "Not for this event"', async t => {
   const [door, elsewhere] = [await newDoor(t), await newDoor(t)];
   const [stranger] = await elsewhere.sell('vip', ['Ben Stranger']);
   const phone = await door.open();
@@ -45,7 +45,7 @@ test('acceptance 6: a ticket of another event is red, "Not for this event"', asy
   await phone.hears('other_event');
 });
 
-test('acceptance 9: an item with a limit of one is refused the second time', async t => {
+test('acceptance check 9: an item with a limit of one is refused the second time', async t => {
   const door = await newDoor(t);
   const [ada] = await door.sell('vip', ['Ada Okafor']);
   const phone = await door.open();
@@ -60,7 +60,7 @@ test('acceptance 9: an item with a limit of one is refused the second time', asy
   await door.counts({ shirts: 1, flagged: 0 });
 });
 
-test('acceptance 10: three check-ins made offline reach the server on reconnecting', async t => {
+test('acceptance check 10: three check-ins made offline reach the server on reconnecting', async t => {
   const door = await newDoor(t);
   const tickets = await door.sell('plain', ['Ada', 'Ben', 'Cleo']);
   const phone = await door.open();
