@@ -18,7 +18,9 @@ export default function StaffList({ event }) {
           <Empty
             icon="id-card-outline"
             title={t('staff.none')}
-            hint={t(isOpen ? 'staff.noneHint' : 'errors.event_cancelled')}
+            hint={t(
+              isOpen ? 'staff.noneHint' : 'tickets:errors.event_cancelled',
+            )}
           />
         }
         renderItem={({ item }) => (
