@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { loadGazetteer } from '../server/platform/places/gazetteer.js';
 import { seedEvent } from '../server/testing/seed.js';
 import { startServer } from '../server/testing/server.js';
 import { launchBrowser, newPhone } from './support/phone.js';
@@ -17,6 +18,8 @@ before(async () => {
   const { user } = await server.newUser();
   for (const event of EVENTS) await seedEvent(server.services, user.id, event);
 });
+// On a busy machine its first load outlasts the app's patience.
+before(() => loadGazetteer());
 after(() => Promise.all([browser.close(), server.close()]));
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });

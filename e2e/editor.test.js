@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { after, before, test } from 'node:test';
+import { loadGazetteer } from '../server/platform/places/gazetteer.js';
 import { startServer } from '../server/testing/server.js';
 import { plainPicture } from '../server/testing/uploads.js';
 import { launchBrowser, newPhone } from './support/phone.js';
 
 const server = await startServer();
 const browser = await launchBrowser();
+// On a busy machine its first load outlasts the app's patience.
+before(() => loadGazetteer());
 after(() => Promise.all([browser.close(), server.close()]));
 
 const named = (within, role, name) =>
@@ -21,8 +24,6 @@ async function fill(within, fields) {
 
 async function openNewEvent(t) {
   const olga = await server.newUser({ isOrganizer: true });
-  // On a busy machine, loading the gazetteer outlasts the app's patience.
-  await olga.get('/places?query=valencia');
   // A zone whose clocks change on other days than the events' do.
   const timezoneId = 'America/New_York';
   const page = await newPhone(t, browser, { as: olga, timezoneId });

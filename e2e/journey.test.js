@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { after, before, test } from 'node:test';
+import { loadGazetteer } from '../server/platform/places/gazetteer.js';
 import { startServer } from '../server/testing/server.js';
 import { printedCode } from '../server/testing/signIn.js';
 import { attachCamera } from './support/camera.js';
@@ -8,6 +9,8 @@ import { launchBrowser, newPhone } from './support/phone.js';
 
 const server = await startServer();
 const browser = await launchBrowser(['--disable-gpu']);
+// On a busy machine its first load outlasts the app's patience.
+before(() => loadGazetteer());
 after(() => Promise.all([browser.close(), server.close()]));
 
 const TITLE = 'Rooftop Sessions';

@@ -84,9 +84,7 @@ test('a silent server shows a spinner, then a retry prompt after 15 s', async t 
   const openedAt = Date.now();
   await page.goto(server.url);
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await page
-    .getByText('The server is taking too long')
-    .waitFor({ timeout: 60_000 });
+  await page.getByText('The server is taking too long').waitFor();
   assert.ok(Date.now() - openedAt >= 15_000);
   isSilent = false;
   await button(page, 'Try again').click();

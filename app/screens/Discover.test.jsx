@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
-import { newUser, press, renderApp, seedEvent, type } from '../testing';
+import {
+  loadGazetteer,
+  newUser,
+  press,
+  renderApp,
+  seedEvent,
+  type,
+} from '../testing';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
@@ -35,6 +42,7 @@ test.each([
   ['turned off', true],
 ])('with location %s, Near me asks for a city', async (_, granted) => {
   requestForegroundPermissionsAsync.mockResolvedValue({ granted });
+  await loadGazetteer();
   const word = await searchAmong(
     { title: 'Far' },
     { title: 'Close', city: 'Reykjavík', lat: 64.14, lng: -21.9 },

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
+  loadGazetteer,
   newUser,
   press,
   renderApp,
@@ -42,8 +43,7 @@ async function openStored() {
 
 test("a draft is saved in its city's zone, and shows under Drafts", async () => {
   const olga = await newUser({ isOrganizer: true });
-  // On a busy machine, loading the gazetteer outlasts the app's patience.
-  await olga.get('/places?query=tokyo');
+  await loadGazetteer();
   await renderApp({ as: olga, path: 'organize' });
   await screen.findByText('No published events');
   await press('New event');

@@ -9,6 +9,11 @@ const http = axios.create({
   validateStatus: null,
 });
 
+// An axios error is circular, and a Jest worker that reports one crashes.
+http.interceptors.response.use(null, ({ config, message }) => {
+  throw new Error(`${config.method} ${config.url}: ${message}`);
+});
+
 export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 
 /** Runs an export of server/testing/seed.js, without its first argument. */
@@ -48,4 +53,9 @@ export async function newUser(fields = {}) {
     token,
     ...Object.fromEntries(verbs.map(name => [name, verb(name)])),
   };
+}
+
+/** On a busy machine its first load outlasts the app's patience. */
+export async function loadGazetteer() {
+  await (await newUser()).get('/places?query=tokyo');
 }

@@ -9,9 +9,7 @@ import {
 import { startServer } from '../../server/testing/server.js';
 import { attachCamera, soundsPlayed } from './camera.js';
 import { openLink } from './link.js';
-import { launchBrowser, newPhone } from './phone.js';
-
-const PATIENCE_MS = 45_000;
+import { PATIENCE_MS, launchBrowser, newPhone } from './phone.js';
 
 /** Waits until `read()` gives `expected`. */
 export async function eventually(read, expected) {

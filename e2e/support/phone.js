@@ -22,6 +22,9 @@ export const PHONE = {
   locale: 'en-US',
 };
 
+/** How long a test waits for anything: a machine may be slow and busy. */
+export const PATIENCE_MS = 60_000;
+
 export const launchBrowser = (args = []) =>
   chromium.launch({ ...BROWSER, args: [...BROWSER.args, ...args] });
 
@@ -46,6 +49,7 @@ export const signInAs = (context, { token, user }) =>
  */
 export async function newPhone(t, browser, { as, ...options } = {}) {
   const context = await browser.newContext({ ...PHONE, ...options });
+  context.setDefaultTimeout(PATIENCE_MS);
   if (as) await signInAs(context, as);
   const crashes = [];
   context.on('weberror', crash => crashes.push(crash.error().stack));
