@@ -5,8 +5,11 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { chromium } from 'playwright-core';
 import { BUILD } from '../server/platform/webApp.js';
+import { seedDoor } from '../server/testing/door.js';
 import { freshEnv, openServer, startServer } from '../server/testing/server.js';
-import { BROWSER, PHONE } from './support/phone.js';
+import { eventually, staffAt } from './support/door.js';
+import { openLink } from './support/link.js';
+import { BROWSER, PHONE, signInAs } from './support/phone.js';
 
 const TILES = 'https://tiles.example.com';
 
@@ -24,6 +27,7 @@ async function venue(t) {
   });
   return {
     url: server.url,
+    server: () => server,
     async stopServer() {
       await server.close();
       server = null;
@@ -78,7 +82,7 @@ test('every screen opens with no server after the browser restarts', async t => 
   await assert.rejects(page.goto(`${url}/health`));
 });
 
-test('a new version waits until the only tab starts, and keeps what is stored', async t => {
+test('a new version waits until the only tab starts, and a waiting check-in outlives it', async t => {
   const site = await venue(t);
   const page = await site.restartBrowser();
   const runsNewVersion = () =>
@@ -86,13 +90,26 @@ test('a new version waits until the only tab starts, and keeps what is stored', 
       const { headers } = await fetch('/app/index.html');
       return headers.get('content-security-policy').includes(tiles);
     }, TILES);
-  await install(page, site.url);
-  await page.evaluate(async () => {
+  const { staff, event, ticket } = await seedDoor(site.server());
+  const storedActions = () =>
+    site
+      .server()
+      .db.selectFrom('doorActions')
+      .select(['kind', 'ticketId'])
+      .execute();
+  const link = await openLink(t, site.url);
+  const phone = staffAt(page, { link });
+  await signInAs(page.context(), staff);
+  await page.goto(`${link.url}/app/doors/${event.id}`);
+  await Promise.all([phone.hasList(), phone.hasApp()]);
+  await page.evaluate(() => {
     window.isSamePage = true;
-    await new Promise(resolve => {
-      indexedDB.open('kept').onsuccess = resolve;
-    });
   });
+  // The new version gets through, and the check-in does not.
+  link.meddle(({ url }) => url === '/checkins' && 'lose request');
+  await phone.type(ticket.code);
+  await phone.tap('Check in');
+  await phone.sees('1 waiting');
 
   await site.stopServer();
   await site.startServer({ MAP_TILES_URL: `${TILES}/{z}/{x}/{y}.png` });
@@ -102,18 +119,21 @@ test('a new version waits until the only tab starts, and keeps what is stored', 
   });
   await page.waitForFunction(() => window.registration.waiting);
   const secondTab = await page.context().newPage();
-  await secondTab.goto(`${site.url}/app/`);
+  await secondTab.goto(`${link.url}/app/`);
   await isShown(secondTab);
   await secondTab.close();
   assert.equal(await runsNewVersion(), false);
   assert.equal(await page.evaluate(() => window.isSamePage), true);
 
-  await site.stopServer();
+  link.cut();
   await page.reload({ waitUntil: 'commit' });
-  await isShown(page);
+  await phone.sees('1 waiting');
   assert.equal(await runsNewVersion(), true);
-  const stored = await page.evaluate(() => indexedDB.databases());
-  assert.ok(stored.some(({ name }) => name === 'kept'));
+  assert.deepEqual(await storedActions(), []);
+
+  link.meddle(() => {});
+  link.mend();
+  await eventually(storedActions, [{ kind: 'checkin', ticketId: ticket.id }]);
 });
 
 test('the browser offers to install the app', async t => {
