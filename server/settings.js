@@ -98,6 +98,7 @@ export const SETTINGS = {
     'map tiles, with {z}, {x} and {y}',
     tiles,
   ),
+  MAP_TILES_CREDIT: setting('mapTilesCredit', 'the credit line on those tiles'),
   GOOGLE_CLIENT_ID: setting('googleClientId', 'for Google sign-in'),
   FACEBOOK_APP_ID: setting('facebookAppId', 'for Facebook sign-in'),
   FACEBOOK_APP_SECRET: setting('facebookAppSecret', 'that app’s secret'),

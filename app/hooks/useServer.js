@@ -9,7 +9,7 @@ export function useServerUrl() {
   return [chosen ?? defaultServerUrl, choose];
 }
 
-/** `{ demo, providers, publicUrl, mapTilesUrl }`, empty until the server has answered. */
+/** What `GET /config` gives, empty until the server has answered. */
 export function useServerConfig() {
   const [serverUrl] = useServerUrl();
   const { data } = useQuery({

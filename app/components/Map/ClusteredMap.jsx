@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useServerConfig } from '../../hooks/useServer';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { IconButton } from '../common';
@@ -30,7 +30,7 @@ export default function ClusteredMap({
   onViewChange,
 }) {
   const { t } = useTranslation('discover');
-  const { mapTilesUrl } = useServerConfig();
+  const { mapTilesUrl, mapTilesCredit } = useServerConfig();
   const { target, camera, onMove, zoomBy, split } = useCamera({
     center,
     radiusKm,
@@ -65,6 +65,11 @@ export default function ClusteredMap({
           onMarkerPress={marker => split(marker) || onPinPress?.(marker)}
         />
       </View>
+      {!hasOwnStreets && mapTilesUrl && mapTilesCredit && (
+        <Text className="absolute bottom-0 right-0 rounded-tl-lg bg-card px-2 py-0.5 text-xs text-muted">
+          {mapTilesCredit}
+        </Text>
+      )}
       {!still && (
         <View className="absolute right-2 top-2 gap-2">
           {ZOOM_BUTTONS.map(({ icon, name, steps }) => (

@@ -25,6 +25,7 @@ test('/config needs no session', async () => {
     providers: [],
     publicUrl: `http://localhost:${server.env.PORT}`,
     mapTilesUrl: null,
+    mapTilesCredit: null,
   });
 });
 

@@ -43,6 +43,7 @@ export function addAccountRoutes(app, services) {
       providers: describeProviders(providers),
       publicUrl: config.publicUrl,
       mapTilesUrl: config.mapTilesUrl ?? null,
+      mapTilesCredit: config.mapTilesCredit ?? null,
     }),
   );
 
