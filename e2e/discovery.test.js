@@ -40,7 +40,7 @@ test('acceptance check 12: with location denied, Near me asks for a city', async
   await card(page, 'Night Run').waitFor();
   await button(page, 'Near me').click();
   await page.getByLabel('City', { exact: true }).fill(' LISBOA');
-  await page.getByRole('button', { name: 'Lisbon PT' }).click();
+  await page.getByRole('button', { name: 'Lisbon Portugal' }).click();
   await card(page, /Fado Week.*km away/).waitFor();
   assert.equal(await page.getByRole('article').count(), 1);
 });
@@ -80,6 +80,7 @@ test('the map loads when asked for; a cluster splits; a pin leads to a link to s
 test('an empty server says so, on its MAP_TILES_URL and on the Feed', async t => {
   const tiled = await startServer({
     MAP_TILES_URL: 'http://tiles.test/{z}/{x}/{y}.svg',
+    MAP_TILES_CREDIT: '© OpenStreetMap contributors',
   });
   t.after(tiled.close);
   const page = await openDiscover(t, {}, tiled);
@@ -91,6 +92,7 @@ test('an empty server says so, on its MAP_TILES_URL and on the Feed', async t =>
   );
   await page.getByRole('radio', { name: 'Map' }).click();
   await page.locator('.leaflet-tile-loaded[src$="/1/1/0.svg"]').waitFor();
+  await page.getByText('© OpenStreetMap contributors').waitFor();
   await page.getByText('No events in this area').waitFor();
   await page.goto(tiled.url);
   await page.getByText('No events yet').waitFor();

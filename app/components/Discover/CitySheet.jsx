@@ -33,7 +33,7 @@ export default function CitySheet({ onChoose, onClose }) {
             key={`${city.lat} ${city.lng}`}
             icon="location-outline"
             title={city.name}
-            detail={[city.region, city.country].filter(Boolean).join(', ')}
+            detail={[city.region, city.countryName].filter(Boolean).join(', ')}
             onPress={() => onChoose(city)}
           />
         ))}

@@ -10,8 +10,8 @@ import { TextField } from './Field';
 
 const MAX_CHOICES = 4;
 
-const nameOf = ({ name, region, country }) =>
-  [name, region !== name && region, country].filter(Boolean).join(', ');
+const nameOf = ({ name, region, countryName }) =>
+  [name, region !== name && region, countryName].filter(Boolean).join(', ');
 
 function hintFor({ lat, isPlaced }) {
   if (lat !== null) return 'place.confirm';

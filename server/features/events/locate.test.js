@@ -81,6 +81,7 @@ test('GET /places answers a name or a point, and needs one of them', async () =>
   const vienna = {
     name: 'Vienna',
     country: 'AT',
+    countryName: 'Austria',
     region: null,
     lat: 48.20849,
     lng: 16.37208,

@@ -6,6 +6,7 @@ import {
 } from '../../../rules/events.js';
 import { forbidden } from '../../platform/errors.js';
 import { loadGazetteer } from '../../platform/places/gazetteer.js';
+import { withCountryNames } from '../../platform/places/areas.js';
 import { nearestPlace, suggestPlaces } from '../../platform/places/places.js';
 import { requireOwnUpload } from '../../platform/uploads/store.js';
 import { composeEvent } from './compose.js';
@@ -73,11 +74,13 @@ export function addEventRoutes(app, { db }) {
         querystring: placesQuery,
       },
     },
-    async ({ query: { query, lat, lng } }) => ({
-      places:
+    async ({ user, query: { query, lat, lng } }) => ({
+      places: withCountryNames(
         query === undefined
           ? [await nearestPlace({ lat, lng })]
           : await suggestPlaces(query),
+        user.locale,
+      ),
     }),
   );
 }

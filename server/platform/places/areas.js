@@ -45,6 +45,12 @@ const REGIONS = new Map(
 export const regionName = (country, region) =>
   REGIONS.get(`${country}.${region}`)?.[0] ?? null;
 
+/** The server names countries, since Hermes has no `Intl.DisplayNames`. */
+export function withCountryNames(places, language) {
+  const namer = new Intl.DisplayNames(language, { type: 'region' });
+  return places.map(it => ({ ...it, countryName: namer.of(it.country) }));
+}
+
 function listAreas() {
   const areas = new Map();
   const add = (area, names) => {
