@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { chromium } from 'playwright-core';
 import { updateMany } from '../server/platform/database/dialect.js';
+import { action } from '../server/testing/door.js';
 import { inHours } from '../server/testing/seed.js';
 import { GREEN, RED, doorTests, staffAt } from './support/door.js';
 import { openLink } from './support/link.js';
@@ -119,6 +121,32 @@ test('acceptance check 8: an event without transfers shows no Transfer button', 
   await phone.button('Cancel ticket').waitFor();
 
   assert.equal(await phone.button('Transfer').count(), 0);
+});
+
+test('an open ticket shows its check-in by itself', async t => {
+  const door = await newDoor(t);
+  const ada = await newHolder(door);
+  const phone = await open(door, ada, `tickets/${ada.ticket.id}`);
+  await phone.sees('Valid');
+
+  await door.organizer.post('/checkins', {
+    eventId: door.event.id,
+    deviceId: randomUUID(),
+    actions: [action('checkin', ada.ticket)],
+  });
+
+  await phone.sees('Checked in');
+});
+
+test('the bell counts an offer made before its recipient signed up', async t => {
+  const door = await newDoor(t);
+  const ada = await newHolder(door);
+  const email = 'newcomer@example.com';
+  await ada.post(`/tickets/${ada.ticket.id}/transfer`, { toEmail: email });
+
+  const phone = await open(door, await door.server.newUser({ email }), '');
+
+  await phone.button('Notifications, 1 unread').waitFor();
 });
 
 test('an offer that is over 72 hours old says that it expired', async t => {

@@ -38,6 +38,25 @@ async function fetchRequests({ signal }) {
   ];
 }
 
+const LIST = {
+  queryKey: [NOTIFICATIONS, 'list'],
+  listName: 'notifications',
+  fetchPage: fetchNotifications,
+};
+
+const useRequests = () =>
+  useQuery({ queryKey: [NOTIFICATIONS, 'requests'], queryFn: fetchRequests })
+    .data ?? [];
+
+/** The unread, and the requests from before sign-up, which have no notification. */
+export function useBellCount() {
+  const waiting = useRequests();
+  const list = usePagedQuery({ ...LIST, enabled: waiting.length > 0 });
+  const announced = new Set(list.items.map(it => it.targetId));
+  const silent = waiting.filter(it => !announced.has(it.targetId));
+  return useUnreadCount() + (list.isSuccess ? silent.length : 0);
+}
+
 /**
  * The offers and invitations that wait for an answer, as `requests`, and a
  * `query` of all other notifications. `message` is the broadcast being read.
@@ -45,15 +64,8 @@ async function fetchRequests({ signal }) {
 export function useNotifications() {
   const navigation = useNavigation();
   const messageId = useRoute().params?.message;
-  const list = usePagedQuery({
-    queryKey: [NOTIFICATIONS, 'list'],
-    listName: 'notifications',
-    fetchPage: fetchNotifications,
-  });
-  const { data: waiting = [] } = useQuery({
-    queryKey: [NOTIFICATIONS, 'requests'],
-    queryFn: fetchRequests,
-  });
+  const list = usePagedQuery(LIST);
+  const waiting = useRequests();
   const readAll = useMutation({ mutationFn: markAllRead });
   const hasUnread = useUnreadCount() > 0;
 

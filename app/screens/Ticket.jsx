@@ -1,9 +1,11 @@
 import { MissingTicket, Screen } from '../components/common';
 import { Details, Pass } from '../components/Ticket';
 import { useTicket } from '../hooks/useTicket';
+import { useTicketWatch } from '../hooks/useTicketWatch';
 
 export default function Ticket({ route }) {
   const { ticket, query } = useTicket(route.params.ticketId);
+  useTicketWatch(ticket);
   if (!ticket) return <MissingTicket query={query} />;
   return (
     <Screen>

@@ -21,6 +21,7 @@ export const fetchMyTickets = signal => fetchWholeList('tickets', signal);
 export const fetchMyOffers = signal => fetchWholeList('transfers', signal);
 
 export const register = order => api.post('/registrations', order);
+export const fetchTicket = id => api.get(ticketPath(id));
 export const cancelTicket = id => api.post(`${ticketPath(id)}/cancel`);
 
 export const offerTicket = (id, toEmail) =>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useUnreadCount } from '../../hooks/useUnreadCount';
+import { useBellCount } from '../../hooks/useNotifications';
 import IconButton from './IconButton';
 
 const MAX_SHOWN = 99;
@@ -10,7 +10,7 @@ const MAX_SHOWN = 99;
 export default function Bell() {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
-  const count = useUnreadCount();
+  const count = useBellCount();
   const shown = count > MAX_SHOWN ? `${MAX_SHOWN}+` : count;
   return (
     <IconButton
