@@ -16,6 +16,7 @@ const Stack = createNativeStackNavigator();
 
 const HEADER = {
   headerTitleAlign: 'center',
+  headerTitleStyle: { fontWeight: '600' },
   headerShadowVisible: false,
   headerBackVisible: false,
   headerLeft: () => <BackButton />,

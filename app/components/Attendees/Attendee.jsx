@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
-import { Badge, Icon, IconButton } from '../common';
+import { Badge, Icon, IconButton, STATUS_TONES } from '../common';
 import Details from './Details';
-
-const STATUS_TONE = { valid: 'neutral', checked_in: 'good', cancelled: 'bad' };
 
 export default function Attendee({
   event,
@@ -53,7 +51,7 @@ export default function Attendee({
             )}
             <View className="flex-row flex-wrap items-center gap-2 pt-1">
               <Badge
-                tone={STATUS_TONE[status]}
+                tone={STATUS_TONES[status]}
                 label={t(`attendees.status.${status}`)}
               />
               {isUnpaid ? (

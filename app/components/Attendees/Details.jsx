@@ -10,9 +10,9 @@ const PAYMENT_CHOICES = ['pending', 'waived', 'paid'];
 
 function Fact({ label, text }) {
   return (
-    <View>
-      <Text className="text-sm text-muted">{label}</Text>
-      <Text selectable className="text-base text-ink">
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Text className="shrink text-sm text-muted">{label}</Text>
+      <Text selectable className="shrink text-base text-ink">
         {text}
       </Text>
     </View>

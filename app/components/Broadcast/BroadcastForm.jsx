@@ -18,7 +18,7 @@ export default function BroadcastForm({ event }) {
   }
   return (
     <Screen footer={<StepButton form={form} label={t('broadcast.send')} />}>
-      <Text className="text-base text-ink">
+      <Text className="text-base text-muted">
         {t('broadcast.intro', { event: event.title })}
       </Text>
       <View className="gap-1">

@@ -25,11 +25,12 @@ function Item({ item, busy, onGive }) {
       >
         {/* The row is the control: on the web the box cannot take a label. */}
         <View aria-hidden inert style={{ pointerEvents: 'none' }}>
-          <Checkbox
-            value={owed === 0}
-            color={owed === 0 ? colors.good : colors.muted}
-            style={BOX}
-          />
+          {owed === 0 ? (
+            <Checkbox value color={colors.good} style={BOX} />
+          ) : (
+            // An empty Checkbox is solid white on the web, in dark mode too.
+            <View className="rounded-sm border-2 border-muted" style={BOX} />
+          )}
         </View>
         <View className="flex-1">
           <Text className="text-lg font-bold leading-6 text-ink">{name}</Text>

@@ -74,11 +74,11 @@ export default function Verdict({ checkIn }) {
         </Text>
       </View>
       {Boolean(name) && (
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.3}
-            className={`shrink text-2xl font-semibold ${text}`}
+            className={`shrink text-2xl font-semibold leading-7 ${text}`}
           >
             {name}
           </Text>

@@ -17,7 +17,7 @@ export default function Overview({ query }) {
 
   return (
     <>
-      <View className="gap-3 px-3 pb-1">
+      <View className="gap-3 px-3 pb-1 pt-3">
         <Choices
           label={t('tabs.label')}
           options={tabs.map(value => ({ value, label: t(`tabs.${value}`) }))}
@@ -37,7 +37,11 @@ export default function Overview({ query }) {
       {tab === 'flags' ? (
         <Flags overview={overview} />
       ) : (
-        <ScrollView key={tab} contentContainerClassName="grow gap-4 p-3">
+        <ScrollView
+          key={tab}
+          tabIndex={0}
+          contentContainerClassName="grow gap-4 p-3"
+        >
           {tab === 'phones' ? (
             <Phones overview={overview} />
           ) : (

@@ -13,7 +13,7 @@ export default function DoorRow({ event }) {
     <Row
       icon="scan"
       title={event.title}
-      detail={[when, event.city].filter(Boolean).join(' · ')}
+      detail={[when, event.city].filter(Boolean).join('\n')}
       onPress={() =>
         navigation.navigate('CheckIn', {
           eventId: event.id,

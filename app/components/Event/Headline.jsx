@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { useShareEvent } from '../../hooks/useEventPage';
 import { useIsFavorite } from '../../hooks/useFavorites';
 import { formatDay, formatDayAndTime, formatTime } from '../../utils/dates';
-import { Cover, Heart, Icon, IconButton } from '../common';
+import { Cover, Heart, IconButton, IconTile } from '../common';
 
 function datesOf({ startAt, endAt, timezone: zone }) {
   const day = formatDay(startAt, zone);
@@ -15,9 +15,7 @@ function datesOf({ startAt, endAt, timezone: zone }) {
 function Fact({ icon, text, detail }) {
   return (
     <View className="flex-row items-center gap-3">
-      <View className="h-11 w-11 items-center justify-center rounded-lg bg-page">
-        <Icon name={icon} />
-      </View>
+      <IconTile name={icon} />
       <View className="flex-1">
         <Text className="text-base font-semibold text-ink">{text}</Text>
         {detail && <Text className="text-sm text-muted">{detail}</Text>}

@@ -1,8 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 import { PERIODS, useMyTickets } from '../../hooks/useMyTickets';
-import { Banner, Button, Choices, Empty, PagedList, Row } from '../common';
+import {
+  Banner,
+  Button,
+  Choices,
+  Empty,
+  HeroCard,
+  PagedList,
+  Row,
+} from '../common';
 import TicketStub from './TicketStub';
 
 export default function TicketList() {
@@ -11,9 +18,7 @@ export default function TicketList() {
   const { period, setPeriod, list, isStale, offers } = useMyTickets();
   const header = (
     <>
-      <Text role="heading" className="pt-2 text-3xl font-semibold text-ink">
-        {t('common:titles.myTickets')}
-      </Text>
+      <HeroCard lead={t('mine.lead')} title={t('common:titles.myTickets')} />
       {isStale && (
         <Banner tone="neutral" icon="cloud-offline" text={t('mine.stale')} />
       )}

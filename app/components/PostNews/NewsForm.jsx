@@ -11,7 +11,7 @@ export default function NewsForm({ event }) {
   }
   return (
     <Screen footer={<StepButton form={form} label={t('news.post')} />}>
-      <Text className="text-base text-ink">
+      <Text className="text-base text-muted">
         {t('news.intro', { event: event.title })}
       </Text>
       <FormField multiline form={form} name="body" label={t('news.body')} />

@@ -26,7 +26,7 @@ export default function Member({ event, role }) {
       >
         <View className="pt-1">
           <Badge
-            tone={isInvited ? 'caution' : 'good'}
+            tone={isInvited ? 'accent' : 'good'}
             label={t(`staff.${status}.label`)}
           />
         </View>

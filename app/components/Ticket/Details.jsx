@@ -49,7 +49,7 @@ export default function Details({ ticket }) {
       {ticket.canCancel && (
         <Button
           small
-          look="plain"
+          look="danger"
           label={t('ticket.cancel')}
           busy={isPending}
           onPress={cancel}

@@ -1,6 +1,10 @@
 import { Text, View } from 'react-native';
 
+// A longer title is set smaller, so that it is still read whole.
+const MAX_LARGE_LETTERS = 32;
+
 export default function HeroCard({ lead, title, corner, children }) {
+  const size = title?.length > MAX_LARGE_LETTERS ? 'text-xl' : 'text-3xl';
   return (
     <View className="gap-3 rounded-3xl bg-hero p-5">
       <View className="flex-row items-center gap-3">
@@ -11,7 +15,7 @@ export default function HeroCard({ lead, title, corner, children }) {
           <Text
             role="heading"
             numberOfLines={3}
-            className="text-3xl font-semibold text-snow"
+            className={`font-semibold text-snow ${size}`}
           >
             {title}
           </Text>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import HowToPay from './HowToPay';
 import Section from './Section';
 
 /** How to pay the organizer, while a registration's `status` is pending. */
@@ -11,14 +12,7 @@ export default function PaymentNote({ status, price, instructions }) {
       <Text className="text-lg font-semibold text-ink">
         {[t(`payment.${status}`), isOwed && price].filter(Boolean).join(' · ')}
       </Text>
-      {isOwed && (
-        <>
-          <Text selectable className="text-base text-ink">
-            {instructions || t('payment.noInstructions')}
-          </Text>
-          <Text className="text-sm text-muted">{t('payment.offApp')}</Text>
-        </>
-      )}
+      {isOwed && <HowToPay instructions={instructions} />}
     </Section>
   );
 }

@@ -1,9 +1,14 @@
 import { Pressable, Text, View } from 'react-native';
 import Icon from './Icon';
+import IconTile from './IconTile';
 
-/** A list's line. With `onPress` it is a button; `trailing` stands beside it. */
+/**
+ * A list's line, led by an `icon` or by `leading`. With `onPress` it is a
+ * button; `trailing` stands beside it.
+ */
 export default function Row({
   icon,
+  leading,
   title,
   detail,
   onPress,
@@ -17,11 +22,7 @@ export default function Row({
         {...(onPress && { role: 'button', onPress: () => onPress() })}
         className={`min-h-16 flex-1 flex-row items-center gap-3 p-3 ${onPress ? 'active:opacity-60' : ''}`}
       >
-        {icon && (
-          <View className="h-11 w-11 items-center justify-center rounded-lg bg-page">
-            <Icon name={icon} />
-          </View>
-        )}
+        {icon ? <IconTile name={icon} /> : leading}
         <View className="flex-1 gap-0.5">
           <Text numberOfLines={2} className="text-base font-semibold text-ink">
             {title}

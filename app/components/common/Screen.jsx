@@ -30,6 +30,8 @@ export default function Screen({ children, footer, scroll = true, scrollRef }) {
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            // So that a keyboard can scroll a page that has no controls.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
           >

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openOfferOn } from '../../hooks/useTicket';
 import Badge from './Badge';
-
-const STATUS_TONES = { valid: 'good', checked_in: 'neutral', cancelled: 'bad' };
+import { STATUS_TONES } from './tones';
 
 export default function TicketBadges({ ticket, className = '' }) {
   const { t } = useTranslation('tickets');

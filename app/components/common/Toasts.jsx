@@ -4,11 +4,14 @@ import Toast from 'react-native-toast-message';
 import Banner from './Banner';
 import PushToast from './PushToast';
 
+// Toasts stand below the header, so that Back stays in reach.
+const HEADER_HEIGHT = 64;
+
 const toast = (tone, icon) =>
   function SolidToast({ text1, isVisible }) {
     return (
       isVisible && (
-        <View className="w-full max-w-2xl px-3">
+        <View pointerEvents="none" className="w-full max-w-2xl px-3">
           <Banner tone={tone} icon={icon} text={text1} />
         </View>
       )
@@ -23,5 +26,7 @@ const LOOKS = {
 };
 
 export default function Toasts() {
-  return <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 12} />;
+  return (
+    <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />
+  );
 }

@@ -6,3 +6,10 @@ export const TONES = {
   neutral: { fill: 'bg-neutral', text: 'text-snow', color: 'snow' },
   accent: { fill: 'bg-accent', text: 'text-night', color: 'night' },
 };
+
+/** A ticket's status has one colour, for its holder and for the organizer. */
+export const STATUS_TONES = {
+  valid: 'neutral',
+  checked_in: 'good',
+  cancelled: 'bad',
+};
