@@ -136,6 +136,16 @@ test('a new version waits until the only tab starts, and a waiting check-in outl
   await eventually(storedActions, [{ kind: 'checkin', ticketId: ticket.id }]);
 });
 
+test('a browser with no navigator.storage, as WebKitGTK, starts offline too', async t => {
+  const { url, stopServer, restartBrowser } = await venue(t);
+  const page = await restartBrowser();
+  await page.addInitScript(() => delete Navigator.prototype.storage);
+  await install(page, url);
+  await stopServer();
+  await page.reload();
+  await isShown(page);
+});
+
 test('the browser offers to install the app', async t => {
   const { url, restartBrowser } = await venue(t);
   const page = await restartBrowser();

@@ -25,8 +25,9 @@ async function switchToNewVersion() {
 function keepOnPhone() {
   const forever = () => new Promise(ignore);
   locks.request(PAGE_LOCK, { mode: 'shared' }, forever).catch(ignore);
-  // Otherwise a browser that is short of space may drop the outbox.
-  storage.persist().catch(ignore);
+  // Otherwise a browser that is short of space may drop the outbox. Some
+  // WebKit browsers cannot be asked.
+  storage?.persist?.().catch(ignore);
   const fetchLatest = () =>
     serviceWorker
       .register('/app/sw.js', { scope: '/' })
