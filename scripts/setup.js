@@ -31,7 +31,7 @@ function install() {
 }
 
 function buildWebApp() {
-  console.log('Building the web app. This takes about a minute.');
+  console.log('Building the web app. The first time takes a few minutes.');
   exportApp(['--platform', 'web']);
   run('node', [FINISH_WEB_APP]);
 }
