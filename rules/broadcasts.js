@@ -1,6 +1,6 @@
 import { id, object, text } from './fields.js';
 
-export const MAX_BROADCAST_TITLE = 120;
+const MAX_BROADCAST_TITLE = 120;
 export const MAX_BROADCAST_BODY = 2000;
 
 /** The sender makes up `id`, so that a repeated request sends nothing twice. */

@@ -9,7 +9,7 @@ import {
   wholeNumber,
 } from './fields.js';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 export const MESSAGES_PER_MINUTE = 60;
 export const MAX_MESSAGES_PER_PAGE = 200;
 

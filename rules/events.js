@@ -12,7 +12,7 @@ import {
 } from './fields.js';
 import { uploadUrl } from './uploads.js';
 
-export const EVENT_STATUSES = ['draft', 'published', 'cancelled'];
+const EVENT_STATUSES = ['draft', 'published', 'cancelled'];
 
 export const EVENT_LIMITS = {
   levels: 50,

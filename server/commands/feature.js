@@ -6,7 +6,7 @@ import { openDatabase, requireDatabase } from '../platform/database/open.js';
 const print = line =>
   process.stdout.write(`${line.replace(/\p{Cc}/gu, ' ')}\n`);
 
-async function list({ db }) {
+async function list(db) {
   const events = await listFeatureRequests(db);
   if (events.length === 0) print('No event waits to be featured.');
   for (const { id, startAt, title, city } of events) {
@@ -14,8 +14,8 @@ async function list({ db }) {
   }
 }
 
-async function grant(storage, eventId, isFeatured) {
-  const event = await setFeatured(storage, eventId, isFeatured);
+async function grant(db, eventId, isFeatured) {
+  const event = await setFeatured(db, eventId, isFeatured);
   if (!event) throw new Error(`No event has the id ${eventId}.`);
   print(`“${event.title}” is ${isFeatured ? 'now' : 'no longer'} featured.`);
 }
@@ -23,11 +23,11 @@ async function grant(storage, eventId, isFeatured) {
 export async function feature(eventId, { remove }) {
   const config = readConfig(process.env);
   requireDatabase(config);
-  const storage = await openDatabase(config, console);
+  const { db, bus } = await openDatabase(config, console);
   try {
-    await (eventId ? grant(storage, eventId, !remove) : list(storage));
+    await (eventId ? grant(db, eventId, !remove) : list(db));
   } finally {
-    await storage.bus.close();
-    await storage.db.destroy();
+    await bus.close();
+    await db.destroy();
   }
 }

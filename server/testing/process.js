@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { apiClient } from './server.js';
 import { printedCode } from './signIn.js';
 
-export const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
+const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
 /** A real `foyer` process on these settings (see `freshEnv`), once it listens. */
 export async function spawnServer(env, command = 'serve') {

@@ -3,11 +3,7 @@ import { limitsByLevel } from '../../rules/fold.js';
 import { refoldTickets } from '../features/door/refold.js';
 import { composeEvent } from '../features/events/compose.js';
 import { findOwnEvent } from '../features/events/queries.js';
-import {
-  EVENT_CHANGED,
-  readEvent,
-  updateEvent,
-} from '../features/events/store.js';
+import { readEvent, updateEvent } from '../features/events/store.js';
 import { conflict } from '../platform/errors.js';
 import { requireOwnUpload } from '../platform/uploads/store.js';
 import { guardLiveEvent } from './eventGuards.js';
@@ -46,7 +42,6 @@ async function save(services, commit, event) {
   if (event.status === 'cancelled' || differs(doorQuestionIds)) {
     await startSweep(services, commit, version);
   }
-  commit.afterCommit(() => services.bus.publish(EVENT_CHANGED, { eventId }));
   return readEvent(trx, eventId);
 }
 

@@ -140,8 +140,8 @@ test('`featured` is a request until the operator grants it', async () => {
     (await listFeatureRequests(server.db)).some(({ id }) => id === event.id);
   assert.equal(await isWaiting(), true);
 
-  await setFeatured(server.services, event.id);
+  await setFeatured(server.db, event.id);
   const { body } = await olga.put(`/events/${event.id}`, event);
   assert.deepEqual([body.featured, await isWaiting()], [true, false]);
-  assert.equal(await setFeatured(server.services, randomUUID()), undefined);
+  assert.equal(await setFeatured(server.db, randomUUID()), undefined);
 });

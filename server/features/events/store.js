@@ -1,9 +1,6 @@
 import { searchKey } from '../../../rules/search.js';
 import { readParts, toColumns, writeParts } from './parts.js';
 
-/** Published with `{ eventId }` after an event was edited or featured. */
-export const EVENT_CHANGED = 'event.changed';
-
 const EDITABLE = [
   ...['title', 'description', 'coverUrl', 'tags', 'status'],
   ...['venueName', 'address', 'city', 'lat', 'lng'],
@@ -65,16 +62,13 @@ export async function updateEvent(trx, event, lastUpdatedAt) {
 }
 
 /** The operator's grant. Gives `{ id, title }`, or undefined for no such event. */
-export async function setFeatured({ db, bus }, eventId, featured = true) {
-  const event = await db
+export const setFeatured = (db, eventId, featured = true) =>
+  db
     .updateTable('events')
     .set({ featured })
     .where('id', '=', eventId)
     .returning(['id', 'title'])
     .executeTakeFirst();
-  if (event) bus.publish(EVENT_CHANGED, { eventId });
-  return event;
-}
 
 /** The published events that wait for the operator's grant, soonest first. */
 export const listFeatureRequests = db =>

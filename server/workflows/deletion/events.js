@@ -1,6 +1,5 @@
 // An organizer's published events stay, as their guests' history, without what
 // the organizer wrote about them. Drafts are emptied.
-import { EVENT_CHANGED } from '../../features/events/store.js';
 import { updateMany } from '../../platform/database/dialect.js';
 import { editEvent } from '../eventEdit.js';
 import { deleteInSteps, idsOf } from './steps.js';
@@ -42,7 +41,7 @@ async function eraseAnnouncements(services, eventId) {
 }
 
 async function eraseFromEvent(services, { id: eventId, status }) {
-  const { bus, db, mailQueue } = services;
+  const { db, mailQueue } = services;
   const ofEvent = ['eventId', '=', eventId];
   const isDraft = status === 'draft';
   const blanks = isDraft ? EMPTY_DRAFT : WRITTEN;
@@ -59,7 +58,6 @@ async function eraseFromEvent(services, { id: eventId, status }) {
     .select('id')
     .where(...ofEvent);
   await mailQueue.withdraw(db, idsOf(await roles.execute()));
-  bus.publish(EVENT_CHANGED, { eventId });
 }
 
 export async function eraseFromEvents(services, user) {
