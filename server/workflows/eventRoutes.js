@@ -1,17 +1,14 @@
 import { eventChangesSchema } from '../../rules/events.js';
 import { idParams } from '../../rules/fields.js';
+import { requireVisible } from '../features/events/queries.js';
 import { readEvent } from '../features/events/store.js';
 import { eventView } from '../features/events/views.js';
 import { rolesAt, runsDoor } from '../features/staff/roles.js';
-import { notFound } from '../platform/errors.js';
 import { editEvent } from './eventEdit.js';
 import { resumeSweeps } from './eventSweep.js';
 
 async function showEvent(db, userId, eventId) {
-  const event = await readEvent(db, eventId);
-  if (!event || (event.status === 'draft' && event.organizerId !== userId)) {
-    throw notFound('event');
-  }
+  const event = requireVisible(await readEvent(db, eventId), userId);
   const role = (await rolesAt(db, event, [userId])).get(userId);
   return eventView(event, runsDoor(role) ? role : null);
 }

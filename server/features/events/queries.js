@@ -12,19 +12,20 @@ export const partsOf = (db, table, eventId) =>
     .orderBy('position')
     .execute();
 
-/** The event, if this user organizes it. */
-export async function findOwnEvent(db, id, userId) {
-  const event = await findEvent(db, id);
-  if (event?.organizerId === userId) return event;
-  if (!event || event.status === 'draft') throw notFound('event');
-  throw forbidden('Only the organizer of this event may do that.');
-}
-
-/** The event, unless it is someone else's draft. */
-export async function findVisibleEvent(db, id, userId) {
-  const event = await findEvent(db, id);
+/** The event, unless it is missing or someone else's draft. */
+export function requireVisible(event, userId) {
   if (!event || (event.status === 'draft' && event.organizerId !== userId)) {
     throw notFound('event');
   }
   return event;
+}
+
+export const findVisibleEvent = async (db, id, userId) =>
+  requireVisible(await findEvent(db, id), userId);
+
+/** The event, if this user organizes it. */
+export async function findOwnEvent(db, id, userId) {
+  const event = await findVisibleEvent(db, id, userId);
+  if (event.organizerId === userId) return event;
+  throw forbidden('Only the organizer of this event may do that.');
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../rules/registrations.js';
 import { insertMany, updateMany } from '../../platform/database/dialect.js';
 import { Refusal, malformed, notFound } from '../../platform/errors.js';
-import { findEvent, partsOf } from '../events/queries.js';
+import { findEvent, partsOf, requireVisible } from '../events/queries.js';
 import { newTicket } from './newTicket.js';
 import { belongsTo, findRow, lookUp, pluck, selectTickets } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
@@ -41,10 +41,7 @@ async function loadSale({ trx, eventId }, requests) {
 
 /** Takes an order's places from `sale`, or throws and leaves it as it was. */
 function takeOrder(sale, { id, buyer, levelId, attendees }) {
-  const { event } = sale;
-  if (event.status === 'draft' && event.organizerId !== buyer.id) {
-    throw notFound('event');
-  }
+  const event = requireVisible(sale.event, buyer.id);
   refuseOn(registrationFault(event));
   const level = event.levels.find(each => each.id === levelId);
   if (!level) throw notFound('level');

@@ -1,9 +1,9 @@
 // A provider sends a phone's browser here, with its answer after the "#",
 // which no server sees. The page hands that on to the installed app, and
 // names this server, so that the app shows the token to no other.
-import { hash } from 'node:crypto';
 import escapeHtml from 'escape-html';
 import { APP_RETURN_URL } from '../../../../rules/accounts.js';
+import { pagePolicy } from '../../../platform/pagePolicy.js';
 import { translate } from '../../../platform/texts.js';
 
 // Android opens an app only after a tap, at times, so the link stays.
@@ -14,8 +14,7 @@ location.replace(link.href);`;
 const STYLE = `body { display: grid; place-items: center; min-height: 90vh; background: #110e11 }
 a { padding: 20px 32px; border-radius: 12px; background: #f87627; color: #110e11; font: 600 20px system-ui; text-decoration: none }`;
 
-const allowed = source => `'sha256-${hash('sha256', source, 'base64')}'`;
-const POLICY = `default-src 'none'; frame-ancestors 'none'; script-src ${allowed(SCRIPT)}; style-src ${allowed(STYLE)}`;
+const POLICY = pagePolicy({ script: SCRIPT, style: STYLE });
 
 export function sendReturnPage(request, reply) {
   const locale = /^es/i.test(request.headers['accept-language']) ? 'es' : 'en';

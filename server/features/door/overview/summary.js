@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { sumOf } from '../../../../rules/events.js';
 import { partsOf } from '../../events/queries.js';
 import { rolesAt } from '../../staff/roles.js';
 import { chartArrivals } from './arrivals.js';
@@ -59,8 +60,6 @@ const itemByAnswer = (id, questions, rowsByQuestion) =>
       }))
       .filter(({ given, owed }) => given + owed > 0),
   }));
-
-const sumOf = (rows, key) => rows.reduce((sum, row) => sum + row[key], 0);
 
 async function withOptions(db, { event, questions }) {
   const stored = await partsOf(db, 'questions', event.id);
