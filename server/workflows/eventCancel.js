@@ -3,7 +3,7 @@ import {
   notify,
   wordedBy,
 } from '../features/notifications/notify.js';
-import { cancelOffers } from '../features/tickets/change.js';
+import { cancelTickets } from '../features/tickets/cancel.js';
 import { isAnyOf } from '../platform/database/dialect.js';
 
 // Not a UUID, so that no broadcast can be sent under it.
@@ -75,25 +75,6 @@ async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
 /** Cancels some of a cancelled event's tickets, with all that hangs on them. */
 export async function cancelTicketsOf(services, commit, event, tickets) {
   if (tickets.length === 0) return;
-  const { trx } = commit;
-  const ids = tickets.map(ticket => ticket.id);
-  const orderIds = tickets.map(ticket => ticket.registrationId);
-  await commit.updateTickets(ids.map(id => ({ id, status: 'cancelled' })));
-  const orders = await trx
-    .updateTable('registrations')
-    .set({ status: 'cancelled' })
-    .where(isAnyOf(trx, 'id', orderIds))
-    .returning('buyerId')
-    .execute();
-  const offerIds = await cancelOffers(trx, ids);
-  await services.mailQueue.withdraw(trx, [...ids, ...offerIds]);
-  for (const levelId of new Set(tickets.map(ticket => ticket.levelId))) {
-    const freed = tickets.filter(ticket => ticket.levelId === levelId).length;
-    await trx
-      .updateTable('levels')
-      .set(is => ({ sold: is('sold', '-', freed) }))
-      .where('id', '=', levelId)
-      .execute();
-  }
+  const orders = await cancelTickets(services, commit, tickets);
   await tell(services, commit, event, tickets, orders);
 }

@@ -1,28 +1,41 @@
 import { cancelFault, ticketStatus } from '../../../rules/tickets.js';
+import { isAnyOf } from '../../platform/database/dialect.js';
 import { notFound } from '../../platform/errors.js';
 import { cancelOffers, changeTicket } from './change.js';
-import { belongsTo, itemsGivenOn } from './queries.js';
+import { belongsTo, itemsGivenOn, pluck } from './queries.js';
 import { refuseOn } from './refusals.js';
 import { attendeeView, loadOwnViews, loadSettings } from './views.js';
 
-async function freePlace(commit, { id, levelId, registrationId }) {
+/**
+ * Cancels standing tickets with their offers and unsent mail, and frees their
+ * places. Gives the `{ buyerId }` of each order that has no ticket left.
+ */
+export async function cancelTickets({ mailQueue }, commit, tickets) {
   const { trx } = commit;
-  await commit.updateTickets([{ id, status: 'cancelled' }]);
-  await trx
-    .updateTable('levels')
-    .set(is => ({ sold: is('sold', '-', 1) }))
-    .where('id', '=', levelId)
-    .execute();
+  const ids = pluck(tickets, 'id');
+  await commit.updateTickets(ids.map(id => ({ id, status: 'cancelled' })));
+  await mailQueue.withdraw(trx, [...ids, ...(await cancelOffers(trx, ids))]);
+  for (const levelId of new Set(pluck(tickets, 'levelId'))) {
+    const freed = tickets.filter(ticket => ticket.levelId === levelId).length;
+    await trx
+      .updateTable('levels')
+      .set(is => ({ sold: is('sold', '-', freed) }))
+      .where('id', '=', levelId)
+      .execute();
+  }
+  // As a value, so that it is looked up for each order and never joined.
   const standing = trx
     .selectFrom('tickets')
-    .select('id')
-    .where('registrationId', '=', registrationId)
-    .where('status', '!=', 'cancelled');
-  await trx
+    .select('tickets.id')
+    .whereRef('registrationId', '=', 'registrations.id')
+    .where('tickets.status', '!=', 'cancelled')
+    .limit(1);
+  return trx
     .updateTable('registrations')
     .set({ status: 'cancelled' })
-    .where('id', '=', registrationId)
-    .where(({ not, exists }) => not(exists(standing)))
+    .where(isAnyOf(trx, 'id', pluck(tickets, 'registrationId')))
+    .where(standing, 'is', null)
+    .returning('buyerId')
     .execute();
 }
 
@@ -50,9 +63,7 @@ export async function cancelTicket(services, notices, { user, ticketId }) {
       refuseOn(cancelFault({ event, ticket, itemsGiven }));
     }
 
-    await freePlace(commit, ticket);
-    const offerIds = await cancelOffers(trx, [ticketId]);
-    await notices.withdraw(commit, [ticketId, ...offerIds]);
+    await cancelTickets(services, commit, [ticket]);
     if (!isOwner) {
       const users = await ownersOf(trx, ticket);
       await notices.cancelledByOrganizer(commit, { event, ticket, users });
