@@ -1,8 +1,8 @@
 import { idParams } from '../../rules/fields.js';
 import { broadcastSchema } from '../../rules/broadcasts.js';
 import { findOwnEvent, partsOf } from '../features/events/queries.js';
-import { findRow } from '../features/tickets/queries.js';
 import { refusal } from '../features/tickets/refusals.js';
+import { findRow } from '../platform/database/rows.js';
 import { conflict, notFound } from '../platform/errors.js';
 import { countAudience } from './audience.js';
 

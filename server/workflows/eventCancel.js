@@ -5,6 +5,7 @@ import {
 } from '../features/notifications/notify.js';
 import { cancelTickets } from '../features/tickets/cancel.js';
 import { isAnyOf } from '../platform/database/dialect.js';
+import { findRow } from '../platform/database/rows.js';
 
 // Not a UUID, so that no broadcast can be sent under it.
 export const cancellationOf = eventId => `${eventId} cancelled`;
@@ -56,11 +57,7 @@ async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
   );
 
   users.forEach(user => emails.delete(user.email));
-  const { locale } = await trx
-    .selectFrom('users')
-    .select('locale')
-    .where('id', '=', event.organizerId)
-    .executeTakeFirstOrThrow();
+  const { locale } = await findRow(trx, 'users', event.organizerId);
   const { title: subject, body: text } = wording(locale);
   // An address is mailed in the step that cancels the last of its tickets.
   const addresses = await withoutTickets(trx, event.id, [...emails]);

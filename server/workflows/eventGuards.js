@@ -3,8 +3,7 @@
 import { sumOf } from '../../rules/events.js';
 import { fieldConflict } from '../features/events/parts.js';
 import { isAnyOf } from '../platform/database/dialect.js';
-
-const byId = rows => new Map(rows.map(row => [row.id, row]));
+import { keyedBy } from '../platform/database/rows.js';
 
 const anyTicket = (trx, eventId) =>
   trx
@@ -44,7 +43,7 @@ function cutTo(item, stored, event) {
   if (event.promoItems[at].perTicket < item.perTicket) {
     return `promoItems[${at}].perTicket`;
   }
-  const before = byId(stored.levels);
+  const before = keyedBy('id', stored.levels);
   const levelAt = event.levels.findIndex(
     ({ id, promoItemIds }) =>
       before.get(id)?.promoItemIds.includes(item.id) &&
@@ -54,7 +53,10 @@ function cutTo(item, stored, event) {
 }
 
 async function handoutClashes(trx, stored, event) {
-  const items = byId(stored.promoItems.filter(it => cutTo(it, stored, event)));
+  const items = keyedBy(
+    'id',
+    stored.promoItems.filter(it => cutTo(it, stored, event)),
+  );
   if (items.size === 0) return {};
   const handedOut = await trx
     .selectFrom('doorActions')

@@ -1,6 +1,7 @@
 // Carries an edit to each of an event's tickets, a short commit at a time so
 // that the doors take turns with it. Its progress is stored with each step.
 import { findEvent } from '../features/events/queries.js';
+import { findRow } from '../platform/database/rows.js';
 import { cancelTicketsOf } from './eventCancel.js';
 
 export const SWEEP_JOB = 'event-sweeps';
@@ -11,11 +12,7 @@ const RESUME_EVERY_MS = 15_000;
 async function step(services, commit) {
   const { trx, eventId } = commit;
   const ofEvent = ['eventId', '=', eventId];
-  const sweep = await trx
-    .selectFrom('eventSweeps')
-    .selectAll()
-    .where(...ofEvent)
-    .executeTakeFirst();
+  const sweep = await findRow(trx, 'eventSweeps', eventId, 'eventId');
   if (!sweep) return false;
   const event = await findEvent(trx, eventId);
   const isCancelled = event.status === 'cancelled';

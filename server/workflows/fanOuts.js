@@ -3,9 +3,9 @@
 // crash or by a second process, tells nobody twice.
 import { findEvent } from '../features/events/queries.js';
 import { wordedBy } from '../features/notifications/notify.js';
-import { findRow } from '../features/tickets/queries.js';
 import { startOf } from '../features/tickets/notices.js';
 import { insertNew } from '../platform/database/dialect.js';
+import { findRow } from '../platform/database/rows.js';
 import { translate } from '../platform/texts.js';
 import { breathe, nextSlice } from './audience.js';
 import { dueReminders } from './reminders.js';

@@ -1,7 +1,7 @@
+import { findRow } from '../../platform/database/rows.js';
 import { forbidden, notFound } from '../../platform/errors.js';
 
-export const findEvent = (db, id) =>
-  db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
+export const findEvent = (db, id) => findRow(db, 'events', id);
 
 /** An event's `levels`, `promoItems`, `questions` or `scheduleItems`. */
 export const partsOf = (db, table, eventId) =>

@@ -1,5 +1,6 @@
 import { v7 as newId } from 'uuid';
 import { invitationPath } from '../../../rules/staff.js';
+import { findRow } from '../../platform/database/rows.js';
 import { conflict, forbidden, notFound } from '../../platform/errors.js';
 import { translate } from '../../platform/texts.js';
 import { findOwnEvent } from '../events/queries.js';
@@ -7,11 +8,7 @@ import { announce, notify, wordedBy } from '../notifications/notify.js';
 import { STAFF_CHANGED } from './roles.js';
 
 async function findRole(db, id) {
-  const role = await db
-    .selectFrom('staffRoles')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const role = await findRow(db, 'staffRoles', id);
   if (!role) throw notFound('invitation');
   return role;
 }
@@ -51,11 +48,7 @@ export async function invite(services, organizer, eventId, email) {
   if (email === organizer.email) {
     throw conflict('own_event', 'As its organizer you already run this door.');
   }
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'locale'])
-    .where('email', '=', email)
-    .executeTakeFirst();
+  const user = await findRow(db, 'users', email, 'email');
   const values = {
     event: event.title,
     organizer: organizer.displayName || organizer.email,

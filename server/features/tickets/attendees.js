@@ -2,9 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { limitsByLevel, stillOwed } from '../../../rules/fold.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { fetchPage, readCursor } from '../../platform/database/paging.js';
+import { keyedBy, pluck } from '../../platform/database/rows.js';
 import { partsOf } from '../events/queries.js';
 import { readHead } from './marks.js';
-import { itemsGivenOn, keyedBy, pluck, selectTickets } from './queries.js';
+import { itemsGivenOn, selectTickets } from './queries.js';
 import { attendeeView } from './views.js';
 
 // Small enough that a scan never waits long behind a page.

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { hashTicketCode } from '../../../rules/ticketCode.js';
+import { pluck } from '../../platform/database/rows.js';
 import { inHours, seedStaff, seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
 import { assertRefused, openSale } from '../../testing/tickets.js';
 import { SLICE_TICKETS } from './digests.js';
-import { pluck } from './queries.js';
 
 const server = await startServer();
 after(server.close);

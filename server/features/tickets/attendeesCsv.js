@@ -1,4 +1,4 @@
-import { lookUp, pluck } from './queries.js';
+import { lookUp, pluck } from '../../platform/database/rows.js';
 
 const FIELDS = {
   ticketId: 'id',

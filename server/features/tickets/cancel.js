@@ -1,8 +1,9 @@
 import { cancelFault, ticketStatus } from '../../../rules/tickets.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
+import { pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
 import { cancelOffers, changeTicket } from './change.js';
-import { belongsTo, itemsGivenOn, pluck } from './queries.js';
+import { belongsTo, itemsGivenOn } from './queries.js';
 import { refuseOn } from './refusals.js';
 import { attendeeView, loadOwnViews, loadSettings } from './views.js';
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { pluck } from '../../platform/database/rows.js';
 import { inHours, seedStaff } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
 import { assertRefused, openSale } from '../../testing/tickets.js';
-import { pluck } from './queries.js';
 
 const server = await startServer();
 after(server.close);

@@ -1,7 +1,8 @@
 import { updateMany } from '../../platform/database/dialect.js';
+import { pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
 import { findEvent } from '../events/queries.js';
-import { findTicket, offersOn, pluck } from './queries.js';
+import { findTicket, offersOn } from './queries.js';
 
 /**
  * Runs `work(commit, { ticket, event })` in the turn of the ticket's event, on

@@ -1,6 +1,6 @@
 import { isAnyOf, updateMany } from '../../platform/database/dialect.js';
+import { lookUp, pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
-import { lookUp, pluck } from './queries.js';
 
 /** Sets the payment of all of these registrations of the event, or of none. */
 export async function setPayments(commit, { registrationIds, paymentStatus }) {

@@ -5,10 +5,11 @@ import {
   registrationFault,
 } from '../../../rules/registrations.js';
 import { insertMany, updateMany } from '../../platform/database/dialect.js';
+import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
 import { Refusal, malformed, notFound } from '../../platform/errors.js';
 import { findEvent, partsOf, requireVisible } from '../events/queries.js';
 import { newTicket } from './newTicket.js';
-import { belongsTo, findRow, lookUp, pluck, selectTickets } from './queries.js';
+import { belongsTo, selectTickets } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
 import { loadOwnViews, ownView, transferredView } from './views.js';
 

@@ -4,8 +4,9 @@
 import { limitsByLevel, stillOwed } from '../../../rules/fold.js';
 import { keyMatches, searchWords } from '../../../rules/search.js';
 import { ticketStatus } from '../../../rules/tickets.js';
+import { pluck } from '../../platform/database/rows.js';
 import { createDigests } from './digests.js';
-import { itemsGivenOn, pluck, selectTickets } from './queries.js';
+import { itemsGivenOn, selectTickets } from './queries.js';
 
 const byId = (a, b) => (a.id < b.id ? -1 : 1);
 

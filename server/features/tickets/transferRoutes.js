@@ -1,9 +1,10 @@
 import { idParams, pageQuery } from '../../../rules/fields.js';
 import { acceptanceSchema, transferSchema } from '../../../rules/tickets.js';
 import { fetchPage } from '../../platform/database/paging.js';
+import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
 import { partsOf } from '../events/queries.js';
-import { findRow, findTicket, lookUp, pluck, selectOffers } from './queries.js';
+import { findTicket, selectOffers } from './queries.js';
 import { acceptFault, concerns, createTransfers } from './transfers.js';
 import { eventSummary, loadSettings, transferView } from './views.js';
 

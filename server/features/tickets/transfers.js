@@ -2,11 +2,12 @@ import { v7 as newId } from 'uuid';
 import { answersSchema } from '../../../rules/registrations.js';
 import { transferFault, transferStatus } from '../../../rules/tickets.js';
 import { insertMany, updateMany } from '../../platform/database/dialect.js';
+import { findRow } from '../../platform/database/rows.js';
 import { forbidden, notFound } from '../../platform/errors.js';
 import { partsOf } from '../events/queries.js';
 import { changeTicket } from './change.js';
 import { freshCode, heldBy } from './newTicket.js';
-import { belongsTo, findRow, offersOn } from './queries.js';
+import { belongsTo, offersOn } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
 import { checkAnswers } from './register.js';
 

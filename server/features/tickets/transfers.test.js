@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { hashTicketCode } from '../../../rules/ticketCode.js';
+import { pluck } from '../../platform/database/rows.js';
 import { inHours } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
 import { assertRefused, openSale, orderOf } from '../../testing/tickets.js';
-import { pluck } from './queries.js';
 
 const server = await startServer();
 after(server.close);

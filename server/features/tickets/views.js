@@ -6,7 +6,8 @@ import {
   transferFault,
   transferStatus,
 } from '../../../rules/tickets.js';
-import { itemsGivenOn, keyedBy, lookUp, offersOn, pluck } from './queries.js';
+import { keyedBy, lookUp, pluck } from '../../platform/database/rows.js';
+import { itemsGivenOn, offersOn } from './queries.js';
 
 export const eventSummary = event => ({
   id: event.id,

@@ -1,8 +1,9 @@
 // An organizer's published events stay, as their guests' history, without what
 // the organizer wrote about them. Drafts are emptied.
 import { updateMany } from '../../platform/database/dialect.js';
+import { pluck } from '../../platform/database/rows.js';
 import { editEvent } from '../eventEdit.js';
-import { deleteInSteps, idsOf } from './steps.js';
+import { deleteInSteps } from './steps.js';
 
 const WRITTEN = { description: '', paymentInstructions: '' };
 const EMPTY_DRAFT = {
@@ -57,7 +58,7 @@ async function eraseFromEvent(services, { id: eventId, status }) {
     .selectFrom('staffRoles')
     .select('id')
     .where(...ofEvent);
-  await mailQueue.withdraw(db, idsOf(await roles.execute()));
+  await mailQueue.withdraw(db, pluck(await roles.execute(), 'id'));
 }
 
 export async function eraseFromEvents(services, user) {

@@ -1,4 +1,5 @@
 import { isAnyOf } from '../../platform/database/dialect.js';
+import { pluck } from '../../platform/database/rows.js';
 import { breathe } from '../audience.js';
 
 /** Few enough that a door waiting behind one step does not notice. */
@@ -20,8 +21,6 @@ export async function inSteps({ jobs }, query, work) {
   } while (rows.length === ROWS_PER_STEP);
 }
 
-export const idsOf = rows => rows.map(({ id }) => id);
-
 /** Deletes rows, and first the unsent mails about them, which name people. */
 export function deleteInSteps(services, table, ...where) {
   const { db, mailQueue } = services;
@@ -30,10 +29,10 @@ export function deleteInSteps(services, table, ...where) {
     .select('id')
     .where(...where);
   return inSteps(services, query, async rows => {
-    await mailQueue.withdraw(db, idsOf(rows));
+    await mailQueue.withdraw(db, pluck(rows, 'id'));
     await db
       .deleteFrom(table)
-      .where(isAnyOf(db, 'id', idsOf(rows)))
+      .where(isAnyOf(db, 'id', pluck(rows, 'id')))
       .execute();
   });
 }

@@ -3,12 +3,16 @@ import { searchKey } from '../../../rules/search.js';
 import { cancelOffers } from '../../features/tickets/change.js';
 import { heldBy } from '../../features/tickets/newTicket.js';
 import { isAnyOf, updateMany } from '../../platform/database/dialect.js';
-import { deleteInSteps, idsOf, inSteps } from './steps.js';
+import { pluck } from '../../platform/database/rows.js';
+import { deleteInSteps, inSteps } from './steps.js';
 
 /** Anonymises those that are still `isTheirs` in their event's turn. */
 async function anonymise({ mailQueue, writer }, found, user, isTheirs) {
   for (const eventId of new Set(found.map(ticket => ticket.eventId))) {
-    const ids = idsOf(found.filter(ticket => ticket.eventId === eventId));
+    const ids = pluck(
+      found.filter(ticket => ticket.eventId === eventId),
+      'id',
+    );
     await writer.alone(eventId, async ({ trx, updateTickets }) => {
       const fresh = await trx
         .selectFrom('tickets')
@@ -26,8 +30,8 @@ async function anonymise({ mailQueue, writer }, found, user, isTheirs) {
           answers: {},
         })),
       );
-      const offerIds = await cancelOffers(trx, idsOf(tickets));
-      await mailQueue.withdraw(trx, [...idsOf(tickets), ...offerIds]);
+      const offerIds = await cancelOffers(trx, pluck(tickets, 'id'));
+      await mailQueue.withdraw(trx, [...pluck(tickets, 'id'), ...offerIds]);
     });
   }
 }
@@ -50,7 +54,7 @@ export async function eraseFromTickets(services, user) {
     .where('buyerId', '=', user.id);
   await inSteps(services, orders, async rows => {
     const bought = await tickets
-      .where(isAnyOf(db, 'registrationId', idsOf(rows)))
+      .where(isAnyOf(db, 'registrationId', pluck(rows, 'id')))
       .execute();
     const named = bought.filter(bearsTheirName);
     await anonymise(services, named, user, bearsTheirName);
