@@ -2,28 +2,13 @@ import {
   setImmediate as nextTurn,
   setTimeout as pause,
 } from 'node:timers/promises';
-import { belongsTo } from '../features/tickets/queries.js';
-import { isAnyOf } from '../platform/database/dialect.js';
+import { ownersOf } from '../features/tickets/owners.js';
 
 export const TICKETS_PER_SLICE = 100;
 const BREATH_MS = 4;
 
 /** Lets waiting requests, such as a door's, go between two slices. */
 export const breathe = () => pause(BREATH_MS);
-
-async function ownersOf(db, tickets) {
-  const emails = tickets.map(ticket => ticket.holderEmail);
-  const buyerIds = tickets.map(ticket => ticket.buyerId).filter(Boolean);
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'email', 'locale'])
-    .where('deletionRequestedAt', 'is', null)
-    .where(({ or }) =>
-      or([isAnyOf(db, 'id', buyerIds), isAnyOf(db, 'email', emails)]),
-    )
-    .execute();
-  return users.filter(user => tickets.some(ticket => belongsTo(ticket, user)));
-}
 
 /**
  * The `users` who have a standing ticket among the next few past the version

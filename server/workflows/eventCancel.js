@@ -1,3 +1,4 @@
+import { findUsers } from '../features/accounts/users.js';
 import {
   announce,
   notify,
@@ -5,21 +6,10 @@ import {
 } from '../features/notifications/notify.js';
 import { cancelTickets } from '../features/tickets/cancel.js';
 import { isAnyOf } from '../platform/database/dialect.js';
-import { findRow } from '../platform/database/rows.js';
+import { findRow, pluck } from '../platform/database/rows.js';
 
 // Not a UUID, so that no broadcast can be sent under it.
 export const cancellationOf = eventId => `${eventId} cancelled`;
-
-function findAccounts(trx, ids, emails) {
-  return trx
-    .selectFrom('users')
-    .select(['id', 'email', 'locale'])
-    .where('deletionRequestedAt', 'is', null)
-    .where(({ or }) =>
-      or([isAnyOf(trx, 'id', ids), isAnyOf(trx, 'email', emails)]),
-    )
-    .execute();
-}
 
 /** Those of the addresses that have no standing ticket of the event left. */
 async function withoutTickets(trx, eventId, emails) {
@@ -40,9 +30,11 @@ async function withoutTickets(trx, eventId, emails) {
 /** Notifies each holder and buyer once, and mails holders with no account. */
 async function tell({ bus, mailQueue }, commit, event, tickets, orders) {
   const { trx } = commit;
-  const buyerIds = orders.map(order => order.buyerId).filter(Boolean);
   const emails = new Set(tickets.map(it => it.holderEmail).filter(Boolean));
-  const users = await findAccounts(trx, buyerIds, [...emails]);
+  const users = await findUsers(trx, {
+    ids: pluck(orders, 'buyerId'),
+    emails: [...emails],
+  });
   const wording = wordedBy('events:cancelled', { event: event.title });
   const notice = {
     kind: 'registration',

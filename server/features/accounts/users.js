@@ -1,4 +1,5 @@
 import { v7 as newId } from 'uuid';
+import { isAnyOf } from '../../platform/database/dialect.js';
 import { conflict } from '../../platform/errors.js';
 
 export const USER_COLUMNS = [
@@ -42,6 +43,20 @@ export const findOrInsertUser = (db, { email, locale = 'en' }) =>
         .where('users.deletionRequestedAt', 'is', null),
     )
     .executeTakeFirstOrThrow(beingErased);
+
+/** The accounts, not deleted, that have one of these ids or addresses. */
+export const findUsers = (db, { ids, emails }) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'email', 'locale'])
+    .where('deletionRequestedAt', 'is', null)
+    .where(({ or }) =>
+      or([
+        isAnyOf(db, 'id', ids.filter(Boolean)),
+        isAnyOf(db, 'email', emails),
+      ]),
+    )
+    .execute();
 
 export const updateUser = (db, id, fields) =>
   db

@@ -3,29 +3,19 @@
 import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { Refusal, notFound } from '../../platform/errors.js';
+import { ownsTicket } from '../tickets/owners.js';
 
-// `limit 1` keeps each look-up on its index for one user, and `|| ''` keeps it
-// off the index of all the event's tickets.
+// `limit 1` keeps the look-up on its index for one user.
 const isStaff = sql`(select 1 from "staffRoles" as role
   where role."userId" = users.id and role."eventId" = events.id
   and role.status = 'active' limit 1) is not null`;
-const holdsTicket = sql`(select 1 from tickets
-  where tickets."holderEmail" = users.email
-  and tickets."eventId" || '' = events.id
-  and tickets.status != 'cancelled' limit 1) is not null`;
-const boughtTicket = sql`(select 1 from registrations
-  join tickets on tickets."registrationId" = registrations.id
-  where registrations."buyerId" = users.id
-  and registrations."eventId" = events.id
-  and cast(tickets."formerCodeHashes" as text) = '[]'
-  and tickets.status != 'cancelled' limit 1) is not null`;
 
 const isEntitled = sql`case
   when users.id = events."organizerId" then true
   when "groups"."guestId" is not null then "groups"."guestId" = users.id
   when ${isStaff} then true
   when events.status = 'cancelled' then false
-  else ${holdsTicket} or ${boughtTicket} end`;
+  else ${ownsTicket} end`;
 
 const selectMemberships = db =>
   db

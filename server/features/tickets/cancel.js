@@ -3,7 +3,8 @@ import { isAnyOf } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
 import { cancelOffers, changeTicket } from './change.js';
-import { belongsTo, itemsGivenOn } from './queries.js';
+import { belongsTo, ownersOf } from './owners.js';
+import { itemsGivenOn } from './queries.js';
 import { refuseOn } from './refusals.js';
 import { attendeeView, loadOwnViews, loadSettings } from './views.js';
 
@@ -40,17 +41,6 @@ export async function cancelTickets({ mailQueue }, commit, tickets) {
     .execute();
 }
 
-async function ownersOf(trx, ticket) {
-  const users = await trx
-    .selectFrom('users')
-    .select(['id', 'email', 'locale'])
-    .where(is =>
-      is('email', '=', ticket.holderEmail).or('id', '=', ticket.buyerId),
-    )
-    .execute();
-  return users.filter(user => belongsTo(ticket, user));
-}
-
 /** Cancelling again changes nothing. The organizer may cancel any ticket. */
 export async function cancelTicket(services, notices, { user, ticketId }) {
   async function cancel(commit, { ticket, event }) {
@@ -66,7 +56,7 @@ export async function cancelTicket(services, notices, { user, ticketId }) {
 
     await cancelTickets(services, commit, [ticket]);
     if (!isOwner) {
-      const users = await ownersOf(trx, ticket);
+      const users = await ownersOf(trx, [ticket]);
       await notices.cancelledByOrganizer(commit, { event, ticket, users });
     }
     return { ...ticket, status: 'cancelled' };

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { OFFER_MS } from '../../../rules/tickets.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 
@@ -12,26 +11,6 @@ export const selectTickets = db =>
 
 export const findTicket = (db, id) =>
   selectTickets(db).where('tickets.id', '=', id).executeTakeFirst();
-
-/** A ticket is its holder's, and its buyer's until it is first transferred. */
-export const belongsTo = (ticket, user) =>
-  ticket.holderEmail === user.email ||
-  (ticket.buyerId === user.id && ticket.formerCodeHashes.length === 0);
-
-/** The tickets that `belongsTo` this user. Each half has an index. */
-export function selectTicketsOf(db, user) {
-  const held = db
-    .selectFrom('tickets')
-    .select('id')
-    .where('holderEmail', '=', user.email);
-  const bought = db
-    .selectFrom('registrations')
-    .innerJoin('tickets', 'tickets.registrationId', 'registrations.id')
-    .select('tickets.id')
-    .where('buyerId', '=', user.id)
-    .where(sql`cast(${sql.ref('formerCodeHashes')} as text)`, '=', '[]');
-  return selectTickets(db).where('tickets.id', 'in', held.unionAll(bought));
-}
 
 /** The handouts that count towards a ticket's limits, as in rules/fold.js. */
 const standingHandouts = db =>

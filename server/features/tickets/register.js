@@ -9,7 +9,8 @@ import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
 import { Refusal, malformed, notFound } from '../../platform/errors.js';
 import { findEvent, partsOf, requireVisible } from '../events/queries.js';
 import { newTicket } from './newTicket.js';
-import { belongsTo, selectTickets } from './queries.js';
+import { belongsTo } from './owners.js';
+import { selectTickets } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
 import { loadOwnViews, ownView, transferredView } from './views.js';
 

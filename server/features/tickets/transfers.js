@@ -7,7 +7,8 @@ import { forbidden, notFound } from '../../platform/errors.js';
 import { partsOf } from '../events/queries.js';
 import { changeTicket } from './change.js';
 import { freshCode, heldBy } from './newTicket.js';
-import { belongsTo, offersOn } from './queries.js';
+import { belongsTo } from './owners.js';
+import { offersOn } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
 import { checkAnswers } from './register.js';
 

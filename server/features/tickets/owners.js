@@ -1,0 +1,52 @@
+// Whose a ticket is: the one rule, for rows at hand and in SQL.
+import { sql } from 'kysely';
+import { pluck } from '../../platform/database/rows.js';
+import { findUsers } from '../accounts/users.js';
+import { selectTickets } from './queries.js';
+
+/** A ticket is its holder's, and its buyer's until it is first transferred. */
+export const belongsTo = (ticket, user) =>
+  ticket.holderEmail === user.email ||
+  (ticket.buyerId === user.id && ticket.formerCodeHashes.length === 0);
+
+const neverTransferred = sql`cast(tickets."formerCodeHashes" as text) = '[]'`;
+
+/** The tickets that `belongsTo` this user. Each half has an index. */
+export function selectTicketsOf(db, user) {
+  const held = db
+    .selectFrom('tickets')
+    .select('id')
+    .where('holderEmail', '=', user.email);
+  const bought = db
+    .selectFrom('registrations')
+    .innerJoin('tickets', 'tickets.registrationId', 'registrations.id')
+    .select('tickets.id')
+    .where('buyerId', '=', user.id)
+    .where(neverTransferred);
+  return selectTickets(db).where('tickets.id', 'in', held.unionAll(bought));
+}
+
+// `limit 1` keeps each look-up on its index for one user, and `|| ''` keeps it
+// off the index of all the event's tickets.
+const holdsTicket = sql`(select 1 from tickets
+  where tickets."holderEmail" = users.email
+  and tickets."eventId" || '' = events.id
+  and tickets.status != 'cancelled' limit 1) is not null`;
+const boughtTicket = sql`(select 1 from registrations
+  join tickets on tickets."registrationId" = registrations.id
+  where registrations."buyerId" = users.id
+  and registrations."eventId" = events.id
+  and ${neverTransferred}
+  and tickets.status != 'cancelled' limit 1) is not null`;
+
+/** In a query of `users` and `events`: a standing ticket `belongsTo` the user. */
+export const ownsTicket = sql`(${holdsTicket} or ${boughtTicket})`;
+
+/** The accounts that any of these tickets `belongsTo`. */
+export async function ownersOf(db, tickets) {
+  const users = await findUsers(db, {
+    ids: pluck(tickets, 'buyerId'),
+    emails: pluck(tickets, 'holderEmail'),
+  });
+  return users.filter(user => tickets.some(ticket => belongsTo(ticket, user)));
+}
