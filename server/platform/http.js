@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { sql } from 'kysely';
+import { idParams } from '../../rules/fields.js';
 import { Refusal, answerError, answerUnreadable, notFound } from './errors.js';
 import { readInput } from './input.js';
 
@@ -12,6 +13,11 @@ export const WRONG_TOKENS_PER_MINUTE = 600;
 
 /** Route options for the few routes that need no session. */
 export const PUBLIC = { config: { public: true } };
+
+/** Route options for a path with an `:id`; `rest` is more of the schema. */
+export const aboutOne = (summary, rest) => ({
+  schema: { summary, params: idParams, ...rest },
+});
 
 /** Fastify's options for the limits that hold before any route is found. */
 export const HTTP_OPTIONS = {

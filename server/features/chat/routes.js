@@ -5,8 +5,9 @@ import {
   muteSchema,
   readSchema,
 } from '../../../rules/chat.js';
-import { idParams, pageQuery } from '../../../rules/fields.js';
+import { pageQuery } from '../../../rules/fields.js';
 import { forbidden } from '../../platform/errors.js';
+import { aboutOne } from '../../platform/http.js';
 import { requireMember } from './access.js';
 import {
   joinGroup,
@@ -19,10 +20,6 @@ import { pageOfMessages } from './messages.js';
 import { serveChat } from './socket.js';
 import { groupView, listGroups, listMembers } from './views.js';
 
-const about = (summary, rest) => ({
-  schema: { summary, params: idParams, ...rest },
-});
-
 export function addChatRoutes(app, services) {
   const { db } = services;
   serveChat(services);
@@ -34,13 +31,13 @@ export function addChatRoutes(app, services) {
 
   app.post(
     '/events/:id/group',
-    about("Join an event's group"),
+    aboutOne("Join an event's group"),
     entering(joinGroup),
   );
 
   app.post(
     '/events/:id/thread',
-    about("Open my direct thread with an event's organizer"),
+    aboutOne("Open my direct thread with an event's organizer"),
     entering(openThread),
   );
 
@@ -57,7 +54,7 @@ export function addChatRoutes(app, services) {
 
   app.get(
     '/groups/:id',
-    about('Read a group or a direct thread'),
+    aboutOne('Read a group or a direct thread'),
     async ({ user, params }) => {
       await requireMember(db, params.id, user.id);
       return groupView(db, user.id, params.id);
@@ -66,7 +63,7 @@ export function addChatRoutes(app, services) {
 
   app.get(
     '/groups/:id/messages',
-    about("List a group's messages, after or before a sequence number", {
+    aboutOne("List a group's messages, after or before a sequence number", {
       querystring: messagesQuery,
     }),
     async ({ user, params, query }) => {
@@ -77,7 +74,7 @@ export function addChatRoutes(app, services) {
 
   app.put(
     '/groups/:id/read',
-    about('Mark messages as read, up to a sequence number', {
+    aboutOne('Mark messages as read, up to a sequence number', {
       body: readSchema,
     }),
     async ({ user, params, body }, reply) => {
@@ -88,7 +85,7 @@ export function addChatRoutes(app, services) {
 
   app.delete(
     '/groups/:id/membership',
-    about('Leave a group or a direct thread'),
+    aboutOne('Leave a group or a direct thread'),
     async ({ user, params }, reply) => {
       await leaveGroup(services, user.id, params.id);
       return reply.code(204).send();
@@ -97,7 +94,7 @@ export function addChatRoutes(app, services) {
 
   app.get(
     '/groups/:id/members',
-    about("List a group's members", { querystring: membersQuery }),
+    aboutOne("List a group's members", { querystring: membersQuery }),
     async ({ user, params, query }) => {
       const { organizerId } = await requireMember(db, params.id, user.id);
       if (query.muted !== undefined && organizerId !== user.id) {
@@ -109,7 +106,7 @@ export function addChatRoutes(app, services) {
 
   app.put(
     '/groups/:id/members/:userId',
-    about('Mute or unmute a member', {
+    aboutOne('Mute or unmute a member', {
       params: memberParams,
       body: muteSchema,
     }),

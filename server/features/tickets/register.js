@@ -1,4 +1,3 @@
-import { check } from '../../../rules/fields.js';
 import {
   answersSchema,
   placesLeft,
@@ -8,25 +7,12 @@ import { insertMany, updateMany } from '../../platform/database/dialect.js';
 import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
 import { Refusal, malformed, notFound } from '../../platform/errors.js';
 import { findEvent, partsOf, requireVisible } from '../events/queries.js';
+import { checkAnswers } from './answers.js';
 import { newTicket } from './newTicket.js';
 import { belongsTo } from './owners.js';
 import { selectTickets } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
 import { loadOwnViews, ownView, transferredView } from './views.js';
-
-/** Answers cast by `schema`, or a refusal that names each field under `path`. */
-export function checkAnswers(schema, answersByPath) {
-  const problems = {};
-  const values = answersByPath.map(([path, answers]) => {
-    const { value, fields = {} } = check(schema, answers ?? {});
-    for (const [questionId, problem] of Object.entries(fields)) {
-      problems[`${path}.${questionId}`] = problem;
-    }
-    return value;
-  });
-  if (Object.keys(problems).length > 0) throw malformed(problems);
-  return values;
-}
 
 async function loadSale({ trx, eventId }, requests) {
   const event = await findEvent(trx, eventId);

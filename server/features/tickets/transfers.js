@@ -5,12 +5,12 @@ import { insertMany, updateMany } from '../../platform/database/dialect.js';
 import { findRow } from '../../platform/database/rows.js';
 import { forbidden, notFound } from '../../platform/errors.js';
 import { partsOf } from '../events/queries.js';
+import { checkAnswers } from './answers.js';
 import { changeTicket } from './change.js';
 import { freshCode, heldBy } from './newTicket.js';
 import { belongsTo } from './owners.js';
 import { offersOn } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
-import { checkAnswers } from './register.js';
 
 /** A transfer shows to its two ends, and to whoever has the ticket on offer. */
 export const concerns = (user, transfer, ticket) =>

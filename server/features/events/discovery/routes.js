@@ -3,7 +3,8 @@ import {
   newsSchema,
   pinsQuery,
 } from '../../../../rules/discovery.js';
-import { idParams, pageQuery } from '../../../../rules/fields.js';
+import { pageQuery } from '../../../../rules/fields.js';
+import { aboutOne } from '../../../platform/http.js';
 import { findVisibleEvent } from '../queries.js';
 import { directionsTo } from './directions.js';
 import {
@@ -17,10 +18,6 @@ import { listNews, postNews } from './news.js';
 import { listPins } from './pins.js';
 
 const NEWS_PER_HOUR = 60;
-
-const ofEvent = (summary, rest) => ({
-  schema: { summary, params: idParams, ...rest },
-});
 
 export function addDiscoveryRoutes(app, services) {
   const { db } = services;
@@ -55,7 +52,7 @@ export function addDiscoveryRoutes(app, services) {
 
   app.get(
     '/events/:id/favorite',
-    ofEvent('Tell whether an event is among my favorites'),
+    aboutOne('Tell whether an event is among my favorites'),
     async ({ user, params }) => ({
       favorite: await isFavorite(db, user.id, params.id),
     }),
@@ -63,7 +60,7 @@ export function addDiscoveryRoutes(app, services) {
 
   app.put(
     '/events/:id/favorite',
-    ofEvent('Add an event to my favorites'),
+    aboutOne('Add an event to my favorites'),
     async ({ user, params }) => {
       await addFavorite(db, user.id, params.id);
       return { favorite: true };
@@ -72,7 +69,7 @@ export function addDiscoveryRoutes(app, services) {
 
   app.delete(
     '/events/:id/favorite',
-    ofEvent('Take an event out of my favorites'),
+    aboutOne('Take an event out of my favorites'),
     async ({ user, params }) => {
       await removeFavorite(db, user.id, params.id);
       return { favorite: false };
@@ -81,7 +78,7 @@ export function addDiscoveryRoutes(app, services) {
 
   app.get(
     '/events/:id/directions',
-    ofEvent("Get links that open the venue in a device's maps app"),
+    aboutOne("Get links that open the venue in a device's maps app"),
     async ({ user, params }) => ({
       links: directionsTo(await findVisibleEvent(db, params.id, user.id)),
     }),
@@ -89,7 +86,7 @@ export function addDiscoveryRoutes(app, services) {
 
   app.get(
     '/events/:id/news',
-    ofEvent("List an event's news, newest first", { querystring: pageQuery }),
+    aboutOne("List an event's news, newest first", { querystring: pageQuery }),
     ({ user, params, query }) => listNews(db, user.id, params.id, query),
   );
 
@@ -97,7 +94,7 @@ export function addDiscoveryRoutes(app, services) {
     '/events/:id/news',
     {
       config: { rateLimit: { max: NEWS_PER_HOUR, timeWindow: '1 hour' } },
-      ...ofEvent('Post news, and tell the ticket holders', {
+      ...aboutOne('Post news, and tell the ticket holders', {
         body: newsSchema,
       }),
     },
