@@ -19,7 +19,7 @@ export const forbidden = message => new Refusal(403, 'forbidden', message);
 
 export const conflict = (word, message) => new Refusal(409, word, message);
 
-export const describeFields = fields =>
+const describeFields = fields =>
   Object.entries(fields)
     .slice(0, 10)
     .map(([path, problem]) => `${path}: ${describeProblem(problem)}`)
@@ -28,6 +28,15 @@ export const describeFields = fields =>
 /** `fields` is `{ [path]: { problem, limit? } }`, as `check` gives it. */
 export const malformed = fields =>
   new Refusal(400, 'malformed', describeFields(fields), fields);
+
+/** A 409 that names the fields at fault, with the first one's word. */
+export const fieldConflict = fields =>
+  new Refusal(
+    409,
+    Object.values(fields)[0].problem,
+    describeFields(fields),
+    fields,
+  );
 
 const OUTAGE_MESSAGES = {
   unavailable: 'The server cannot reach its database. Try again shortly.',

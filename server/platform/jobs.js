@@ -1,3 +1,10 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+const BREATH_MS = 4;
+
+/** Lets waiting requests, such as a door's, go between two slices. */
+export const breathe = () => pause(BREATH_MS);
+
 /** Timed work. With several processes, one of them takes each turn. */
 export function createJobs({ db, log }) {
   const jobs = new Map();

@@ -1,14 +1,7 @@
-import {
-  setImmediate as nextTurn,
-  setTimeout as pause,
-} from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { ownersOf } from '../features/tickets/owners.js';
 
 export const TICKETS_PER_SLICE = 100;
-const BREATH_MS = 4;
-
-/** Lets waiting requests, such as a door's, go between two slices. */
-export const breathe = () => pause(BREATH_MS);
 
 /**
  * The `users` who have a standing ticket among the next few past the version

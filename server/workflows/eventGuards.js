@@ -1,9 +1,9 @@
 // What an edit may not do once tickets are out. These run inside the edit's
 // commit, so no sale or handout can slip in between the check and the save.
 import { sumOf } from '../../rules/events.js';
-import { fieldConflict } from '../features/events/parts.js';
 import { isAnyOf } from '../platform/database/dialect.js';
 import { keyedBy } from '../platform/database/rows.js';
+import { fieldConflict } from '../platform/errors.js';
 
 const anyTicket = (trx, eventId) =>
   trx

@@ -2,12 +2,13 @@
 // Progress is stored after each slice. A slice that is done again, after a
 // crash or by a second process, tells nobody twice.
 import { findEvent } from '../features/events/queries.js';
+import { startOf } from '../features/events/startOf.js';
 import { wordedBy } from '../features/notifications/notify.js';
-import { startOf } from '../features/tickets/notices.js';
 import { insertNew } from '../platform/database/dialect.js';
 import { findRow } from '../platform/database/rows.js';
+import { breathe } from '../platform/jobs.js';
 import { translate } from '../platform/texts.js';
-import { breathe, nextSlice } from './audience.js';
+import { nextSlice } from './audience.js';
 import { dueReminders } from './reminders.js';
 
 export const FAN_OUT_JOB = 'fan-outs';

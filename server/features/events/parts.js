@@ -1,5 +1,5 @@
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { Refusal, describeFields } from '../../platform/errors.js';
+import { fieldConflict } from '../../platform/errors.js';
 import { partsOf } from './queries.js';
 
 /** An event's lists, with the columns that an organizer sets. */
@@ -20,15 +20,6 @@ const LISTS = {
     columns: ['title', 'startsAt', 'endsAt', 'room'],
   },
 };
-
-/** A 409 that names the fields at fault, with the first one's word. */
-export const fieldConflict = fields =>
-  new Refusal(
-    409,
-    Object.values(fields)[0].problem,
-    describeFields(fields),
-    fields,
-  );
 
 export const toColumns = (source, columns) =>
   Object.fromEntries(

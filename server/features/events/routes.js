@@ -4,14 +4,13 @@ import {
   newEventSchema,
   placesQuery,
 } from '../../../rules/events.js';
-import { forbidden } from '../../platform/errors.js';
+import { fieldConflict, forbidden } from '../../platform/errors.js';
 import { loadGazetteer } from '../../platform/places/gazetteer.js';
 import { withCountryNames } from '../../platform/places/areas.js';
 import { nearestPlace, suggestPlaces } from '../../platform/places/places.js';
 import { requireOwnUpload } from '../../platform/uploads/store.js';
 import { composeEvent } from './compose.js';
 import { listMyEvents } from './mine.js';
-import { fieldConflict } from './parts.js';
 import { insertEvent, readEvent } from './store.js';
 import { eventView } from './views.js';
 

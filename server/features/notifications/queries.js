@@ -1,7 +1,7 @@
 import { fetchPage } from '../../platform/database/paging.js';
 
 /** The bell shows "99+" from here on, so counting stops. */
-export const MAX_UNREAD_COUNTED = 100;
+const MAX_UNREAD_COUNTED = 100;
 
 /** Notifications as their user sees them. */
 export const selectNotifications = db =>

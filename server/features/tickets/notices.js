@@ -1,23 +1,8 @@
 // Who is told what about a ticket. All of it is stored in the ticket's commit.
-import { LRUCache } from 'lru-cache';
 import { OFFER_HOURS } from '../../../rules/tickets.js';
 import { translate } from '../../platform/texts.js';
+import { startOf } from '../events/startOf.js';
 import { announce, notify, wordedBy } from '../notifications/notify.js';
-
-// Making a format costs more than the rest of a registration.
-const timeFormats = new LRUCache({
-  max: 200,
-  memoMethod(key) {
-    const [locale, timeZone] = key.split(' ');
-    const style = { dateStyle: 'full', timeStyle: 'short', timeZone };
-    return new Intl.DateTimeFormat(locale, style);
-  },
-});
-
-export const startOf = (event, locale) =>
-  timeFormats
-    .memo(`${locale} ${event.timezone}`)
-    .format(new Date(event.startAt));
 
 function oncePerLocale(wording) {
   const worded = {};

@@ -1,6 +1,6 @@
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
-import { breathe } from '../audience.js';
+import { breathe } from '../../platform/jobs.js';
 
 /** Few enough that a door waiting behind one step does not notice. */
 export const ROWS_PER_STEP = 250;
