@@ -7,7 +7,7 @@ const { env } = process;
 const HISTORIES = Number(env.HISTORIES ?? 200);
 const SEED = Number(env.SEED ?? 1);
 const WORKERS = Number(env.WORKERS ?? 4);
-const PROGRESS_EVERY = 1000;
+const PROGRESS_EVERY = 100;
 
 // Worker n plays its share from seed SEED + n, and a failure names that seed.
 const startWorker = n =>
