@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
+import { useTick } from '../../hooks/useTick';
 import { useVisitActions } from '../../hooks/useVisitActions';
 import { isGood } from '../../utils/visit';
 import { Button, Icon } from '../common';
@@ -61,6 +62,7 @@ export default function TicketCard({ eventId, checkIn }) {
   const { door, status, visit, mode } = checkIn;
   const { card, busy } = visit;
   const actions = useVisitActions({ door, eventId, visit });
+  useTick();
   const good = isGood(card);
   // At full height, a growing history cannot move the checklist under a thumb.
   const isTall = good && card.items.length > 0 && checkIn.paused;
