@@ -21,7 +21,7 @@ export default function Sheet({ title, onClose, children }) {
           style={{ paddingTop: insets.top + 24 }}
         >
           <View
-            className="w-full max-w-2xl shrink self-center rounded-t-3xl bg-page"
+            className="w-full max-w-2xl shrink self-center rounded-t-3xl border border-b-0 border-line bg-page"
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
