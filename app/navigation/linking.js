@@ -1,4 +1,5 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import {
   NAMELESS_ROUTES,
@@ -14,7 +15,7 @@ const pathsOf = routes =>
   Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 export const linking = {
-  prefixes: ['foyer://'],
+  prefixes: [createURL('')],
   config: {
     initialRouteName: 'Tabs',
     screens: {

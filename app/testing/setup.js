@@ -28,6 +28,15 @@ for (const kind of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
     () => ({}),
   );
 }
+jest.mock('expo-constants', () => {
+  const real = jest.requireActual('expo-constants');
+  const expoConfig = require('../app.json').expo;
+  return {
+    ...real,
+    __esModule: true,
+    default: { ...real.default, expoConfig, executionEnvironment: 'bare' },
+  };
+});
 jest.mock('expo-sqlite', () => require('./expoSqlite.cjs'));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
