@@ -33,14 +33,18 @@ export function useSession() {
 export function useRestoredSession() {
   const { end } = useSession();
   const userId = useUser()?.id;
+  const [hadUser] = useState(Boolean(userId));
   const [isRestored, setRestored] = useState(false);
   const [serverUrl] = useServerUrl();
   useEffect(() => pointApiAt(serverUrl), [serverUrl]);
   useEffect(() => {
+    // An iPhone's keychain keeps a token after the app and its user are gone.
     readToken()
-      .then(token => (token ? setApiSession({ token, onExpired: end }) : end()))
+      .then(token =>
+        token && hadUser ? setApiSession({ token, onExpired: end }) : end(),
+      )
       .finally(() => setRestored(true));
-  }, [end]);
+  }, [end, hadUser]);
   useEffect(
     () => (isRestored && userId ? connectSocket() : undefined),
     [isRestored, userId],

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { readToken } from '../services/tokenStore';
+import { readToken, writeToken } from '../services/tokenStore';
 import {
   codeFor,
   newUser,
@@ -160,4 +160,11 @@ test('Facebook with no address asks for one, and for its code', async () => {
   expect(
     await screen.findByText(`You are signed in as ${email}.`),
   ).toBeVisible();
+});
+
+test('a token that outlived a removed app is erased', async () => {
+  await renderApp();
+  await writeToken((await newUser()).token);
+  await restartApp();
+  expect(await readToken()).toBeNull();
 });
