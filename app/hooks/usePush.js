@@ -4,7 +4,7 @@ import { useSelector, useStore } from 'react-redux';
 import { selectTickets } from '../redux/ticketsSlice';
 import { pushGateway } from '../services/pushGateway';
 import { queryClient } from '../services/queryClient';
-import { onSocket } from '../services/socket';
+import { onSocketTypes } from '../services/socket';
 import * as tray from '../services/tray';
 import { hidePushToast, toastPush } from '../utils/toast';
 import { useOpenNotification } from './useOpenNotification';
@@ -41,15 +41,18 @@ function usePermissionPrompt(routeName) {
 }
 
 function useCatchingUp() {
-  useEffect(() => {
-    const stops = [
-      // A failure is mended when the socket next opens.
-      onSocket('open', () => pushGateway.register().catch(() => {})),
-      onSocket('open', refreshNotifications),
-      onSocket('notifications.missed', refreshNotifications),
-    ];
-    return () => stops.forEach(stop => stop());
-  }, []);
+  useEffect(
+    () =>
+      onSocketTypes({
+        open() {
+          // A failure is mended when the socket next opens.
+          pushGateway.register().catch(() => {});
+          refreshNotifications();
+        },
+        'notifications.missed': refreshNotifications,
+      }),
+    [],
+  );
 }
 
 /** While signed in: shows each push, and opens the one that is tapped. */
