@@ -54,6 +54,7 @@ jest.mock('expo-network', () => ({
 jest.mock('expo-camera', () => {
   const permission = jest.fn(async () => ({ granted: false }));
   return {
+    ...jest.requireActual('expo-camera'),
     Camera: {
       requestCameraPermissionsAsync: permission,
       getCameraPermissionsAsync: permission,
