@@ -94,7 +94,7 @@ test('every field is stored as typed, and survives being opened and saved again'
     'Limit per order': '4',
   });
   await page
-    .getByRole('radio', { name: /^Valencia.* ES$/ })
+    .getByRole('radio', { name: /^Valencia.* Spain$/ })
     .first()
     .click();
   await addRow(null, 'Level 1', { Places: '1,000' }, 'Free');

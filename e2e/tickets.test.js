@@ -94,7 +94,9 @@ test("acceptance check 7: an accepted transfer is on the recipient's list, and t
   await sender.page.getByLabel("Recipient's e-mail").fill(ben.user.email);
   await sender.tap('Send offer');
   await sender.button('Cancel offer').waitFor();
-  await recipient.page.getByText('Ada Okafor offers you a ticket').tap();
+  await recipient.page
+    .getByText('Ada Okafor offers you a ticket', { exact: true })
+    .tap();
   await recipient.page.getByRole('radio', { name: 'M', exact: true }).tap();
   await recipient.tap('Accept ticket');
   const newQr = await qrOn(recipient).screenshot();

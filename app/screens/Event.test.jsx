@@ -47,7 +47,7 @@ test('an attendee reads it all in the zone of the event, and can act on it', asy
     '2 places left',
     'Sold out',
     'Cash at the gate',
-    /paid directly to the organizer/,
+    /pay the organizer directly/,
   ]) {
     expect(screen.getByText(text)).toBeVisible();
   }
