@@ -50,7 +50,9 @@ export function createFollower(ports, parts) {
     // eslint-disable-next-line no-use-before-define -- each calls the other
     if (mustWatchAgain) watch();
     reports.nudge();
-    await polled.save();
+    // The next page downloads while this one is stored.
+    const saved = polled.save();
+    if (!page.more) await saved;
     if (page.more || marks.areMany() || polled !== shelf()) return 0;
     return isPushed ? POLL_WHILE_PUSHED_MS : POLL_MS;
   });
