@@ -13,12 +13,12 @@ import { PATIENCE_MS, launchBrowser, newPhone } from './phone.js';
 
 /** Waits until `read()` gives `expected`. */
 export async function eventually(read, expected) {
-  const end = Date.now() + PATIENCE_MS;
+  const end = performance.now() + PATIENCE_MS;
   for (;;) {
     try {
       return assert.deepEqual(await read(), expected);
     } catch (error) {
-      if (Date.now() > end) throw error;
+      if (performance.now() > end) throw error;
       await sleep(50);
     }
   }
