@@ -44,7 +44,8 @@ export function createCore(ports, eventId, onChange) {
       await Promise.all([core.loaded, leaving?.saved]);
       // An erasure that is still deferred must not be read past.
       await saver.write();
-      await next.load();
+      if (saver.isClearing(keys.head)) await next.ledger.recountOutbox();
+      else await next.load();
     } catch {
       saver.noteFailure(true);
       if (loading === next) core.eraseList();

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { openScene } from '../../e2e/simulation/scene.js';
 import { createList } from './list.js';
+import { createListStore } from './listStore.js';
 
 const crowd = (count, name = 'Guest') =>
   Array.from({ length: count }, (_, at) => `${name} ${at}`);
@@ -93,6 +95,37 @@ test('the store holds no code, and no trace of a former holder', async t => {
   await scene.venue.transfer(ticket);
   await pass(2000);
   assert.doesNotMatch(await everything(), /Müller/);
+});
+
+test('a holder who leaves while their row is being stored leaves no trace', async () => {
+  const stored = new Map();
+  const list = createList();
+  list.updateHead({ event: {} });
+  let shelved = null;
+  function take(id, version, holderName) {
+    const before = list.withId(id)?.row;
+    const row = { id, version, holderName, holderEmail: '', codeHash: id };
+    shelved.noteChange(list.put({ ...row, formerCodeHashes: [] }), before);
+  }
+  async function write(build) {
+    const isFirst = stored.size === 0;
+    for (const [key, value] of build().values) stored.set(key, value);
+    if (isFirst) take('a', 4, 'Rex');
+    return 'written';
+  }
+  shelved = createListStore(
+    { clock: {}, newId: randomUUID },
+    {
+      keys: { head: 'head', chunks: 'chunks/' },
+      serverClock: { save: () => ({}) },
+      saver: { write },
+    },
+    list,
+  );
+  ['a', 'b', 'c'].forEach((id, at) => take(id, at + 1, `Holder ${id}`));
+  await shelved.save();
+  assert.match(JSON.stringify([...stored]), /Rex/);
+  assert.doesNotMatch(JSON.stringify([...stored]), /Holder a/);
 });
 
 test('a code that a restored server never issued leads to no ticket', () => {

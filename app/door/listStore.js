@@ -72,15 +72,11 @@ export function createListStore(ports, parts, list) {
     const emptied = [...chunks].filter(chunk => chunk.records.size === 0);
     const values = emptied.map(chunk => [keys.chunks + chunk.id, null]);
     values.push([keys.head, head]);
-    if (records.length > 0) {
-      values.push([
-        keys.chunks + id,
-        records.map(({ row, key }) => [row, key]),
-      ]);
-    }
+    const pairs = records.map(({ row, key }) => [row, key]);
+    if (pairs.length > 0) values.push([keys.chunks + id, pairs]);
     const clear = isReplacing ? [keys.chunks] : [];
     const guard = [keys.head, headText];
-    return { values, clear, guard, records, head, emptied };
+    return { values, clear, guard, records, pairs, head, emptied };
   }
 
   // What the rival left is older than the list in memory, which replaces it.
@@ -126,6 +122,9 @@ export function createListStore(ports, parts, list) {
     if (write.records.length > 0) {
       const chunk = addChunk(write.head.id, write.records.length);
       write.records.forEach(record => move(record, chunk));
+      // A holder may have left while their row was being written.
+      const hasLeft = ([row]) => !hasSameHolder(row, list.withId(row.id).row);
+      if (write.pairs.some(hasLeft)) evict(chunk);
     }
     compact();
     const hasEmpty = [...chunks].some(chunk => chunk.records.size === 0);

@@ -39,6 +39,7 @@ export function createSaver({ store }, onChange) {
     },
     /** A value of null removes the key. */
     defer: (key, value) => deferred.set(key, { value }),
+    isClearing: prefix => clears.has(prefix),
     deferClear(prefix) {
       for (const key of deferred.keys()) {
         if (key.startsWith(prefix)) deferred.delete(key);

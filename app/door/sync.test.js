@@ -135,6 +135,41 @@ for (const isOpen of [true, false]) {
   });
 }
 
+test('a list that a full store could not erase is not loaded again', async t => {
+  const scene = await oneDoor(t, { hasSocket: false });
+  const { phone, tab, venue, tickets, turn, doorOf } = scene;
+  await venue.cancel(tickets[0]);
+  await turn(phone, 'good');
+  phone.isFull = true;
+  await venue.restore();
+  await turn(phone, 'good');
+  phone.weather = 'offline';
+  tab.leave();
+  tab.enter();
+  assert.equal((await doorOf(tab)).status().loaded, 0);
+
+  phone.isFull = false;
+  await venue.cancel(tickets[1]);
+  await turn(phone, 'good');
+  phone.weather = 'offline';
+  const door = await doorOf(phone.restart());
+  assert.deepEqual(
+    [0, 1].map(at => door.card(door.scan(tickets[at].code)).verdict),
+    ['valid', 'cancelled'],
+  );
+});
+
+test('a full store that has nothing to erase still gives its list', async t => {
+  const { phone, tab, venue, ticket, turn, doorOf } = await oneDoor(t);
+  phone.isFull = true;
+  await venue.cancel(ticket);
+  await turn(phone, 'good');
+  phone.weather = 'offline';
+  tab.leave();
+  tab.enter();
+  assert.equal((await doorOf(tab)).status().loaded, 6);
+});
+
 test('an action that the server chokes on blocks no other', async t => {
   const { phone, door, tickets, checkIn, turn, pass, stored } =
     await oneDoor(t);
