@@ -2,6 +2,7 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { readTicketCode } from '../../rules/ticketCode';
 import { signal } from '../services/signals';
 import { headlineOf, isExpressEntry, owesItems, staysUp } from '../utils/visit';
+import { useStableCallback } from './useStableCallback';
 
 // A headline that is not a verdict sounds like the verdict that it resembles.
 const SOUNDS_LIKE = {
@@ -90,18 +91,21 @@ export function useVisit({ door, mode, blocked }) {
     if (sound) signal(sound);
   }, [visitId, sound]);
 
+  const stableAct = useStableCallback(act);
+  // The headline holds it, and the server's agreeing must not draw the card again.
+  const { serverConfirmed, ...shownCard } = card ?? {};
   return {
     visit: visit && {
       id: visit.id,
       ref: visit.ref,
-      card,
+      card: shownCard,
       headline,
       refusal: visit.refusal,
       busy: Boolean(visit.frozen),
-      act,
+      act: stableAct,
     },
     held,
-    waitingScans: scans.length,
+    waitingScans: held ? scans.length : 0,
     scan,
     open,
     dismiss,

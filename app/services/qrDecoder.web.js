@@ -17,11 +17,10 @@ export function prepareDecoder() {
   worker.postMessage({ decoderUrl: Asset.fromModule(decoderFile).uri });
 }
 
-async function decode(source, isStill) {
-  const bitmap = await createImageBitmap(source);
+function decode(image, isStill) {
   prepareDecoder();
   const { port1: answers, port2: reply } = new MessageChannel();
-  worker.postMessage({ bitmap, isStill, reply }, [bitmap, reply]);
+  worker.postMessage({ image, isStill, reply }, [image, reply]);
   return new Promise((resolve, reject) => {
     const settle = ({ texts, failure }) => {
       waiting.delete(settle);
@@ -35,6 +34,9 @@ async function decode(source, isStill) {
 }
 
 /** The texts of the QR codes that a video shows now. */
-export const decodeFrame = video => decode(video, false);
+export const decodeFrame = async video =>
+  // Unlike a bitmap, it reaches the worker with no copy made on this thread.
+  decode(new VideoFrame(video), false);
 
-export const decodePicture = blob => decode(blob, true);
+export const decodePicture = async blob =>
+  decode(await createImageBitmap(blob), true);

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sameProps } from '../../utils/sameProps';
 import { Banner, IconButton } from '../common';
 import StatusStrip from './StatusStrip';
 
-export default function DoorHeader({ door, status, eventId }) {
+function DoorHeader({ door, status, eventId }) {
   const { t } = useTranslation('door');
   const navigation = useNavigation();
   const { event, headcount, role, storeFailed } = status;
@@ -54,3 +56,5 @@ export default function DoorHeader({ door, status, eventId }) {
     </View>
   );
 }
+
+export default memo(DoorHeader, sameProps);

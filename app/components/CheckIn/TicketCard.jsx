@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import { useTick } from '../../hooks/useTick';
 import { useVisitActions } from '../../hooks/useVisitActions';
 import { isGood } from '../../utils/visit';
+import { sameProps } from '../../utils/sameProps';
 import { Button, Icon } from '../common';
 import CardButtons from './CardButtons';
 import Checklist from './Checklist';
@@ -57,7 +59,7 @@ function DoorAnswer({ label, value }) {
   );
 }
 
-export default function TicketCard({ eventId, checkIn }) {
+function TicketCard({ eventId, checkIn }) {
   const { t } = useTranslation('door');
   const { door, status, visit, mode } = checkIn;
   const { card, busy } = visit;
@@ -140,3 +142,5 @@ export default function TicketCard({ eventId, checkIn }) {
     </Tray>
   );
 }
+
+export default memo(TicketCard, sameProps);
