@@ -1,7 +1,7 @@
 import { test } from 'node:test';
 import { doorTests, staffAt } from './support/door.js';
 
-const newDoor = doorTests();
+const newDoor = await doorTests();
 
 test('two tabs of one browser share an outbox, and a closed one loses nothing', async t => {
   const door = await newDoor(t);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { doorTests, eventually } from './support/door.js';
 import { overPlainHttp } from './support/phone.js';
 
-const newDoor = doorTests();
+const newDoor = await doorTests();
 
 async function doorWithTickets(t) {
   const door = await newDoor(t);

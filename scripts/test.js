@@ -49,7 +49,10 @@ const stages = {
     ]);
     rmSync(output, { recursive: true });
   },
-  e2e: () => nodeTests(['e2e'], { flags: ['--test-concurrency=1'] }),
+  e2e: () =>
+    nodeTests(['e2e'], {
+      flags: ['--test-concurrency=1', '--test-timeout=900000'],
+    }),
 };
 
 const failed = [];

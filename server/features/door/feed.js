@@ -88,9 +88,11 @@ export function feedDoors({ db, bus, sockets, log }) {
     const cursor = await headCursor(eventId);
     if (!feeds.has(eventId))
       feeds.set(eventId, { eventId, cursor, clients: new Set() });
-    feeds.get(eventId).clients.add(client);
+    const { clients } = feeds.get(eventId);
+    const isNew = !clients.has(client);
+    clients.add(client);
     client.send({ type: 'door.watching', eventId });
-    client.onClose(() => leave(client, eventId));
+    if (isNew) client.onClose(() => leave(client, eventId));
   });
   sockets.on('door.leave', aboutEvent, (client, { eventId }) =>
     leave(client, eventId),

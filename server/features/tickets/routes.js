@@ -12,6 +12,9 @@ import { createRegister } from './register.js';
 import { addTransferRoutes } from './transferRoutes.js';
 import { loadOwnViews } from './views.js';
 
+// Each order mails addresses that its buyer typed. A box office stays below it.
+const ORDERS_PER_HOUR = 2000;
+
 export function addTicketRoutes(app, services) {
   const { db } = services;
   const notices = createNotices(services);
@@ -24,6 +27,7 @@ export function addTicketRoutes(app, services) {
         summary: 'Register for an event; the same id gives the same tickets',
         body: registrationSchema,
       },
+      config: { rateLimit: { max: ORDERS_PER_HOUR, timeWindow: '1 hour' } },
     },
     async ({ user, body }, reply) => {
       const answer = await register(user, body);

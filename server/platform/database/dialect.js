@@ -13,12 +13,6 @@ export const isAnyOf = (db, column, values) =>
     ? sql`${sql.ref(column)} = any(${values})`
     : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
 
-/** The text under `key` in a `json` column. */
-export const jsonText = (db, column, key) =>
-  isPostgres(db)
-    ? sql`${sql.ref(column)} ->> ${key}::text`
-    : sql`${sql.ref(column)} ->> ${`$.${JSON.stringify(key)}`}`;
-
 /** Empties SQLite's log, which holds rows as they were. PostgreSQL vacuums. */
 export async function purgeOldVersions(db) {
   if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);

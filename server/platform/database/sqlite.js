@@ -3,6 +3,8 @@ import { SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 const CACHE_KIB = 64 * 1024;
+// More saves writes of the same page, but makes the pause for them longer.
+const PAGES_PER_CHECKPOINT = 4000;
 const DECODERS = { boolean: Boolean, json: JSON.parse };
 
 const encode = value => (typeof value === 'boolean' ? Number(value) : value);
@@ -34,7 +36,12 @@ function prepare(database, sql) {
 
 export function sqliteDialect(file) {
   const database = new Database(file);
+  // A check-in rewrites a few scattered rows, and each costs a whole page.
+  database.pragma('page_size = 2048');
   database.pragma('journal_mode = WAL');
+  database.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
+  // Otherwise each statement on many rows writes its undo log to a file.
+  database.pragma('temp_store = MEMORY');
   // A reopened WAL file falls back to NORMAL, which can lose answered writes.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
