@@ -36,7 +36,7 @@ function decode(image, isStill) {
 /** The texts of the QR codes that a video shows now. */
 export const decodeFrame = async video =>
   // Unlike a bitmap, it reaches the worker with no copy made on this thread.
-  decode(new VideoFrame(video), false);
+  decode(new window.VideoFrame(video), false);
 
 export const decodePicture = async blob =>
   decode(await createImageBitmap(blob), true);
