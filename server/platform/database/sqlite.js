@@ -2,9 +2,10 @@ import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-const CACHE_KIB = 64 * 1024;
+// Each commit walks the whole cache, so a larger one slows the door.
+const CACHE_KIB = 8 * 1024;
 // More saves writes of the same page, but makes the pause for them longer.
-const PAGES_PER_CHECKPOINT = 4000;
+const PAGES_PER_CHECKPOINT = 2000;
 const DECODERS = { boolean: Boolean, json: JSON.parse };
 
 const encode = value => (typeof value === 'boolean' ? Number(value) : value);
