@@ -71,7 +71,9 @@ test('signing out ends that session and its sockets on every process', async t =
   // Only PostgreSQL serves several processes.
   const servers = [server];
   if (server.env.DATABASE_URL) {
-    servers.push(await openServer({ ...server.env, PORT: await freePort() }));
+    servers.push(
+      await openServer({ ...server.env, PORT: String(await freePort()) }),
+    );
     t.after(servers[1].close);
   }
   const phone = await server.newUser();
