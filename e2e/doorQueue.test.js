@@ -20,6 +20,7 @@ test('a queue of valid, unknown, valid: all three are settled', async t => {
   await phone.tap('Admit and verify later');
   await phone.reads('Admitted, not verified');
   await phone.checkIn(ben);
+  await phone.takeAway();
   await phone.camera.show(unknown);
   await phone.reads('Already admitted');
   assert.equal(await phone.button('Admit and verify later').count(), 0);
