@@ -130,6 +130,12 @@ export function createDesk({ user, clock, newId }, parts) {
     return given.confirmed ? given : { ...given, partly: true };
   }
 
+  function confirmUnsettled({ id }) {
+    const { asking, ...entry } = outbox.get(id) ?? {};
+    if (asking) return keepAsDone([entry]);
+    return entry.action ? CONFIRMED : refused('unknown');
+  }
+
   async function undo({ id, kind, codeHash }) {
     const kept = outbox.get(id);
     const undoing = [{ kind: 'undo', codeHash, undoes: id }];
@@ -137,19 +143,14 @@ export function createDesk({ user, clock, newId }, parts) {
       if (kind === 'undo') return refused('malformed');
       return fold(codeHash).state.undone.has(id) ? CONFIRMED : take(undoing);
     }
-    // Its request may have arrived, or may still: the undo waits there for it.
-    const outcome = kind === 'undo' ? CONFIRMED : await take(undoing, false);
-    if (outcome.confirmed && outbox.get(id)?.asking) {
+    if (kind === 'undo') {
       outbox.drop(kept);
       await saver.write();
+      return CONFIRMED;
     }
-    return outcome;
-  }
-
-  function confirmUnsettled({ id }) {
-    const { asking, ...entry } = outbox.get(id) ?? {};
-    if (asking) return keepAsDone([entry]);
-    return entry.action ? CONFIRMED : refused('unknown');
+    // The server may have taken it, so it stays in the log beside its undo.
+    const outcome = await take(undoing, false);
+    return outcome.confirmed ? confirmUnsettled({ id }) : outcome;
   }
 
   function admitUnverified(ref) {

@@ -168,6 +168,25 @@ for (const [choice, verdict] of [
   });
 }
 
+test('an action undone after a crash reaches the log, even if its request never did', async t => {
+  const { a, ref, until, pass, doorOf, stored } = await twoDoors(t);
+  a.phone.intercept = sent =>
+    sent?.actions ? { status: 503, body: {} } : undefined;
+  a.phone.weather = 'slow';
+  a.door.checkIn(ref);
+  await pass(500);
+  const door = await doorOf(a.phone.restart());
+  await pass(10_000);
+  Object.assign(a.phone, { intercept: null, weather: 'good' });
+  await until(door.undo(door.status().unsettled[0]));
+  await pass(30_000);
+  const log = (await stored()).map(({ kind, undone }) => [kind, undone]);
+  assert.deepEqual(log.sort(), [
+    ['checkin', true],
+    ['undo', false],
+  ]);
+});
+
 test('an unlisted code is admitted offline once, and judged later', async t => {
   const {
     a: { door, phone },
