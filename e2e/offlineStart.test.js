@@ -126,9 +126,12 @@ test('a new version waits until the only tab starts, and a waiting check-in outl
   assert.equal(await page.evaluate(() => window.isSamePage), true);
 
   link.cut();
-  await page.reload({ waitUntil: 'commit' });
-  await phone.sees('1 waiting');
-  assert.equal(await runsNewVersion(), true);
+  // A start gives the takeover three seconds, then leaves it to the next start.
+  await eventually(async () => {
+    await page.reload({ waitUntil: 'commit' });
+    await phone.sees('1 waiting');
+    return runsNewVersion();
+  }, true);
   assert.deepEqual(await storedActions(), []);
 
   link.meddle(() => {});
