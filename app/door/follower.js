@@ -43,7 +43,10 @@ export function createFollower(ports, parts) {
     mustWatchAgain ||= parts.isRemoved();
     const page = await link.call(
       sent => network.codes(eventId, { cursor, marks: sent }),
-      answer => polled.takePage(answer, position).then(() => answer),
+      answer =>
+        polled
+          .takePage(answer, position, { isPolled: true })
+          .then(() => answer),
       { checksMarks: true },
     );
     parts.onAdmitted();

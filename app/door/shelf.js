@@ -41,17 +41,23 @@ export function createShelf(ports, parts) {
      * Takes a page of the rows above version `from`.
      * @returns {Promise<boolean>} false when it leaves a gap before it
      */
-    async takePage(page, from) {
+    async takePage(page, from, { isPolled = false } = {}) {
       await takeRows(page.tickets);
       const before = list.head;
       if (from > before.position) return false;
+      // A late push says nothing of the rows that have changed since, which a
+      // download under way has yet to reach. Only its own last page ends it.
+      if (isPolled && !page.more && !before.isComplete) {
+        list.updateHead({ isComplete: true, syncedAt: page.serverTime });
+        parts.onChange();
+      }
       if (page.position < before.position) return true;
       const { cursor, position, total, event, levels, promoItems } = page;
       list.updateHead({
         ...{ cursor, position, total, event, levels, promoItems },
         questions: page.questions,
         role: page.role ?? before.role,
-        ...(!page.more && { isComplete: true, syncedAt: page.serverTime }),
+        ...(!page.more && before.isComplete && { syncedAt: page.serverTime }),
       });
       if (rulesOf(before) !== rulesOf(list.head)) await ledger.recountOutbox();
       parts.onChange();
