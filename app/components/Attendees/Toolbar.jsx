@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../../rules/registrations';
-import { Button, Input } from '../common';
+import { Button, SearchInput } from '../common';
 import ExportSheet from './ExportSheet';
 import FilterSheet from './FilterSheet';
 
@@ -13,14 +13,8 @@ export default function Toolbar({ event, list }) {
   const count = list.filterCount;
   return (
     <View className="gap-2 px-3 pt-3">
-      <Input
-        hideLabel
+      <SearchInput
         label={t('attendees.search')}
-        placeholder={t('attendees.search')}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
         value={list.search}
         onChangeText={list.setSearch}

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readTicketCode } from '../../../rules/ticketCode';
-import { Banner, Empty, Input } from '../common';
+import { Banner, Empty, SearchInput } from '../common';
 import Panel from './Panel';
 import TicketRow from './TicketRow';
 
@@ -21,15 +21,9 @@ export default function SearchPanel({ checkIn }) {
     <Panel
       onClose={closePanel}
       top={
-        <Input
-          hideLabel
+        <SearchInput
           autoFocus
           label={t('search.label')}
-          placeholder={t('search.label')}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="search"
           maxLength={LONGEST_SEARCH}
           value={text}
           // A keyboard-type scanner types here while the field has the focus.

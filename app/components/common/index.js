@@ -36,6 +36,7 @@ export { default as Pending } from './Pending';
 export { default as Picture } from './Picture';
 export { default as Row } from './Row';
 export { default as Screen } from './Screen';
+export { default as SearchInput } from './SearchInput';
 export { default as Section } from './Section';
 export { default as Share } from './Share';
 export { default as Sheet } from './Sheet';
