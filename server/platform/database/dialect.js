@@ -1,5 +1,6 @@
 // The SQL that differs between SQLite and PostgreSQL. Sets travel as one
 // parameter, so a statement's text is the same for any number of rows.
+import { setTimeout as pause } from 'node:timers/promises';
 import { PostgresAdapter, sql } from 'kysely';
 
 export const isPostgres = db =>
@@ -8,14 +9,23 @@ export const isPostgres = db =>
 /** A text column that compares byte by byte on both databases. */
 export const textType = db => (isPostgres(db) ? sql`text collate "C"` : 'text');
 
+/** Ends a `createTable` whose rows are short and found by their primary key. */
+export const storedByKey = db => (isPostgres(db) ? sql`` : sql`without rowid`);
+
 export const isAnyOf = (db, column, values) =>
   isPostgres(db)
     ? sql`${sql.ref(column)} = any(${values})`
-    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+    : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
 
 /** Empties SQLite's log, which holds rows as they were. PostgreSQL vacuums. */
 export async function purgeOldVersions(db) {
-  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (isPostgres(db)) return;
+  const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  // This is the answer while a checkpoint runs in the background.
+  if (rows[0].busy && rows[0].log === -1) {
+    await pause(50);
+    await purgeOldVersions(db);
+  }
 }
 
 const quoted = name => `"${name}"`;

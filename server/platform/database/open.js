@@ -59,7 +59,7 @@ async function openPostgres(connectionString, log) {
 }
 
 async function openSqlite(file, log) {
-  const db = new Kysely({ dialect: sqliteDialect(file) });
+  const db = new Kysely({ dialect: sqliteDialect(file, log) });
   await migrate(db);
   return { db, bus: createLocalBus(log) };
 }

@@ -1,16 +1,18 @@
 import Database from 'better-sqlite3';
-import { SqliteDialect } from 'kysely';
+import { SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { PAGES_PER_CHECKPOINT, createCheckpoints } from './checkpoints.js';
 
 // Each commit walks the whole cache, so a larger one slows the door.
 const CACHE_KIB = 8 * 1024;
-// More saves writes of the same page, but makes the pause for them longer.
-const PAGES_PER_CHECKPOINT = 2000;
 const DECODERS = { boolean: Boolean, json: JSON.parse };
 
-const encode = value => (typeof value === 'boolean' ? Number(value) : value);
+function encode(value) {
+  if (typeof value === 'boolean') return Number(value);
+  return Array.isArray(value) ? JSON.stringify(value) : value;
+}
 
-/** A statement that takes and gives booleans and JSON as PostgreSQL does. */
+/** A statement that takes and gives booleans, lists and JSON as PostgreSQL does. */
 function prepare(database, sql) {
   // Taking the write lock up front lets a second process wait for its turn.
   const statement = database.prepare(sql === 'begin' ? 'begin immediate' : sql);
@@ -35,12 +37,31 @@ function prepare(database, sql) {
   };
 }
 
-export function sqliteDialect(file) {
+class Driver extends SqliteDriver {
+  #checkpoints;
+
+  constructor(checkpoints, database) {
+    super({ database });
+    this.#checkpoints = checkpoints;
+  }
+
+  async commitTransaction(connection) {
+    await super.commitTransaction(connection);
+    this.#checkpoints.afterCommit();
+  }
+
+  destroy() {
+    return this.#checkpoints.closeDatabase();
+  }
+}
+
+export function sqliteDialect(file, log) {
   const database = new Database(file);
   // A check-in rewrites a few scattered rows, and each costs a whole page.
   database.pragma('page_size = 2048');
   database.pragma('journal_mode = WAL');
-  database.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
+  // A bound on the log, should the checkpoints in the background fall behind.
+  database.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT * 4}`);
   // Otherwise each statement on many rows writes its undo log to a file.
   database.pragma('temp_store = MEMORY');
   // A reopened WAL file falls back to NORMAL, which can lose answered writes.
@@ -54,13 +75,14 @@ export function sqliteDialect(file) {
     max: 500,
     memoMethod: sql => prepare(database, sql),
   });
-  return new SqliteDialect({
-    database: {
+  const checkpoints = createCheckpoints(database, log);
+  const dialect = new SqliteDialect();
+  dialect.createDriver = () =>
+    new Driver(checkpoints, {
       prepare: sql => statements.memo(sql),
-      close: () => database.close(),
       get inTransaction() {
         return database.inTransaction;
       },
-    },
-  });
+    });
+  return dialect;
 }

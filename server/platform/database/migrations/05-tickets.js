@@ -1,4 +1,5 @@
 import { createIndex, createTable } from '../columns.js';
+import { storedByKey } from '../dialect.js';
 
 export async function up(db) {
   await createTable(db, 'registrations', {
@@ -10,7 +11,9 @@ export async function up(db) {
     paymentStatus: 'text',
     status: 'text',
     createdAt: 'text',
-  }).execute();
+  })
+    .modifyEnd(storedByKey(db))
+    .execute();
   await createIndex(db, 'registrations', 'buyerId', 'eventId').execute();
 
   // Every check-in rewrites a ticket, so each index here slows the door.
@@ -42,13 +45,17 @@ export async function up(db) {
   await createTable(db, 'ticketCodes', {
     codeHash: 'text key',
     ticketId: 'text',
-  }).execute();
+  })
+    .modifyEnd(storedByKey(db))
+    .execute();
 
   await createTable(db, 'ticketCounters', {
     eventId: 'text key',
     version: 'integer',
     total: 'integer',
-  }).execute();
+  })
+    .modifyEnd(storedByKey(db))
+    .execute();
 
   await createTable(db, 'ticketCommits', {
     eventId: 'text',
@@ -56,6 +63,7 @@ export async function up(db) {
     token: 'text',
   })
     .addPrimaryKeyConstraint('ticketCommits_key', ['eventId', 'version'])
+    .modifyEnd(storedByKey(db))
     .execute();
 
   await createTable(db, 'transfers', {
