@@ -75,10 +75,11 @@ export const wholeNumber = (min, max) => number().integer().min(min).max(max);
 /** An ISO 8601 time in UTC, so that stored times sort as text; else null. */
 export function utcTime(value) {
   if (typeof value !== 'string' || !ISO_TIME.test(value)) return null;
+  const utc = new Date(value).toJSON();
+  if (utc === value) return utc;
   // Date itself reads 30 February as a day in March.
   const isDay =
     new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
-  const utc = new Date(value).toJSON();
   // An offset can carry the year out of four digits.
   return isDay && ISO_TIME.test(utc) ? utc : null;
 }

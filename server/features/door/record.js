@@ -55,14 +55,14 @@ async function applyRequests(commit, requests) {
   }
   const admitted = requests.filter(request => !faultOf(request));
 
-  const wellFormed = admitted.flatMap(({ checked }) =>
-    checked.flatMap(({ value }) => value ?? []),
-  );
+  // Checked here, not on arrival, so that a burst of backlogs delays no scan.
+  const checked = admitted.map(({ actions }) => actions.map(checkAction));
+  const wellFormed = checked.flat().flatMap(({ value }) => value ?? []);
   const ledger = await openLedger(commit, setup, wellFormed);
   const entries = new Map(
-    admitted.map(request => [
+    admitted.map((request, at) => [
       request,
-      request.checked.map(({ value, fields }) =>
+      checked[at].map(({ value, fields }) =>
         value
           ? ledger.enter(value, request, roles.get(request.user.id))
           : { refusal: 'malformed', fields },
@@ -89,7 +89,6 @@ export async function recordActions(
   user,
   { eventId, deviceId, actions, marks = [] },
 ) {
-  const checked = actions.map(checkAction);
   const receivedAt = new Date().toISOString();
   const request = {
     eventId,
@@ -98,13 +97,12 @@ export async function recordActions(
     receivedAt,
     marks,
     actions,
-    checked,
   };
   const answer = await writer.share(eventId, applyRequests, request, {
     urgent:
       actions.length <= MAX_URGENT_ACTIONS &&
-      checked.some(({ value }) => value?.live),
+      actions.some(action => action?.live),
     weight: Math.max(1, actions.length),
   });
-  return { ...answer, serverTime: new Date().toISOString() };
+  return { serverTime: new Date().toISOString(), ...answer };
 }

@@ -96,17 +96,18 @@ export async function addDoorRoutes(app, services) {
       },
     },
     async ({ user, body: { eventId, deviceId, ...handout } }, reply) => {
-      const actions = [{ ...handout, kind: 'handout', live: true }];
+      const actions = [{ kind: 'handout', live: true, ...handout }];
       const {
         results: [result],
-        ...stamps
+        mark,
+        serverTime,
       } = await recordActions(services, user, { eventId, deviceId, actions });
       if (result.fields) throw malformed(result.fields);
       if (result.outcome === 'refused') {
         throw new Refusal(422, result.reason, HANDOUT_REFUSALS[result.reason]);
       }
       reply.code(201);
-      return { ...result, ...stamps };
+      return { mark, serverTime, ...result };
     },
   );
 

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { limitsByLevel } from '../../../rules/fold.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { notFound } from '../../platform/errors.js';
 import { partsOf } from '../events/queries.js';
 
@@ -11,8 +12,8 @@ const pick =
 // Every edit of an event gives it a later `updatedAt`, which is in the key.
 const partsByEdit = new LRUCache({ max: 500 });
 
-async function readEvent(db, eventId) {
-  const event = await db
+const eventsWithId = prepared((db, eventId) =>
+  db
     .selectFrom('events')
     .select([
       'id',
@@ -24,8 +25,11 @@ async function readEvent(db, eventId) {
       'timezone',
       'updatedAt',
     ])
-    .where('id', '=', eventId)
-    .executeTakeFirst();
+    .where('id', '=', eventId),
+);
+
+async function readEvent(db, eventId) {
+  const [event] = await eventsWithId(db, eventId);
   if (!event) throw notFound('event');
   return event;
 }

@@ -1,10 +1,19 @@
 import { isAnyOf } from '../../platform/database/dialect.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { forbidden, notFound } from '../../platform/errors.js';
 
 /** Publish `{ eventId }` after someone joins or leaves an event's staff. */
 export const STAFF_CHANGED = 'staff.changed';
 
 export const runsDoor = role => role === 'organizer' || role === 'staff';
+
+const staffAmong = prepared((db, eventId, userIds) =>
+  db
+    .selectFrom('staffRoles')
+    .select(['userId', 'status'])
+    .where('eventId', '=', eventId)
+    .where(isAnyOf(db, 'userId', userIds)),
+);
 
 /**
  * A Map from user id to `organizer`, `staff` or `removed`. A role's `userId` is
@@ -14,13 +23,7 @@ export async function rolesAt(db, event, userIds) {
   const roles = new Map([[event.organizerId, 'organizer']]);
   const others = userIds.filter(userId => !roles.has(userId));
   if (others.length === 0) return roles;
-  const rows = await db
-    .selectFrom('staffRoles')
-    .select(['userId', 'status'])
-    .where('eventId', '=', event.id)
-    .where(isAnyOf(db, 'userId', others))
-    .execute();
-  for (const { userId, status } of rows) {
+  for (const { userId, status } of await staffAmong(db, event.id, others)) {
     roles.set(userId, status === 'active' ? 'staff' : 'removed');
   }
   return roles;

@@ -41,7 +41,7 @@ async function viewsOf(db, event, rows) {
         given: given[id] ?? 0,
         owed: stillOwed({ given }, limits, id),
       }));
-    return { ...view, registeredAt: row.createdAt, items };
+    return { registeredAt: row.createdAt, items, ...view };
   });
 }
 

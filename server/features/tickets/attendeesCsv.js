@@ -35,8 +35,8 @@ export async function* csvPages(db, event, pages) {
     const staff = await lookUp(db, 'users', staffIds);
     yield attendees.map(attendee =>
       lineOf(event, {
-        ...attendee,
         checkedInByName: staff.get(attendee.checkedInBy)?.displayName,
+        ...attendee,
       }),
     );
   }

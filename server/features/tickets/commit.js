@@ -1,21 +1,33 @@
 import { nanoid } from 'nanoid';
 import { insertMany, updateMany } from '../../platform/database/dialect.js';
+import { prepared } from '../../platform/database/prepared.js';
 
 // On PostgreSQL this holds the event's other writers until the commit.
-const lockCounter = (trx, eventId) =>
+const lockCounter = prepared((trx, eventId) =>
   trx
     .insertInto('ticketCounters')
     .values({ eventId, version: 0, total: 0 })
     .onConflict(taken => taken.column('eventId').doUpdateSet({ eventId }))
-    .returning(['version', 'total'])
-    .executeTakeFirstOrThrow();
+    .returning(['version', 'total']),
+);
+
+const setCounter = prepared((trx, eventId, version, total) =>
+  trx
+    .updateTable('ticketCounters')
+    .set({ version, total })
+    .where('eventId', '=', eventId),
+);
+
+const noteCommit = prepared((trx, eventId, version, token) =>
+  trx.insertInto('ticketCommits').values({ eventId, version, token }),
+);
 
 /**
  * Opens the only way to write an event's tickets. Each row written takes the
  * event's next version, so a reader who follows versions misses no change.
  */
 export async function openCommit(trx, eventId) {
-  const start = await lockCounter(trx, eventId);
+  const [start] = await lockCounter(trx, eventId);
   let { version, total } = start;
   // Tells this commit from one that takes the same version after a restore.
   const token = nanoid(10);
@@ -55,15 +67,8 @@ export async function openCommit(trx, eventId) {
     },
     async end() {
       if (!commit.mark()) return;
-      await trx
-        .updateTable('ticketCounters')
-        .set({ version, total })
-        .where('eventId', '=', eventId)
-        .execute();
-      await trx
-        .insertInto('ticketCommits')
-        .values({ eventId, ...commit.mark() })
-        .execute();
+      await setCounter(trx, eventId, version, total);
+      await noteCommit(trx, eventId, version, token);
     },
   };
   return commit;

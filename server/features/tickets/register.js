@@ -64,7 +64,7 @@ function takeOrder(sale, { id, buyer, levelId, attendees }) {
     }),
   );
   const { paymentStatus } = registration;
-  const tickets = rows.map(row => ({ ...row, paymentStatus }));
+  const tickets = rows.map(row => ({ paymentStatus, ...row }));
   return { buyer, event, level, registration, rows, tickets };
 }
 
@@ -129,7 +129,7 @@ export function createRegister({ db, writer }, notices) {
   }
 
   return async (buyer, body) => {
-    const outcome = await submit({ ...body, buyer });
+    const outcome = await submit({ buyer, ...body });
     const { repeats, registration, tickets, event, level } = outcome;
     if (repeats) return answerAgain(db, repeats, buyer);
     return {

@@ -30,22 +30,21 @@ export const transferView = transfer => ({
   expiresAt: offerExpiry(transfer),
 });
 
-const ticketIds = ({ id, registrationId, eventId, levelId }) => ({
+/** All that a buyer learns of a ticket that has gone to someone else. */
+export const transferredView = ({ id, registrationId, eventId, levelId }) => ({
   id,
   registrationId,
   eventId,
   levelId,
-});
-
-/** All that a buyer learns of a ticket that has gone to someone else. */
-export const transferredView = ticket => ({
-  ...ticketIds(ticket),
   transferred: true,
 });
 
 /** The organizer's view, which holds no code. */
 export const attendeeView = (ticket, { event, level }) => ({
-  ...ticketIds(ticket),
+  id: ticket.id,
+  registrationId: ticket.registrationId,
+  eventId: ticket.eventId,
+  levelId: ticket.levelId,
   levelName: level.name,
   holderUserId: ticket.holderUserId,
   holderName: ticket.holderName,
@@ -59,8 +58,8 @@ export const attendeeView = (ticket, { event, level }) => ({
 
 /** The view of someone whom the ticket `belongsTo`. */
 export const ownView = (ticket, { event, level, offer, itemsGiven }) => ({
-  ...attendeeView(ticket, { event, level }),
   code: ticket.code,
+  ...attendeeView(ticket, { event, level }),
   priceText: level.priceText,
   event: eventSummary(event),
   transfer: offer ? transferView(offer) : null,

@@ -11,6 +11,17 @@ const MAX_COMMIT_WEIGHT = 500;
 export const MAX_WAITING_WEIGHT = 200_000;
 // Urgent work goes first, but leaves every few commits to the rest.
 const URGENT_STREAK = 4;
+const MAX_GATHERING_MS = 8;
+
+// A commit costs as much as ten requests, so it waits while more keep coming.
+async function gather({ waiting }) {
+  const until = performance.now() + MAX_GATHERING_MS;
+  let before;
+  do {
+    before = waiting.length;
+    await nextTurn();
+  } while (waiting.length > before && performance.now() < until);
+}
 
 function takeBatch(lane) {
   const urgent = lane.waiting.find(job => job.urgent);
@@ -72,8 +83,7 @@ export function createTicketWriter({ db, bus, log }) {
 
   async function drain(eventId, lane) {
     while (lane.waiting.length > 0) {
-      // Lets the requests that have already arrived join this commit.
-      await nextTurn();
+      await gather(lane);
       await settle(eventId, takeBatch(lane));
     }
     lanes.delete(eventId);

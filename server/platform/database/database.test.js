@@ -5,6 +5,7 @@ import { freshEnv, openServer } from '../../testing/server.js';
 import { createTable } from './columns.js';
 import { insertMany, isAnyOf, isPostgres, updateMany } from './dialect.js';
 import { fetchPage } from './paging.js';
+import { prepared } from './prepared.js';
 
 const env = await freshEnv();
 await (await openServer(env)).close();
@@ -61,4 +62,17 @@ test('many rows are updated at once, and no others', async () => {
     rows.map(row => row.note),
     ['007', null],
   );
+});
+
+test('a prepared query takes new values each time, beside its fixed ones', async () => {
+  const find = prepared((within, ids, on) =>
+    within
+      .selectFrom('samples')
+      .select('id')
+      .where(isAnyOf(within, 'id', ids))
+      .where('id', '!=', 'B')
+      .where('on', '=', on),
+  );
+  assert.deepEqual(await find(db, ['B', 'a', 'c'], false), [{ id: 'c' }]);
+  assert.deepEqual(await find(db, ['a'], true), [{ id: 'a' }]);
 });
