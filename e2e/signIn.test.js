@@ -59,11 +59,11 @@ test("an invitation's link survives signing in and naming", async t => {
 
 test('a 401 returns to Sign-in, and signing in again works', async t => {
   const ada = await server.newUser();
-  const page = await newPhone(t, browser, { as: ada });
-  await page.goto(`${server.url}/app/profile`);
-  await button(page, 'Sign out').waitFor();
   await ada.post('/auth/sign-out');
-  await page.reload();
+  const page = await newPhone(t, browser, { as: ada });
+  const refused = page.waitForResponse(response => response.status() === 401);
+  await page.goto(server.url);
+  await refused;
   await page.getByLabel('E-mail').waitFor();
   assert.equal(
     await page.evaluate(() => localStorage.getItem('foyer.token')),
