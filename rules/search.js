@@ -1,8 +1,12 @@
 import anyAscii from 'any-ascii';
 
+const BEYOND_ASCII = /[\u0080-\uffff]+/g;
+
 /** The words of a text in lower-case ASCII, whatever its script or accents. */
 export const searchWords = text =>
-  anyAscii(text.normalize('NFC'))
+  text
+    .normalize('NFC')
+    .replace(BEYOND_ASCII, anyAscii)
     .toLowerCase()
     .replace(/['`]/g, '')
     .match(/[a-z0-9]+/g) ?? [];
