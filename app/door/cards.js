@@ -11,6 +11,7 @@ const newestFirst = (a, b) => (a.action.at < b.action.at ? 1 : -1);
 /** What the screen reads. Nothing here changes anything. */
 export function createCards(ports, { outbox, link, lookups, busy, ...parts }) {
   const list = () => parts.view().list;
+  const isCounting = () => parts.view().isCounting();
   const fold = codeHash => parts.view().ledger.fold(codeHash);
   const itemWithId = id => list().head.promoItems.find(item => item.id === id);
   const isHere = action =>
@@ -24,7 +25,7 @@ export function createCards(ports, { outbox, link, lookups, busy, ...parts }) {
     if (codeHash === NOT_A_TICKET) return 'unknown';
     const { verdict } = lookups.of(codeHash);
     if (verdict === 'other_event' || verdict === 'unknown') return verdict;
-    return isComplete ? 'unknown' : 'unchecked';
+    return isComplete && !parts.view().isDamaged() ? 'unknown' : 'unchecked';
   }
 
   function entryOf(action, { row, state } = fold(action.codeHash)) {
@@ -121,7 +122,8 @@ export function createCards(ports, { outbox, link, lookups, busy, ...parts }) {
   return {
     card,
     entryOf,
-    recent,
-    search: text => searchRecords(list().records, text).map(summaryOf),
+    recent: () => (isCounting() ? [] : recent()),
+    search: text =>
+      isCounting() ? [] : searchRecords(list().keyIndex, text).map(summaryOf),
   };
 }

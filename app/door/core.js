@@ -37,6 +37,11 @@ export function createCore(ports, eventId, onChange) {
     leaving = { shelf: last, saved };
   }
 
+  function dropUnreadable(unreadable) {
+    saver.noteFailure(true);
+    if (unreadable === (loading ?? shelf)) core.eraseList();
+  }
+
   async function loadList() {
     const next = createShelf(ports, core);
     loading = next;
@@ -44,15 +49,14 @@ export function createCore(ports, eventId, onChange) {
       await Promise.all([core.loaded, leaving?.saved]);
       // An erasure that is still deferred must not be read past.
       await saver.write();
-      if (saver.isClearing(keys.head)) await next.ledger.recountOutbox();
-      else await next.load();
+      if (!saver.isClearing(keys.head)) await next.load();
     } catch {
-      saver.noteFailure(true);
-      if (loading === next) core.eraseList();
+      dropUnreadable(next);
     }
     if (loading !== next) return;
     loading = null;
     shelve(next);
+    next.count().catch(() => dropUnreadable(next));
     follower ??= createFollower(ports, core);
   }
 

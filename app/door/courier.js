@@ -1,6 +1,7 @@
 import { createRepeater } from './repeater.js';
 
-const MAX_BATCH = 200;
+// Taking in a batch's answer holds the thread, and a scan may be waiting.
+const MAX_BATCH = 100;
 // These may be the fault of one action in the batch.
 const BATCH_FAULTS = [400, 413, 422, 500];
 const TURNED_AWAY = [401, 403, 404];

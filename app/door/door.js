@@ -6,7 +6,13 @@ import { readValue } from './reading.js';
 
 export const CLOSED_STATUS = {
   ...{ role: null, event: null, levels: [], promoItems: [], questions: [] },
-  ...{ ready: false, online: true, removed: false, storeFailed: false },
+  ...{
+    ready: false,
+    counting: false,
+    online: true,
+    removed: false,
+    storeFailed: false,
+  },
   ...{ listComplete: false, loaded: 0, total: 0, syncedAt: null },
   ...{ waiting: 0, flagged: 0, unsettled: [] },
   headcount: { checkedIn: 0, tickets: 0 },
@@ -69,6 +75,7 @@ export function createDoor(ports, eventId) {
     return {
       ...{ role, event, levels, promoItems, questions, syncedAt },
       ready: Boolean(core.shelf()),
+      counting: view().isCounting(),
       online: core.link.isOnline,
       removed: core.isRemoved(),
       listComplete: head.isComplete,
@@ -107,7 +114,8 @@ export function createDoor(ports, eventId) {
       return codeHash;
     },
     refOf: ticketId =>
-      view().list.withId(ticketId)?.row.codeHash ?? NOT_A_TICKET,
+      view().list.records.find(({ row }) => row.id === ticketId)?.row
+        .codeHash ?? NOT_A_TICKET,
     markFlagsSeen() {
       if (door.status().flagged === 0) return;
       seenFlags = new Set([...seenFlags, ...flagIds()]);

@@ -5,7 +5,7 @@ import { inSlices } from './reading.js';
 const FOLD_FLAGS = ['duplicate', 'over_limit'];
 
 /** A list joined with the outbox: each ticket's state, headcount and flags. */
-export function createLedger({ clock }, outbox, list) {
+export function createLedger({ clock }, outbox, list, unread) {
   /** By code hash, the flagged actions of each ticket acted on here. */
   const flagged = new Map();
 
@@ -55,6 +55,8 @@ export function createLedger({ clock }, outbox, list) {
   }
 
   function recount(codeHash) {
+    // The whole outbox is counted once the last chunk is unpacked.
+    if (!unread.isEmpty()) return;
     const { record, row, entries, state } = fold(codeHash);
     if (record) tally(record, state.checkin);
     flagged.delete(codeHash);
@@ -73,8 +75,8 @@ export function createLedger({ clock }, outbox, list) {
     /** A ticket that this phone never touched needs no fold: its row says. */
     noteRow(record) {
       const { row } = record;
+      tally(record, row.status === 'checked_in');
       if (!outbox.has(row.codeHash) && !row.formerCodeHashes.some(outbox.has)) {
-        tally(record, row.status === 'checked_in');
         return;
       }
       const held = row.actions.filter(({ id }) => outbox.isWaiting(id));

@@ -1,5 +1,6 @@
 import { limitsByLevel } from '../../rules/fold.js';
 import { searchKey } from '../../rules/search.js';
+import { createKeyIndex } from './keyIndex.js';
 
 export const NO_HEAD = {
   cursor: null,
@@ -18,13 +19,13 @@ export const hasSameHolder = (a, b) =>
   a.holderName === b.holderName && a.holderEmail === b.holderEmail;
 
 /**
- * An event's tickets in memory. A record is a `row` with its search `key`, the
- * stored `chunk` that holds it, the chunks with older `traces` of it, and its
- * `tally` in the headcount.
+ * An event's tickets in memory. A record is a `row` with its search `key`, its
+ * `place` in `records`, the stored `chunk` that holds it, the chunks with older
+ * `traces` of it, and its `tally` in the headcount. `fetch(handle)` puts the
+ * stored rows that are not here yet and have that code hash or registration id.
  */
-export function createList() {
+export function createList(fetch = () => {}) {
   const records = [];
-  const byId = new Map();
   const byHash = new Map();
   const byOrder = new Map();
   let limits = new Map();
@@ -32,12 +33,24 @@ export function createList() {
   const list = {
     head: NO_HEAD,
     records,
+    keyIndex: createKeyIndex(records),
     headcount: { checkedIn: 0, tickets: 0 },
-    withId: id => byId.get(id),
-    withHash: codeHash => byHash.get(codeHash),
+    /** The record of this row's ticket. An order has only a few to look through. */
+    recordOf({ id, registrationId }) {
+      let record = byOrder.get(registrationId);
+      while (record && record.row.id !== id) record = record.previousInOrder;
+      return record;
+    },
+    withHash(codeHash) {
+      if (!byHash.has(codeHash)) fetch(codeHash);
+      // Every copy of a row has the same registration, whatever its code.
+      fetch(byHash.get(codeHash)?.row.registrationId);
+      return byHash.get(codeHash);
+    },
     limitsOf: row => limits.get(row?.levelId) ?? {},
 
     inOrder(registrationId) {
+      fetch(registrationId);
       const mates = [];
       let mate = byOrder.get(registrationId);
       for (; mate; mate = mate.previousInOrder) mates.unshift(mate);
@@ -51,7 +64,7 @@ export function createList() {
 
     /** Gives the row's record, or null when the copy held is as new. */
     put(row, storedKey) {
-      let record = byId.get(row.id);
+      let record = list.recordOf(row);
       if (record && record.row.version >= row.version) return null;
       const key =
         storedKey ??
@@ -65,19 +78,23 @@ export function createList() {
         }
         record.row.formerCodeHashes.forEach(former => byHash.delete(former));
         record.row = row;
-        record.key = key;
+        if (key !== record.key) {
+          record.key = key;
+          list.keyIndex.noteKey(record.place);
+        }
       } else {
         const previousInOrder = byOrder.get(row.registrationId);
         record = {
           row,
           key,
+          place: records.length,
           previousInOrder,
           chunk: null,
           traces: null,
           tally: null,
         };
         records.push(record);
-        byId.set(row.id, record);
+        list.keyIndex.noteKey(record.place);
         byOrder.set(row.registrationId, record);
       }
       byHash.set(row.codeHash, record);

@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { openScene } from '../../e2e/simulation/scene.js';
+import { keyMatches } from '../../rules/search.js';
+import { unpackChunk } from './chunk.js';
 import { createList } from './list.js';
 import { createListStore } from './listStore.js';
+import { createUnread } from './unread.js';
 
 const crowd = (count, name = 'Guest') =>
   Array.from({ length: count }, (_, at) => `${name} ${at}`);
@@ -46,6 +50,35 @@ test('names that hold what was typed come before those that sound like it', asyn
   assert.equal(names.length, 50);
 });
 
+test('the index finds the keys that hold every word, as holders change', () => {
+  const word = fc.string({
+    unit: fc.constantFrom(...'abc'),
+    minLength: 1,
+    maxLength: 3,
+  });
+  const words = fc.array(word, { minLength: 1, maxLength: 3 });
+  const puts = fc.array(fc.tuple(fc.nat(700), words), { minLength: 900 });
+  const finds = (changes, sought) => {
+    const list = createList();
+    changes.forEach(([id, names], version) => {
+      const row = { id, version, codeHash: id, formerCodeHashes: [] };
+      list.put({ ...row, holderName: names.join(' '), holderEmail: '' });
+      if (version % 100 > 0) return;
+      const found = [];
+      let record = list.keyIndex.find(sought, 0);
+      for (; record; record = list.keyIndex.find(sought, record.place + 1)) {
+        found.push(record.key);
+      }
+      const keys = list.records.map(({ key }) => key);
+      assert.deepEqual(
+        found,
+        keys.filter(key => keyMatches(key, sought)),
+      );
+    });
+  };
+  fc.assert(fc.property(puts, words, finds), { seed: 1, numRuns: 20 });
+});
+
 test('a card has the door’s answers and the rest of the order', async t => {
   const { openDoor, ticket, tickets } = await openScene(t);
   const { door } = await openDoor();
@@ -65,7 +98,7 @@ test('the stored list stays small as every ticket changes, a few rows at a time'
   const rowsIn = pairs =>
     pairs
       .filter(([key, text]) => key.startsWith('chunks/') && text)
-      .reduce((sum, [, text]) => sum + JSON.parse(text).length, 0);
+      .reduce((sum, [, text]) => sum + unpackChunk(text).length, 0);
   tab.onWrite = ({ changes }) => {
     written += rowsIn(changes);
   };
@@ -103,7 +136,7 @@ test('a holder who leaves while their row is being stored leaves no trace', asyn
   list.updateHead({ event: {} });
   let shelved = null;
   function take(id, version, holderName) {
-    const before = list.withId(id)?.row;
+    const before = list.recordOf({ id })?.row;
     const row = { id, version, holderName, holderEmail: '', codeHash: id };
     shelved.noteChange(list.put({ ...row, formerCodeHashes: [] }), before);
   }
@@ -121,6 +154,7 @@ test('a holder who leaves while their row is being stored leaves no trace', asyn
       saver: { write },
     },
     list,
+    createUnread(),
   );
   ['a', 'b', 'c'].forEach((id, at) => take(id, at + 1, `Holder ${id}`));
   await shelved.save();

@@ -1,9 +1,12 @@
+import { packChunk } from './chunk.js';
 import { NO_HEAD, hasSameHolder } from './list.js';
-import { readEach, readValue } from './reading.js';
+import { readTexts, readValue } from './reading.js';
 import { createRepeater } from './repeater.js';
 
-const ROWS_PER_CHUNK = 500;
-const CHUNKS_PER_READ = 8;
+// Chromium moves a value of over 64 KB to a file, which is slower to read.
+const ROWS_PER_CHUNK = 250;
+const CHUNKS_PER_WRITE = 4;
+const CHUNKS_PER_READ = 32;
 const SMALL_CHUNK_ROWS = ROWS_PER_CHUNK / 4;
 const MAX_SMALL_CHUNKS = 16;
 const SAVE_DELAY_MS = 500;
@@ -20,7 +23,7 @@ const progressOf = head =>
  * Of two browser tabs, the one that finds the head changed stops writing,
  * until the other has gone.
  */
-export function createListStore(ports, parts, list) {
+export function createListStore(ports, parts, list, unread) {
   const { store, clock, newId } = ports;
   const { keys, saver, serverClock } = parts;
   const chunks = new Set();
@@ -59,11 +62,19 @@ export function createListStore(ports, parts, list) {
     inUse.filter(chunk => chunk.records.size * 2 < chunk.size).forEach(evict);
   }
 
-  function nextWrite() {
+  function nextChunk() {
     const records = [];
     for (const record of unsaved) {
       unsaved.delete(record);
       if (records.push(record) === ROWS_PER_CHUNK) break;
+    }
+    return { id: newId(), records, rows: records.map(({ row }) => row) };
+  }
+
+  function nextWrite() {
+    const added = [];
+    while (unsaved.size > 0 && added.length < CHUNKS_PER_WRITE) {
+      added.push(nextChunk());
     }
     // The stored cursor never runs ahead of the stored rows.
     const progress = unsaved.size === 0 ? progressOf(list.head) : savedProgress;
@@ -72,11 +83,12 @@ export function createListStore(ports, parts, list) {
     const emptied = [...chunks].filter(chunk => chunk.records.size === 0);
     const values = emptied.map(chunk => [keys.chunks + chunk.id, null]);
     values.push([keys.head, head]);
-    const pairs = records.map(({ row, key }) => [row, key]);
-    if (pairs.length > 0) values.push([keys.chunks + id, pairs]);
+    for (const chunk of added) {
+      values.push([keys.chunks + chunk.id, packChunk(chunk.records)]);
+    }
     const clear = isReplacing ? [keys.chunks] : [];
     const guard = [keys.head, headText];
-    return { values, clear, guard, records, pairs, head, emptied };
+    return { values, clear, guard, added, head, emptied };
   }
 
   // What the rival left is older than the list in memory, which replaces it.
@@ -99,6 +111,8 @@ export function createListStore(ports, parts, list) {
   }
 
   async function saveSome() {
+    // Until then a row may have a newer copy, which must not be compacted away.
+    await unread.takeAll();
     if (rival) await watchRival();
     if (rival || !list.head.event) return undefined;
     let write;
@@ -112,19 +126,19 @@ export function createListStore(ports, parts, list) {
       return 0;
     }
     if (outcome === 'failed') {
-      write.records.forEach(record => unsaved.add(record));
+      write.added.forEach(evict);
       throw new Error('The list could not be stored.');
     }
     isReplacing = false;
     headText = JSON.stringify(write.head);
     savedProgress = progressOf(write.head);
     write.emptied.forEach(chunk => chunks.delete(chunk));
-    if (write.records.length > 0) {
-      const chunk = addChunk(write.head.id, write.records.length);
-      write.records.forEach(record => move(record, chunk));
+    for (const { id, records, rows } of write.added) {
+      const chunk = addChunk(id, records.length);
+      records.forEach(record => move(record, chunk));
       // A holder may have left while their row was being written.
-      const hasLeft = ([row]) => !hasSameHolder(row, list.withId(row.id).row);
-      if (write.pairs.some(hasLeft)) evict(chunk);
+      const hasLeft = (row, at) => !hasSameHolder(row, records[at].row);
+      if (rows.some(hasLeft)) evict(chunk);
     }
     compact();
     const hasEmpty = [...chunks].some(chunk => chunk.records.size === 0);
@@ -132,20 +146,19 @@ export function createListStore(ports, parts, list) {
   }
   const saving = createRepeater(ports, saveSome);
 
-  async function readChunks(onRecord) {
-    await readEach(ports, keys.chunks, CHUNKS_PER_READ, (pairs, id) => {
-      const chunk = addChunk(id, pairs.length);
-      for (const pair of pairs) {
-        const record = list.put(pair[0], pair[1]);
-        if (record) {
-          move(record, chunk);
-          onRecord(record);
-        } else leaveTrace(list.withId(pair[0].id), chunk);
-      }
-    });
+  function takeChunk(id, pairs, onRecord) {
+    const chunk = addChunk(id, pairs.length);
+    for (const pair of pairs) {
+      const record = list.put(pair[0], pair[1]);
+      if (record) {
+        move(record, chunk);
+        onRecord(record);
+      } else leaveTrace(list.recordOf(pair[0]), chunk);
+    }
   }
 
   return {
+    /** Reads the chunks, and leaves them in `unread`. */
     async load(onRecord) {
       headText = await store.get(keys.head);
       if (!headText) return;
@@ -153,11 +166,15 @@ export function createListStore(ports, parts, list) {
       serverClock.restore(savedClock);
       list.updateHead(head);
       savedProgress = progressOf(head);
-      await readChunks(onRecord);
+      await readTexts(ports, keys.chunks, CHUNKS_PER_READ, (text, chunkId) =>
+        unread.add(text, pairs => takeChunk(chunkId, pairs, onRecord)),
+      );
       // Another tab moved rows meanwhile. Ids rise with time, so its new chunks
       // were read too, unless it began the list afresh.
       const latest = await readValue(store, keys.head);
-      if (latest?.id !== id && list.records.length < head.total) {
+      if (latest?.id === id) return;
+      await unread.takeAll();
+      if (list.records.length < head.total) {
         list.updateHead({ cursor: null, position: 0, isComplete: false });
       }
     },

@@ -1,3 +1,5 @@
+import { nextTurn } from './reading.js';
+
 export const PATIENCE_MS = 1000;
 const MAX_REMEMBERED = 100;
 
@@ -16,6 +18,8 @@ export function createLookups({ network, clock }, parts) {
       onChange();
     };
     const cancel = clock.after(PATIENCE_MS, giveUp);
+    // The phone's own verdict is drawn first.
+    await nextTurn(clock);
     try {
       await link.call(
         () => network.lookup(eventId, codeHash, []),

@@ -2,20 +2,24 @@ import { createLedger } from './ledger.js';
 import { createList } from './list.js';
 import { createListStore } from './listStore.js';
 import { inSlices } from './reading.js';
+import { createUnread } from './unread.js';
 
 const rulesOf = ({ event, levels, promoItems }) =>
   JSON.stringify([event?.status, levels, promoItems]);
 
 /** One copy of an event's list, with its ledger and its place in the store. */
 export function createShelf(ports, parts) {
-  const list = createList();
-  const ledger = createLedger(ports, parts.outbox, list);
-  const stored = createListStore(ports, parts, list);
+  const unread = createUnread(ports.clock);
+  const list = createList(unread.takeAbout);
+  const ledger = createLedger(ports, parts.outbox, list, unread);
+  const stored = createListStore(ports, parts, list, unread);
   let isClosed = false;
+  let isCounting = false;
 
   function takeRow(row) {
     if (isClosed) return;
-    const rowBefore = list.withId(row.id)?.row;
+    unread.takeAbout(row.registrationId);
+    const rowBefore = list.recordOf(row)?.row;
     const record = list.put(row);
     if (!record) return;
     stored.noteChange(record, rowBefore);
@@ -31,11 +35,21 @@ export function createShelf(ports, parts) {
   return {
     list,
     ledger,
+    isDamaged: unread.isDamaged,
     takeRows,
     save: stored.save,
+    /** While it is, cards are right, but nothing about the whole list is. */
+    isCounting: () => isCounting,
+    /** After this a code can be checked. `count` must follow. */
     async load() {
+      isCounting = true;
       await stored.load(ledger.noteRow);
+    },
+    async count() {
+      await unread.takeAll();
       await ledger.recountOutbox();
+      isCounting = false;
+      parts.onChange();
     },
     /**
      * Takes a page of the rows above version `from`.
@@ -65,6 +79,7 @@ export function createShelf(ports, parts) {
     },
     close() {
       isClosed = true;
+      unread.forget();
       stored.close();
     },
   };

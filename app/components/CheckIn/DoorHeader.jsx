@@ -10,7 +10,7 @@ import StatusStrip from './StatusStrip';
 function DoorHeader({ door, status, eventId }) {
   const { t } = useTranslation('door');
   const navigation = useNavigation();
-  const { event, headcount, role, storeFailed } = status;
+  const { event, counting, headcount, role, storeFailed } = status;
   return (
     <View className="bg-night" style={{ paddingTop: useSafeAreaInsets().top }}>
       <View className="w-full max-w-2xl self-center pb-2">
@@ -31,7 +31,9 @@ function DoorHeader({ door, status, eventId }) {
             </Text>
             {event && (
               <Text className="text-center text-xl font-bold text-snow">
-                {t('status.headcount', headcount)}
+                {counting
+                  ? t('status.counting')
+                  : t('status.headcount', headcount)}
               </Text>
             )}
           </View>

@@ -1,4 +1,4 @@
-import { openDB } from 'idb';
+import { openDB, unwrap } from 'idb';
 import { FORMAT_VERSION, STORE_NAME, endOf } from './format.js';
 
 const TABLE = 'pairs';
@@ -15,7 +15,8 @@ export function openIdbStore(name = STORE_NAME) {
   };
   function open() {
     opening ??= openDB(name, FORMAT_VERSION, {
-      upgrade: db => db.createObjectStore(TABLE),
+      upgrade: (db, formatBefore) =>
+        formatBefore || db.createObjectStore(TABLE),
       terminated: forget,
     });
     opening.catch(forget);
@@ -27,11 +28,12 @@ export function openIdbStore(name = STORE_NAME) {
     if (guard && ((await table.get(guard[0])) ?? null) !== guard[1]) {
       return false;
     }
-    await Promise.all(
-      changes.map(async ([key, text]) =>
-        text === null ? table.delete(key) : table.put(text, key),
-      ),
-    );
+    // One that fails aborts the transaction, so none needs a promise of its own.
+    const bare = unwrap(table);
+    for (const [key, text] of changes) {
+      if (text === null) bare.delete(key);
+      else bare.put(text, key);
+    }
     return true;
   }
 

@@ -19,7 +19,8 @@ export function openSqliteStore(openDatabaseAsync, name = `${STORE_NAME}.db`) {
     if (found.user_version > FORMAT_VERSION) {
       throw new Error('A newer version of the app wrote the door’s store.');
     }
-    await opened.execAsync(SETTINGS + (found.user_version ? '' : SCHEMA));
+    const isCurrent = found.user_version === FORMAT_VERSION;
+    await opened.execAsync(SETTINGS + (isCurrent ? '' : SCHEMA));
     return opened;
   }
 
