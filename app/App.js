@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -11,19 +10,17 @@ import { queryClient } from './services/queryClient';
 
 export default function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <Provider store={store}>
-          <PersistGate persistor={persistor}>
-            <QueryClientProvider client={queryClient}>
-              <ConfirmProvider>
-                <RootNavigator />
-              </ConfirmProvider>
-              <Toasts />
-            </QueryClientProvider>
-          </PersistGate>
-        </Provider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <Provider store={store}>
+        <PersistGate persistor={persistor}>
+          <QueryClientProvider client={queryClient}>
+            <ConfirmProvider>
+              <RootNavigator />
+            </ConfirmProvider>
+            <Toasts />
+          </QueryClientProvider>
+        </PersistGate>
+      </Provider>
+    </SafeAreaProvider>
   );
 }

@@ -7,6 +7,10 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.join(__dirname, '../rules'));
 // The web's QR decoder is bundled, not fetched from a CDN.
 config.resolver.assetExts.push('wasm');
+// A module runs when it is first used, so a door starts without the other screens.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = withNativeWind(config, {
   input: './global.css',

@@ -22,7 +22,7 @@ const HEADER = {
   headerLeft: () => <BackButton />,
 };
 const SIGNED_IN_ROUTES = [
-  { name: 'Tabs', component: Tabs, header: false },
+  { name: 'Tabs', getComponent: () => Tabs, header: false },
   ...STACK_ROUTES,
 ];
 
@@ -64,11 +64,11 @@ export default function RootNavigator() {
         screenOptions={HEADER}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
-        {routesFor(user).map(({ name, component, title, header = true }) => (
+        {routesFor(user).map(({ name, getComponent, title, header = true }) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{ title: title && t(title), headerShown: header }}
           />
         ))}

@@ -40,11 +40,11 @@ export default function Tabs() {
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
       }}
     >
-      {TAB_ROUTES.map(({ name, component, title, icon }) => (
+      {TAB_ROUTES.map(({ name, getComponent, title, icon }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             title: t(title),
             tabBarIcon: tabIcon(icon),

@@ -1,12 +1,12 @@
-// A route is `{ name, path, component, title, header? }`, where `title` is a
-// translation key and `header: false` leaves the header out. A tab has `icon`.
+// A route is `{ name, path, getComponent, title, header? }`, where `title` is
+// a translation key and `header: false` leaves the header out. A tab has `icon`.
 import * as screens from '../screens';
 
 const route = (name, path, title, rest) => ({
   name,
   path,
   title,
-  component: screens[name],
+  getComponent: () => screens[name],
   ...rest,
 });
 const BARE = { header: false };

@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -66,30 +70,32 @@ export default function DrawnSurface({
   });
 
   return (
-    <GestureDetector gesture={gestures}>
-      <View aria-label={label} collapsable={false} style={{ flex: 1 }}>
-        <Animated.View style={[{ flex: 1 }, following]}>
-          <Ground {...{ tilesUrl, camera, width, height }} />
-          {markers.map(marker => {
-            const { right, down } = offsetOf(camera, marker);
-            return (
-              <Pressable
-                key={marker.key}
-                role="button"
-                aria-label={marker.label}
-                onPress={() => onMarkerPress(marker)}
-                className="absolute active:opacity-60"
-                style={{
-                  left: (width - PIN_SIZE) / 2 + right,
-                  top: (height - PIN_SIZE) / 2 + down,
-                }}
-              >
-                <Pin marker={marker} />
-              </Pressable>
-            );
-          })}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gestures}>
+        <View aria-label={label} collapsable={false} style={{ flex: 1 }}>
+          <Animated.View style={[{ flex: 1 }, following]}>
+            <Ground {...{ tilesUrl, camera, width, height }} />
+            {markers.map(marker => {
+              const { right, down } = offsetOf(camera, marker);
+              return (
+                <Pressable
+                  key={marker.key}
+                  role="button"
+                  aria-label={marker.label}
+                  onPress={() => onMarkerPress(marker)}
+                  className="absolute active:opacity-60"
+                  style={{
+                    left: (width - PIN_SIZE) / 2 + right,
+                    top: (height - PIN_SIZE) / 2 + down,
+                  }}
+                >
+                  <Pin marker={marker} />
+                </Pressable>
+              );
+            })}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
