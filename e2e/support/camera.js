@@ -73,25 +73,28 @@ const listenForSounds = context =>
 /** The names of the signals that the page has played since it loaded. */
 export const soundsPlayed = page => page.evaluate(() => window.soundsPlayed);
 
-function installCamera([width, height, framesASecond]) {
+// Frames are handed on by reference: like a real camera, it leaves the page's
+// thread free.
+function installCamera(framesASecond) {
   if (!navigator.mediaDevices) return;
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width,
-    height,
-  });
-  const pen = canvas.getContext('2d');
   let picture;
-  const draw = () => picture && pen.drawImage(picture, 0, 0);
   window.refreshCamera = async () => {
     const png = await fetch(await window.cameraPicture());
-    picture = await createImageBitmap(await png.blob());
+    const bitmap = await createImageBitmap(await png.blob());
+    picture?.close();
+    picture = new window.VideoFrame(bitmap, { timestamp: 0 });
     window.cameraChangedAt = performance.now();
   };
-  let timer;
   navigator.mediaDevices.getUserMedia = async () => {
     await window.refreshCamera();
-    timer ??= setInterval(draw, 1000 / framesASecond);
-    return canvas.captureStream();
+    const track = new window.MediaStreamTrackGenerator({ kind: 'video' });
+    const frames = track.writable.getWriter();
+    const timer = setInterval(() => {
+      if (track.readyState === 'ended') return clearInterval(timer);
+      const timestamp = performance.now() * 1000;
+      return frames.write(new window.VideoFrame(picture, { timestamp }));
+    }, 1000 / framesASecond);
+    return new MediaStream([track]);
   };
 }
 
@@ -115,7 +118,7 @@ export async function attachCamera(context) {
     play(await sharp(png).resize(WIDTH, HEIGHT, { fit: 'contain' }).toBuffer());
   await show();
   await context.exposeFunction('cameraPicture', () => picture);
-  await context.addInitScript(installCamera, [WIDTH, HEIGHT, FRAMES_A_SECOND]);
+  await context.addInitScript(installCamera, FRAMES_A_SECOND);
   await listenForSounds(context);
   return { show, showPicture, hide: () => show() };
 }
