@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { qrPicture } from './support/camera.js';
-import { AMBER, RED, doorTests } from './support/door.js';
+import { AMBER, RED, doorTests, eventually } from './support/door.js';
 
 const newDoor = await doorTests();
 
@@ -194,4 +194,40 @@ test("an invitation's link leads to the door with its list, until the person is 
 
   await door.organizer.delete(`/staff/${role.id}`);
   await phone.sees('You are not on the staff of this event');
+});
+
+test('a finger that came down on one ticket’s button does not act on the next ticket', async t => {
+  const door = await newDoor(t);
+  const [ada] = await door.sell('plain', ['Ada']);
+  const [ben] = await door.sell('plain', ['Ben']);
+  const [cleo] = await door.sell('plain', ['Cleo']);
+  const phone = await door.open();
+  await phone.page.clock.setFixedTime(Date.now());
+  await phone.camera.show(ada.code);
+  await phone.reads('Valid ticket', ada);
+  await phone.button('Check in').hover();
+  await phone.page.mouse.down();
+  await phone.camera.show(ben.code);
+  await phone.reads('Valid ticket', ben);
+  await phone.page.mouse.up();
+
+  await phone.checkIn(cleo);
+  assert.deepEqual(await Promise.all([ada, ben, cleo].map(door.statusOf)), [
+    'valid',
+    'valid',
+    'checked_in',
+  ]);
+});
+
+test('search draws more of its hits as they are scrolled to', async t => {
+  const door = await newDoor(t);
+  const names = Array.from({ length: 40 }, (_, at) => `Guest ${10 + at}`);
+  await door.sell('plain', names);
+  const phone = await door.open();
+  await search(phone, 'guest');
+  const hits = phone.page.getByRole('button', { name: /^Guest/ });
+  await eventually(async () => {
+    await hits.last().scrollIntoViewIfNeeded();
+    return hits.count();
+  }, names.length);
 });

@@ -1,6 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { markPayments } from '../services/attendees';
 import { itemsOwed } from '../utils/visit';
+import { useStableCallback } from './useStableCallback';
+
+const LONGEST_TAP_MS = 1000;
 
 /** Runs the steps in turn, as far as the first refusal. */
 async function inTurn(steps) {
@@ -11,19 +15,8 @@ async function inTurn(steps) {
   return { confirmed: true };
 }
 
-/** What staff can do from a ticket's card. */
-export function useVisitActions({ door, eventId, visit }) {
-  const { ref, card, act } = visit;
+function actionsOn({ door, visit: { ref, card, act }, open, dismiss }) {
   const admit = action => () => act(action, { admits: true });
-  const payment = useMutation({
-    async mutationFn() {
-      await markPayments(eventId, {
-        registrationIds: [card.ticket.registrationId],
-        paymentStatus: 'paid',
-      });
-      await door.sync();
-    },
-  });
   return {
     checkIn: admit(() => door.checkIn(ref)),
     checkInAndGiveAll: admit(() => door.checkInAndGiveAll(ref)),
@@ -40,8 +33,41 @@ export function useVisitActions({ door, eventId, visit }) {
       ),
     checkInMate: mate =>
       act(() => door.checkIn(mate.ref), { subject: mate.ticket.holderName }),
+    next: dismiss,
+    open,
     undo: entry => act(() => door.undo(entry)),
-    markPaid: payment.mutate,
-    isMarkingPaid: payment.isPending,
   };
 }
+
+/**
+ * What staff can do from a ticket's card, as `perform(name, ...details)`. It is
+ * one function for all tickets, so what two cards share is not drawn again.
+ * `noteTouch` is the card's `onStartShouldSetResponderCapture`.
+ */
+export function useVisitActions(checkIn) {
+  const { id } = checkIn.visit;
+  const touch = useRef({ at: 0 });
+  return {
+    noteTouch() {
+      touch.current = { id, at: Date.now() };
+      return false;
+    },
+    perform: useStableCallback((name, ...details) => {
+      // A finger that came down on one ticket's card must not act on the next.
+      const isRecent = Math.abs(Date.now() - touch.current.at) < LONGEST_TAP_MS;
+      if (isRecent && touch.current.id !== id) return;
+      actionsOn(checkIn)[name](...details);
+    }),
+  };
+}
+
+export const useMarkPaid = ({ door, eventId, registrationId }) =>
+  useMutation({
+    async mutationFn() {
+      await markPayments(eventId, {
+        registrationIds: [registrationId],
+        paymentStatus: 'paid',
+      });
+      await door.sync();
+    },
+  });

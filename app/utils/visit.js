@@ -75,3 +75,15 @@ export function staysUp(visit, card, mode) {
     visit.crowded || (mode === 'express' && card.verdict === 'valid'),
   );
 }
+
+/** The names of the card's main action and of its second choice. */
+export function choicesFor(card, mode) {
+  const owes = owesItems(card);
+  if (mode !== 'items' && card.verdict === 'valid') {
+    return owes ? ['checkInAndGiveAll', 'checkIn'] : ['checkIn'];
+  }
+  if (owes) return ['giveAll', 'next'];
+  return mode !== 'items' && card.canAdmitUnverified
+    ? ['next', 'admitUnverified']
+    : ['next'];
+}

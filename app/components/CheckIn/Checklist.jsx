@@ -1,12 +1,14 @@
 import Checkbox from 'expo-checkbox';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { sameProps } from '../../utils/sameProps';
 import { Button } from '../common';
 
 const BOX = { width: 30, height: 30 };
 
-function Item({ item, busy, onGive }) {
+function Item({ item, busy, perform }) {
   const { t } = useTranslation('door');
   const colors = useColors();
   const { name, limit, given, owed } = item;
@@ -20,7 +22,7 @@ function Item({ item, busy, onGive }) {
         disabled={busy}
         // A tick is never taken back by a stray tap: asking for one more gets
         // the refusal that says why, and Undo is in the history.
-        onPress={() => onGive(item, Math.max(owed, 1))}
+        onPress={() => perform('give', item, Math.max(owed, 1))}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-1 pl-3 active:opacity-60"
       >
         {/* The row is the control: on the web the box cannot take a label. */}
@@ -48,14 +50,14 @@ function Item({ item, busy, onGive }) {
           label={t('items.giveOne')}
           aria-label={t('items.giveOneOf', { name })}
           disabled={busy}
-          onPress={() => onGive(item, 1)}
+          onPress={() => perform('give', item, 1)}
         />
       )}
     </View>
   );
 }
 
-export default function Checklist({ items, ...rest }) {
+function Checklist({ items, ...rest }) {
   return (
     <View className="gap-1">
       {items.map(item => (
@@ -64,3 +66,5 @@ export default function Checklist({ items, ...rest }) {
     </View>
   );
 }
+
+export default memo(Checklist, sameProps);

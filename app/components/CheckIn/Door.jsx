@@ -14,6 +14,15 @@ import SearchPanel from './SearchPanel';
 import TicketCard from './TicketCard';
 import Viewfinder, { Camera } from './Viewfinder';
 
+/** Leaves out the figures that change all through a sync and are on no card. */
+function forCard({ status: { role, event, syncedAt }, ...checkIn }) {
+  const isListed = Boolean(checkIn.visit.card.ticket);
+  return {
+    ...checkIn,
+    status: { role, event, ...(!isListed && { syncedAt }) },
+  };
+}
+
 export default function Door({ eventId }) {
   const { t } = useTranslation('door');
   const checkIn = useCheckIn(eventId);
@@ -70,10 +79,12 @@ export default function Door({ eventId }) {
           />
         )}
         {!panel && visit && (
-          <TicketCard key={visit.id} eventId={eventId} checkIn={checkIn} />
+          <TicketCard eventId={eventId} checkIn={forCard(checkIn)} />
         )}
         {panel === 'search' && <SearchPanel checkIn={checkIn} />}
-        {panel === 'recent' && <RecentPanel checkIn={checkIn} />}
+        {panel === 'recent' && (
+          <RecentPanel key={status.counting} checkIn={checkIn} />
+        )}
       </View>
       {interruption && <Interruption checkIn={checkIn} />}
     </View>

@@ -1,13 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../common';
+import { IconButton, Pending } from '../common';
+import ShortList from './ShortList';
 import Tray from './Tray';
 
-const Gap = () => <View className="h-2" />;
-
 /** A list that takes the camera's place, and leaves the status in view. */
-export default function Panel({ top, warning, onClose, ...list }) {
+export default function Panel({
+  top,
+  warning,
+  onClose,
+  rows,
+  empty,
+  isLoading,
+}) {
   const { t } = useTranslation();
   return (
     <Tray className="flex-1">
@@ -16,14 +21,9 @@ export default function Panel({ top, warning, onClose, ...list }) {
         <IconButton icon="close" label={t('close')} onPress={onClose} />
       </View>
       {warning && <View className="px-3 pb-2">{warning}</View>}
-      <FlashList
-        contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 12 }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Gap}
-        {...list}
+      <ShortList
+        rows={rows}
+        empty={isLoading ? <Pending query={{}} /> : empty}
       />
     </Tray>
   );

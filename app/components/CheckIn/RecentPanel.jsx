@@ -47,18 +47,20 @@ export default function RecentPanel({ checkIn }) {
         </Text>
       }
       warning={undo.reason && <Banner tone="bad" text={why(undo.reason)} />}
-      data={entries.sort((a, b) => rank(a) - rank(b))}
-      keyExtractor={entry => entry.action.id}
-      renderItem={({ item }) => (
-        <EntryRow
-          entry={item}
-          checkIn={checkIn}
-          busy={undo.busy}
-          onUndo={entry => undoEntry(entry)}
-          onOpen={open}
-        />
-      )}
-      ListEmptyComponent={
+      isLoading={status.counting}
+      rows={entries
+        .sort((a, b) => rank(a) - rank(b))
+        .map(item => (
+          <EntryRow
+            key={item.action.id}
+            entry={item}
+            checkIn={checkIn}
+            busy={undo.busy}
+            onUndo={entry => undoEntry(entry)}
+            onOpen={open}
+          />
+        ))}
+      empty={
         <Empty
           icon="time-outline"
           title={t('recent.none')}

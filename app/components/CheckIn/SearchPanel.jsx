@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readTicketCode } from '../../../rules/ticketCode';
 import { Banner, Empty, SearchInput } from '../common';
@@ -7,16 +7,24 @@ import TicketRow from './TicketRow';
 
 const LONGEST_SEARCH = 200;
 
+const Hit = memo(({ hit, ticket, verdict, level, onOpen }) => (
+  <TicketRow
+    ticket={ticket}
+    verdict={verdict}
+    detail={[level, ticket.holderEmail].filter(Boolean).join(' · ')}
+    onOpen={() => onOpen(hit)}
+  />
+));
+
 export default function SearchPanel({ checkIn }) {
   const { t } = useTranslation('door');
   const { door, status, scan, open, closePanel } = checkIn;
   const [text, setText] = useState('');
-  const sought = useDeferredValue(text);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a new status means that the list changed
-  const hits = useMemo(() => door.search(sought), [door, sought, status]);
+  const hits = useMemo(() => door.search(text), [door, text, status]);
   const levelOf = ticket =>
     status.levels.find(level => level.id === ticket.levelId)?.name;
-  const state = sought.trim().length < 2 ? 'start' : 'none';
+  const state = text.trim().length < 2 ? 'start' : 'none';
   return (
     <Panel
       onClose={closePanel}
@@ -33,19 +41,19 @@ export default function SearchPanel({ checkIn }) {
         />
       }
       warning={!status.listComplete && <Banner text={t('search.partial')} />}
-      data={hits}
-      keyExtractor={hit => hit.ticket.id}
-      renderItem={({ item: { ref, ticket, verdict } }) => (
-        <TicketRow
+      isLoading={status.counting && state !== 'start'}
+      rows={hits.map(({ ref, ticket, verdict }, place) => (
+        <Hit
+          // eslint-disable-next-line react/no-array-index-key -- new words in a row cost far less than a new row
+          key={place}
+          hit={ref}
           ticket={ticket}
           verdict={verdict}
-          detail={[levelOf(ticket), ticket.holderEmail]
-            .filter(Boolean)
-            .join(' · ')}
-          onOpen={() => open(ref)}
+          level={levelOf(ticket)}
+          onOpen={open}
         />
-      )}
-      ListEmptyComponent={
+      ))}
+      empty={
         <Empty
           icon="search-outline"
           title={t(`search.${state}`)}

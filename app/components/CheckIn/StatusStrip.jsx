@@ -1,22 +1,21 @@
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { useDoorWords } from '../../hooks/useDoorWords';
 import { useTick } from '../../hooks/useTick';
 import { Icon } from '../common';
 
-function Fact({ icon, text, warns = false }) {
-  return (
-    <View
-      className={`flex-row items-center gap-1 rounded-full px-2 py-1 ${warns ? 'bg-caution' : 'bg-raised'}`}
+const Fact = memo(({ icon, text, warns = false }) => (
+  <View
+    className={`flex-row items-center gap-1 rounded-full px-2 py-1 ${warns ? 'bg-caution' : 'bg-raised'}`}
+  >
+    {icon && <Icon name={icon} size={16} color={warns ? 'night' : 'snow'} />}
+    <Text
+      className={`text-sm font-semibold ${warns ? 'text-night' : 'text-snow'}`}
     >
-      {icon && <Icon name={icon} size={16} color={warns ? 'night' : 'snow'} />}
-      <Text
-        className={`text-sm font-semibold ${warns ? 'text-night' : 'text-snow'}`}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
+      {text}
+    </Text>
+  </View>
+));
 
 function Download({ label, loaded, total }) {
   const percent = total ? Math.min(100, Math.floor((loaded / total) * 100)) : 0;

@@ -1,9 +1,9 @@
-import { memo } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import { useTick } from '../../hooks/useTick';
-import { useVisitActions } from '../../hooks/useVisitActions';
-import { isGood } from '../../utils/visit';
+import { useMarkPaid, useVisitActions } from '../../hooks/useVisitActions';
+import { choicesFor, isGood } from '../../utils/visit';
 import { sameProps } from '../../utils/sameProps';
 import { Button, Icon } from '../common';
 import CardButtons from './CardButtons';
@@ -28,19 +28,20 @@ function Group({ title, children }) {
   );
 }
 
-function Unpaid({ onMarkPaid, busy }) {
+function Unpaid({ canMarkPaid, ...order }) {
   const { t } = useTranslation('door');
+  const payment = useMarkPaid(order);
   return (
     <View className="min-h-14 flex-row items-center gap-2 rounded-xl bg-caution py-1.5 pl-3 pr-1.5">
       <Icon name="cash" color="night" />
       <Text className="flex-1 text-lg font-bold text-night">{t('unpaid')}</Text>
-      {onMarkPaid && (
+      {canMarkPaid && (
         <Button
           small
           look="outlined"
           label={t('markPaid')}
-          busy={busy}
-          onPress={onMarkPaid}
+          busy={payment.isPending}
+          onPress={payment.mutate}
         />
       )}
     </View>
@@ -59,11 +60,20 @@ function DoorAnswer({ label, value }) {
   );
 }
 
+/** One card stays up from ticket to ticket, and draws only what differs. */
 function TicketCard({ eventId, checkIn }) {
   const { t } = useTranslation('door');
   const { door, status, visit, mode } = checkIn;
   const { card, busy } = visit;
-  const actions = useVisitActions({ door, eventId, visit });
+  const { perform, noteTouch } = useVisitActions(checkIn);
+  const [main, second] = choicesFor(card, mode);
+  const scroller = useRef(null);
+  const isScrolled = useRef(false);
+  useLayoutEffect(() => {
+    if (isScrolled.current)
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    isScrolled.current = false;
+  }, [visit.id]);
   useTick();
   const good = isGood(card);
   // At full height, a growing history cannot move the checklist under a thumb.
@@ -73,9 +83,11 @@ function TicketCard({ eventId, checkIn }) {
   const parts = [
     good && card.unpaid && (
       <Unpaid
-        key="unpaid"
-        busy={actions.isMarkingPaid}
-        onMarkPaid={status.role === 'organizer' ? actions.markPaid : null}
+        key={card.ticket.registrationId}
+        door={door}
+        eventId={eventId}
+        registrationId={card.ticket.registrationId}
+        canMarkPaid={status.role === 'organizer'}
       />
     ),
     good && card.doorAnswers.length > 0 && (
@@ -86,23 +98,19 @@ function TicketCard({ eventId, checkIn }) {
       </View>
     ),
     good && card.items.length > 0 && (
-      <Checklist
-        key="items"
-        items={card.items}
-        busy={busy}
-        onGive={actions.give}
-      />
+      <Checklist key="items" items={card.items} busy={busy} perform={perform} />
     ),
     good && card.orderMates.length > 0 && (
       <Group key="order" title={t('order')}>
-        {card.orderMates.map(mate => (
+        {card.orderMates.map((mate, place) => (
           <TicketRow
-            key={mate.ticket.id}
+            // eslint-disable-next-line react/no-array-index-key -- the next card reuses the row
+            key={place}
             ticket={mate.ticket}
             verdict={mate.verdict}
             busy={busy}
-            onOpen={() => checkIn.open(mate.ref)}
-            onCheckIn={mode !== 'items' && (() => actions.checkInMate(mate))}
+            onOpen={() => perform('open', mate.ref)}
+            onCheckIn={mode !== 'items' && (() => perform('checkInMate', mate))}
           />
         ))}
       </Group>
@@ -115,7 +123,7 @@ function TicketCard({ eventId, checkIn }) {
             entry={entry}
             checkIn={checkIn}
             busy={busy}
-            onUndo={actions.undo}
+            onUndo={() => perform('undo', entry)}
           />
         ))}
       </Group>
@@ -125,12 +133,18 @@ function TicketCard({ eventId, checkIn }) {
   return (
     <Tray
       role="region"
+      onStartShouldSetResponderCapture={noteTouch}
       aria-label={t('card')}
       className={isTall ? 'flex-1' : 'shrink'}
     >
       <Verdict checkIn={checkIn} />
       {parts.length > 0 && (
         <ScrollView
+          ref={scroller}
+          onScroll={() => {
+            isScrolled.current = true;
+          }}
+          scrollEventThrottle={100}
           persistentScrollbar
           className="border-b border-line"
           contentContainerClassName="gap-2 p-3"
@@ -138,7 +152,13 @@ function TicketCard({ eventId, checkIn }) {
           {parts}
         </ScrollView>
       )}
-      <CardButtons checkIn={checkIn} actions={actions} />
+      <CardButtons
+        main={main}
+        second={second}
+        busy={busy}
+        waitingScans={checkIn.waitingScans}
+        perform={perform}
+      />
     </Tray>
   );
 }

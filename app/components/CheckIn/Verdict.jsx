@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { AccessibilityInfo, Text, View } from 'react-native';
 import { useDoorWords } from '../../hooks/useDoorWords';
 import { useTick } from '../../hooks/useTick';
@@ -40,14 +40,40 @@ function detailOf({ headline, card, refusal }, status, words) {
   }
 }
 
+const Headline = memo(({ headline, title }) => {
+  const { tone, icon } = HEADLINES[headline];
+  const { text, color } = TONES[tone];
+  return (
+    <View className="flex-row items-center gap-3">
+      <Icon name={icon} size={40} color={color} />
+      <Text
+        role="heading"
+        aria-level={2}
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={3}
+        className={`flex-1 text-3xl font-bold leading-8 ${text}`}
+      >
+        {title}
+      </Text>
+    </View>
+  );
+});
+
+const Level = memo(({ name }) => (
+  <View className="shrink rounded-lg bg-night px-2 py-0.5">
+    <Text numberOfLines={1} className="text-lg font-bold text-snow">
+      {name}
+    </Text>
+  </View>
+));
+
 /** The coloured top of a ticket's card. */
 export default function Verdict({ checkIn }) {
   const { visit, status } = checkIn;
   const { card, headline } = visit;
   const words = useDoorWords(checkIn);
   useTick();
-  const { tone, icon } = HEADLINES[headline];
-  const { fill, text, color } = TONES[tone];
+  const { fill, text } = TONES[HEADLINES[headline].tone];
   const title = titleOf(visit, words);
   const detail = detailOf(visit, status, words);
   // A replaced code is in the hands of someone who is no longer the holder.
@@ -57,22 +83,14 @@ export default function Verdict({ checkIn }) {
   const spoken = [title, name, card.unpaid && words.t('unpaid')]
     .filter(Boolean)
     .join('. ');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(spoken),
+    [spoken, visit.id],
+  );
 
   return (
     <View role="alert" className={`gap-1 px-4 py-3 ${fill}`}>
-      <View className="flex-row items-center gap-3">
-        <Icon name={icon} size={40} color={color} />
-        <Text
-          role="heading"
-          aria-level={2}
-          maxFontSizeMultiplier={1.3}
-          numberOfLines={3}
-          className={`flex-1 text-3xl font-bold leading-8 ${text}`}
-        >
-          {title}
-        </Text>
-      </View>
+      <Headline headline={headline} title={title} />
       {Boolean(name) && (
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text
@@ -82,13 +100,7 @@ export default function Verdict({ checkIn }) {
           >
             {name}
           </Text>
-          {card.level && (
-            <View className="shrink rounded-lg bg-night px-2 py-0.5">
-              <Text numberOfLines={1} className="text-lg font-bold text-snow">
-                {card.level.name}
-              </Text>
-            </View>
-          )}
+          {card.level && <Level name={card.level.name} />}
           {isGood(card) && card.orderMates.length > 0 && (
             <Text className={`text-base font-semibold ${text}`}>
               {words.t('moreInOrder', { count: card.orderMates.length })}

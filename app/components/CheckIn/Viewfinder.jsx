@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
+import { sameProps } from '../../utils/sameProps';
 import { Button, Icon } from '../common';
 import { Scanner } from '../Scanner';
 
@@ -49,7 +50,7 @@ function Caption({ text }) {
 }
 
 /** The room between the header and the controls. */
-export default function Viewfinder({ access, mode }) {
+function Viewfinder({ access, mode }) {
   const { t } = useTranslation('door');
   if (access.state !== 'granted') return <NoCamera access={access} />;
   return (
@@ -59,3 +60,5 @@ export default function Viewfinder({ access, mode }) {
     </View>
   );
 }
+
+export default memo(Viewfinder, sameProps);

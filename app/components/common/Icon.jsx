@@ -1,8 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useColors } from '../../hooks/useColors';
 
 /** Decoration: what holds it carries the label. `color` is a theme name. */
-export default function Icon({ name, size = 24, color = 'ink' }) {
+function Icon({ name, size = 24, color = 'ink' }) {
   const colors = useColors();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }
+
+export default memo(Icon);
