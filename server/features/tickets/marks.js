@@ -25,7 +25,7 @@ const commitsAt = prepared((db, eventId, versions) =>
     .selectFrom('ticketCommits')
     .select(['version', 'token'])
     .where('eventId', '=', eventId)
-    .where(isAnyOf(db, 'version', versions)),
+    .where(isAnyOf(db, 'version', versions, 'integer')),
 );
 
 /** The event's newest commit, and how many tickets it has. */

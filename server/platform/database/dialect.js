@@ -12,9 +12,11 @@ export const textType = db => (isPostgres(db) ? sql`text collate "C"` : 'text');
 /** Ends a `createTable` whose rows are short and found by their primary key. */
 export const storedByKey = db => (isPostgres(db) ? sql`` : sql`without rowid`);
 
-export const isAnyOf = (db, column, values) =>
+// The subquery hides the list's length: lacking statistics, PostgreSQL expects
+// 200 values to match the whole table, and reads all of it.
+export const isAnyOf = (db, column, values, type = 'text') =>
   isPostgres(db)
-    ? sql`${sql.ref(column)} = any(${values})`
+    ? sql`${sql.ref(column)} = any(array(select unnest(${values}::${sql.raw(type)}[])))`
     : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
 
 /** Empties SQLite's log, which holds rows as they were. PostgreSQL vacuums. */
