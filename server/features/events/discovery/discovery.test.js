@@ -6,6 +6,7 @@ import { insertMany } from '../../../platform/database/dialect.js';
 import { assertFields, eventBody } from '../../../testing/events.js';
 import { eventRow, inHours } from '../../../testing/seed.js';
 import { startServer } from '../../../testing/server.js';
+import { FEW_EVENTS } from './matching.js';
 
 let server;
 let ada;
@@ -119,6 +120,19 @@ test('near me agrees with the haversine, at the date line and the poles too', as
       );
     }
   }
+});
+
+test('a crowded place lists its soonest events, like a quiet one', async () => {
+  // The soonest lie furthest north, where a search by place looks last.
+  const crowd = Array.from({ length: FEW_EVENTS + 2 }, (_, at) => ({
+    title: String(at),
+    lat: 10 - at / 1e5,
+    lng: 10,
+    startAt: inHours(1 + at / 100),
+  }));
+  await seed(...crowd, { title: 'far', lat: 10, lng: 20 });
+  assert.deepEqual(await titles({ lat: 10, lng: 10, limit: 2 }), ['0', '1']);
+  assert.deepEqual(await titles({ lat: 10, lng: 20 }), ['far']);
 });
 
 test('half a point, a bad radius and a foreign cursor are refused by name', async () => {

@@ -1,7 +1,7 @@
 import { isAnyOf } from '../../../platform/database/dialect.js';
 import { fetchPage } from '../../../platform/database/paging.js';
 import { SUMMARY_COLUMNS } from '../views.js';
-import { matchingEvents } from './matching.js';
+import { listableEvents } from './matching.js';
 
 // Starts the cursors that lie past the featured events. It is not base64url.
 const PAST_FEATURED = '~';
@@ -26,11 +26,10 @@ export async function cardsOf(db, userId, ids) {
 }
 
 async function findPage(db, { cursor, limit, ...filters }) {
+  const events = await listableEvents(db, filters);
   const pageOf = (featured, page) =>
     fetchPage(
-      matchingEvents(db, filters)
-        .select(['startAt', 'id'])
-        .where('featured', '=', featured),
+      events.select(['startAt', 'id']).where('featured', '=', featured),
       { ...page, by: ['startAt', 'id'] },
     );
   const isPast = cursor?.startsWith(PAST_FEATURED);
