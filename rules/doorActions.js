@@ -81,7 +81,9 @@ export function checkAction(sent) {
 
 export const codeHashField = () => string().matches(CODE_HASH).required();
 
-const sender = { eventId: id().required(), deviceId: text(100).required() };
+export const deviceIdField = () => text(100).required();
+
+const sender = { eventId: id().required(), deviceId: deviceIdField() };
 
 export const checkinsSchema = object({
   ...sender,

@@ -3,6 +3,7 @@ import {
   MAX_MARKS,
   checkinsSchema,
   codeHashField,
+  deviceIdField,
   deviceReportSchema,
   handoutSchema,
 } from '../../../rules/doorActions.js';
@@ -116,7 +117,7 @@ export async function addDoorRoutes(app, services) {
     {
       schema: {
         summary: 'Report how a phone stands',
-        params: idParams.shape({ deviceId: id().required() }),
+        params: idParams.shape({ deviceId: deviceIdField() }),
         body: deviceReportSchema,
       },
     },

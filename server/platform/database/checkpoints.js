@@ -18,7 +18,10 @@ export function createCheckpoints(database, log) {
   let isCopied = false;
 
   async function copy() {
-    await once(new Worker(COPIER, { workerData: database.name }), 'exit');
+    await once(
+      new Worker(COPIER, { workerData: database.name, execArgv: [] }),
+      'exit',
+    );
     // SQLite does not sync a checkpoint that writes have overtaken.
     file ??= await open(database.name, 'r+');
     await file.datasync();

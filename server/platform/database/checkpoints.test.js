@@ -50,8 +50,7 @@ test('a long log is copied into the file, and starts over', async t => {
 test('a purge empties the log even while it is being copied', async t => {
   const { db, sizeOf, write } = await openFile(t);
   await write(DUE_BYTES * 3);
-  const before = await sizeOf();
-  while ((await sizeOf()) === before);
+  while ((await sizeOf()) < DUE_BYTES / 10) await pause(1);
   await purgeOldVersions(db);
   assert.equal(await sizeOf('-wal'), 0);
 });

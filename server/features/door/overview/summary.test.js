@@ -221,7 +221,7 @@ test('a database restored under a running server is counted afresh', async () =>
 
 test('each phone is listed with its owner and its last report', async () => {
   const door = await seedDoor(server);
-  const { deviceId } = door.sender;
+  const deviceId = 'north-gate';
   const report = { listComplete: true, waiting: 7 };
   const before = secondsAgo(0);
   await door.staff.put(`/events/${door.event.id}/devices/${deviceId}`, report);
