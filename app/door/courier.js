@@ -1,7 +1,8 @@
 import { createRepeater } from './repeater.js';
 
-// Taking in a batch's answer holds the thread, and a scan may be waiting.
-const MAX_BATCH = 100;
+const MAX_BATCH = 200;
+// Taking in an answer holds the thread, and the next verdict with it.
+const BATCH_WHILE_SCANNING = 20;
 // These may be the fault of one action in the batch.
 const BATCH_FAULTS = [400, 413, 422, 500];
 const TURNED_AWAY = [401, 403, 404];
@@ -39,7 +40,8 @@ export function createCourier(ports, parts) {
   }
 
   async function sendBatch() {
-    const batch = outbox.nextWaiting(batchSize);
+    const most = parts.lookups.isScanning() ? BATCH_WHILE_SCANNING : MAX_BATCH;
+    const batch = outbox.nextWaiting(Math.min(batchSize, most));
     if (batch.length === 0) return;
     try {
       await post(batch, [], { checksMarks: true });

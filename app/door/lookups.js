@@ -2,14 +2,17 @@ import { nextTurn } from './reading.js';
 
 export const PATIENCE_MS = 1000;
 const MAX_REMEMBERED = 100;
+const LULL_MS = 5000;
 
 /** The server's word on recently scanned codes: `{ verdict?, isSilent? }`. */
 export function createLookups({ network, clock }, parts) {
   const { eventId, link, shelf, onChange } = parts;
   const recent = new Map();
+  let scannedAt = -Infinity;
 
   async function start(codeHash) {
     const lookup = {};
+    scannedAt = clock.now();
     recent.delete(codeHash);
     recent.set(codeHash, lookup);
     if (recent.size > MAX_REMEMBERED) recent.delete(recent.keys().next().value);
@@ -38,6 +41,7 @@ export function createLookups({ network, clock }, parts) {
   return {
     start,
     of: codeHash => recent.get(codeHash) ?? {},
+    isScanning: () => Math.abs(clock.now() - scannedAt) < LULL_MS,
     forget: () => recent.clear(),
   };
 }

@@ -269,3 +269,24 @@ test('the organizer hears how a phone stands', async t => {
     [[true, 0]],
   );
 });
+
+test('the backlog goes in small batches while staff scan', async t => {
+  const guests = Array.from({ length: 30 }, (_, at) => `Guest ${at}`);
+  const { openDoor, turn, until, pass, tickets } = await openScene(t, {
+    guests,
+  });
+  const { phone, door } = await openDoor();
+  async function batchesOf(act, restMs) {
+    await turn(phone, 'offline');
+    for (const { code } of tickets) await until(act(door.scan(code)));
+    await pass(restMs);
+    phone.requests.length = 0;
+    await turn(phone, 'good');
+    return phone.requests.flatMap(
+      ({ payload }) => payload?.actions?.length ?? [],
+    );
+  }
+  assert.deepEqual(await batchesOf(door.checkIn, 0), [20, 10]);
+  const undo = ref => door.undo(door.card(ref).history[0]);
+  assert.deepEqual(await batchesOf(undo, 6000), [30]);
+});
