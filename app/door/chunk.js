@@ -27,13 +27,9 @@ export function packChunk(records) {
   };
 }
 
-// Format 1 stored the pairs as they are.
-const isFormatOne = text => text.startsWith('[');
-
 /** The `[row, search key]` pairs of a stored text. */
 export function unpackChunk(text) {
   const stored = JSON.parse(text);
-  if (isFormatOne(text)) return stored;
   let row = BLANK_ROW;
   return stored.keys.map((key, at) => {
     row = { ...row };
@@ -45,5 +41,4 @@ export function unpackChunk(text) {
 }
 
 /** The part of a stored text that has its code hashes and registration ids. */
-export const handlesIn = text =>
-  isFormatOne(text) ? text : text.slice(0, text.indexOf(AFTER_HANDLES));
+export const handlesIn = text => text.slice(0, text.indexOf(AFTER_HANDLES));

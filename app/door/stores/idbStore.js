@@ -15,8 +15,7 @@ export function openIdbStore(name = STORE_NAME) {
   };
   function open() {
     opening ??= openDB(name, FORMAT_VERSION, {
-      upgrade: (db, formatBefore) =>
-        formatBefore || db.createObjectStore(TABLE),
+      upgrade: db => db.createObjectStore(TABLE),
       terminated: forget,
     });
     opening.catch(forget);

@@ -19,8 +19,7 @@ export function openSqliteStore(openDatabaseAsync, name = `${STORE_NAME}.db`) {
     if (found.user_version > FORMAT_VERSION) {
       throw new Error('A newer version of the app wrote the door’s store.');
     }
-    const isCurrent = found.user_version === FORMAT_VERSION;
-    await opened.execAsync(SETTINGS + (isCurrent ? '' : SCHEMA));
+    await opened.execAsync(SETTINGS + (found.user_version ? '' : SCHEMA));
     return opened;
   }
 
