@@ -5,7 +5,7 @@ import { findRow } from '../platform/database/rows.js';
 import { cancelTicketsOf } from './eventCancel.js';
 
 export const SWEEP_JOB = 'event-sweeps';
-export const TICKETS_PER_STEP = 250;
+export const TICKETS_PER_STEP = 100;
 const RESUME_EVERY_MS = 15_000;
 
 /** Gives whether there is more to do. */
