@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import './global.css';
-import App from './App';
 import { launch } from './services/launch';
 
-launch(() => registerRootComponent(App));
+// An error caught while the bundle's top level is still running makes V8 parse
+// all of it again for the stack, and react-native-web catches one as it loads.
+// eslint-disable-next-line global-require -- so the app loads after that
+launch(() => registerRootComponent(require('./App').default));

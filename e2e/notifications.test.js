@@ -69,7 +69,8 @@ test('no push shows over a door', async t => {
   await buy();
   const door = await seedEvent(server, buyer.user.id);
   await seedTickets(server.services, door.plain, [{ name: 'Guest' }]);
-  const page = await open(t, buyer, `doors/${door.id}`);
+  const page = await open(t, buyer);
+  await button(page, door.title).click();
   await page.getByText('0 of 1 in').waitFor();
   await organizer.post(`/events/${event.id}/broadcasts`, {
     id: randomUUID(),

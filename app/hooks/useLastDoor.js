@@ -1,4 +1,8 @@
-import { useNavigationContainerRef } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useState } from 'react';
 import { usePreference } from './usePreference';
 import { useUser } from './useSession';
 
@@ -26,4 +30,13 @@ export function useLastDoor() {
     }
   }
   return { ref, onReady, onStateChange: remember };
+}
+
+/** False until this screen is first in front, with no door about to cover it. */
+export function useHasShown() {
+  const [last] = usePreference('lastDoor');
+  const isShown = useIsFocused() && !last;
+  const [hasShown, setShown] = useState(isShown);
+  if (isShown && !hasShown) setShown(true);
+  return hasShown;
 }

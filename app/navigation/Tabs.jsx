@@ -5,6 +5,7 @@ import { Icon } from '../components/common';
 import { useColors } from '../hooks/useColors';
 import { useDoorKeeper } from '../hooks/useDoorKeeper';
 import { useUnreadBadge } from '../hooks/useInbox';
+import { useHasShown } from '../hooks/useLastDoor';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -26,8 +27,11 @@ export default function Tabs() {
   const insets = useSafeAreaInsets();
   const badges = { Messages: useUnreadBadge() };
   useDoorKeeper();
+  const hasShown = useHasShown();
   return (
     <Tab.Navigator
+      // An app that starts at a door has no time for the Feed beneath it.
+      screenLayout={({ children }) => hasShown && children}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.ink,
