@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { useEditing } from '../../hooks/useEventForm';
 import { useEventPlace } from '../../hooks/useEventPlace';
+import { isReadAsUtc } from '../../utils/eventForm';
 import { errorText } from '../../utils/toast';
 import { Button, Choices } from '../common';
 import { EventMap } from '../Map';
@@ -72,7 +73,7 @@ export default function Place({ values }) {
       <TextField
         path="timezone"
         value={values.timezone}
-        hint={t('place.zoneHint')}
+        hint={t(isReadAsUtc(values) ? 'place.zoneUnknown' : 'place.zoneHint')}
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -75,8 +75,7 @@ function castValues(values, stored, readTime) {
   };
 }
 
-/** Gives `{ body }` for the server, or all that is wrong as `{ fields }`. */
-export function readValues(values, stored) {
+function readInZone(values, stored) {
   const zone = check(zoneSchema, values);
   const timeFields = {};
   const readTime = timeReader(zone.value?.timezone ?? 'UTC', timeFields);
@@ -92,4 +91,15 @@ export function readValues(values, stored) {
     fields.levels = { problem: 'too_few', limit: 1 };
   }
   return Object.keys(fields).length > 0 ? { fields } : { body: checked.value };
+}
+
+export const isReadAsUtc = values => values.timezone === values.unknownZone;
+
+/** Gives `{ body }` for the server, or all that is wrong as `{ fields }`. */
+export function readValues(values, stored) {
+  if (!isReadAsUtc(values)) return readInZone(values, stored);
+  const read = readInZone({ ...values, timezone: 'UTC' }, stored);
+  return read.body
+    ? { body: { ...read.body, timezone: values.timezone } }
+    : read;
 }

@@ -1,5 +1,5 @@
 import { newId } from '../ids';
-import { blankValues, errorsOf, mergeValues, readValues } from '.';
+import { blankValues, errorsOf, mergeValues, readValues, valuesOf } from '.';
 
 const level = (name, quantity = '5') => ({ id: newId(), name, quantity });
 const valuesWith = fields => ({
@@ -27,6 +27,22 @@ test('tags, counts and the zone are read as people type them', () => {
 test('an untouched time in a repeated hour stays the second one', () => {
   const stored = { startAt: '2031-10-26T01:30:00.000Z', schedule: [] };
   expect(readValues(valuesWith(), stored).body.startAt).toBe(stored.startAt);
+});
+
+test('an event in a zone that the phone lacks is edited in UTC, and keeps its zone', () => {
+  const timezone = 'Europe/Atlantis';
+  const stored = { ...readValues(valuesWith()).body, capacity: 5, timezone };
+  const values = valuesOf(stored);
+  expect(values.startAt).toBe('2031-10-26T00:30');
+  expect(
+    readValues({ ...values, endAt: '2031-10-26T06:00' }, stored).body,
+  ).toMatchObject({
+    timezone,
+    startAt: stored.startAt,
+    endAt: '2031-10-26T06:00:00.000Z',
+  });
+  const typed = readValues({ ...values, timezone: 'Europe/Lemuria' }, stored);
+  expect(typed.fields).toEqual({ timezone: { problem: 'not_timezone' } });
 });
 
 test('every fault is found at once, and listed from the top of the form', () => {

@@ -1,5 +1,6 @@
 // What the editor's fields hold: text as it is typed, and wall times.
-import { EVENT_DEFAULTS, sumOf } from '../../../rules/events';
+import { EVENT_DEFAULTS, sumOf, zoneSchema } from '../../../rules/events';
+import { check } from '../../../rules/fields';
 import { toWallTime } from '../wallTime';
 
 const pick = (source, keys) =>
@@ -13,11 +14,15 @@ const AS_STORED = [
 
 export function valuesOf(event) {
   const { levels, capacity, timezone } = event;
-  const wall = time => (time ? toWallTime(time, timezone) : '');
+  const unknownZone = check(zoneSchema, event).fields ? timezone : null;
+  const wall = time =>
+    time ? toWallTime(time, unknownZone ? 'UTC' : timezone) : '';
   return {
     ...pick(event, AS_STORED),
     // False while the pin or the zone has yet to follow a change of place.
     isPlaced: true,
+    // An old phone lacks new zones. While this one stays, times are in UTC.
+    unknownZone,
     startAt: wall(event.startAt),
     endAt: wall(event.endAt),
     capacity: capacity === sumOf(levels, 'quantity') ? '' : String(capacity),
