@@ -57,6 +57,22 @@ test('the organizer marks an order paid, and exports who still owes', async t =>
   await page.getByText(/Too many tries/).waitFor();
 });
 
+test('a failure is shown above an open sheet', async t => {
+  const sale = await openSale(server);
+  await sale.buy();
+  const page = await openFromHub(t, sale, /^Attendees/);
+  const held = new Promise(resolve => {
+    page.route('**/attendees.txt*', resolve);
+  });
+  await tap(page, 'Export');
+  await tap(page, /numbered list/);
+  await tap(page, 'Filters');
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: 'Unpaid' }).waitFor();
+  await (await held).fulfill({ status: 429, json: { error: 'rate_limited' } });
+  await sheet.getByText(/Too many tries/).waitFor();
+});
+
 test('a copied invitation link puts its addressee on the staff', async t => {
   const sale = await openSale(server);
   const volunteer = await server.newUser({ displayName: 'Vera' });

@@ -2,14 +2,25 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
 import i18next from '../locales';
 
+const TOAST_MS = 4000;
 const PUSH_MS = 6000;
 
-let lastType = null;
+let latest = null;
 
-function show(type, text, vibration, rest) {
-  lastType = type;
-  Toast.show({ type, text1: text, ...rest });
+function show(type, text, vibration, { ms = TOAST_MS, ...rest } = {}) {
+  const toast = { type, text1: text, ...rest };
+  toast.onHide = () => {
+    if (latest?.toast === toast) latest = null;
+  };
+  latest = { toast, until: Date.now() + ms };
+  Toast.show({ ...toast, visibilityTime: ms });
   notificationAsync(vibration).catch(() => {});
+}
+
+/** A sheet that closes takes its toast along: this shows it for the time left. */
+export function resumeToast() {
+  const ms = latest ? latest.until - Date.now() : 0;
+  if (ms > 0) Toast.show({ ...latest.toast, visibilityTime: ms });
 }
 
 /** An error's sentence in the user's language: `errors.<word>` of any namespace. */
@@ -31,10 +42,10 @@ export const toastError = error =>
 export const toastPush = ({ title, body }, onPress) =>
   show('push', title, NotificationFeedbackType.Success, {
     text2: body,
-    visibilityTime: PUSH_MS,
+    ms: PUSH_MS,
     onPress,
   });
 
 export function hidePushToast() {
-  if (lastType === 'push') Toast.hide();
+  if (latest?.toast.type === 'push') Toast.hide();
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -7,12 +8,15 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { resumeToast } from '../../utils/toast';
 import IconButton from './IconButton';
+import Toasts from './Toasts';
 
 /** A panel over the bottom of the screen. Render it only while it is open. */
 export default function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useEffect(() => resumeToast, []);
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -42,6 +46,8 @@ export default function Sheet({ title, onClose, children }) {
           </View>
         </View>
       </KeyboardAvoidingView>
+      {/* The app's own toasts lie under a modal. */}
+      <Toasts />
     </Modal>
   );
 }
