@@ -39,7 +39,7 @@ export default function Transcript({ ref, group, messages, history, outbox }) {
       inverted
       data={rows}
       keyExtractor={row => row.id}
-      initialNumToRender={20}
+      initialNumToRender={12}
       contentContainerStyle={{ paddingHorizontal: 12 }}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_PLACE}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { COVER_PALETTES } from '../../constants/theme';
 
 const COLUMNS = 6;
@@ -44,6 +44,10 @@ function DrawnCover({ seed }) {
       turn: roll(4) * 90,
     };
   });
+  // A list draws several covers at once, so each has few elements.
+  const squares = tiles
+    .filter(({ ground }) => ground === middle)
+    .map(({ x, y }) => `M${x} ${y}h10v10h-10Z`);
   return (
     <Svg
       aria-hidden
@@ -53,14 +57,14 @@ function DrawnCover({ seed }) {
       preserveAspectRatio="xMidYMid slice"
       style={{ backgroundColor: dark }}
     >
-      {tiles.map(({ x, y, ground, ink, motif, turn }) => (
-        <G
+      <Path d={squares.join('')} fill={middle} />
+      {tiles.map(({ x, y, ink, motif, turn }) => (
+        <Path
           key={`${x} ${y}`}
+          d={motif}
+          fill={ink}
           transform={`translate(${x} ${y}) rotate(${turn} 5 5)`}
-        >
-          <Rect width={10} height={10} fill={ground} />
-          <Path d={motif} fill={ink} />
-        </G>
+        />
       ))}
     </Svg>
   );
