@@ -90,9 +90,13 @@ function installCamera(framesASecond) {
     const track = new window.MediaStreamTrackGenerator({ kind: 'video' });
     const frames = track.writable.getWriter();
     const timer = setInterval(() => {
-      if (track.readyState === 'ended') return clearInterval(timer);
       const timestamp = performance.now() * 1000;
-      return frames.write(new window.VideoFrame(picture, { timestamp }));
+      const frame = new window.VideoFrame(picture, { timestamp });
+      // It fails once the track is stopped.
+      frames.write(frame).catch(() => {
+        frame.close();
+        clearInterval(timer);
+      });
     }, 1000 / framesASecond);
     return new MediaStream([track]);
   };
