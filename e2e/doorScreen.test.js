@@ -219,7 +219,7 @@ test('a finger that came down on one ticket’s button does not act on the next 
   ]);
 });
 
-test('search draws more of its hits as they are scrolled to', async t => {
+test('search draws more of its hits as they are scrolled to, and starts each query at the top', async t => {
   const door = await newDoor(t);
   const names = Array.from({ length: 40 }, (_, at) => `Guest ${10 + at}`);
   await door.sell('plain', names);
@@ -230,4 +230,8 @@ test('search draws more of its hits as they are scrolled to', async t => {
     await hits.last().scrollIntoViewIfNeeded();
     return hits.count();
   }, names.length);
+
+  await phone.page.getByLabel('Name or e-mail').fill('gues');
+  await eventually(async () => (await hits.first().boundingBox()).y > 0, true);
+  assert.ok((await hits.count()) < names.length);
 });

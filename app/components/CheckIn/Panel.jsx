@@ -12,6 +12,7 @@ export default function Panel({
   rows,
   empty,
   isLoading,
+  topic,
 }) {
   const { t } = useTranslation();
   return (
@@ -23,6 +24,7 @@ export default function Panel({
       {warning && <View className="px-3 pb-2">{warning}</View>}
       <ShortList
         rows={rows}
+        topic={topic}
         empty={isLoading ? <Pending query={{}} /> : empty}
       />
     </Tray>

@@ -41,6 +41,7 @@ export default function SearchPanel({ checkIn }) {
         />
       }
       warning={!status.listComplete && <Banner text={t('search.partial')} />}
+      topic={text}
       isLoading={status.counting && state !== 'start'}
       rows={hits.map(({ ref, ticket, verdict }, place) => (
         <Hit
