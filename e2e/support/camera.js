@@ -78,12 +78,18 @@ export const soundsPlayed = page => page.evaluate(() => window.soundsPlayed);
 function installCamera(framesASecond) {
   if (!navigator.mediaDevices) return;
   let picture;
-  window.refreshCamera = async () => {
+  async function load() {
     const png = await fetch(await window.cameraPicture());
     const bitmap = await createImageBitmap(await png.blob());
     picture?.close();
     picture = new window.VideoFrame(bitmap, { timestamp: 0 });
     window.cameraChangedAt = performance.now();
+  }
+  // In turn, or the picture of a camera that is opening could replace a later one.
+  let loading = Promise.resolve();
+  window.refreshCamera = () => {
+    loading = loading.then(load, load);
+    return loading;
   };
   navigator.mediaDevices.getUserMedia = async () => {
     await window.refreshCamera();
