@@ -173,7 +173,7 @@ async function play(world, { isCalm, phones: settings, steps }) {
 
   const server = await promises.readServer(venue, staff.codes);
   const clocksHeld = steps.every(({ kind }) => kind !== 'setClock');
-  promises.checkStaffsView(staff.attempts, server.stored, { clocksHeld });
+  promises.checkStaffsView(staff, server.stored, { clocksHeld });
   promises.checkFlags(server.stored, venue.event);
   if (isCalm) promises.checkCalm(staff.attempts, server.stored);
   for (const { door } of phones.flatMap(phone => phone.tabs)) {
