@@ -1,5 +1,7 @@
 // 53100 is PostgreSQL's disk_full.
 const FULL_CODE = /^(SQLITE_FULL|53100|ENOSPC|EDQUOT)$/;
+// On a full disk PostgreSQL 15 may refuse a connection so, as an internal error.
+const FULL_MESSAGE = /^could not write init file/;
 const AWAY_CODES = [
   /^SQLITE_(BUSY|CANTOPEN|IOERR|READONLY)/,
   // PostgreSQL: no connection, no resources, stopping or starting, failed I/O.
@@ -16,7 +18,7 @@ const AWAY_MESSAGE =
  */
 export function outageOf(error) {
   const { code, message } = error ?? {};
-  if (FULL_CODE.test(code)) return 'storage_full';
+  if (FULL_CODE.test(code) || FULL_MESSAGE.test(message)) return 'storage_full';
   const isAway =
     AWAY_CODES.some(pattern => pattern.test(code)) ||
     AWAY_MESSAGE.test(message);
