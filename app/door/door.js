@@ -113,9 +113,6 @@ export function createDoor(ports, eventId) {
       core.lookups.start(codeHash);
       return codeHash;
     },
-    refOf: ticketId =>
-      view().list.records.find(({ row }) => row.id === ticketId)?.row
-        .codeHash ?? NOT_A_TICKET,
     markFlagsSeen() {
       if (door.status().flagged === 0) return;
       seenFlags = new Set([...seenFlags, ...flagIds()]);

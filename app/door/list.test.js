@@ -87,7 +87,7 @@ test('a card has the door’s answers and the rest of the order', async t => {
   assert.deepEqual([card.level.name, card.unpaid], ['VIP', false]);
   assert.deepEqual(
     card.orderMates.map(({ ref }) => ref),
-    [door.refOf(tickets[1].id)],
+    [tickets[1].codeHash],
   );
 });
 
@@ -102,8 +102,8 @@ test('the stored list stays small as every ticket changes, a few rows at a time'
   tab.onWrite = ({ changes }) => {
     written += rowsIn(changes);
   };
-  for (const [at, { id }] of scene.tickets.entries()) {
-    await scene.until(door.checkIn(door.refOf(id)));
+  for (const [at, { codeHash }] of scene.tickets.entries()) {
+    await scene.until(door.checkIn(codeHash));
     if (at === 9) assert.ok(written <= 20, `10 scans wrote ${written} rows.`);
   }
   await scene.pass(2000);

@@ -49,8 +49,8 @@ test('a chunk gives back the server’s rows', async t => {
   const scene = await openScene(t);
   const { door } = await scene.openDoor();
   await scene.until(door.checkIn(door.scan(scene.ticket.code)));
-  const pairs = scene.tickets.map(({ id, holderName }) => [
-    door.card(door.refOf(id)).ticket,
+  const pairs = scene.tickets.map(({ codeHash, holderName }) => [
+    door.card(codeHash).ticket,
     holderName,
   ]);
   const packed = packChunk(pairs.map(([row, key]) => ({ row, key })));

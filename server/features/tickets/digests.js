@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { knownMarks, markOf, readHead } from './marks.js';
 
-/** More than one commit of the door writes, so that a reader catches up. */
+/** More than a shared commit of the door writes, so that a reader catches up. */
 export const SLICE_TICKETS = 600;
 const MAX_KEPT_EVENTS = 50;
 const KEEP_MS = 30 * 60_000;

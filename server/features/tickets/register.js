@@ -128,8 +128,8 @@ export function createRegister({ db, writer }, notices) {
     }
   }
 
-  return async (buyer, body) => {
-    const outcome = await submit({ buyer, ...body });
+  return async (buyer, { id, eventId, levelId, attendees }) => {
+    const outcome = await submit({ id, eventId, levelId, attendees, buyer });
     const { repeats, registration, tickets, event, level } = outcome;
     if (repeats) return answerAgain(db, repeats, buyer);
     return {
