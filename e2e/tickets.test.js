@@ -94,9 +94,13 @@ test("acceptance check 7: an accepted transfer is on the recipient's list, and t
   await sender.page.getByLabel("Recipient's e-mail").fill(ben.user.email);
   await sender.tap('Send offer');
   await sender.button('Cancel offer').waitFor();
-  await recipient.page
-    .getByText('Ada Okafor offers you a ticket', { exact: true })
-    .tap();
+  const offer = recipient.page.getByText('Ada Okafor offers you a ticket', {
+    exact: true,
+  });
+  await offer.waitFor();
+  // The offer's push is sliding in over it, and could spoil a tap.
+  await recipient.page.reload({ waitUntil: 'networkidle' });
+  await offer.tap();
   await recipient.page.getByRole('radio', { name: 'M', exact: true }).tap();
   await recipient.tap('Accept ticket');
   const newQr = await qrOn(recipient).screenshot();
