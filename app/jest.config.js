@@ -10,7 +10,7 @@ const project = platform => ({
     '^ws$': require.resolve('ws'),
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@noble|@reduxjs|react-redux|immer|nativewind|any-ascii|uuid|partysocket|supercluster|kdbush))',
+    'node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@shopify|@noble|@reduxjs|react-redux|immer|nativewind|any-ascii|uuid|partysocket|supercluster|kdbush|p-limit|yocto-queue|linkify-it|uc.micro|react-error-boundary))',
   ],
 });
 

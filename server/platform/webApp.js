@@ -49,8 +49,8 @@ export async function serveWebApp(app, { config }) {
     serve: false,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, file) =>
-      response.setHeader(
+    setHeaders: (reply, file) =>
+      reply.header(
         'cache-control',
         HASHED_NAME.test(file) ? 'max-age=31536000, immutable' : 'no-cache',
       ),
