@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import { requireSessions } from './features/accounts/guard.js';
+import { enforceAccess } from './features/staff/access.js';
 import { HTTP_OPTIONS, setUpHttp } from './platform/http.js';
 import { loggerOptions } from './platform/logging.js';
 import { describeApi } from './platform/openApi.js';
@@ -32,6 +33,7 @@ export async function buildApp(config, { print = toConsole, only } = {}) {
   // Its hooks go first, or a socket refused with a 401 is never closed.
   await services.sockets.enable(app);
   requireSessions(app, services);
+  enforceAccess(app, services);
   await setUpHttp(app, services);
   services.sockets.serve(app);
   if (!only) await app.register(serveWebApp, { config });

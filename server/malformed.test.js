@@ -88,7 +88,7 @@ for (const [route, statuses, fill] of ROUTE_TABLE) {
     test(`no odd value in any place fails ${route}`, async () => {
       const scene = route.startsWith('GET') ? untouched : await rig.newScene();
       const caller =
-        scene.people[CALLERS[statuses.findLastIndex(status => status < 400)]];
+        scene.people[CALLERS.findLast(name => statuses[name] < 400)];
       const request = await scene.request(fill);
       const lasting = idsIn(await scene.request(fill));
       const ownIds = idsIn(request).filter(id => !lasting.includes(id));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import Ajv from 'ajv/dist/2020.js';
 import { CALLERS } from './testing/cast.js';
 import { startRig } from './testing/routeRig.js';
 import { ROUTE_TABLE } from './testing/routeTable.js';
@@ -13,6 +14,22 @@ const leaksIn = ({ text }, { secrets }, caller) =>
     secret => text.includes(secret) && !secrets[secret].includes(caller),
   );
 
+const { paths } = JSON.parse(
+  (await rig.send('GET /openapi.json', {}, {})).text,
+);
+const ajv = new Ajv({ strict: false, validateFormats: false });
+
+function assertAsDescribed(route, { status, text }) {
+  if (status >= 300 || !rig.schemas.get(route).answer) return;
+  const [method, path] = route.replace(/:(\w+)/g, '{$1}').split(' ');
+  const { content } = paths[path][method.toLowerCase()].responses['2XX'];
+  const fits = ajv.validate(
+    content['application/json'].schema,
+    JSON.parse(text),
+  );
+  assert.ok(fits, `${route}: ${ajv.errorsText()}`);
+}
+
 test('the table in testing/routeTable.js has every route, once', () => {
   assert.deepEqual(
     ROUTE_TABLE.map(([route]) => route).sort(),
@@ -24,7 +41,7 @@ for (const [route, statuses, fill] of ROUTE_TABLE) {
   test(`${route} answers each caller as the table says, and tells no secret`, async () => {
     const isRead = route.startsWith('GET');
     // Refusals go first, so that none is owed to an earlier caller's write.
-    const turns = CALLERS.map((caller, at) => [caller, statuses[at]]).sort(
+    const turns = CALLERS.map(caller => [caller, statuses[caller]]).sort(
       ([, a], [, b]) => b - a,
     );
     const scene = isRead ? untouched : await rig.newScene();
@@ -33,6 +50,7 @@ for (const [route, statuses, fill] of ROUTE_TABLE) {
       const answer = await rig.send(route, scene.people[caller], request);
       assert.equal(answer.status, status, `as ${caller}: ${answer.text}`);
       assert.deepEqual(leaksIn(answer, scene, caller), [], `as ${caller}`);
+      assertAsDescribed(route, answer);
     }
   });
 }

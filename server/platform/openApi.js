@@ -22,6 +22,8 @@ const ERROR = {
   },
 };
 
+// A route's `schema.answer` is the yup schema of what it sends. It is only
+// described here: permissions.test.js holds real answers against it.
 function describeRoute({ schema = {}, url, route }) {
   const inputs = ['body', 'params', 'querystring']
     .filter(part => schema[part])
@@ -37,8 +39,9 @@ function describeRoute({ schema = {}, url, route }) {
       response: {
         '2xx': {
           description: 'Done',
-          type: 'object',
-          additionalProperties: true,
+          ...(schema.answer
+            ? convertSchema(schema.answer)
+            : { type: 'object', additionalProperties: true }),
         },
         '4xx': ERROR,
       },

@@ -39,6 +39,7 @@ test('an invitation notifies once, mails its link, and opens the door when accep
     userId: null,
     email,
     status: 'invited',
+    role: 'staff',
   });
   assert.deepEqual((await invite(door, email)).body, role);
 

@@ -1,0 +1,34 @@
+import { eventBody, row } from '../events.js';
+import { body, owner, signedIn, statuses } from './callers.js';
+
+const wholeEvent = body(() => {
+  const item = row({ name: 'Cap', perTicket: 1 });
+  const event = eventBody();
+  const { startAt: startsAt, endAt: endsAt } = event;
+  return {
+    ...event,
+    levels: [row({ name: 'Day', quantity: 5, promoItemIds: [item.id] })],
+    promoItems: [item],
+    questions: [row({ label: 'Size', options: ['S', 'L'] })],
+    schedule: [row({ title: 'Talk', startsAt, endsAt })],
+  };
+});
+const edit = body(({ event }) => ({ levels: [event.plain, event.vip] }));
+const box = () => ({ query: { west: 0, south: 40, east: 5, north: 45 } });
+const city = () => ({ query: { query: 'Barcelona' } });
+
+export const ROWS = [
+  ['GET /events', signedIn()],
+  ['GET /events/pins', signedIn(), box],
+  ['GET /places', signedIn(), city],
+  ['GET /me/events', signedIn()],
+  ['GET /me/favorites', signedIn()],
+  ['POST /events', statuses(403, { rival: 201, owner: 201 }), wholeEvent],
+  ['GET /events/:id', signedIn()],
+  ['PUT /events/:id', owner(), edit],
+  ['GET /events/:id/directions', signedIn()],
+  ['GET /events/:id/favorite', signedIn()],
+  ['PUT /events/:id/favorite', signedIn()],
+  ['DELETE /events/:id/favorite', signedIn()],
+  ['GET /events/:id/news', signedIn()],
+];
