@@ -1,6 +1,8 @@
 // Each list runs from the top layer down: a layer imports only those after it.
 const SERVER_LAYERS = [
   ['server/workflows'],
+  ['server/features/guests', 'server/features/overview'],
+  ['server/features/eventIndex'],
   ['server/features/door', 'server/features/chat'],
   ['server/features/tickets'],
   ['server/features/staff'],
@@ -126,6 +128,20 @@ module.exports = {
             property,
             message,
           })),
+        ],
+      },
+    },
+    {
+      files: ['app/{components,navigation,screens}/**'],
+      excludedFiles: ['app/components/common/Tappable.jsx'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-native',
+            importNames: ['Button', 'Pressable', 'TouchableOpacity'],
+            message: 'Use Tappable, which ignores a double tap.',
+          },
         ],
       },
     },

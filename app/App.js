@@ -6,7 +6,7 @@ import { ConfirmProvider, Toasts } from './components/common';
 import './locales';
 import RootNavigator from './navigation/RootNavigator';
 import { persistor, store } from './redux/store';
-import { queryClient } from './services/queryClient';
+import { queryClient } from './services/api/queryClient';
 
 export default function App() {
   return (

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import './global.css';
-import { launch } from './services/launch';
+import { launch } from './services/device/launch';
 
 // An error caught while the bundle's top level is still running makes V8 parse
 // all of it again for the stack, and react-native-web catches one as it loads.

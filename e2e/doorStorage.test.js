@@ -5,13 +5,17 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { chromium } from 'playwright-core';
 import { sessionIdOf } from '../server/features/accounts/sessions.js';
 import { printedCode } from '../server/testing/signIn.js';
 import { attachCamera } from './support/camera.js';
 import { RED, doorTests, staffAt } from './support/door.js';
 import { openLink } from './support/link.js';
-import { BROWSER, PHONE, signInAs } from './support/phone.js';
+import {
+  BROWSER,
+  PHONE,
+  signInAs,
+  launchWithProfile,
+} from './support/phone.js';
 
 const newDoor = await doorTests();
 
@@ -26,7 +30,7 @@ async function phoneWithDisk(t, door, staff) {
   });
   return {
     async start() {
-      context = await chromium.launchPersistentContext(disk, {
+      context = await launchWithProfile(disk, {
         ...BROWSER,
         ...PHONE,
       });

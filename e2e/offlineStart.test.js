@@ -3,13 +3,17 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { chromium } from 'playwright-core';
 import { BUILD } from '../server/platform/webApp.js';
 import { seedDoor } from '../server/testing/door.js';
 import { freshEnv, openServer, startServer } from '../server/testing/server.js';
 import { eventually, staffAt } from './support/door.js';
 import { openLink } from './support/link.js';
-import { BROWSER, PHONE, signInAs } from './support/phone.js';
+import {
+  BROWSER,
+  PHONE,
+  signInAs,
+  launchWithProfile,
+} from './support/phone.js';
 
 const TILES = 'https://tiles.example.com';
 
@@ -37,7 +41,7 @@ async function venue(t) {
     },
     async restartBrowser() {
       await context?.close();
-      context = await chromium.launchPersistentContext(profile, {
+      context = await launchWithProfile(profile, {
         ...BROWSER,
         ...PHONE,
       });

@@ -4,13 +4,17 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { chromium } from 'playwright-core';
 import { updateMany } from '../server/platform/database/dialect.js';
 import { action } from '../server/testing/door.js';
 import { inHours } from '../server/testing/seed.js';
 import { GREEN, RED, doorTests, staffAt } from './support/door.js';
 import { openLink } from './support/link.js';
-import { BROWSER, PHONE, signInAs } from './support/phone.js';
+import {
+  BROWSER,
+  PHONE,
+  signInAs,
+  launchWithProfile,
+} from './support/phone.js';
 
 const newDoor = await doorTests();
 
@@ -181,7 +185,7 @@ test('a ticket that was never opened scans after a restart with no network', asy
   });
   async function restart(address) {
     await context?.close();
-    context = await chromium.launchPersistentContext(profile, {
+    context = await launchWithProfile(profile, {
       ...BROWSER,
       ...PHONE,
     });

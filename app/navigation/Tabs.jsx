@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common';
-import { useColors } from '../hooks/useColors';
-import { useDoorKeeper } from '../hooks/useDoorKeeper';
-import { useUnreadBadge } from '../hooks/useInbox';
-import { useHasShown } from '../hooks/useLastDoor';
+import { useColors } from '../hooks/common/useColors';
+import { useDoorKeeper } from '../hooks/door/useDoorKeeper';
+import { useUnreadBadge } from '../hooks/chat/useInbox';
+import { useHasShown } from '../hooks/door/useLastDoor';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();

@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 import { AccessibilityInfo } from 'react-native';
 import {
   newUser,
+  press,
   renderApp,
   seedEvent,
   seedStaff,
@@ -31,8 +32,6 @@ const HIDDEN = { includeHiddenElements: true };
 const camera = () => screen.getByTestId('camera', HIDDEN);
 const show = ({ code }) =>
   fireEvent(camera(), 'barcodeScanned', { data: code });
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 const headline = name => screen.findByRole('heading', { name });
 
 /** Opens the door as staff. Ada has a plain ticket, and Ben a VIP one. */

@@ -1,6 +1,6 @@
 import { Pending, Screen } from '../components/common';
 import { Room, Unavailable } from '../components/Conversation';
-import { useGroup } from '../hooks/useGroup';
+import { useGroup } from '../hooks/chat/useGroup';
 
 export default function Conversation({ route }) {
   const { group, query, isRefused } = useGroup(route.params.groupId);

@@ -1,6 +1,6 @@
 import { Screen } from '../components/common';
 import { CitySheet, Controls, Results } from '../components/Discover';
-import { useDiscovery } from '../hooks/useDiscovery';
+import { useDiscovery } from '../hooks/events/useDiscovery';
 
 export default function Discover() {
   const discovery = useDiscovery();

@@ -1,6 +1,6 @@
 import { Pending, Screen } from '../components/common';
 import { Overview } from '../components/DoorOverview';
-import { useDoorOverview } from '../hooks/useDoorOverview';
+import { useDoorOverview } from '../hooks/overview/useDoorOverview';
 
 export default function DoorOverview({ route }) {
   const query = useDoorOverview(route.params.eventId);

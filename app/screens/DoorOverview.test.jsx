@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { newUser, renderApp, seedEvent, seedTickets } from '../testing';
+import { newUser, press, renderApp, seedEvent, seedTickets } from '../testing';
 import { newId } from '../utils/ids';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -26,18 +26,15 @@ async function openOverview() {
   return { organizer, event };
 }
 
-const tap = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
 test('it shows arrivals and what is owed, and a flag can be handled', async () => {
   const { organizer, event } = await openOverview();
   expect(screen.getByLabelText(/Chart of arrivals/)).toBeOnTheScreen();
-  await tap('button', 'T-shirt by Shirt size');
+  await press('T-shirt by Shirt size');
   await screen.findByLabelText('L: 0 given · 1 owed');
 
-  await tap('button', /1 flag to handle/);
+  await press(/1 flag to handle/);
   await screen.findByText('Entered twice');
-  await tap('button', 'Mark handled: Zoë');
+  await press('Mark handled: Zoë');
   await screen.findByText('Nothing to handle');
   const { body } = await organizer.get(`/events/${event.id}/door`);
   expect(body.flagged).toBe(0);
@@ -45,7 +42,7 @@ test('it shows arrivals and what is owed, and a flag can be handled', async () =
 
 test('the log goes to the share sheet as a file', async () => {
   await openOverview();
-  await tap('button', 'Export the log (CSV)');
+  await press('Export the log (CSV)');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const [uri, { mimeType }] = shareAsync.mock.calls[0];

@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   newUser,
   press,
+  tap,
   renderApp,
   restartApp,
   seedEvent,
@@ -62,6 +63,6 @@ test('a phone closed at a door opens on it again, with no network', async () => 
   await restartApp();
   await screen.findByText('0 of 1 in');
   // The native header is rendered even where it is hidden, so there are two.
-  fireEvent.press(screen.getAllByRole('button', { name: 'Back' })[0]);
+  await tap(screen.getAllByRole('button', { name: 'Back' })[0]);
   expect(await screen.findByText('On this phone')).toBeVisible();
 });

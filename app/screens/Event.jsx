@@ -1,6 +1,6 @@
 import { Pending, Screen } from '../components/common';
 import { EventPage, Unavailable } from '../components/Event';
-import { useEvent } from '../hooks/useEvent';
+import { useEvent } from '../hooks/events/useEvent';
 
 export default function Event({ route }) {
   const query = useEvent(route.params.eventId);

@@ -5,6 +5,7 @@ import {
   loadGazetteer,
   newUser,
   press,
+  tap,
   renderApp,
   seedEvent,
   seedTickets,
@@ -96,7 +97,7 @@ test('a level that sold meanwhile comes back, and cannot fall below its sales', 
   await press(/^General/);
   await press('Remove');
   await screen.findByText('Remove “General”?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  await tap(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
   await waitFor(() => expect(screen.queryByLabelText('Level name')).toBeNull());
   await press('Save');
   await screen.findByText('General has tickets, so it cannot be removed.');

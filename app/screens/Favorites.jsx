@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Empty, EventList, Screen } from '../components/common';
-import { useFavorites } from '../hooks/useFavorites';
+import { useFavorites } from '../hooks/events/useFavorites';
 
 export default function Favorites() {
   const { t } = useTranslation('discover');

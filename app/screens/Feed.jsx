@@ -6,7 +6,7 @@ import {
   Heading,
   SampleTickets,
 } from '../components/Feed';
-import { useEvents } from '../hooks/useEvents';
+import { useEvents } from '../hooks/events/useEvents';
 
 export default function Feed() {
   const { t } = useTranslation('discover');

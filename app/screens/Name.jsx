@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button, NameField } from '../components/common';
 import { Step } from '../components/SignIn';
-import { useNameForm } from '../hooks/useProfile';
-import { useUser } from '../hooks/useSession';
-import { useSignOut } from '../hooks/useSignOut';
+import { useNameForm } from '../hooks/account/useProfile';
+import { useUser } from '../hooks/account/useSession';
+import { useSignOut } from '../hooks/account/useSignOut';
 
 export default function Name() {
   const { t } = useTranslation('account');

@@ -7,8 +7,8 @@ import {
   Organizing,
   Shortcuts,
 } from '../components/Profile';
-import { useDeletion } from '../hooks/useDeletion';
-import { useSignOut } from '../hooks/useSignOut';
+import { useDeletion } from '../hooks/account/useDeletion';
+import { useSignOut } from '../hooks/account/useSignOut';
 
 export default function Profile() {
   const { t } = useTranslation('account');

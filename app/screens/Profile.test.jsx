@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { store as doorStore } from '../door/stores/device';
 import { store } from '../redux/store';
-import { readToken } from '../services/tokenStore';
+import { readToken } from '../services/device/tokenStore';
 import {
   newUser,
   press,
+  tap,
   renderApp,
   restartApp,
   seedEvent,
@@ -22,7 +23,7 @@ const organizerSwitch = checked =>
 test('the name and the organizer switch are saved', async () => {
   const ada = await newUser();
   await renderApp({ as: ada, path: 'profile' });
-  fireEvent.press(await organizerSwitch(false));
+  await tap(await organizerSwitch(false));
   await expectStored(ada, { isOrganizer: true });
   await press('Change name');
   await type('Name', ' Ada Okafor ');
@@ -35,7 +36,7 @@ test('the name and the organizer switch are saved', async () => {
 test('a switch that could not be saved says so and goes back', async () => {
   await renderApp({ as: await newUser(), path: 'profile' });
   setOnline(false);
-  fireEvent.press(await organizerSwitch(false));
+  await tap(await organizerSwitch(false));
   await screen.findByText(/No connection/);
   await organizerSwitch(false);
 });

@@ -1,6 +1,6 @@
 import { Pending, Screen } from '../components/common';
 import { Order } from '../components/Registration';
-import { useEvent } from '../hooks/useEvent';
+import { useEvent } from '../hooks/events/useEvent';
 
 export default function Registration({ route }) {
   const query = useEvent(route.params.eventId);

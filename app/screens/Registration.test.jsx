@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { api } from '../services/api';
+import { api } from '../services/api/client';
 import {
   newUser,
   press,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import * as steps from '../components/SignIn';
-import { useServerUrl } from '../hooks/useServer';
+import { useServerUrl } from '../hooks/common/useServer';
 
 const STEPS = {
   server: steps.ServerStep,

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { readToken, writeToken } from '../services/tokenStore';
+import { readToken, writeToken } from '../services/device/tokenStore';
 import {
   codeFor,
   newUser,

@@ -1,7 +1,7 @@
 import { MissingTicket, Screen } from '../components/common';
 import { Details, Pass } from '../components/Ticket';
-import { useTicket } from '../hooks/useTicket';
-import { useTicketWatch } from '../hooks/useTicketWatch';
+import { useTicket } from '../hooks/tickets/useTicket';
+import { useTicketWatch } from '../hooks/tickets/useTicketWatch';
 
 export default function Ticket({ route }) {
   const { ticket, query } = useTicket(route.params.ticketId);

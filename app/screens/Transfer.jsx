@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Empty, MissingTicket, Screen } from '../components/common';
 import { OfferForm, OpenOffer } from '../components/Transfer';
-import { openOfferOn, transferFaultOf, useTicket } from '../hooks/useTicket';
+import {
+  openOfferOn,
+  transferFaultOf,
+  useTicket,
+} from '../hooks/tickets/useTicket';
 
 export default function Transfer({ route }) {
   const { t } = useTranslation('tickets');

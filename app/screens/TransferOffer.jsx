@@ -1,7 +1,7 @@
 import { Pending, Screen } from '../components/common';
 import { Decision, Outcome } from '../components/TransferOffer';
-import { useUser } from '../hooks/useSession';
-import { useTransfer } from '../hooks/useTransferOffer';
+import { useUser } from '../hooks/account/useSession';
+import { useTransfer } from '../hooks/tickets/useTransferOffer';
 
 export default function TransferOffer({ route }) {
   const query = useTransfer(route.params.transferId);

@@ -1,7 +1,7 @@
 // The phone's network: real HTTP and WebSockets, which a test can cut.
 import axios, { AxiosError } from 'axios';
 import NodeWebSocket from 'ws';
-import { api } from '../services/api';
+import { api } from '../services/api/client';
 
 const sockets = new Set();
 let isOnline = true;

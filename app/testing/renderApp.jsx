@@ -4,8 +4,8 @@ import App from '../App';
 import { preferencesChanged } from '../redux/preferencesSlice';
 import { sessionEnded, userLoaded } from '../redux/sessionSlice';
 import { persistor, store } from '../redux/store';
-import { queryClient } from '../services/queryClient';
-import { eraseToken, writeToken } from '../services/tokenStore';
+import { queryClient } from '../services/api/queryClient';
+import { eraseToken, writeToken } from '../services/device/tokenStore';
 import { setOnline } from './network';
 
 async function openApp(path) {

@@ -81,8 +81,10 @@ jest.mock('expo-localization', () => ({
 // Node has this global, and a phone does not.
 delete global.MessageEvent;
 
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: Number(process.env.PATIENCE_MS ?? 60_000) });
 // The real server answers when it likes, which no act() can enclose.
 beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+jest.spyOn(console, 'debug').mockImplementation(() => {});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
+import { repeatIgnoredTaps } from './taps.js';
 
 export const BROWSER = {
   executablePath:
@@ -23,10 +24,17 @@ export const PHONE = {
 };
 
 /** How long a test waits for anything: a machine may be slow and busy. */
-export const PATIENCE_MS = 60_000;
+export const PATIENCE_MS = Number(process.env.PATIENCE_MS ?? 60_000);
 
 export const launchBrowser = (args = []) =>
   chromium.launch({ ...BROWSER, args: [...BROWSER.args, ...args] });
+
+/** A browser that keeps its storage in `folder`, so that it can be restarted. */
+export async function launchWithProfile(folder, options) {
+  const context = await chromium.launchPersistentContext(folder, options);
+  repeatIgnoredTaps(context);
+  return context;
+}
 
 /** Starts a context signed in as a `server.newUser()`, skipping Sign-in. */
 export const signInAs = (context, { token, user }) =>
@@ -50,6 +58,7 @@ export const signInAs = (context, { token, user }) =>
 export async function newPhone(t, browser, { as, ...options } = {}) {
   const context = await browser.newContext({ ...PHONE, ...options });
   context.setDefaultTimeout(PATIENCE_MS);
+  repeatIgnoredTaps(context);
   if (as) await signInAs(context, as);
   const crashes = [];
   context.on('weberror', crash => crashes.push(crash.error().stack));

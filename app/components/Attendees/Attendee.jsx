@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
-import { Badge, Icon, IconButton, STATUS_TONES } from '../common';
+import { Text, View } from 'react-native';
+import { Badge, Icon, IconButton, STATUS_TONES, Tappable } from '../common';
 import Details from './Details';
 
 export default function Attendee({
@@ -11,7 +11,7 @@ export default function Attendee({
   isOpen,
   onOpen,
 }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   const { holderEmail, levelName, status, paymentStatus, answers } = attendee;
   const name = attendee.holderName || t('attendees.erased');
   const answered = event.questions.map(({ id }) => answers[id]).filter(Boolean);
@@ -28,7 +28,7 @@ export default function Attendee({
           label={t('payments.select', { name })}
           onPress={onSelect}
         />
-        <Pressable
+        <Tappable
           role="button"
           aria-expanded={isOpen}
           onPress={onOpen}
@@ -68,7 +68,7 @@ export default function Attendee({
             color="muted"
             size={20}
           />
-        </Pressable>
+        </Tappable>
       </View>
       {isOpen && <Details event={event} attendee={attendee} />}
     </View>

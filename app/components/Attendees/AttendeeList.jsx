@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useAttendees, useOrderSelection } from '../../hooks/useAttendees';
+import {
+  useAttendees,
+  useOrderSelection,
+} from '../../hooks/guests/useAttendees';
 import { Button, Empty, PagedList, Screen } from '../common';
 import Attendee from './Attendee';
 import SelectionBar from './SelectionBar';
 import Toolbar from './Toolbar';
 
 function Nobody({ list }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   const state = list.isNarrowed ? 'noMatch' : 'none';
   return (
     <Empty
@@ -24,7 +27,7 @@ function Nobody({ list }) {
 }
 
 export default function AttendeeList({ event }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   const list = useAttendees(event.id);
   const selection = useOrderSelection();
   const [openId, setOpenId] = useState(null);

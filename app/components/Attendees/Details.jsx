@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useCancellation, usePayments } from '../../hooks/useAttendees';
+import { useCancellation, usePayments } from '../../hooks/guests/useAttendees';
 import { formatDayAndTime } from '../../utils/dates';
 import { Button } from '../common';
 import PaymentButtons from './PaymentButtons';
@@ -20,7 +20,7 @@ function Fact({ label, text }) {
 }
 
 export default function Details({ event, attendee }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   const payments = usePayments(event.id, [attendee.registrationId]);
   const cancellation = useCancellation(attendee);
   const { answers, items, paymentStatus, status } = attendee;

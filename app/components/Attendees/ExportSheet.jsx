@@ -4,7 +4,7 @@ import { Row, Sheet } from '../common';
 const ICONS = { csv: 'grid-outline', txt: 'document-text-outline' };
 
 export default function ExportSheet({ list, onClose }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   return (
     <Sheet title={t('export.title', { count: list.total })} onClose={onClose}>
       {Object.entries(ICONS).map(([format, icon]) => (

@@ -7,7 +7,7 @@ import {
 import { Button, Choices, Sheet, Toggle } from '../common';
 
 export default function FilterSheet({ event, list, onClose }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   const { filters, setFilters } = list;
   const change = name => value =>
     setFilters({ ...filters, [name]: value || undefined });

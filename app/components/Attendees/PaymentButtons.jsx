@@ -4,7 +4,7 @@ import { Button } from '../common';
 
 /** A button for each of `statuses`, on a `usePayments` mutation. */
 export default function PaymentButtons({ payments, statuses, small }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   return (
     <View className="flex-row gap-2">
       {statuses.map(status => (

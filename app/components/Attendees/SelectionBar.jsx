@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { usePayments } from '../../hooks/useAttendees';
+import { usePayments } from '../../hooks/guests/useAttendees';
 import { IconButton } from '../common';
 import PaymentButtons from './PaymentButtons';
 
 export default function SelectionBar({ eventId, selection }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   const payments = usePayments(eventId, selection.ids, selection.clear);
   return (
     <>

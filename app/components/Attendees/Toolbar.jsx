@@ -7,7 +7,7 @@ import ExportSheet from './ExportSheet';
 import FilterSheet from './FilterSheet';
 
 export default function Toolbar({ event, list }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('guests');
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const count = list.filterCount;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useBroadcast } from '../../hooks/useAnnouncement';
+import { useBroadcast } from '../../hooks/notifications/useAnnouncement';
 import { Choices, Finished, FormField, Screen, StepButton } from '../common';
 
 export default function BroadcastForm({ event }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('broadcast');
   const { form, sent } = useBroadcast(event.id);
   if (sent) {
     const count = sent.recipients;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useEventChat } from '../../hooks/useEventChat';
+import { useEventChat } from '../../hooks/chat/useEventChat';
 import { Button } from '../common';
 
 export default function EventChatButtons({ event }) {

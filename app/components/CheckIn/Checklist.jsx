@@ -1,10 +1,10 @@
 import Checkbox from 'expo-checkbox';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { Text, View } from 'react-native';
+import { useColors } from '../../hooks/common/useColors';
 import { sameProps } from '../../utils/sameProps';
-import { Button } from '../common';
+import { Button, Tappable } from '../common';
 
 const BOX = { width: 30, height: 30 };
 
@@ -15,7 +15,7 @@ function Item({ item, busy, perform }) {
   const count = t('items.given', { given, limit });
   return (
     <View className="flex-row items-center gap-2 rounded-xl bg-card pr-2">
-      <Pressable
+      <Tappable
         role="checkbox"
         aria-checked={owed > 0 && given > 0 ? 'mixed' : owed === 0}
         aria-label={`${name}, ${count}`}
@@ -42,7 +42,7 @@ function Item({ item, busy, perform }) {
             {count}
           </Text>
         </View>
-      </Pressable>
+      </Tappable>
       {limit > 1 && owed > 0 && (
         <Button
           small

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
-import { MODES } from '../../hooks/useCheckInMode';
-import { Badge, Button, Choices, Icon } from '../common';
+import { Text, View } from 'react-native';
+import { MODES } from '../../hooks/door/useCheckInMode';
+import { Badge, Button, Choices, Icon, Tappable } from '../common';
 import Tray from './Tray';
 
 function Tool({ icon, label, on = false, onPress, children, ...pressable }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
@@ -21,7 +21,7 @@ function Tool({ icon, label, on = false, onPress, children, ...pressable }) {
         {label}
       </Text>
       {children}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
-import { useCameraAccess } from '../../hooks/useCameraAccess';
-import { useCheckIn } from '../../hooks/useCheckIn';
-import { useStayAwake } from '../../hooks/useStayAwake';
+import { useCameraAccess } from '../../hooks/door/useCameraAccess';
+import { useCheckIn } from '../../hooks/door/useCheckIn';
+import { useStayAwake } from '../../hooks/common/useStayAwake';
 import { KeyboardScanner } from '../Scanner';
 import Controls from './Controls';
 import DoorHeader from './DoorHeader';

@@ -1,6 +1,6 @@
-import { Pressable, Text, View } from 'react-native';
-import { useDoorWords } from '../../hooks/useDoorWords';
-import { Button, Icon, TONES } from '../common';
+import { Text, View } from 'react-native';
+import { useDoorWords } from '../../hooks/door/useDoorWords';
+import { Button, Icon, TONES, Tappable } from '../common';
 
 function markOf({ action, flag, undone, pending }) {
   if (undone) return { tone: 'neutral', icon: 'arrow-undo' };
@@ -21,7 +21,7 @@ export default function EntryRow({ entry, checkIn, busy, onUndo, onOpen }) {
   const title = [onOpen && words.whose(entry), words.what(entry)]
     .filter(Boolean)
     .join(' · ');
-  const Body = onOpen ? Pressable : View;
+  const Body = onOpen ? Tappable : View;
   return (
     <View className="flex-row items-center gap-2 rounded-xl bg-card pr-2">
       <Body

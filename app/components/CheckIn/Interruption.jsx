@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Text, View } from 'react-native';
-import { useDoorWords } from '../../hooks/useDoorWords';
+import { useDoorWords } from '../../hooks/door/useDoorWords';
 import { Banner, Button, Sheet } from '../common';
 
 export default function Interruption({ checkIn }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDoorInvitation } from '../../hooks/useDoorInvitation';
-import { useUser } from '../../hooks/useSession';
+import { useDoorInvitation } from '../../hooks/staff/useDoorInvitation';
+import { useUser } from '../../hooks/account/useSession';
 import { errorText } from '../../utils/toast';
 import { Button } from '../common';
 import Notice from './Notice';

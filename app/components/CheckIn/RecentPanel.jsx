@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Text } from 'react-native';
-import { useDoorWords } from '../../hooks/useDoorWords';
-import { useTick } from '../../hooks/useTick';
-import { signal } from '../../services/signals';
+import { useDoorWords } from '../../hooks/door/useDoorWords';
+import { useTick } from '../../hooks/common/useTick';
+import { signal } from '../../services/device/signals';
 import { Banner, Empty } from '../common';
 import EntryRow from './EntryRow';
 import Panel from './Panel';

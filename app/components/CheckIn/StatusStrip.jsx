@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { useDoorWords } from '../../hooks/useDoorWords';
-import { useTick } from '../../hooks/useTick';
+import { useDoorWords } from '../../hooks/door/useDoorWords';
+import { useTick } from '../../hooks/common/useTick';
 import { Icon } from '../common';
 
 const Fact = memo(({ icon, text, warns = false }) => (

@@ -1,8 +1,8 @@
 import { memo, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
-import { useTick } from '../../hooks/useTick';
-import { useMarkPaid, useVisitActions } from '../../hooks/useVisitActions';
+import { useTick } from '../../hooks/common/useTick';
+import { useMarkPaid, useVisitActions } from '../../hooks/door/useVisitActions';
 import { choicesFor, isGood } from '../../utils/visit';
 import { sameProps } from '../../utils/sameProps';
 import { Button, Icon } from '../common';

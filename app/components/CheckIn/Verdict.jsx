@@ -1,7 +1,7 @@
 import { memo, useEffect } from 'react';
 import { AccessibilityInfo, Text, View } from 'react-native';
-import { useDoorWords } from '../../hooks/useDoorWords';
-import { useTick } from '../../hooks/useTick';
+import { useDoorWords } from '../../hooks/door/useDoorWords';
+import { useTick } from '../../hooks/common/useTick';
 import { isGood, itemsOwed } from '../../utils/visit';
 import { Icon, TONES } from '../common';
 import { HEADLINES } from './headlines';

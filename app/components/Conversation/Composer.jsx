@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useChatDraft } from '../../hooks/useChatDraft';
+import { useChatDraft } from '../../hooks/chat/useChatDraft';
 import { IconButton, Input } from '../common';
 import { typingProps } from './typing';
 

@@ -2,8 +2,8 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useChatNames } from '../../hooks/useGroup';
-import { useUser } from '../../hooks/useSession';
+import { useChatNames } from '../../hooks/chat/useGroup';
+import { useUser } from '../../hooks/account/useSession';
 import { daySent, timeSent } from '../../utils/chatTimes';
 import { IconButton } from '../common';
 

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useChatNames, useMutedMembers, useMuting } from '../../hooks/useGroup';
+import {
+  useChatNames,
+  useMutedMembers,
+  useMuting,
+} from '../../hooks/chat/useGroup';
 import { Button, Pending, Section } from '../common';
 
 export default function MutedMembers({ groupId }) {

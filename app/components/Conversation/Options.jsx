@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../hooks/useSession';
+import { useUser } from '../../hooks/account/useSession';
 import { Button, Row, Sheet } from '../common';
 import MutedMembers from './MutedMembers';
 

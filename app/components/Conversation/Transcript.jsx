@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useMuting } from '../../hooks/useGroup';
-import { useStableCallback } from '../../hooks/useStableCallback';
+import { useMuting } from '../../hooks/chat/useGroup';
+import { useStableCallback } from '../../hooks/common/useStableCallback';
 import { Empty, Pending } from '../common';
 import Message from './Message';
 import Unsent from './Unsent';

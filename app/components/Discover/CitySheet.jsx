@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../../../rules/discovery';
-import { useCities } from '../../hooks/useDiscovery';
+import { useCities } from '../../hooks/events/useDiscovery';
 import { Input, Pending, Row, Sheet } from '../common';
 
 export default function CitySheet({ onChoose, onClose }) {

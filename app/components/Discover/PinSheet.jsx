@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useEvents } from '../../hooks/useEvents';
+import { useEvents } from '../../hooks/events/useEvents';
 import { EventCard, NextPage, Sheet } from '../common';
 
 /** The events under one pin. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePins } from '../../hooks/useEvents';
+import { usePins } from '../../hooks/events/useEvents';
 import { errorText } from '../../utils/toast';
 import { Banner, Button } from '../common';
 import { EventMap } from '../Map';

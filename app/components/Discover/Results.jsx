@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useEvents } from '../../hooks/useEvents';
+import { useEvents } from '../../hooks/events/useEvents';
 import { circleAround } from '../../utils/distance';
 import { Empty, EventList } from '../common';
 import ResultMap from './ResultMap';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { useAdoptActions } from '../../hooks/useDoorOverview';
+import { useAdoptActions } from '../../hooks/overview/useDoorOverview';
 import { Button, Section } from '../common';
 
 export default function Adoption({ eventId, person }) {

@@ -1,6 +1,6 @@
 import { Text, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/common/useColors';
 
 const HEIGHT = 112;
 // One arrival beside a bar of a thousand must still show.

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useMarkFlag } from '../../hooks/useDoorOverview';
+import { useMarkFlag } from '../../hooks/overview/useDoorOverview';
 import { formatDay, formatDayAndTime, formatTime } from '../../utils/dates';
 import { Badge, Button } from '../common';
 

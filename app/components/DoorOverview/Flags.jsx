@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDoorFlags } from '../../hooks/useDoorOverview';
+import { useDoorFlags } from '../../hooks/overview/useDoorOverview';
 import { Choices, Empty, PagedList } from '../common';
 import Adoption from './Adoption';
 import Flag from './Flag';

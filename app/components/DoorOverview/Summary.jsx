@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { useShareDoorLog } from '../../hooks/useDoorOverview';
+import { useShareDoorLog } from '../../hooks/overview/useDoorOverview';
 import { Badge, Button, HeroCard, Meter, Row, Section, Share } from '../common';
 import Arrivals from './Arrivals';
 import Item from './Item';

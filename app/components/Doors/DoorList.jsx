@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { useMyDoors } from '../../hooks/useMyDoors';
-import { useUser } from '../../hooks/useSession';
+import { useMyDoors } from '../../hooks/staff/useMyDoors';
+import { useUser } from '../../hooks/account/useSession';
 import { Empty, PagedList } from '../common';
 import DoorRow from './DoorRow';
 

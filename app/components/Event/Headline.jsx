@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useShareEvent } from '../../hooks/useEventPage';
-import { useIsFavorite } from '../../hooks/useFavorites';
+import { useShareEvent } from '../../hooks/events/useEventPage';
+import { useIsFavorite } from '../../hooks/events/useFavorites';
 import { formatDay, formatDayAndTime, formatTime } from '../../utils/dates';
 import { Cover, Heart, IconButton, IconTile } from '../common';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useNews } from '../../hooks/useEventPage';
+import { useNews } from '../../hooks/events/useEventPage';
 import { formatDayAndTime } from '../../utils/dates';
 import { NextPage, Section } from '../common';
 

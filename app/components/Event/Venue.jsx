@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useDirections } from '../../hooks/useEventPage';
+import { useDirections } from '../../hooks/events/useEventPage';
 import { Button, Section } from '../common';
 import { EventMap } from '../Map';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useEditing } from '../../hooks/useEventForm';
+import { useEditing } from '../../hooks/editor/useEventForm';
 import { Button, Picture } from '../common';
 import { Fault } from './Field';
 

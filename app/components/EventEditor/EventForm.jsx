@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useErrorReveal } from '../../hooks/useErrorReveal';
-import { EditingContext, useEventForm } from '../../hooks/useEventForm';
-import { useEventSave } from '../../hooks/useEventSave';
+import { useErrorReveal } from '../../hooks/editor/useErrorReveal';
+import { EditingContext, useEventForm } from '../../hooks/editor/useEventForm';
+import { useEventSave } from '../../hooks/editor/useEventSave';
 import { Button, Screen } from '../common';
 import SaveBar from './SaveBar';
 import Sections from './Sections';

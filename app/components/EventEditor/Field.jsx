@@ -1,7 +1,7 @@
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useEditing } from '../../hooks/useEventForm';
+import { useEditing } from '../../hooks/editor/useEventForm';
 import { stepsOf } from '../../utils/eventForm';
 import { FieldError, Input, Toggle } from '../common';
 import DateTimeField from './DateTimeField';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useProfileChange } from '../../hooks/useProfile';
-import { useUser } from '../../hooks/useSession';
+import { useProfileChange } from '../../hooks/account/useProfile';
+import { useUser } from '../../hooks/account/useSession';
 import { Button, Empty, Screen } from '../common';
 import EventForm from './EventForm';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { useEditing } from '../../hooks/useEventForm';
-import { useEventPlace } from '../../hooks/useEventPlace';
+import { useEditing } from '../../hooks/editor/useEventForm';
+import { useEventPlace } from '../../hooks/editor/useEventPlace';
 import { isReadAsUtc } from '../../utils/eventForm';
 import { errorText } from '../../utils/toast';
 import { Button, Choices } from '../common';

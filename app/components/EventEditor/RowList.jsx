@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { EVENT_LIMITS } from '../../../rules/events';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useEditing } from '../../hooks/useEventForm';
+import { useConfirm } from '../../hooks/common/useConfirm';
+import { useEditing } from '../../hooks/editor/useEventForm';
 import { isWithin } from '../../utils/eventForm';
-import { Button, Icon } from '../common';
+import { Button, Icon, Tappable } from '../common';
 import { Fault } from './Field';
 
 const Card = memo(({ list, at, row, kind, ...shared }) => {
@@ -31,7 +31,7 @@ const Card = memo(({ list, at, row, kind, ...shared }) => {
 
   return (
     <View role="group" aria-label={name} className="rounded-xl bg-page">
-      <Pressable
+      <Tappable
         role="button"
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
@@ -52,7 +52,7 @@ const Card = memo(({ list, at, row, kind, ...shared }) => {
           color="muted"
           size={20}
         />
-      </Pressable>
+      </Tappable>
       {isOpen && (
         <View className="gap-3 px-3 pb-3">
           <kind.Fields row={row} path={path} {...shared} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEvent } from '../../hooks/useEvent';
+import { useEvent } from '../../hooks/events/useEvent';
 import { Empty, Pending, Screen } from '../common';
 import EventForm from './EventForm';
 

@@ -1,4 +1,4 @@
-import { useEditing } from '../../hooks/useEventForm';
+import { useEditing } from '../../hooks/editor/useEventForm';
 import { endAfterMove } from '../../utils/wallTime';
 import { TimeField } from './Field';
 

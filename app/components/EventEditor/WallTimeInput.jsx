@@ -4,10 +4,10 @@ import DateTimePicker, {
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { formatDayAndTime } from '../../utils/dates';
 import { isWallTime, utcAsWall, wallAsUtc } from '../../utils/wallTime';
-import { Button, Icon, Sheet } from '../common';
+import { Button, Icon, Sheet, Tappable } from '../common';
 
 // The pickers run in UTC, which has every wall time exactly once.
 const IN_UTC = { timeZoneName: 'UTC' };
@@ -46,7 +46,7 @@ export default function WallTimeInput({ label, value, box, onChange }) {
 
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={label}
         accessibilityValue={{ text: shown }}
@@ -57,7 +57,7 @@ export default function WallTimeInput({ label, value, box, onChange }) {
           {shown}
         </Text>
         <Icon name="calendar-outline" color="muted" />
-      </Pressable>
+      </Tappable>
       {draft && (
         <Sheet title={label} onClose={() => setDraft(null)}>
           <DateTimePicker

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useEditing } from '../../hooks/useEventForm';
+import { useEditing } from '../../hooks/editor/useEventForm';
 import { formatDayAndTime } from '../../utils/dates';
 import { isWallTime, wallAsUtc } from '../../utils/wallTime';
 import { Toggle } from '../common';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { mostPressing, useMyDoors } from '../../hooks/useMyDoors';
+import { mostPressing, useMyDoors } from '../../hooks/staff/useMyDoors';
 import { InstallHint } from '../common';
 import { DoorRow } from '../Doors';
 import Heading from './Heading';

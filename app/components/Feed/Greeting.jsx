@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../hooks/useSession';
+import { useUser } from '../../hooks/account/useSession';
 import { Bell, HeroCard } from '../common';
 
 export default function Greeting() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { DEMO_TICKETS_PATH } from '../../../rules/demo';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useServerConfig, useServerUrl } from '../../hooks/useServer';
+import { useLanguage } from '../../hooks/account/useLanguage';
+import { useServerConfig, useServerUrl } from '../../hooks/common/useServer';
 import { Button, DemoNotice } from '../common';
 
 /** Shows only on a demo server. */

@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useServerConfig } from '../../hooks/useServer';
-import { useStableCallback } from '../../hooks/useStableCallback';
+import { useServerConfig } from '../../hooks/common/useServer';
+import { useStableCallback } from '../../hooks/common/useStableCallback';
 import { IconButton } from '../common';
 import { clusterPins } from './clusters';
 import { MAX_ZOOM, boxInView, clamp } from './mercator';
@@ -75,6 +75,7 @@ export default function ClusteredMap({
           {ZOOM_BUTTONS.map(({ icon, name, steps }) => (
             <IconButton
               key={name}
+              repeats
               icon={icon}
               label={t(`map.${name}`)}
               className="border border-line bg-card"

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
@@ -9,6 +9,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { Tappable } from '../common';
 import Ground from './Ground';
 import { MAX_ZOOM, clamp, offsetOf, pointAt } from './mercator';
 import Pin from './Pin';
@@ -78,7 +79,7 @@ export default function DrawnSurface({
             {markers.map(marker => {
               const { right, down } = offsetOf(camera, marker);
               return (
-                <Pressable
+                <Tappable
                   key={marker.key}
                   role="button"
                   aria-label={marker.label}
@@ -90,7 +91,7 @@ export default function DrawnSurface({
                   }}
                 >
                   <Pin marker={marker} />
-                </Pressable>
+                </Tappable>
               );
             })}
           </Animated.View>

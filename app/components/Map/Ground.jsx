@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/common/useColors';
 import { outlinePath, tilesIn } from './drawing';
 import { TILE } from './mercator';
 

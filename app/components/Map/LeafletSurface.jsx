@@ -1,8 +1,8 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useRef, useState } from 'react';
-import { useColors } from '../../hooks/useColors';
-import { useStableCallback } from '../../hooks/useStableCallback';
+import { useColors } from '../../hooks/common/useColors';
+import { useStableCallback } from '../../hooks/common/useStableCallback';
 import { MAX_ZOOM, wrapLongitude } from './mercator';
 import { countryRings } from './outline';
 import { PIN_SIZE, pinClasses } from './pinLook';

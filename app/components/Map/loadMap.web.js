@@ -1,4 +1,4 @@
-import { ApiError } from '../../services/api';
+import { ApiError } from '../../services/api/client';
 
 /** A file of its own, so that a door starts without the map's weight. */
 export const loadMap = () =>

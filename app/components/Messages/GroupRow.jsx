@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
-import { useChatNames } from '../../hooks/useGroup';
-import { useUser } from '../../hooks/useSession';
+import { Text, View } from 'react-native';
+import { useChatNames } from '../../hooks/chat/useGroup';
+import { useUser } from '../../hooks/account/useSession';
 import { whenSent } from '../../utils/chatTimes';
-import { Badge, Icon } from '../common';
+import { Badge, Icon, Tappable } from '../common';
 
 const MAX_COUNT_SHOWN = 99;
 
@@ -21,7 +21,7 @@ export default function GroupRow({ group, onPress }) {
   }
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className="flex-row items-center gap-3 rounded-xl bg-card p-3 active:opacity-60"
@@ -69,6 +69,6 @@ export default function GroupRow({ group, onPress }) {
           )}
         </View>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useInbox } from '../../hooks/useInbox';
+import { useInbox } from '../../hooks/chat/useInbox';
 import { Button, Empty, HeroCard, PagedList } from '../common';
 import GroupRow from './GroupRow';
 

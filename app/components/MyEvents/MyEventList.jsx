@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMyEvents } from '../../hooks/useMyEvents';
+import { useMyEvents } from '../../hooks/events/useMyEvents';
 import { Choices, Empty, PagedList } from '../common';
 import MyEventRow from './MyEventRow';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PERIODS, useMyTickets } from '../../hooks/useMyTickets';
+import { PERIODS, useMyTickets } from '../../hooks/tickets/useMyTickets';
 import {
   Banner,
   Button,

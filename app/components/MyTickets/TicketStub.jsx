@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import {
   formatDayAndTime,
   formatDayOfMonth,
   formatMonth,
 } from '../../utils/dates';
-import { Icon, TicketBadges } from '../common';
+import { Icon, TicketBadges, Tappable } from '../common';
 
 export default function TicketStub({ ticket }) {
   const navigation = useNavigation();
   const { title, startAt, timezone } = ticket.event;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
       className="flex-row overflow-hidden rounded-xl bg-card active:opacity-60"
@@ -42,6 +42,6 @@ export default function TicketStub({ ticket }) {
       <View className="justify-center pr-3">
         <Icon name="chevron-forward" color="muted" size={20} />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useNotifications } from '../../hooks/useNotifications';
+import { useNotifications } from '../../hooks/notifications/useNotifications';
 import { Button, Empty, PagedList, Section } from '../common';
 import Message from './Message';
 import NotificationRow from './NotificationRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useOpenNotification } from '../../hooks/useOpenNotification';
-import { useTick } from '../../hooks/useTick';
+import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
+import { useTick } from '../../hooks/common/useTick';
 import { formatAgo } from '../../utils/dates';
 import { Badge, Row } from '../common';
 

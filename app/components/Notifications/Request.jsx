@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useAcceptance } from '../../hooks/useNotifications';
-import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { useAcceptance } from '../../hooks/notifications/useNotifications';
+import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
 import { formatDayAndTime } from '../../utils/dates';
 import { Button } from '../common';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { useNewsPost } from '../../hooks/useAnnouncement';
+import { useNewsPost } from '../../hooks/notifications/useAnnouncement';
 import { Finished, FormField, Screen, StepButton } from '../common';
 
 export default function NewsForm({ event }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('broadcast');
   const { form, sent } = useNewsPost(event.id);
   if (sent) {
     return <Finished title={t('news.posted')} hint={t('news.postedHint')} />;

@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { useUser } from '../../hooks/useSession';
+import { useUser } from '../../hooks/account/useSession';
 import { HeroCard } from '../common';
 import Photo from './Photo';
 

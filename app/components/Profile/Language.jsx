@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LOCALES } from '../../../rules/accounts';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/account/useLanguage';
 import { Choices, Section } from '../common';
 
 export default function Language() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useNameForm } from '../../hooks/useProfile';
+import { useNameForm } from '../../hooks/account/useProfile';
 import { NameField, Sheet, StepButton } from '../common';
 
 export default function NameSheet({ onClose }) {

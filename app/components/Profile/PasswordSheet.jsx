@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { usePasswordChange } from '../../hooks/usePassword';
+import { usePasswordChange } from '../../hooks/account/usePassword';
 import { PasswordField, Pending, Sheet, StepButton } from '../common';
 
 export default function PasswordSheet({ onClose }) {

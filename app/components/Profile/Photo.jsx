@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { usePhotoChange } from '../../hooks/useProfile';
-import { useUser } from '../../hooks/useSession';
+import { View } from 'react-native';
+import { usePhotoChange } from '../../hooks/account/useProfile';
+import { useUser } from '../../hooks/account/useSession';
 import { errorText } from '../../utils/toast';
-import { Banner, Button, Icon, Picture, Sheet } from '../common';
+import { Banner, Button, Icon, Picture, Sheet, Tappable } from '../common';
 
 function PhotoSheet({ hasPhoto, onClose }) {
   const { t } = useTranslation('account');
@@ -30,7 +30,7 @@ export default function Photo() {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t(url ? 'photo.change' : 'photo.add')}
         className="active:opacity-60"
@@ -42,7 +42,7 @@ export default function Photo() {
         <View className="absolute bottom-0 right-0 h-7 w-7 items-center justify-center rounded-full bg-accent">
           <Icon name="camera" color="night" size={16} />
         </View>
-      </Pressable>
+      </Tappable>
       {isOpen && (
         <PhotoSheet hasPhoto={Boolean(url)} onClose={() => setOpen(false)} />
       )}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUser } from '../../hooks/useSession';
+import { useUser } from '../../hooks/account/useSession';
 import { Row } from '../common';
 
 export default function Shortcuts() {

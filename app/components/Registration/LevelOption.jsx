@@ -1,11 +1,10 @@
-import { Pressable } from 'react-native';
-import { Icon, LevelFacts } from '../common';
+import { Icon, LevelFacts, Tappable } from '../common';
 
 export default function LevelOption({ level, items, isChosen, onChoose }) {
   const isSoldOut = level.remaining === 0;
   const mark = isChosen ? 'radio-button-on' : 'radio-button-off';
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={isChosen}
       disabled={isSoldOut}
@@ -17,6 +16,6 @@ export default function LevelOption({ level, items, isChosen, onChoose }) {
         color={isChosen ? 'accent' : 'muted'}
       />
       <LevelFacts level={level} items={items} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -11,6 +11,7 @@ function Quantity({ choice: { quantity, most, setQuantity } }) {
       <IconButton
         icon={icon}
         label={label}
+        repeats
         disabled={!isAllowed}
         className={`bg-page ${isAllowed ? '' : 'opacity-40'}`}
         onPress={() => setQuantity(to)}

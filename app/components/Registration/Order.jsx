@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { registrationFault } from '../../../rules/registrations';
-import { useRegistration } from '../../hooks/useRegistration';
-import { useShowMyTickets } from '../../hooks/useTickets';
+import { useRegistration } from '../../hooks/tickets/useRegistration';
+import { useShowMyTickets } from '../../hooks/tickets/useTickets';
 import { Button, Empty, Screen } from '../common';
 import AttendeesStep from './AttendeesStep';
 import LevelStep from './LevelStep';

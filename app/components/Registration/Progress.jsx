@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { STEPS } from '../../hooks/useRegistration';
+import { STEPS } from '../../hooks/tickets/useRegistration';
 
 export default function Progress({ step }) {
   const { t } = useTranslation('tickets');

@@ -1,7 +1,10 @@
 // expo-camera's web view looks at one frame in 300 ms, too few for a queue.
 import { useEffect, useRef } from 'react';
-import { useCameraStream } from '../../hooks/useCameraStream.web';
-import { decodeFrame, prepareDecoder } from '../../services/qrDecoder.web';
+import { useCameraStream } from '../../hooks/door/useCameraStream.web';
+import {
+  decodeFrame,
+  prepareDecoder,
+} from '../../services/device/qrDecoder.web';
 
 const RETRY_MS = 500;
 const FILL = { width: '100%', height: '100%', objectFit: 'cover' };

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useStableCallback } from '../../hooks/useStableCallback';
+import { useStableCallback } from '../../hooks/common/useStableCallback';
 import { createTypedLine } from './typedLine';
 
 const FIELDS = 'textarea, input:not([type=checkbox], [type=radio])';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useStableCallback } from '../../hooks/useStableCallback';
-import { prepareSignals } from '../../services/signals';
+import { useStableCallback } from '../../hooks/common/useStableCallback';
+import { prepareSignals } from '../../services/device/signals';
 import Camera from './Camera';
 import { createCodeWatch } from './codeWatch';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useServerConfig, useServerUrl } from '../../hooks/useServer';
-import { useAddressForm, useDemoSignIn } from '../../hooks/useSignIn';
-import { canChooseServer } from '../../services/serverUrl';
+import { useServerConfig, useServerUrl } from '../../hooks/common/useServer';
+import { useAddressForm, useDemoSignIn } from '../../hooks/account/useSignIn';
+import { canChooseServer } from '../../services/api/serverUrl';
 import { Button, DemoNotice, EmailField, Row } from '../common';
 import ProviderButton from './ProviderButton';
 import Step from './Step';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CODE_MINUTES } from '../../../rules/accounts';
-import { useServerConfig } from '../../hooks/useServer';
-import { useCodeForm } from '../../hooks/useSignIn';
+import { useServerConfig } from '../../hooks/common/useServer';
+import { useCodeForm } from '../../hooks/account/useSignIn';
 import { errorText } from '../../utils/toast';
 import { Banner, Button, FormField, PasswordField } from '../common';
 import Step from './Step';

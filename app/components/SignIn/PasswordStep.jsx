@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePasswordForm } from '../../hooks/useSignIn';
+import { usePasswordForm } from '../../hooks/account/useSignIn';
 import { Button, EmailField, PasswordField } from '../common';
 import Step from './Step';
 

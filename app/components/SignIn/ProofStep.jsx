@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAddressForm } from '../../hooks/useSignIn';
+import { useAddressForm } from '../../hooks/account/useSignIn';
 import { Button, EmailField } from '../common';
 import Step from './Step';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useProviderSignIn } from '../../hooks/useSignIn';
+import { useProviderSignIn } from '../../hooks/account/useSignIn';
 import { Button } from '../common';
 
 export default function ProviderButton({ provider, onUnproven }) {

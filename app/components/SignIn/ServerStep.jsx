@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useServerUrl } from '../../hooks/useServer';
-import { useServerForm } from '../../hooks/useSignIn';
+import { useServerUrl } from '../../hooks/common/useServer';
+import { useServerForm } from '../../hooks/account/useSignIn';
 import { Button, FormField } from '../common';
 import Step from './Step';
 

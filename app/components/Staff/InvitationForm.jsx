@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useInvitationForm } from '../../hooks/useStaff';
+import { useInvitationForm } from '../../hooks/staff/useStaff';
 import { EmailField, StepButton } from '../common';
 
 export default function InvitationForm({ eventId }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('staff');
   const form = useInvitationForm(eventId);
   return (
     <>

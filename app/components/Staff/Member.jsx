@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStaffMember } from '../../hooks/useStaff';
+import { useStaffMember } from '../../hooks/staff/useStaff';
 import { Badge, Button, IconButton, Row } from '../common';
 
 export default function Member({ event, role }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('staff');
   const { share, remove, isRemoving } = useStaffMember(event, role);
   const { email, displayName, status } = role;
   const isInvited = status === 'invited';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useStaff } from '../../hooks/useStaff';
+import { useStaff } from '../../hooks/staff/useStaff';
 import { Empty, PagedList, Screen } from '../common';
 import InvitationForm from './InvitationForm';
 import Member from './Member';
 
 export default function StaffList({ event }) {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation('staff');
   const isOpen = event.status !== 'cancelled';
   return (
     <Screen

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { useStayAwake } from '../../hooks/useStayAwake';
+import { useStayAwake } from '../../hooks/common/useStayAwake';
 
 const MAX_SIDE = 340;
 const PAGE_MARGINS = 48;

@@ -4,7 +4,7 @@ import {
   openOfferOn,
   transferFaultOf,
   useCancelTicket,
-} from '../../hooks/useTicket';
+} from '../../hooks/tickets/useTicket';
 import { Button, PaymentNote, Row } from '../common';
 
 export default function Details({ ticket }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { OFFER_HOURS } from '../../../rules/tickets';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useOfferForm } from '../../hooks/useTicket';
+import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
+import { useOfferForm } from '../../hooks/tickets/useTicket';
 import { EmailField, Row, Screen, Section, StepButton } from '../common';
 
 export default function OfferForm({ ticket }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { offerDeadline } from '../../../rules/tickets';
-import { useTakeBackOffer } from '../../hooks/useTicket';
+import { useTakeBackOffer } from '../../hooks/tickets/useTicket';
 import { formatDayAndTime } from '../../utils/dates';
 import { Button, Empty, Screen } from '../common';
 

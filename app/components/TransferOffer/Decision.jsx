@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { offerDeadline } from '../../../rules/tickets';
-import { useOfferAnswer } from '../../hooks/useTransferOffer';
+import { useOfferAnswer } from '../../hooks/tickets/useTransferOffer';
 import { formatDayAndTime } from '../../utils/dates';
 import {
   Answers,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useShowMyTickets } from '../../hooks/useTickets';
+import { useShowMyTickets } from '../../hooks/tickets/useTickets';
 import { Button, Empty, EventLine, Screen } from '../common';
 
 const ICONS = {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useBellCount } from '../../hooks/useNotifications';
+import { useBellCount } from '../../hooks/notifications/useNotifications';
 import IconButton from './IconButton';
 
 const MAX_SHOWN = 99;

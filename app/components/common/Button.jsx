@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable, Text } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { ActivityIndicator, Text } from 'react-native';
+import { useColors } from '../../hooks/common/useColors';
 import Icon from './Icon';
+import Tappable from './Tappable';
 
 const LOOKS = {
   filled: { box: 'bg-ink', text: 'text-page', color: 'page' },
@@ -32,9 +33,10 @@ export default function Button({
   const colors = useColors();
   const { box, text, color } = LOOKS[look];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-busy={busy}
+      meaning={label}
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 active:opacity-60 ${small ? 'min-h-11' : 'min-h-16'} ${disabled ? 'opacity-50' : ''} ${box} ${className}`}
@@ -49,6 +51,6 @@ export default function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

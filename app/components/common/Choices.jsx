@@ -1,4 +1,5 @@
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
+import Tappable from './Tappable';
 
 /** One of a few `{ value, label }` options: equal segments, or chips that wrap. */
 export default function Choices({
@@ -17,7 +18,7 @@ export default function Choices({
       {options.map(option => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={String(option.value)}
             role="radio"
             aria-checked={isChosen}
@@ -29,7 +30,7 @@ export default function Choices({
             >
               {option.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { ConfirmContext } from '../../hooks/useConfirm';
+import { ConfirmContext } from '../../hooks/common/useConfirm';
 import Button from './Button';
 import Sheet from './Sheet';
 

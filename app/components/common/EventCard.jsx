@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { formatDayAndTime } from '../../utils/dates';
 import { kmBetween } from '../../utils/distance';
 import Badge from './Badge';
 import Cover from './Cover';
 import Heart from './Heart';
+import Tappable from './Tappable';
 
 function badgeOf({ status, endAt, featured }) {
   if (status === 'cancelled') return ['cancelled', 'bad'];
@@ -26,7 +27,7 @@ export default function EventCard({ event, origin, onOpen }) {
   const where = [event.city, distance || event.venueName].filter(Boolean);
   return (
     <View role="article" className="overflow-hidden rounded-2xl bg-card">
-      <Pressable
+      <Tappable
         role="link"
         className="active:opacity-60"
         onPress={() => {
@@ -51,7 +52,7 @@ export default function EventCard({ event, origin, onOpen }) {
             </Text>
           )}
         </View>
-      </Pressable>
+      </Tappable>
       <Heart
         event={event}
         favorite={event.favorite}

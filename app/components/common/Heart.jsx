@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useHeart } from '../../hooks/useFavorites';
+import { useHeart } from '../../hooks/events/useFavorites';
 import IconButton from './IconButton';
 
 export default function Heart({ event, favorite, className = '' }) {

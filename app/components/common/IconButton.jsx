@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import Icon from './Icon';
+import Tappable from './Tappable';
 
 export default function IconButton({
   icon,
@@ -11,7 +11,7 @@ export default function IconButton({
   ...pressable
 }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
@@ -20,6 +20,6 @@ export default function IconButton({
     >
       <Icon name={icon} color={color} size={26} />
       {children}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import { Text, TextInput, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/common/useColors';
 import FieldError from './FieldError';
 
 export default function Input({

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useEvent } from '../../hooks/useEvent';
+import { useEvent } from '../../hooks/events/useEvent';
 import Empty from './Empty';
 import Pending from './Pending';
 import Screen from './Screen';

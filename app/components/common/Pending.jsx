@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/common/useColors';
 import { errorText } from '../../utils/toast';
 import Button from './Button';
 import Empty from './Empty';

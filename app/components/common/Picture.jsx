@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { useServerUrl } from '../../hooks/useServer';
+import { useServerUrl } from '../../hooks/common/useServer';
 
 /**
  * An upload's `url`, filling a box that `className` sizes. `children` show

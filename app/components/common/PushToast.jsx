@@ -1,13 +1,15 @@
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import Icon from './Icon';
+import Tappable from './Tappable';
 
 /** Stands in for the system's banner on the web, and without permission. */
 export default function PushToast({ text1, text2, isVisible, onPress, hide }) {
   if (!isVisible) return null;
   return (
     <View role="alert" className="w-full max-w-2xl px-3">
-      <Pressable
+      <Tappable
         role="button"
+        meaning={`${text1} ${text2}`}
         className="flex-row items-center gap-3 rounded-xl bg-neutral p-3 active:opacity-80"
         onPress={() => {
           hide();
@@ -23,7 +25,7 @@ export default function PushToast({ text1, text2, isVisible, onPress, hide }) {
             {text2}
           </Text>
         </View>
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import Icon from './Icon';
 import IconTile from './IconTile';
+import Tappable from './Tappable';
 
 /**
  * A list's line, led by an `icon` or by `leading`. With `onPress` it is a
@@ -15,11 +16,15 @@ export default function Row({
   trailing,
   children,
 }) {
-  const Body = onPress ? Pressable : View;
+  const Body = onPress ? Tappable : View;
   return (
     <View className="flex-row items-center rounded-xl bg-card">
       <Body
-        {...(onPress && { role: 'button', onPress: () => onPress() })}
+        {...(onPress && {
+          role: 'button',
+          meaning: title,
+          onPress: () => onPress(),
+        })}
         className={`min-h-16 flex-1 flex-row items-center gap-3 p-3 ${onPress ? 'active:opacity-60' : ''}`}
       >
         {icon ? <IconTile name={icon} /> : leading}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openOfferOn } from '../../hooks/useTicket';
+import { openOfferOn } from '../../hooks/tickets/useTicket';
 import Badge from './Badge';
 import { STATUS_TONES } from './tones';
 

@@ -1,6 +1,7 @@
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import ToggleSwitch from 'toggle-switch-react-native';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/common/useColors';
+import Tappable from './Tappable';
 
 /** A labelled switch. The whole line is the control; the knob only shows it. */
 export default function Toggle({ label, hint, value, disabled, onChange }) {
@@ -13,7 +14,7 @@ export default function Toggle({ label, hint, value, disabled, onChange }) {
     flip();
   };
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -34,6 +35,6 @@ export default function Toggle({ label, hint, value, disabled, onChange }) {
           onToggle={flip}
         />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -41,6 +41,7 @@ export { default as Section } from './Section';
 export { default as Share } from './Share';
 export { default as Sheet } from './Sheet';
 export { default as StepButton } from './StepButton';
+export { default as Tappable } from './Tappable';
 export { default as TicketBadges } from './TicketBadges';
 export { default as Toasts } from './Toasts';
 export { default as Toggle } from './Toggle';

@@ -1,12 +1,15 @@
 export { default as account } from './account.json';
+export { default as broadcast } from './broadcast.json';
 export { default as chat } from './chat.json';
 export { default as common } from './common.json';
 export { default as discover } from './discover.json';
 export { default as door } from './door.json';
 export { default as editor } from './editor.json';
+export { default as guests } from './guests.json';
 export { default as notifications } from './notifications.json';
 export { default as organizer } from './organizer.json';
 export { default as overview } from './overview.json';
 export { default as problems } from './problems.json';
 export { default as scanner } from './scanner.json';
+export { default as staff } from './staff.json';
 export { default as tickets } from './tickets.json';

@@ -1,0 +1,50 @@
+import { useLayoutEffect, useRef } from 'react';
+import { Pressable } from 'react-native';
+import { log } from '../../utils/log';
+
+// Longer than a double tap, and shorter than it takes to read a new control.
+const MOMENT_MS = 350;
+// A finger that bounces lands within this many points of its first tap.
+const SAME_SPOT = 32;
+
+let lastTap = null;
+
+// The touch's own time, since a busy phone may handle two quick taps far apart.
+const tapOf = ({ nativeEvent = {} } = {}) => ({
+  time: nativeEvent.timestamp ?? nativeEvent.timeStamp,
+  x: nativeEvent.pageX,
+  y: nativeEvent.pageY,
+});
+
+const isSecondOfPair = tap =>
+  lastTap !== null &&
+  tap.time - lastTap.time < MOMENT_MS &&
+  Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < SAME_SPOT;
+
+/**
+ * The app's only Pressable: a tap acts only on what was seen. It ignores a tap
+ * just after it appeared or its `meaning` (by default its label) changed, and
+ * the second of a double tap, whichever control took the first. A control that
+ * is meant to be tapped in a quick run, such as a stepper's, `repeats`.
+ */
+export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
+  const shownAt = useRef(0);
+  const shown = meaning ?? pressable['aria-label'];
+  useLayoutEffect(() => {
+    shownAt.current = performance.now();
+  }, [shown]);
+
+  const press = event => {
+    const tap = tapOf(event);
+    const isUnseen = performance.now() - shownAt.current < MOMENT_MS;
+    const isRun = repeats && lastTap?.control === shownAt;
+    if (isUnseen || (isSecondOfPair(tap) && !isRun)) {
+      log.debug('A tap came too soon, and was ignored.');
+      return;
+    }
+    lastTap = { ...tap, control: shownAt };
+    onPress(event);
+  };
+
+  return <Pressable {...pressable} onPress={press} />;
+}

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import {
+  closeCamera,
+  openCamera,
+} from '../../services/device/cameraAccess.web';
+import { useIsInFront } from '../common/useIsInFront';
+
+const RETRY_MS = 1000;
+
+/** The back camera's stream, opened again after a call or another app took it. */
+export function useCameraStream() {
+  const [stream, setStream] = useState(null);
+  const isInFront = useIsInFront();
+
+  useEffect(() => {
+    if (!isInFront) return undefined;
+    let isWanted = true;
+    let opened;
+    async function open() {
+      if (!isWanted) return;
+      const retry = () => setTimeout(open, RETRY_MS);
+      try {
+        opened = await openCamera();
+      } catch (error) {
+        if (error.name !== 'NotAllowedError') retry();
+        return;
+      }
+      opened.getVideoTracks()[0].addEventListener('ended', retry);
+      if (isWanted) setStream(opened);
+      else closeCamera(opened);
+    }
+    open();
+    return () => {
+      isWanted = false;
+      if (opened) closeCamera(opened);
+    };
+  }, [isInFront]);
+
+  return stream;
+}

@@ -1,0 +1,46 @@
+import { useCallback } from 'react';
+import { useStore } from 'react-redux';
+import { openDoors } from '../../door/doors';
+import { realClock } from '../../door/realClock';
+import { store, tabs } from '../../door/stores/device';
+import { selectUser } from '../../redux/sessionSlice';
+import { doorNetwork } from '../../services/api/door';
+import { newId } from '../../utils/ids';
+import { useUser } from '../account/useSession';
+
+const engines = new Map();
+
+function startEngine(id, redux) {
+  const signedIn = () => selectUser(redux.getState());
+  const engine = openDoors({
+    ...{ store, tabs, newId },
+    clock: realClock,
+    user: {
+      id,
+      get displayName() {
+        return signedIn()?.displayName;
+      },
+    },
+    network: doorNetwork,
+    random: Math.random,
+  });
+  // An outbox must never travel under the next user's session.
+  const unsubscribe = redux.subscribe(() => {
+    if (signedIn()?.id === id) return;
+    unsubscribe();
+    engines.delete(id);
+    engine.then(doors => doors.close());
+  });
+  engines.set(id, engine);
+  return engine;
+}
+
+/** A function that gives the signed-in user's doors, or null if signed out. */
+export function useDoors() {
+  const redux = useStore();
+  const userId = useUser()?.id;
+  return useCallback(async () => {
+    if (!userId || selectUser(redux.getState())?.id !== userId) return null;
+    return engines.get(userId) ?? startEngine(userId, redux);
+  }, [redux, userId]);
+}

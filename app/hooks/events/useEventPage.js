@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { deviceKind } from '../../services/device/deviceKind';
+import { fetchDirections, fetchNews } from '../../services/api/events';
+import { shareLink } from '../../services/device/shareLink';
+import { toastError, toastSuccess } from '../../utils/toast';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { useServerUrl } from '../common/useServer';
+
+const NEWS_AT_ONCE = 5;
+
+export const useNews = eventId =>
+  usePagedQuery({
+    queryKey: ['news', eventId],
+    listName: 'news',
+    fetchPage: cursor => fetchNews(eventId, { cursor, limit: NEWS_AT_ONCE }),
+  });
+
+/** Opens the way to the venue; undefined until there is a link. */
+export function useDirections(eventId) {
+  // Fetched ahead, since a browser opens a window only straight after a tap.
+  const { data } = useQuery({
+    queryKey: ['directions', eventId],
+    queryFn: () => fetchDirections(eventId),
+  });
+  const url = data?.links?.[deviceKind];
+  return url && (() => Linking.openURL(url).catch(toastError));
+}
+
+export function useShareEvent({ id, title }) {
+  const { t } = useTranslation('discover');
+  const [serverUrl] = useServerUrl();
+  return () =>
+    shareLink(title, `${serverUrl}/app/events/${id}`).then(
+      isCopied => isCopied && toastSuccess(t('event.copied')),
+      toastError,
+    );
+}

@@ -1,0 +1,25 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { fetchEvents, fetchPins } from '../../services/api/events';
+import { refetchUnlessFetching } from '../../services/api/queryClient';
+import { usePagedQuery } from '../common/usePagedQuery';
+
+/** Upcoming events, featured first. `filters` are those of `GET /events`. */
+export function useEvents(filters = {}) {
+  useFocusEffect(useCallback(() => refetchUnlessFetching(['events']), []));
+  return usePagedQuery({
+    queryKey: ['events', filters],
+    listName: 'events',
+    fetchPage: cursor => fetchEvents(filters, cursor),
+  });
+}
+
+/** Every event that passes `filters` inside a map's `box`, as pins. */
+export const usePins = (filters, box) =>
+  useQuery({
+    queryKey: ['pins', filters, box],
+    queryFn: async () => (await fetchPins({ ...filters, ...box })).pins,
+    enabled: Boolean(box),
+    placeholderData: keepPreviousData,
+  });

@@ -1,4 +1,0 @@
-import { useColorScheme } from 'react-native';
-import { PALETTES } from '../constants/theme';
-
-export const useColors = () => PALETTES[useColorScheme()] ?? PALETTES.light;

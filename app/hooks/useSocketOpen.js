@@ -1,8 +1,0 @@
-import { useSyncExternalStore } from 'react';
-import { isSocketOpen, onSocketTypes } from '../services/socket';
-
-const subscribe = onChange =>
-  onSocketTypes({ open: onChange, close: onChange });
-
-export const useSocketOpen = () =>
-  useSyncExternalStore(subscribe, isSocketOpen);

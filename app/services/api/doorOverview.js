@@ -1,0 +1,18 @@
+import { api } from './client';
+import { shareDownload } from '../device/shareFile';
+
+const doorOf = eventId => `/events/${eventId}/door`;
+
+export const fetchOverview = eventId => api.get(doorOf(eventId));
+
+export const fetchFlags = (eventId, params) =>
+  api.get(`${doorOf(eventId)}/flags`, { params });
+
+export const markFlag = (eventId, { id, handled }) =>
+  api.put(`${doorOf(eventId)}/flags/${id}`, { handled });
+
+export const adoptActions = (eventId, byUserId) =>
+  api.post(`${doorOf(eventId)}/adopt`, { byUserId });
+
+export const shareDoorLog = eventId =>
+  shareDownload(`${doorOf(eventId)}/log.csv`, 'door-log.csv');

@@ -1,0 +1,7 @@
+import { api } from './client';
+
+export const fetchMyDoors = cursor =>
+  api.get('/me/doors', { params: { cursor } });
+
+export const acceptInvitation = id =>
+  api.post(`/staff/${encodeURIComponent(id)}/accept`);

@@ -1,0 +1,7 @@
+import { api } from './client';
+
+export const fetchMyEvents = params => api.get('/me/events', { params });
+
+export const createEvent = event => api.post('/events', event);
+
+export const updateEvent = (id, changes) => api.put(`/events/${id}`, changes);

@@ -1,4 +1,0 @@
-import { api } from './api';
-
-export const sendBroadcast = (eventId, broadcast) =>
-  api.post(`/events/${eventId}/broadcasts`, broadcast);

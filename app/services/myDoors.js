@@ -1,7 +1,0 @@
-import { api } from './api';
-
-export const fetchMyDoors = cursor =>
-  api.get('/me/doors', { params: { cursor } });
-
-export const acceptInvitation = id =>
-  api.post(`/staff/${encodeURIComponent(id)}/accept`);

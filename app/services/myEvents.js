@@ -1,7 +1,0 @@
-import { api } from './api';
-
-export const fetchMyEvents = params => api.get('/me/events', { params });
-
-export const createEvent = event => api.post('/events', event);
-
-export const updateEvent = (id, changes) => api.put(`/events/${id}`, changes);

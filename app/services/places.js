@@ -1,9 +1,0 @@
-import { api } from './api';
-
-const search = async params => (await api.get('/places', { params })).places;
-
-/** The cities that a text may mean, likeliest first. */
-export const fetchPlaces = query => search({ query });
-
-/** The city nearest to `{ lat, lng }`, with that point's time zone. */
-export const fetchPlaceAt = async point => (await search(point))[0];
