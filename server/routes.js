@@ -4,6 +4,7 @@ import { addOverviewRoutes } from './features/door/overview/routes.js';
 import { addDoorRoutes } from './features/door/routes.js';
 import { addDiscoveryRoutes } from './features/events/discovery/routes.js';
 import { addEventRoutes } from './features/events/routes.js';
+import { addGuestRoutes } from './features/guests/routes.js';
 import { addNotificationRoutes } from './features/notifications/routes.js';
 import { addStaffRoutes } from './features/staff/routes.js';
 import { addTicketRoutes } from './features/tickets/routes.js';
@@ -22,6 +23,7 @@ export const ROUTES = [
   addTicketRoutes,
   addDoorRoutes,
   addOverviewRoutes,
+  addGuestRoutes,
   addChatRoutes,
   addEventWorkflowRoutes,
   addDeletionRoutes,
