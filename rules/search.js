@@ -1,4 +1,13 @@
+// Search for the server, with the transliteration table. The app imports from
+// search/ instead, which keeps the table out of its first load.
 import anyAscii from 'any-ascii';
+import { guestKey as keyWith } from './search/keys.js';
+import { createSearchIndex as indexWith } from './search/searchIndex.js';
+
+export { isSearchable } from './search/patterns.js';
+
+export const guestKey = parts => keyWith(parts, anyAscii);
+export const createSearchIndex = () => indexWith(anyAscii);
 
 const BEYOND_ASCII = /[\u0080-\uffff]+/g;
 
