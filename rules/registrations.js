@@ -12,8 +12,8 @@ import {
   text,
 } from './fields.js';
 
-const MAX_NAME_LENGTH = 120;
-const MAX_ANSWER_LENGTH = 1000;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_ANSWER_LENGTH = 1000;
 export const MAX_PAYMENTS_AT_ONCE = 500;
 export const MAX_SEARCH_LENGTH = 200;
 export const PAYMENT_STATUSES = ['pending', 'paid', 'waived'];

@@ -7,21 +7,39 @@ export function freshCode() {
   return { code, codeHash: hashTicketCode(code) };
 }
 
+/** The columns that end a ticket's code and barcode, and give it a new code. */
+export const replacedCode = ({ formerCodeHashes, codeHash, barcodeHash }) => ({
+  ...freshCode(),
+  barcodeHash: null,
+  formerCodeHashes: [...formerCodeHashes, codeHash, barcodeHash].filter(
+    Boolean,
+  ),
+});
+
+/** No address is stored as '', which no account has. */
 export const heldBy = ({ name, email, userId = null }) => ({
   holderUserId: userId,
   holderName: name,
-  holderEmail: email,
-  searchKey: searchKey(name, email),
+  holderEmail: email ?? '',
+  searchKey: searchKey(name, email ?? ''),
 });
 
+// A door makes a walk-up's code. After a restore it may have only the hash.
+function codeOf({ code, codeHash }) {
+  if (!code && !codeHash) return freshCode();
+  return { code: code ?? '', codeHash: codeHash ?? hashTicketCode(code) };
+}
+
 export const newTicket = (registration, attendee) => ({
-  id: newId(),
+  id: attendee.id ?? newId(),
   registrationId: registration.id,
   eventId: registration.eventId,
   levelId: registration.levelId,
   ...heldBy(attendee),
-  ...freshCode(),
+  ...codeOf(attendee),
+  barcodeHash: attendee.barcodeHash ?? null,
   formerCodeHashes: [],
   answers: attendee.answers ?? {},
   status: 'valid',
+  transferred: false,
 });

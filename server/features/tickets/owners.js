@@ -7,9 +7,9 @@ import { selectTickets } from './queries.js';
 /** A ticket is its holder's, and its buyer's until it is first transferred. */
 export const belongsTo = (ticket, user) =>
   ticket.holderEmail === user.email ||
-  (ticket.buyerId === user.id && ticket.formerCodeHashes.length === 0);
+  (ticket.buyerId === user.id && !ticket.transferred);
 
-const neverTransferred = sql`cast(tickets."formerCodeHashes" as text) = '[]'`;
+const neverTransferred = sql`not tickets.transferred`;
 
 /** The tickets that `belongsTo` this user. Each half has an index. */
 export function selectTicketsOf(db, user) {

@@ -1,16 +1,58 @@
 import { OFFER_MS } from '../../../rules/tickets.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
+import { lookUp } from '../../platform/database/rows.js';
 
-/** Tickets, each with its registration's `buyerId` and `paymentStatus`. */
+const ORDER_COLUMNS = [
+  'registrations.buyerId',
+  'registrations.paymentStatus',
+  'registrations.reference',
+  'registrations.priceText',
+  'registrations.quantity',
+];
+
+/** Tickets, each with its order's buyer, payment, reference, price and size. */
 export const selectTickets = db =>
   db
     .selectFrom('tickets')
     .innerJoin('registrations', 'registrations.id', 'tickets.registrationId')
     .selectAll('tickets')
-    .select(['registrations.buyerId', 'registrations.paymentStatus']);
+    .select(ORDER_COLUMNS);
 
 export const findTicket = (db, id) =>
   selectTickets(db).where('tickets.id', '=', id).executeTakeFirst();
+
+export const findTickets = (db, ids) =>
+  selectTickets(db)
+    .where(isAnyOf(db, 'tickets.id', ids))
+    .execute();
+
+/** A Map from the ids that are orders to their `{ registration, tickets }`. */
+export async function findOrders(db, ids) {
+  const orders = new Map();
+  for (const [id, registration] of await lookUp(db, 'registrations', ids)) {
+    orders.set(id, { registration, tickets: [] });
+  }
+  if (orders.size === 0) return orders;
+  const tickets = await selectTickets(db)
+    .where(isAnyOf(db, 'registrationId', [...orders.keys()]))
+    .orderBy('tickets.id')
+    .execute();
+  for (const each of tickets)
+    orders.get(each.registrationId).tickets.push(each);
+  return orders;
+}
+
+/** A Map from each hash that is or was a barcode at the event to its ticket's id. */
+export async function findBarcodes(db, eventId, codeHashes) {
+  if (codeHashes.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('ticketBarcodes')
+    .select(['codeHash', 'ticketId'])
+    .where('eventId', '=', eventId)
+    .where(isAnyOf(db, 'codeHash', codeHashes))
+    .execute();
+  return new Map(rows.map(row => [row.codeHash, row.ticketId]));
+}
 
 /** The handouts that count towards a ticket's limits, as in rules/fold.js. */
 const standingHandouts = db =>

@@ -1,8 +1,9 @@
-import { conflict } from '../../platform/errors.js';
+import { Refusal, conflict } from '../../platform/errors.js';
 
 const SENTENCES = {
   sold_out: 'Sold out, choose another level',
   id_taken: 'This id belongs to another registration. Use a new one.',
+  barcode_taken: 'Another ticket of this event has or had this barcode.',
   not_published: 'This event is not published yet.',
   event_cancelled: 'This event was cancelled.',
   event_started: 'This event has already started.',
@@ -19,6 +20,19 @@ const SENTENCES = {
 };
 
 export const refusal = word => conflict(word, SENTENCES[word]);
+
+/** Says how many places are left, if some are. */
+export const soldOut = left =>
+  left === 0
+    ? refusal('sold_out')
+    : new Refusal(
+        409,
+        'sold_out',
+        `Too few places: this level has ${left} left.`,
+        {
+          attendees: { problem: 'too_many', limit: left },
+        },
+      );
 
 /** Throws the refusal for a rule's fault, if there is one. */
 export function refuseOn(fault) {

@@ -1,38 +1,30 @@
 import {
   answersSchema,
-  placesLeft,
   registrationFault,
 } from '../../../rules/registrations.js';
-import { insertMany, updateMany } from '../../platform/database/dialect.js';
 import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
-import { Refusal, malformed, notFound } from '../../platform/errors.js';
-import { findEvent, partsOf, requireVisible } from '../events/queries.js';
+import { Refusal, malformed } from '../../platform/errors.js';
+import { partsOf, requireVisible } from '../events/queries.js';
 import { checkAnswers } from './answers.js';
-import { newTicket } from './newTicket.js';
+import { issueTickets, loadPlaces } from './issue.js';
 import { belongsTo } from './owners.js';
-import { selectTickets } from './queries.js';
+import { findOrders } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
 import { loadOwnViews, ownView, transferredView } from './views.js';
 
-async function loadSale({ trx, eventId }, requests) {
-  const event = await findEvent(trx, eventId);
-  // Thrown, so that the commit leaves no counter behind for a made-up id.
-  if (!event) throw notFound('event');
-  const attendees = pluck(requests, 'attendees').flat();
+async function loadSale(commit, requests) {
+  const { trx, eventId } = commit;
   return {
-    event: { ...event, levels: await partsOf(trx, 'levels', eventId) },
+    event: await loadPlaces(commit),
     answers: answersSchema(await partsOf(trx, 'questions', eventId)),
-    accounts: await lookUp(trx, 'users', pluck(attendees, 'email'), 'email'),
-    registrations: await lookUp(trx, 'registrations', pluck(requests, 'id')),
+    earlier: await lookUp(trx, 'registrations', pluck(requests, 'id')),
   };
 }
 
-/** Takes an order's places from `sale`, or throws and leaves it as it was. */
-function takeOrder(sale, { id, buyer, levelId, attendees }) {
+function checkOrder(sale, { id, buyer, levelId, attendees }) {
+  if (sale.earlier.has(id)) throw refusal('id_taken');
   const event = requireVisible(sale.event, buyer.id);
   refuseOn(registrationFault(event));
-  const level = event.levels.find(each => each.id === levelId);
-  if (!level) throw notFound('level');
   if (attendees.length > event.maxPerOrder) {
     const problem = { problem: 'too_many', limit: event.maxPerOrder };
     throw malformed({ attendees: problem });
@@ -41,100 +33,83 @@ function takeOrder(sale, { id, buyer, levelId, attendees }) {
     sale.answers,
     attendees.map((each, at) => [`attendees[${at}].answers`, each.answers]),
   );
-  if (attendees.length > placesLeft(event, level)) throw refusal('sold_out');
-
-  const registration = {
+  return {
     id,
-    eventId: event.id,
-    buyerId: buyer.id,
     levelId,
-    quantity: attendees.length,
-    paymentStatus: level.free ? 'waived' : 'pending',
-    status: 'active',
-    createdAt: new Date().toISOString(),
-  };
-  level.sold += attendees.length;
-  sale.registrations.set(id, registration);
-  const rows = attendees.map(({ name, email }, at) =>
-    newTicket(registration, {
+    buyerId: buyer.id,
+    attendees: attendees.map(({ name, email }, at) => ({
       name,
       email,
       answers: answers[at],
-      userId: sale.accounts.get(email)?.id,
-    }),
-  );
-  const { paymentStatus } = registration;
-  const tickets = rows.map(row => ({ paymentStatus, ...row }));
-  return { buyer, event, level, registration, rows, tickets };
+    })),
+  };
 }
 
-/** An order with `rows` to store, one that `repeats` another, or a Refusal. */
 function decide(sale, request) {
-  const earlier = sale.registrations.get(request.id);
-  if (earlier) {
-    const isSame =
-      earlier.buyerId === request.buyer.id && earlier.eventId === sale.event.id;
-    return isSame ? { repeats: earlier } : refusal('id_taken');
-  }
   try {
-    return takeOrder(sale, request);
+    return checkOrder(sale, request);
   } catch (error) {
     if (error instanceof Refusal) return error;
     throw error;
   }
 }
 
-async function store(commit, orders) {
-  await insertMany(commit.trx, 'registrations', pluck(orders, 'registration'));
-  await commit.insertTickets(pluck(orders, 'rows').flat());
-  const levels = [...new Set(pluck(orders, 'level'))];
-  const counts = levels.map(({ id, sold }) => ({ id, sold }));
-  await updateMany(commit.trx, 'levels', counts);
-}
-
-async function answerAgain(db, registration, buyer) {
-  const rows = await selectTickets(db)
-    .where('registrationId', '=', registration.id)
-    .orderBy('tickets.id')
-    .execute();
-  const views = await loadOwnViews(db, rows);
-  const tickets = rows.map((row, at) =>
-    belongsTo(row, buyer) ? views[at] : transferredView(row),
-  );
-  return { registration, tickets };
+async function answerAgain(db, { id, eventId, buyer }) {
+  const { registration, tickets } = (await findOrders(db, [id])).get(id);
+  if (registration.buyerId !== buyer.id || registration.eventId !== eventId) {
+    throw refusal('id_taken');
+  }
+  const views = await loadOwnViews(db, tickets);
+  return {
+    registration,
+    tickets: tickets.map((row, at) =>
+      belongsTo(row, buyer) ? views[at] : transferredView(row),
+    ),
+  };
 }
 
 /** Gives `register(buyer, body)`. Buyers who wait on an event share a commit. */
 export function createRegister({ db, writer }, notices) {
   async function sell(commit, requests) {
     const sale = await loadSale(commit, requests);
-    const outcomes = requests.map(request => decide(sale, request));
-    const orders = outcomes.filter(outcome => outcome.rows);
-    await store(commit, orders);
-    await notices.registered(commit, sale.event, orders, sale.accounts);
+    const decisions = requests.map(request => decide(sale, request));
+    const issued = await issueTickets(
+      commit,
+      decisions.filter(each => !(each instanceof Refusal)),
+    );
+    const outcomes = decisions.map(each =>
+      each instanceof Refusal ? each : issued.shift(),
+    );
+    const orders = outcomes.flatMap((outcome, at) =>
+      outcome.tickets ? [{ buyer: requests[at].buyer, ...outcome }] : [],
+    );
+    const emails = pluck(pluck(orders, 'tickets').flat(), 'holderEmail');
+    const accounts = await lookUp(commit.trx, 'users', emails, 'email');
+    await notices.registered(commit, sale.event, orders, accounts);
     return outcomes;
   }
 
-  async function submit(request) {
-    const { id, eventId, attendees } = request;
+  return async (buyer, body) => {
+    const request = { buyer, ...body };
     try {
-      const weight = attendees.length;
-      return await writer.share(eventId, sell, request, { weight });
+      const { registration, tickets, event, level } = await writer.share(
+        body.eventId,
+        sell,
+        request,
+        { weight: body.attendees.length },
+      );
+      return {
+        registration,
+        tickets: tickets.map(ticket => ownView(ticket, { event, level })),
+      };
     } catch (error) {
-      if (error instanceof Refusal) throw error;
       // Two events' commits run side by side: only the key sees both take an id.
-      const rival = await findRow(db, 'registrations', id);
-      throw rival && rival.eventId !== eventId ? refusal('id_taken') : error;
+      const mayRepeat =
+        error.word === 'id_taken' || !(error instanceof Refusal);
+      if (mayRepeat && (await findRow(db, 'registrations', body.id))) {
+        return answerAgain(db, request);
+      }
+      throw error;
     }
-  }
-
-  return async (buyer, { id, eventId, levelId, attendees }) => {
-    const outcome = await submit({ id, eventId, levelId, attendees, buyer });
-    const { repeats, registration, tickets, event, level } = outcome;
-    if (repeats) return answerAgain(db, repeats, buyer);
-    return {
-      registration,
-      tickets: tickets.map(ticket => ownView(ticket, { event, level })),
-    };
   };
 }

@@ -7,7 +7,7 @@ import { forbidden, notFound } from '../../platform/errors.js';
 import { partsOf } from '../events/queries.js';
 import { checkAnswers } from './answers.js';
 import { changeTicket } from './change.js';
-import { freshCode, heldBy } from './newTicket.js';
+import { heldBy, replacedCode } from './newTicket.js';
 import { belongsTo } from './owners.js';
 import { offersOn } from './queries.js';
 import { refusal, refuseOn } from './refusals.js';
@@ -93,8 +93,8 @@ export function createTransfers(services, notices) {
       const changes = {
         id: ticket.id,
         ...heldBy({ name: displayName || email, email, userId: user.id }),
-        ...freshCode(),
-        formerCodeHashes: [...ticket.formerCodeHashes, ticket.codeHash],
+        ...replacedCode(ticket),
+        transferred: true,
         answers: await ownAnswers(trx, event.id, answers),
       };
       await commit.updateTickets([changes]);

@@ -48,12 +48,15 @@ export const attendeeView = (ticket, { event, level }) => ({
   // Node 20 is many times slower to build an object that starts with a spread.
   levelName: level.name,
   ...ticketIds(ticket),
-  holderUserId: ticket.holderUserId,
   holderName: ticket.holderName,
   holderEmail: ticket.holderEmail,
   answers: ticket.answers,
   status: ticketStatus({ event, ticket }),
   paymentStatus: ticket.paymentStatus,
+  reference: ticket.reference,
+  priceText: ticket.priceText,
+  quantity: ticket.quantity,
+  transferred: ticket.transferred,
   checkedInAt: ticket.checkedInAt ?? null,
   checkedInBy: ticket.checkedInBy ?? null,
 });
@@ -62,7 +65,6 @@ export const attendeeView = (ticket, { event, level }) => ({
 export const ownView = (ticket, { event, level, offer, itemsGiven }) => ({
   code: ticket.code,
   ...attendeeView(ticket, { event, level }),
-  priceText: level.priceText,
   event: eventSummary(event),
   transfer: offer ? transferView(offer) : null,
   canTransfer: !offer && !transferFault({ event, ticket }),

@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+import { newReference } from '../../../../rules/references.js';
+import { createIndex, createTable } from '../columns.js';
+import { storedByKey, textType, updateMany } from '../dialect.js';
+
+const ORDERS_PER_STEP = 5000;
+
+const addColumn = (db, table, name, type, fallback) =>
+  db.schema
+    .alterTable(table)
+    .addColumn(name, type, column =>
+      fallback === undefined ? column : column.notNull().defaultTo(fallback),
+    )
+    .execute();
+
+async function giveReferences(db) {
+  const orders = await db
+    .selectFrom('registrations')
+    .select(['id', 'eventId'])
+    .execute();
+  const taken = new Set();
+  const rows = orders.map(({ id, eventId }) => {
+    let reference = newReference();
+    while (taken.has(reference + eventId)) reference = newReference();
+    taken.add(reference + eventId);
+    return { id, reference };
+  });
+  while (rows.length > 0) {
+    await updateMany(db, 'registrations', rows.splice(-ORDERS_PER_STEP));
+  }
+}
+
+export async function up(db) {
+  await addColumn(db, 'registrations', 'reference', textType(db));
+  await addColumn(db, 'registrations', 'priceText', textType(db), '');
+  await giveReferences(db);
+  await createIndex(db, 'registrations', 'eventId', 'reference')
+    .unique()
+    .execute();
+  // The price that an earlier order confirmed is unknown: today's is nearest.
+  await sql`update registrations set "priceText" = levels."priceText"
+    from levels where levels.id = registrations."levelId"
+    and not (levels.free and "paymentStatus" = 'waived')`.execute(db);
+
+  await addColumn(db, 'tickets', 'barcodeHash', textType(db));
+  await addColumn(db, 'tickets', 'transferred', 'boolean', false);
+  await addColumn(db, 'tickets', 'erased', 'boolean', false);
+  // Until now only a transfer replaced a code, and only erasure left no address.
+  await sql`update tickets set transferred = true
+    where cast("formerCodeHashes" as text) != '[]'`.execute(db);
+  await sql`update tickets set erased = true
+    where "holderEmail" = ''`.execute(db);
+
+  // Every barcode of another seller that a ticket has or had. Unlike Foyer's
+  // own codes, one is unique only within its event.
+  await createTable(db, 'ticketBarcodes', {
+    eventId: 'text',
+    codeHash: 'text',
+    ticketId: 'text',
+  })
+    .addPrimaryKeyConstraint('ticketBarcodes_key', ['eventId', 'codeHash'])
+    .modifyEnd(storedByKey(db))
+    .execute();
+
+  await createTable(db, 'blockedBuyers', {
+    eventId: 'text events',
+    userId: 'text users',
+    createdAt: 'text',
+  })
+    .addPrimaryKeyConstraint('blockedBuyers_key', ['eventId', 'userId'])
+    .execute();
+  await createIndex(db, 'blockedBuyers', 'userId').execute();
+}
