@@ -4,9 +4,9 @@ import { isAnyOf } from '../../platform/database/dialect.js';
 import { fetchPage, readCursor } from '../../platform/database/paging.js';
 import { keyedBy, pluck } from '../../platform/database/rows.js';
 import { partsOf } from '../events/queries.js';
-import { readHead } from './marks.js';
-import { itemsGivenOn, selectTickets } from './queries.js';
-import { attendeeView } from './views.js';
+import { readHead } from '../tickets/marks.js';
+import { itemsGivenOn, selectTickets } from '../tickets/queries.js';
+import { attendeeView } from '../tickets/views.js';
 
 // Small enough that a scan never waits long behind a page.
 const EXPORTED_PER_PAGE = 500;

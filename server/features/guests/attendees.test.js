@@ -7,7 +7,7 @@ import { pluck } from '../../platform/database/rows.js';
 import { inHours, seedStaff, seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
 import { assertRefused, openSale } from '../../testing/tickets.js';
-import { SLICE_TICKETS } from './digests.js';
+import { SLICE_TICKETS } from '../tickets/digests.js';
 
 const server = await startServer();
 after(server.close);
