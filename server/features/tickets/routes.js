@@ -5,7 +5,6 @@ import { fetchPage } from '../../platform/database/paging.js';
 import { notFound } from '../../platform/errors.js';
 import { cancelTicket } from './cancel.js';
 import { createNotices } from './notices.js';
-import { addOrganizerRoutes } from './organizerRoutes.js';
 import { belongsTo, selectTicketsOf } from './owners.js';
 import { findTicket } from './queries.js';
 import { createRegister } from './register.js';
@@ -77,5 +76,4 @@ export function addTicketRoutes(app, services) {
   );
 
   addTransferRoutes(app, services, notices);
-  addOrganizerRoutes(app, services);
 }
