@@ -10,6 +10,12 @@ export class Refusal extends Error {
     this.word = word;
     this.fields = fields;
   }
+
+  /** Adds keys to the answer's body. */
+  with(details) {
+    this.details = details;
+    return this;
+  }
 }
 
 export const notFound = what =>
@@ -57,10 +63,11 @@ export function refusalFor(err, log, context) {
       );
 }
 
-export const bodyOf = ({ word, message, fields }) => ({
+export const bodyOf = ({ word, message, fields, details }) => ({
   error: word,
   message,
   fields,
+  ...details,
 });
 
 const FRAMEWORK_WORDS = {

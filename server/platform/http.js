@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { idParams } from '../../rules/fields.js';
 import { Refusal, answerError, answerUnreadable, notFound } from './errors.js';
 import { readInput } from './input.js';
+import { callerOf } from './callers.js';
+import { dropStalledReaders } from './stalledReaders.js';
 
 export const MAX_BODY_BYTES = 1024 * 1024;
 export const MAX_PARAM_LENGTH = 100;
@@ -37,8 +39,7 @@ async function limitRates(app) {
   await app.register(rateLimit, {
     max: REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
-    // By account where there is one: a whole venue shares one address.
-    keyGenerator: request => request.user?.id ?? request.ip,
+    keyGenerator: callerOf,
   });
   const countWrongToken = app.createRateLimit({ max: WRONG_TOKENS_PER_MINUTE });
 
@@ -70,10 +71,13 @@ export async function setUpHttp(app, { config, db }) {
   });
   app.addHook('onRequest', ({ raw }, reply, done) => {
     reply.header('x-content-type-options', 'nosniff');
+    // Or a door's list would stay in the phone's HTTP cache after a sign-out.
+    reply.header('cache-control', 'no-store');
     // Many clients name a type even when they send nothing.
     if (hasNoBody(raw.headers)) delete raw.headers['content-type'];
     done();
   });
+  dropStalledReaders(app);
 
   app.get(
     '/health',

@@ -4,6 +4,7 @@ import {
 } from '../../../rules/accounts.js';
 import { PUBLIC } from '../../platform/http.js';
 import { requireOwnUpload } from '../../platform/uploads/store.js';
+import { requireOrganizer } from './organizers.js';
 import { changePassword, storedHash } from './passwords.js';
 import { createFacebook } from './providers/facebook.js';
 import { createGoogle } from './providers/google.js';
@@ -49,7 +50,10 @@ export function addAccountRoutes(app, services) {
 
   app.post(
     '/auth/sign-out',
-    { schema: { summary: 'End this session and close its sockets' } },
+    {
+      config: { volunteers: true },
+      schema: { summary: 'End this session and close its sockets' },
+    },
     async ({ sessionId, user }, reply) => {
       await sessions.end(sessionId, user.id);
       return reply.code(204).send();
@@ -58,7 +62,7 @@ export function addAccountRoutes(app, services) {
 
   app.get(
     '/me',
-    { schema: { summary: 'The signed-in user' } },
+    { config: { volunteers: true }, schema: { summary: 'The signed-in user' } },
     ({ user }) => user,
   );
 
@@ -67,6 +71,7 @@ export function addAccountRoutes(app, services) {
     { schema: { summary: 'Change my profile', body: profileSchema } },
     async ({ body, user }) => {
       if (Object.keys(body).length === 0) return user;
+      if (body.isOrganizer) requireOrganizer(config, { ...user, ...body });
       await requireOwnUpload(db, user.id, body, 'photoUrl');
       const changed = await updateUser(db, user.id, body);
       bus.publish(USER_CHANGED, { userId: user.id });

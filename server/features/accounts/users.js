@@ -1,6 +1,9 @@
 import { v7 as newId } from 'uuid';
 import { isAnyOf } from '../../platform/database/dialect.js';
+import { keptUnchanged } from '../../platform/database/locks.js';
+import { pluck } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
+import { signedOut } from './refusals.js';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -8,6 +11,7 @@ export const USER_COLUMNS = [
   'users.email',
   'users.photoUrl',
   'users.isOrganizer',
+  'users.trusted',
   'users.locale',
   'users.pushToken',
   'users.createdAt',
@@ -57,6 +61,24 @@ export const findUsers = (db, { ids, emails }) =>
       ]),
     )
     .execute();
+
+/**
+ * Which of these accounts are not deleted. Their deletion then waits for this
+ * transaction, so it finds and erases whatever the transaction stores.
+ */
+export async function liveUserIds(trx, ids) {
+  const live = trx
+    .selectFrom('users')
+    .select('id')
+    .where(isAnyOf(trx, 'id', ids))
+    .where('deletionRequestedAt', 'is', null);
+  return new Set(pluck(await keptUnchanged(trx, live).execute(), 'id'));
+}
+
+/** For a write of someone's name or words: they may have just been deleted. */
+export async function requireLiveUser(trx, userId) {
+  if ((await liveUserIds(trx, [userId])).size === 0) throw signedOut('erased');
+}
 
 export const updateUser = (db, id, fields) =>
   db

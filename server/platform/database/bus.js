@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { sql } from 'kysely';
 import pg from 'pg';
 
 const CHANNEL = 'foyer';
 const RECONNECT_MS = 500;
+const LOOK_FOR_WRITES_MS = 500;
 // Counted in beats, so that a pause of this process is not taken for silence.
 const BEAT_MS = 2000;
 const MAX_SILENT_BEATS = 4;
@@ -15,7 +17,7 @@ export const BUS_GAP = 'bus.gap';
  * Tells every server process that something changed. Publish after the commit,
  * and send ids only: PostgreSQL takes 8,000 bytes a message.
  */
-export function createLocalBus(log) {
+function createLocalBus(log) {
   const emitter = new EventEmitter();
   return {
     publish: (topic, payload) => emitter.emit(topic, payload),
@@ -28,6 +30,29 @@ export function createLocalBus(log) {
         }
       }),
     close: async () => emitter.removeAllListeners(),
+  };
+}
+
+/**
+ * A `foyer` command is another process, and SQLite carries no messages. But its
+ * `data_version` changes whenever another process has written.
+ */
+export async function createSqliteBus(db, log) {
+  const bus = createLocalBus(log);
+  const readVersion = async () =>
+    (await sql`pragma data_version`.execute(db)).rows[0].data_version;
+  let seen = await readVersion();
+  const timer = setInterval(async () => {
+    const version = await readVersion().catch(() => seen);
+    if (version !== seen) bus.publish(BUS_GAP);
+    seen = version;
+  }, LOOK_FOR_WRITES_MS).unref();
+  return {
+    ...bus,
+    close() {
+      clearInterval(timer);
+      return bus.close();
+    },
   };
 }
 
@@ -56,6 +81,7 @@ export async function createPostgresBus(pool, log) {
   let listener;
   let retry;
   let gapNotice;
+  let lastSent;
   let isClosed = false;
 
   async function listen() {
@@ -84,7 +110,8 @@ export async function createPostgresBus(pool, log) {
 
   function passOn(topic, payload) {
     const json = JSON.stringify({ from: sender, topic, payload });
-    pool.query('select pg_notify($1, $2)', [CHANNEL, json]).catch(err => {
+    const notified = pool.query('select pg_notify($1, $2)', [CHANNEL, json]);
+    lastSent = notified.catch(err => {
       if (isClosed) return;
       log.warn({ err }, `"${topic}" was not passed on`);
       // The other processes may be listening still, unaware of what they missed.
@@ -105,7 +132,7 @@ export async function createPostgresBus(pool, log) {
       isClosed = true;
       clearTimeout(retry);
       clearTimeout(gapNotice);
-      await Promise.all([local.close(), listener.end()]);
+      await Promise.all([lastSent, local.close(), listener.end()]);
     },
   };
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { createLocalBus, createPostgresBus } from './bus.js';
+import { createPostgresBus, createSqliteBus } from './bus.js';
 import { Pool } from './pool.js';
 import { sqliteDialect } from './sqlite.js';
 
@@ -63,7 +63,7 @@ async function openPostgres(connectionString, log) {
 async function openSqlite(file, log) {
   const db = new Kysely({ dialect: sqliteDialect(file, log) });
   await migrate(db);
-  return { db, bus: createLocalBus(log) };
+  return { db, bus: await createSqliteBus(db, log) };
 }
 
 async function open(config, log) {

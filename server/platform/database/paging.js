@@ -1,6 +1,12 @@
 import { sql } from 'kysely';
 import { malformed } from '../errors.js';
 
+export const MAX_PAGE_BYTES = 1024 * 1024;
+// A row may hold 100 KB, so a long page is not read all at once.
+const ROWS_PER_READ = 100;
+
+const bytesOf = value => Buffer.byteLength(JSON.stringify(value));
+
 const isStorableText = value =>
   typeof value === 'string' && !value.includes('\0');
 
@@ -14,24 +20,51 @@ export function readCursor(cursor, length) {
   throw malformed({ cursor: { problem: 'invalid' } });
 }
 
+/** How many of the first items fit in a page. It is never less than one. */
+export function countWithin(items, maxBytes = MAX_PAGE_BYTES) {
+  let bytes = 0;
+  const over = items.findIndex(item => {
+    bytes += bytesOf(item);
+    return bytes > maxBytes;
+  });
+  return over === -1 ? items.length : Math.max(over, 1);
+}
+
+function beyond(query, { by, order }, key) {
+  if (!key) return query;
+  const columns = sql.join(by.map(column => sql.ref(column)));
+  const operator = sql.raw(order === 'asc' ? '>' : '<');
+  return query.where(sql`(${columns}) ${operator} (${sql.join(key)})`);
+}
+
 /**
  * One page of a query, as `{ rows, cursor }`; the last page's cursor is null.
- * `by` lists selected text columns that together are unique.
+ * `by` lists selected text columns that together are unique. A page ends at
+ * `limit` rows or at MAX_PAGE_BYTES. `view(rows)` gives what is sent for each.
  */
-export async function fetchPage(query, { by, order = 'asc', cursor, limit }) {
-  let paged = by.reduce((next, column) => next.orderBy(column, order), query);
-  if (cursor) {
-    const columns = sql.join(by.map(column => sql.ref(column)));
-    const values = sql.join(readCursor(cursor, by.length));
-    const beyond = sql.raw(order === 'asc' ? '>' : '<');
-    paged = paged.where(sql`(${columns}) ${beyond} (${values})`);
+export async function fetchPage(query, options) {
+  const { by, order = 'asc', cursor, limit, view = rows => rows } = options;
+  const sorted = by.reduce(
+    (next, column) => next.orderBy(column, order),
+    query,
+  );
+  const page = [];
+  let key = cursor && readCursor(cursor, by.length);
+  let bytesLeft = MAX_PAGE_BYTES;
+  while (page.length < limit && bytesLeft > 0) {
+    const wanted = Math.min(limit - page.length, ROWS_PER_READ);
+    const rows = await beyond(sorted, { by, order }, key)
+      .limit(wanted + 1)
+      .execute();
+    const views = await view(rows.slice(0, wanted));
+    const taken = views.slice(0, countWithin(views, bytesLeft));
+    page.push(...taken);
+    if (taken.length === rows.length) return { rows: page, cursor: null };
+    key = by.map(column => rows[taken.length - 1][column.split('.').at(-1)]);
+    bytesLeft = taken.length < wanted ? 0 : bytesLeft - bytesOf(taken);
   }
-  const rows = await paged.limit(limit + 1).execute();
-  if (rows.length <= limit) return { rows, cursor: null };
-  rows.pop();
-  const last = by.map(column => rows.at(-1)[column.split('.').at(-1)]);
   return {
-    rows,
-    cursor: Buffer.from(JSON.stringify(last)).toString('base64url'),
+    rows: page,
+    cursor: Buffer.from(JSON.stringify(key)).toString('base64url'),
   };
 }
