@@ -10,15 +10,25 @@ import {
   time,
   wholeNumber,
 } from './fields.js';
+import { ENTRIES, STATION_DEFAULTS } from './stations.js';
 import { uploadUrl } from './uploads.js';
 
 const EVENT_STATUSES = ['draft', 'published', 'cancelled'];
+const QUESTION_KINDS = ['text', 'tickBox'];
+const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
+
+/** The answer to a tick box that was ticked. An empty box has no answer. */
+export const TICKED = 'yes';
 
 export const EVENT_LIMITS = {
   levels: 50,
   promoItems: 50,
   questions: 30,
+  removedQuestions: 200,
   options: 100,
+  stations: 50,
+  variants: 30,
+  days: 366,
   schedule: 500,
   tags: 20,
   quantity: 10_000_000,
@@ -38,11 +48,33 @@ export const EVENT_DEFAULTS = {
   transferAllowed: false,
   paymentInstructions: '',
   maxPerOrder: EVENT_LIMITS.maxPerOrder,
+  maxPerAccount: 20,
+  hasOwnCapacity: false,
+  unlisted: false,
+  dayStartsAt: '04:00',
+  staffTakePayment: false,
   tags: [],
   levels: [],
   promoItems: [],
   questions: [],
   schedule: [],
+  stations: [],
+};
+
+/**
+ * The fields that a list's row may leave out, with what a new row then gets. A
+ * stored row keeps what it has.
+ */
+export const ROW_DEFAULTS = {
+  levels: {
+    atDoor: false,
+    hidden: false,
+    salesStartAt: null,
+    salesEndAt: null,
+  },
+  promoItems: { perDay: null, stock: null, variants: [], questionId: null },
+  questions: { kind: 'text', staffOnly: false },
+  stations: STATION_DEFAULTS,
 };
 
 const rowsOf = (shape, max) =>
@@ -81,19 +113,35 @@ const status = () => text(20).oneOf(EVENT_STATUSES);
 const latitude = () => number().min(-90).max(90);
 const longitude = () => number().min(-180).max(180);
 
+const blankAsNull = schema =>
+  schema.transform(value => (value === '' ? null : value)).nullable();
+
+const optionalTime = () => blankAsNull(time());
+const stock = () => wholeNumber(0, EVENT_LIMITS.quantity).nullable();
+const idsOf = list =>
+  listOf(id().required(), EVENT_LIMITS[list]).transform(withoutRepeats);
+
 const level = {
   name: text(80).required(),
   quantity: wholeNumber(0, EVENT_LIMITS.quantity).required(),
   priceText: text(80).default(''),
   free: boolean().default(false),
-  promoItemIds: listOf(id().required(), EVENT_LIMITS.promoItems)
-    .transform(withoutRepeats)
-    .default([]),
+  promoItemIds: idsOf('promoItems').default([]),
+  atDoor: boolean(),
+  hidden: boolean(),
+  salesStartAt: optionalTime(),
+  salesEndAt: optionalTime(),
 };
+
+const variant = { name: text(80).required(), stock: stock().default(null) };
 
 const promoItem = {
   name: text(80).required(),
   perTicket: wholeNumber(1, EVENT_LIMITS.perTicket).default(1),
+  perDay: wholeNumber(1, EVENT_LIMITS.perTicket).nullable(),
+  stock: stock(),
+  variants: rowsOf(variant, EVENT_LIMITS.variants),
+  questionId: blankAsNull(id()),
 };
 
 const question = {
@@ -103,6 +151,18 @@ const question = {
     .transform(withoutRepeats)
     .default([]),
   showAtDoor: boolean().default(false),
+  kind: text(20).oneOf(QUESTION_KINDS),
+  staffOnly: boolean(),
+};
+
+const station = {
+  name: text(80).required(),
+  entry: text(20).oneOf(ENTRIES),
+  levelIds: idsOf('levels').nullable(),
+  promoItemIds: idsOf('promoItems').nullable(),
+  opensAt: optionalTime(),
+  closesAt: optionalTime(),
+  capacity: wholeNumber(1, EVENT_LIMITS.quantity).nullable(),
 };
 
 const scheduleItem = {
@@ -129,12 +189,20 @@ const eventFields = object({
     0,
     EVENT_LIMITS.quantity * EVENT_LIMITS.levels,
   ).nullable(),
+  hasOwnCapacity: boolean(),
   status: status(),
+  unlisted: boolean(),
   featured: boolean(),
   featuredRequested: boolean(),
   transferAllowed: boolean(),
   paymentInstructions: text(5000),
   maxPerOrder: wholeNumber(1, EVENT_LIMITS.maxPerOrder),
+  // Null is no limit.
+  maxPerAccount: wholeNumber(1, EVENT_LIMITS.quantity).nullable(),
+  dayStartsAt: text(20).matches(CLOCK_TIME, {
+    message: problem('not_clock_time'),
+  }),
+  staffTakePayment: boolean(),
   tags: listOf(text(40).required(), EVENT_LIMITS.tags).transform(
     withoutRepeats,
   ),
@@ -142,6 +210,7 @@ const eventFields = object({
   promoItems: rowsOf(promoItem, EVENT_LIMITS.promoItems),
   questions: rowsOf(question, EVENT_LIMITS.questions),
   schedule: rowsOf(scheduleItem, EVENT_LIMITS.schedule),
+  stations: rowsOf(station, EVENT_LIMITS.stations),
 });
 
 export const zoneSchema = object({ timezone: timezone().required() });
@@ -153,41 +222,21 @@ export const eventChangesSchema = eventFields
   .partial()
   .shape({ updatedAt: time() });
 
-/**
- * What is wrong between the fields of an event that passed its schema and has
- * its defaults, as `{ [path]: { problem } }`.
- */
-export function clashesIn(event) {
-  const fields = {};
-  const note = (path, word) => {
-    fields[path] = { problem: word };
-  };
-  if (event.endAt <= event.startAt) note('endAt', 'ends_before_start');
-  event.schedule.forEach(({ startsAt, endsAt }, at) => {
-    if (endsAt < startsAt) note(`schedule[${at}].endsAt`, 'ends_before_start');
-  });
-
-  const [hasLat, hasLng] = [event.lat, event.lng].map(Number.isFinite);
-  if (hasLat !== hasLng) note(hasLat ? 'lng' : 'lat', 'required');
-
-  for (const list of ['levels', 'promoItems', 'questions', 'schedule']) {
-    const ids = event[list].map(row => row.id);
-    ids.forEach((rowId, at) => {
-      if (ids.indexOf(rowId) < at) note(`${list}[${at}].id`, 'id_taken');
-    });
-  }
-
-  const itemIds = new Set(event.promoItems.map(item => item.id));
-  event.levels.forEach(({ promoItemIds }, at) => {
-    if (!promoItemIds.every(itemId => itemIds.has(itemId))) {
-      note(`levels[${at}].promoItemIds`, 'unknown_item');
-    }
-  });
-  return fields;
-}
-
 export const sumOf = (levels, key) =>
   levels.reduce((sum, row) => sum + row[key], 0);
+
+/** How many tickets the event can issue: both its levels and its capacity bind. */
+export const placesOf = ({ capacity, levels }) =>
+  Math.min(capacity, sumOf(levels, 'quantity'));
+
+/** The questions that an attendee is asked. */
+export const askedOf = questions =>
+  questions.filter(({ removed, staffOnly }) => !removed && !staffOnly);
+
+export const MAX_SECRET_LENGTH = 100;
+
+/** `secret` is that of a hidden level's link. */
+export const eventQuery = object({ secret: text(MAX_SECRET_LENGTH) });
 
 const neededWithoutQuery = schema =>
   schema.when('query', ([query]) =>

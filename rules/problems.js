@@ -19,6 +19,11 @@ export const PROBLEMS = {
   not_timezone: 'Use a time zone like Europe/Madrid.',
   skipped_time: 'The clocks change that day and skip this time.',
   ends_before_start: 'The end must come after the start.',
+  over_a_year: 'An event can last a year at most.',
+  not_clock_time: 'Use a time of day like 04:00.',
+  name_taken: 'Another one has this name already.',
+  unknown_level: 'This names a level that the event does not have.',
+  unknown_question: 'This names a question that the event does not have.',
   id_taken: 'This id is already in use.',
   unknown_item: 'This names an item that the event does not have.',
   unknown_place:
@@ -31,6 +36,12 @@ export const PROBLEMS = {
   event_has_tickets: 'An event with tickets cannot become a draft again.',
   item_handed_out:
     '{{limit}} was handed out already, so it cannot be removed or lowered.',
+  station_in_use:
+    '{{limit}} has been used. It cannot be removed, and can only change from one entry to more.',
+  would_raise_flags:
+    'Scans that were right when they were made would become wrong, so this cannot change now.',
+  too_many_removed:
+    'An event keeps at most {{limit}} removed questions with their answers.',
 };
 
 export const describeProblem = ({ problem, limit }) =>

@@ -2,8 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { limitsByLevel } from '../../rules/fold.js';
 import { refoldTickets } from '../features/door/refold.js';
 import { composeEvent } from '../features/events/compose.js';
-import { findOwnEvent } from '../features/events/queries.js';
+import { keepRemovedQuestions } from '../features/events/removedQuestions.js';
 import { readEvent, updateEvent } from '../features/events/store.js';
+import { checkAccess, requireVerb } from '../features/staff/access.js';
 import { conflict } from '../platform/errors.js';
 import { requireOwnUpload } from '../platform/uploads/store.js';
 import { guardLiveEvent } from './eventGuards.js';
@@ -35,7 +36,8 @@ async function save(services, commit, event) {
   const stored = await readEvent(trx, eventId);
   if (stored.updatedAt !== event.updatedAt) throw stale();
   await guardLiveEvent(trx, stored, event);
-  await updateEvent(trx, event, stored.updatedAt);
+  const removedQuestions = await keepRemovedQuestions(trx, stored, event);
+  await updateEvent(trx, { ...event, removedQuestions }, stored.updatedAt);
   const version = commit.touch();
   const differs = read => !isDeepStrictEqual(read(stored), read(event));
   if (differs(limitsByLevel)) await refoldOverLimit(commit);
@@ -51,7 +53,8 @@ async function save(services, commit, event) {
  */
 export async function editEvent(services, userId, eventId, changes) {
   const { db, writer } = services;
-  await findOwnEvent(db, eventId, userId);
+  const { role } = await checkAccess(db, eventId, { id: userId }, 'manage');
+  if (changes.status === 'cancelled') requireVerb(role, 'cancelEvent');
   const stored = await readEvent(db, eventId);
   if (stored.status === 'cancelled') {
     throw conflict('event_cancelled', 'This event is cancelled.');

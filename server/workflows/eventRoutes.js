@@ -1,45 +1,38 @@
-import { eventChangesSchema } from '../../rules/events.js';
-import { idParams } from '../../rules/fields.js';
-import { requireVisible } from '../features/events/queries.js';
+import { eventChangesSchema, eventQuery } from '../../rules/events.js';
+import { eventAnswer } from '../features/events/answers.js';
 import { readEvent } from '../features/events/store.js';
 import { eventView } from '../features/events/views.js';
-import { rolesAt, runsDoor } from '../features/staff/roles.js';
+import { aboutOne } from '../platform/http.js';
 import { editEvent } from './eventEdit.js';
 import { resumeSweeps } from './eventSweep.js';
 
-async function showEvent(db, userId, eventId) {
-  const event = requireVisible(await readEvent(db, eventId), userId);
-  const role = (await rolesAt(db, event, [userId])).get(userId);
-  return eventView(event, runsDoor(role) ? role : null);
-}
-
 export function addEventWorkflowRoutes(app, services) {
+  const { db } = services;
   resumeSweeps(services);
 
   app.get(
     '/events/:id',
     {
-      schema: {
-        summary: 'Read an event with its levels, items, questions and schedule',
-        params: idParams,
-      },
+      config: { access: 'view' },
+      ...aboutOne(
+        'Read an event with its levels, items, questions, stations and schedule',
+        { querystring: eventQuery, answer: eventAnswer },
+      ),
     },
-    ({ user, params }) => showEvent(services.db, user.id, params.id),
+    async ({ event, role, query }) =>
+      eventView(await readEvent(db, event.id), role, query.secret),
   );
 
   app.put(
     '/events/:id',
     {
-      schema: {
-        summary: 'Edit, publish or cancel an event; fields left out stay',
-        params: idParams,
+      config: { access: 'manage' },
+      ...aboutOne('Edit, publish or cancel an event; fields left out stay', {
         body: eventChangesSchema,
-      },
+        answer: eventAnswer,
+      }),
     },
-    async ({ user, params, body }) =>
-      eventView(
-        await editEvent(services, user.id, params.id, body),
-        'organizer',
-      ),
+    async ({ user, event, role, body }) =>
+      eventView(await editEvent(services, user.id, event.id, body), role),
   );
 }

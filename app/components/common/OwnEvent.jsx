@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { may } from '../../../rules/roles';
 import { useEvent } from '../../hooks/events/useEvent';
 import Empty from './Empty';
 import Pending from './Pending';
 import Screen from './Screen';
 
-/** Renders `page` with the `event`, once it is known to be the user's own. */
+/** Renders `page` with the `event`, once the user is known to manage it. */
 export default function OwnEvent({ eventId, page: Page }) {
   const { t } = useTranslation('organizer');
   const query = useEvent(eventId);
   const event = query.data;
-  if (event?.role === 'organizer') return <Page key={event.id} event={event} />;
+  if (may(event?.role, 'manage')) return <Page key={event.id} event={event} />;
   return (
     <Screen>
       {event ? (

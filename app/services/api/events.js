@@ -2,7 +2,8 @@ import { api } from './client';
 
 const pathOf = eventId => `/events/${encodeURIComponent(eventId)}`;
 
-export const fetchEvent = eventId => api.get(pathOf(eventId));
+export const fetchEvent = (eventId, secret) =>
+  api.get(pathOf(eventId), { params: { secret } });
 
 export const fetchEvents = (filters, cursor) =>
   api.get('/events', { params: { ...filters, cursor } });

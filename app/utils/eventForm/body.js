@@ -1,6 +1,6 @@
+import { clashesIn } from '../../../rules/eventClashes';
 import {
   EVENT_DEFAULTS,
-  clashesIn,
   newEventSchema,
   zoneSchema,
 } from '../../../rules/events';
@@ -82,7 +82,7 @@ function readInZone(values, stored) {
   const event = castValues(values, stored, readTime);
   const checked = check(newEventSchema, event);
   const fields = {
-    ...clashesIn(event),
+    ...clashesIn({ stations: [], ...event }, stored),
     ...checked.fields,
     ...zone.fields,
     ...timeFields,

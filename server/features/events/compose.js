@@ -1,5 +1,7 @@
-import { EVENT_DEFAULTS, clashesIn, sumOf } from '../../../rules/events.js';
+import { clashesIn } from '../../../rules/eventClashes.js';
+import { EVENT_DEFAULTS, sumOf } from '../../../rules/events.js';
 import { malformed } from '../../platform/errors.js';
+import { composeLists, withoutUndefined } from './composeLists.js';
 import { locate, outdatedBy } from './locate.js';
 
 // A client that sends back what it read also sends a `featured` once granted.
@@ -7,12 +9,14 @@ const asksToBeFeatured = ({ featured, featuredRequested }, before) =>
   (featured && !before.featured) ||
   (featuredRequested ?? featured ?? before.featuredRequested);
 
-function capacityOf({ capacity }, levels, stored) {
-  const isOwnLimit =
-    stored && stored.capacity !== sumOf(stored.levels, 'quantity');
-  const kept =
-    capacity === undefined && isOwnLimit ? stored.capacity : capacity;
-  return kept || sumOf(levels, 'quantity');
+function capacityOf(changes, before, levels) {
+  const { capacity = before.hasOwnCapacity && before.capacity } = changes;
+  // A client that sends back what it read also sends the levels' sum.
+  const isEcho =
+    changes.hasOwnCapacity === false && capacity === before.capacity;
+  return capacity && !isEcho
+    ? { capacity, hasOwnCapacity: true }
+    : { capacity: sumOf(levels, 'quantity'), hasOwnCapacity: false };
 }
 
 /**
@@ -21,20 +25,20 @@ function capacityOf({ capacity }, levels, stored) {
  */
 export async function composeEvent(body, stored) {
   const before = stored ?? EVENT_DEFAULTS;
-  const changes = Object.fromEntries(
-    Object.entries(body).filter(([, value]) => value !== undefined),
-  );
+  const changes = withoutUndefined(body);
   const event = {
     ...before,
     ...changes,
+    ...composeLists(changes, before),
     ...(stored && outdatedBy(changes, stored)),
   };
-  const clashes = clashesIn(event);
+  const clashes = clashesIn(event, stored);
   if (Object.keys(clashes).length > 0) throw malformed(clashes);
 
   const { problem, ...place } = await locate(event);
   const namesPlace = event.city || event.address;
-  if (event.status === 'published' && namesPlace && problem) {
+  const isPublished = event.status === 'published';
+  if (isPublished && namesPlace && problem) {
     const field = event.city ? 'city' : 'address';
     throw malformed({ [field]: { problem } });
   }
@@ -42,7 +46,12 @@ export async function composeEvent(body, stored) {
     ...event,
     ...place,
     coverUrl: event.coverUrl || null,
-    capacity: capacityOf(changes, event.levels, stored),
+    ...capacityOf(changes, before, event.levels),
+    publishedAt:
+      before.publishedAt ??
+      (isPublished && before.status === 'draft'
+        ? new Date().toISOString()
+        : null),
     featuredRequested: asksToBeFeatured(changes, before),
   };
 }

@@ -29,7 +29,28 @@ test('a title, a start and an end make a draft that only its owner sees', async 
 });
 
 test('every field is stored as given, and PUT takes what GET gave', async () => {
-  const shirt = row({ name: 'Shirt', perTicket: 2 });
+  const size = row({
+    label: 'Size',
+    kind: 'text',
+    required: true,
+    options: ['S'],
+    showAtDoor: true,
+    staffOnly: true,
+  });
+  const shirt = row({
+    name: 'Shirt',
+    perTicket: 2,
+    perDay: 1,
+    stock: 0,
+    variants: [row({ name: 'S', stock: 40 })],
+    questionId: size.id,
+  });
+  const sale = {
+    atDoor: true,
+    hidden: false,
+    salesStartAt: inHours(1),
+    salesEndAt: inHours(2),
+  };
   const given = eventBody({
     id: randomUUID(),
     description: 'Two lines\n<b>and</b> 🎉',
@@ -46,15 +67,33 @@ test('every field is stored as given, and PUT takes what GET gave', async () => 
     transferAllowed: true,
     paymentInstructions: 'Cash',
     maxPerOrder: 3,
+    maxPerAccount: null,
+    unlisted: true,
+    dayStartsAt: '06:30',
+    staffTakePayment: true,
     tags: ['jazz', 'night'],
+    stations: [
+      row({
+        name: 'Pickup',
+        entry: 'none',
+        levelIds: null,
+        promoItemIds: [shirt.id],
+        opensAt: inHours(3),
+        closesAt: inHours(4),
+        capacity: 7,
+      }),
+    ],
     levels: [
-      level({ priceText: '€5', free: false, promoItemIds: [shirt.id] }),
-      level({ priceText: '', free: true, promoItemIds: [] }),
+      level({
+        ...sale,
+        priceText: '€5',
+        free: false,
+        promoItemIds: [shirt.id],
+      }),
+      level({ ...sale, priceText: '', free: true, promoItemIds: [] }),
     ],
     promoItems: [shirt],
-    questions: [
-      row({ label: 'Size', required: true, options: ['S'], showAtDoor: true }),
-    ],
+    questions: [size],
     schedule: [
       row({
         title: 'Set',
@@ -67,9 +106,14 @@ test('every field is stored as given, and PUT takes what GET gave', async () => 
   const event = await read(await create(given));
   const expected = { ...event, ...given };
   const eventId = given.id;
-  for (const list of ['promoItems', 'questions', 'schedule', 'levels']) {
-    const counts = list === 'levels' && { sold: 0, remaining: 4 };
-    expected[list] = given[list].map(it => ({ ...it, eventId, ...counts }));
+  const added = {
+    promoItems: {},
+    questions: { removed: false },
+    schedule: {},
+    levels: { sold: 0, remaining: 4, secret: null },
+  };
+  for (const [list, fields] of Object.entries(added)) {
+    expected[list] = given[list].map(it => ({ ...it, eventId, ...fields }));
   }
   assert.deepEqual(event, expected);
 

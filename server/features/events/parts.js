@@ -6,14 +6,23 @@ import { partsOf } from './queries.js';
 const LISTS = {
   levels: {
     table: 'levels',
-    columns: ['name', 'quantity', 'priceText', 'free', 'promoItemIds'],
+    columns: [
+      ...['name', 'quantity', 'priceText', 'free', 'promoItemIds'],
+      ...['atDoor', 'hidden', 'secret', 'salesStartAt', 'salesEndAt'],
+    ],
     // Only a new row takes these: sales keep `sold` from then on.
     initial: { sold: 0 },
   },
-  promoItems: { table: 'promoItems', columns: ['name', 'perTicket'] },
+  promoItems: {
+    table: 'promoItems',
+    columns: ['name', 'perTicket', 'perDay', 'stock', 'variants', 'questionId'],
+  },
   questions: {
     table: 'questions',
-    columns: ['label', 'required', 'options', 'showAtDoor'],
+    columns: [
+      ...['label', 'kind', 'required', 'options'],
+      ...['showAtDoor', 'staffOnly', 'removed'],
+    ],
   },
   schedule: {
     table: 'scheduleItems',
@@ -35,7 +44,12 @@ export async function readParts(db, eventId) {
     const rows = await partsOf(db, table, eventId);
     parts[list] = rows.map(({ position, ...row }) => row);
   }
-  return parts;
+  const { questions } = parts;
+  return {
+    ...parts,
+    questions: questions.filter(question => !question.removed),
+    removedQuestions: questions.filter(question => question.removed),
+  };
 }
 
 /** Gives the ids written: a row of another event is left alone, in one step. */
@@ -69,8 +83,10 @@ async function upsertRows(trx, { table, columns, initial }, eventId, rows) {
 
 /** Makes the stored lists those of `event`. */
 export async function writeParts(trx, event) {
+  const { questions, removedQuestions = [] } = event;
+  const lists = { ...event, questions: [...questions, ...removedQuestions] };
   for (const [list, shape] of Object.entries(LISTS)) {
-    const rows = event[list];
+    const rows = lists[list];
     const ids = rows.map(row => row.id);
     await trx
       .deleteFrom(shape.table)

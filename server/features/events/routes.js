@@ -9,6 +9,7 @@ import { loadGazetteer } from '../../platform/places/gazetteer.js';
 import { withCountryNames } from '../../platform/places/areas.js';
 import { nearestPlace, suggestPlaces } from '../../platform/places/places.js';
 import { requireOwnUpload } from '../../platform/uploads/store.js';
+import { eventAnswer, myEventsAnswer, placesAnswer } from './answers.js';
 import { composeEvent } from './compose.js';
 import { listMyEvents } from './mine.js';
 import { insertEvent, readEvent } from './store.js';
@@ -38,6 +39,7 @@ export function addEventRoutes(app, { db }) {
       schema: {
         summary: 'Create an event; the same `id` again gives the same event',
         body: newEventSchema,
+        answer: eventAnswer,
       },
     },
     async ({ user, body }, reply) => {
@@ -50,8 +52,9 @@ export function addEventRoutes(app, { db }) {
     '/me/events',
     {
       schema: {
-        summary: 'The events that I organize, the latest start first',
+        summary: 'The events that I organize or manage, the latest start first',
         querystring: myEventsQuery,
+        answer: myEventsAnswer,
       },
     },
     ({ user, query, log }) => {
@@ -71,6 +74,7 @@ export function addEventRoutes(app, { db }) {
       schema: {
         summary: 'Find cities by name or address, or the one nearest a point',
         querystring: placesQuery,
+        answer: placesAnswer,
       },
     },
     async ({ user, query: { query, lat, lng } }) => ({

@@ -5,7 +5,9 @@ const EDITABLE = [
   ...['title', 'description', 'coverUrl', 'tags', 'status'],
   ...['venueName', 'address', 'city', 'lat', 'lng'],
   ...['startAt', 'endAt', 'timezone', 'featuredRequested'],
-  ...['capacity', 'maxPerOrder', 'transferAllowed', 'paymentInstructions'],
+  ...['capacity', 'hasOwnCapacity', 'maxPerOrder', 'maxPerAccount'],
+  ...['transferAllowed', 'paymentInstructions', 'unlisted', 'publishedAt'],
+  ...['stations', 'dayStartsAt', 'staffTakePayment'],
 ];
 
 // It is indexed, and PostgreSQL takes no index row over 2,704 bytes.

@@ -1,4 +1,7 @@
+import { askedOf, placesOf } from '../../../rules/events.js';
 import { placesLeft } from '../../../rules/registrations.js';
+import { may } from '../../../rules/roles.js';
+import { isOffered } from '../../../rules/sales.js';
 
 /** The columns of `events` that a list shows. */
 export const SUMMARY_COLUMNS = [
@@ -6,14 +9,26 @@ export const SUMMARY_COLUMNS = [
   ...['venueName', 'city', 'startAt', 'endAt', 'timezone'],
 ];
 
-/** What a client gets of `readEvent`; `role` is `organizer`, `staff` or null. */
-export function eventView({ searchKey, ...event }, role) {
-  return {
+/** What is left of an event for those who do not manage it. */
+const publicPart = ({ removedQuestions, ...event }, secret) => ({
+  ...event,
+  levels: event.levels.filter(level => isOffered(level, secret)),
+  questions: askedOf(event.questions),
+});
+
+/**
+ * What a client with this role gets of `readEvent`. `secret` is that of a
+ * hidden level's link.
+ */
+export function eventView({ searchKey, ...event }, role, secret) {
+  const view = {
     ...event,
     levels: event.levels.map(level => ({
       ...level,
       remaining: event.status === 'cancelled' ? 0 : placesLeft(event, level),
     })),
-    role,
+    places: placesOf(event),
+    role: may(role, 'workDoor') ? role : null,
   };
+  return may(role, 'manage') ? view : publicPart(view, secret);
 }

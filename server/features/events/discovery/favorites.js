@@ -1,9 +1,7 @@
 import { fetchPage } from '../../../platform/database/paging.js';
-import { findVisibleEvent } from '../queries.js';
 import { cardsOf } from './list.js';
 
 export async function addFavorite(db, userId, eventId) {
-  await findVisibleEvent(db, eventId, userId);
   await db
     .insertInto('favorites')
     .values({ userId, eventId, createdAt: new Date().toISOString() })

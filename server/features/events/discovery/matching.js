@@ -53,11 +53,12 @@ function holdsWords(query) {
   );
 }
 
-/** The published events that are not over, and pass an `eventsQuery`'s filters. */
+/** The listed events that are not over, and pass an `eventsQuery`'s filters. */
 export const matchingEvents = (db, filters) =>
   db
     .selectFrom('events')
     .where('status', '=', 'published')
+    .where('unlisted', '=', false)
     .$if(filters.west !== undefined, all => all.where(inBox(filters)))
     .$if(filters.lat !== undefined, all => all.where(inCircle(filters)))
     .$if(Boolean(filters.query), all => all.where(holdsWords(filters.query)))

@@ -5,7 +5,12 @@ import {
 } from '../../../../rules/discovery.js';
 import { pageQuery } from '../../../../rules/fields.js';
 import { aboutOne } from '../../../platform/http.js';
-import { findVisibleEvent } from '../queries.js';
+import {
+  cardsAnswer,
+  directionsAnswer,
+  favoriteAnswer,
+  pinsAnswer,
+} from '../answers.js';
 import { directionsTo } from './directions.js';
 import {
   addFavorite,
@@ -28,6 +33,7 @@ export function addDiscoveryRoutes(app, services) {
       schema: {
         summary: 'Find upcoming events by words and by `radius` in km',
         querystring: eventsQuery,
+        answer: cardsAnswer,
       },
     },
     ({ user, query }) => listEvents(db, user.id, query),
@@ -39,6 +45,7 @@ export function addDiscoveryRoutes(app, services) {
       schema: {
         summary: 'Count the upcoming events in a box, as pins for a map',
         querystring: pinsQuery,
+        answer: pinsAnswer,
       },
     },
     async ({ query }) => ({ pins: await listPins(db, query) }),
@@ -46,13 +53,21 @@ export function addDiscoveryRoutes(app, services) {
 
   app.get(
     '/me/favorites',
-    { schema: { summary: 'List my favorite events', querystring: pageQuery } },
+    {
+      schema: {
+        summary: 'List my favorite events',
+        querystring: pageQuery,
+        answer: cardsAnswer,
+      },
+    },
     ({ user, query }) => listFavorites(db, user.id, query),
   );
 
   app.get(
     '/events/:id/favorite',
-    aboutOne('Tell whether an event is among my favorites'),
+    aboutOne('Tell whether an event is among my favorites', {
+      answer: favoriteAnswer,
+    }),
     async ({ user, params }) => ({
       favorite: await isFavorite(db, user.id, params.id),
     }),
@@ -60,16 +75,19 @@ export function addDiscoveryRoutes(app, services) {
 
   app.put(
     '/events/:id/favorite',
-    aboutOne('Add an event to my favorites'),
-    async ({ user, params }) => {
-      await addFavorite(db, user.id, params.id);
+    {
+      config: { access: 'view' },
+      ...aboutOne('Add an event to my favorites', { answer: favoriteAnswer }),
+    },
+    async ({ user, event }) => {
+      await addFavorite(db, user.id, event.id);
       return { favorite: true };
     },
   );
 
   app.delete(
     '/events/:id/favorite',
-    aboutOne('Take an event out of my favorites'),
+    aboutOne('Take an event out of my favorites', { answer: favoriteAnswer }),
     async ({ user, params }) => {
       await removeFavorite(db, user.id, params.id);
       return { favorite: false };
@@ -78,10 +96,13 @@ export function addDiscoveryRoutes(app, services) {
 
   app.get(
     '/events/:id/directions',
-    aboutOne("Get links that open the venue in a device's maps app"),
-    async ({ user, params }) => ({
-      links: directionsTo(await findVisibleEvent(db, params.id, user.id)),
-    }),
+    {
+      config: { access: 'view' },
+      ...aboutOne("Get links that open the venue in a device's maps app", {
+        answer: directionsAnswer,
+      }),
+    },
+    async ({ event }) => ({ links: directionsTo(event) }),
   );
 
   app.get(
