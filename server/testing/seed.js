@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import { searchKey } from '../../rules/search.js';
-import { newTicket } from '../features/tickets/newTicket.js';
+import { issueTickets } from '../features/tickets/issue.js';
 import { insertMany, insertNew } from '../platform/database/dialect.js';
 
 const HOUR_MS = 3_600_000;
@@ -95,43 +95,24 @@ export async function seedTickets(
   attendees,
   { perOrder = 1, paymentStatus = 'paid', buyerId = null } = {},
 ) {
-  const { eventId } = level;
+  const orders = [];
+  attendees.forEach((attendee, at) => {
+    if (at % perOrder === 0) {
+      const order = { levelId: level.id, buyerId, paymentStatus };
+      orders.push({ attendees: [], evenIfFull: true, ...order });
+    }
+    orders
+      .at(-1)
+      .attendees.push({ email: `guest${at}@example.com`, ...attendee });
+  });
   const tickets = [];
-  const issue = async commit => {
-    const start = tickets.length;
-    const orders = [];
-    attendees
-      .slice(start, start + TICKETS_PER_COMMIT)
-      .forEach((attendee, at) => {
-        if (at % perOrder === 0) {
-          orders.push({
-            id: newId(),
-            eventId,
-            buyerId,
-            levelId: level.id,
-            quantity: 0,
-            paymentStatus,
-            status: 'active',
-            createdAt: inHours(0),
-          });
-        }
-        orders.at(-1).quantity += 1;
-        tickets.push(
-          newTicket(orders.at(-1), {
-            email: `guest${start + at}@example.com`,
-            ...attendee,
-          }),
-        );
-      });
-    await insertMany(commit.trx, 'registrations', orders);
-    await commit.insertTickets(tickets.slice(start));
-    await commit.trx
-      .updateTable('levels')
-      .set(is => ({ sold: is('sold', '+', tickets.length - start) }))
-      .where('id', '=', level.id)
-      .execute();
-  };
-  while (tickets.length < attendees.length) await writer.alone(eventId, issue);
+  while (orders.length > 0) {
+    const slice = orders.splice(0, Math.ceil(TICKETS_PER_COMMIT / perOrder));
+    const issued = await writer.alone(level.eventId, commit =>
+      issueTickets(commit, slice),
+    );
+    tickets.push(...issued.flatMap(order => order.tickets));
+  }
   return tickets;
 }
 
