@@ -1,6 +1,7 @@
 // The building blocks of every form's and route's schema. A failed check's
 // message is `{ problem, limit? }`, which each side puts into words.
 import * as yup from 'yup';
+import { ADDRESS, MAX_ADDRESS_LENGTH, normalAddress } from './addresses.js';
 
 export const problem = (word, limitParam) => params => ({
   problem: word,
@@ -34,7 +35,8 @@ export const { array, boolean, mixed, object, string } = yup;
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const STORABLE = /^[^\0\p{Surrogate}]*$/u;
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
-const EMAIL = /^[^\s\p{C}@<>,;:"()[\]\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+// Spaces, joiners, fillers, marks with no letter, and the empty Braille cell.
+const BLANK = /^[\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800]*$/u;
 const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 const shaped = (schema, pattern, word) =>
@@ -46,19 +48,18 @@ const tidied = tidy =>
     .string()
     .transform(value => (typeof value === 'string' ? tidy(value) : value));
 
+/** Whether a text would show as nothing. */
+export const isBlank = value => BLANK.test(value);
+
 export const text = max =>
   shaped(
-    tidied(value => value.trim()),
+    tidied(value => (isBlank(value) ? '' : value.trim())),
     STORABLE,
     'bad_character',
   ).max(max);
 
 export const email = () =>
-  shaped(
-    tidied(value => value.trim().toLowerCase()),
-    EMAIL,
-    'not_email',
-  ).max(254);
+  shaped(tidied(normalAddress), ADDRESS, 'not_email').max(MAX_ADDRESS_LENGTH);
 
 export const isUuid = value => typeof value === 'string' && UUID.test(value);
 

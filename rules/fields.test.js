@@ -25,3 +25,13 @@ test('a time whose year in UTC would not sort as text is no time', () => {
   assert.equal(utcTime('9999-12-31T23:00-02:00'), null);
   assert.equal(utcTime('0000-01-01T00:00+02:00'), null);
 });
+
+test('a text that would show as nothing is empty', () => {
+  const named = object({ name: text(10).required() });
+  for (const name of ['\u200b', ' \u3164\u2060 ', '\u2800', '\u202e\u0301'])
+    assert.deepEqual(check(named, { name }).fields, {
+      name: { problem: 'required' },
+    });
+  for (const name of ['👩\u200d🚀', 'می\u200cرود', '❤\ufe0f'])
+    assert.deepEqual(check(named, { name }).value, { name });
+});

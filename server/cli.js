@@ -4,6 +4,7 @@ import { program } from 'commander';
 import { backup } from './commands/backup.js';
 import { feature } from './commands/feature.js';
 import { demo, serve } from './commands/serve.js';
+import { trust } from './commands/trust.js';
 import { SETTINGS } from './settings.js';
 
 const { version, description } = createRequire(import.meta.url)(
@@ -42,5 +43,11 @@ program
   .description('list the events that ask to be featured, or feature one')
   .option('--remove', 'stop featuring it')
   .action(feature);
+
+program
+  .command('trust <address>')
+  .description("lift an account's daily limits on mail and on publishing")
+  .option('--remove', 'put them back')
+  .action(trust);
 
 await program.parseAsync().catch(error => program.error(error.message));

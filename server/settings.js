@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
+import { isAddress, normalAddress } from '../rules/addresses.js';
 
 function must(isSo, sentence) {
   if (!isSo) throw new Error(sentence);
@@ -50,6 +51,18 @@ function sender(text) {
   return text;
 }
 
+function addressesOrDomains(text) {
+  const list = text.split(/[\s,;]+/).filter(Boolean);
+  const entries = list
+    .map(entry => (entry.includes('@') ? entry : `@${entry}`))
+    .map(normalAddress);
+  must(
+    entries.every(entry => isAddress(entry.replace(/^@/, 'anyone@'))),
+    'it must list addresses, or domains such as @example.org',
+  );
+  return entries;
+}
+
 function onOrOff(text) {
   must(/^(on|off)$/i.test(text), 'it must be "on" or "off"');
   return text.toLowerCase() === 'on';
@@ -81,6 +94,11 @@ export const SETTINGS = {
     'mailFrom',
     'sender of mail (no-reply@ the public host)',
     sender,
+  ),
+  ORGANIZERS: setting(
+    'organizers',
+    'addresses and @domains that may organize (everyone)',
+    addressesOrDomains,
   ),
   TLS_CERT: setting(
     'tlsCert',

@@ -1,10 +1,5 @@
-import { readConfig } from '../config.js';
 import { listFeatureRequests, setFeatured } from '../features/events/store.js';
-import { openDatabase, requireDatabase } from '../platform/database/open.js';
-
-// An organizer's title must not send control codes to the operator's terminal.
-const print = line =>
-  process.stdout.write(`${line.replace(/\p{Cc}/gu, ' ')}\n`);
+import { print, withServices } from './operator.js';
 
 async function list(db) {
   const events = await listFeatureRequests(db);
@@ -20,14 +15,5 @@ async function grant(db, eventId, isFeatured) {
   print(`“${event.title}” is ${isFeatured ? 'now' : 'no longer'} featured.`);
 }
 
-export async function feature(eventId, { remove }) {
-  const config = readConfig(process.env);
-  requireDatabase(config);
-  const { db, bus } = await openDatabase(config, console);
-  try {
-    await (eventId ? grant(db, eventId, !remove) : list(db));
-  } finally {
-    await bus.close();
-    await db.destroy();
-  }
-}
+export const feature = (eventId, { remove }) =>
+  withServices(({ db }) => (eventId ? grant(db, eventId, !remove) : list(db)));
