@@ -21,3 +21,7 @@ export function readTicketCode(scanned) {
 
 export const hashTicketCode = code =>
   bytesToHex(sha256(utf8ToBytes(code))).slice(0, 32);
+
+/** The hash of scanned text: a ticket's code, or else another seller's barcode. */
+export const hashScanned = scanned =>
+  hashTicketCode(readTicketCode(scanned) ?? scanned.trim());
