@@ -139,14 +139,9 @@ export function createDesk({ user, clock, newId }, parts) {
   async function undo({ id, kind, codeHash }) {
     const kept = outbox.get(id);
     const undoing = [{ kind: 'undo', codeHash, undoes: id }];
+    if (kind === 'undo') return refused('malformed');
     if (!kept?.asking) {
-      if (kind === 'undo') return refused('malformed');
       return fold(codeHash).state.undone.has(id) ? CONFIRMED : take(undoing);
-    }
-    if (kind === 'undo') {
-      outbox.drop(kept);
-      await saver.write();
-      return CONFIRMED;
     }
     // The server may have taken it, so it stays in the log beside its undo.
     const outcome = await take(undoing, false);

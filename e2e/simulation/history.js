@@ -76,7 +76,25 @@ const FAULTS = {
     },
   ],
   backUp: [1, ({ venue }) => venue.backUp()],
-  restore: [1, ({ venue }) => venue.restore()],
+  restore: [
+    1,
+    ({ venue }) => {
+      // Removed staff get no mark, so they cannot learn of a restore.
+      const actions = [...venue.model().actions.values()];
+      return actions.some(action => action.isFromRemoved) || venue.restore();
+    },
+  ],
+  removeFromStaff: [1, ({ venue, phone }) => venue.removeFromStaff(phone.user)],
+  takeBack: [1, ({ venue, phone }) => venue.takeBack(phone.user)],
+  adopt: [1, ({ venue, phone }) => venue.adopt(phone.user)],
+  setLimit: [
+    1,
+    ({ venue, a, b }) =>
+      venue.setLimit(
+        pick([venue.event.shirt, venue.event.drink], a),
+        1 + (b % 4),
+      ),
+  ],
 };
 const STEPS = { ...CALM, ...FAULTS };
 
@@ -138,6 +156,7 @@ async function quieten({ phones, time, venue }, staff, usersOf) {
   for (const phone of phones) {
     Object.assign(phone, { weather: 'good', isFull: false, hasSocket: true });
   }
+  for (const user of Object.values(venue.people)) await venue.takeBack(user);
   await finishWork();
   await time.pass(QUIET_MS / 2);
   for (const phone of phones) {
@@ -174,7 +193,7 @@ async function play(world, { isCalm, phones: settings, steps }) {
   const server = await promises.readServer(venue, staff.codes);
   const clocksHeld = steps.every(({ kind }) => kind !== 'setClock');
   promises.checkStaffsView(staff, server.stored, { clocksHeld });
-  promises.checkFlags(server.stored, venue.event);
+  promises.checkFlags(server.stored, venue.model());
   if (isCalm) promises.checkCalm(staff.attempts, server.stored);
   for (const { door } of phones.flatMap(phone => phone.tabs)) {
     promises.checkAgreement(door, server);

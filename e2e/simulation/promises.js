@@ -11,11 +11,7 @@ const idsOf = actions => actions.map(({ id }) => id).sort();
 const confirmedBy = ({ confirmed, partly, actions }) =>
   actions.filter(({ kind }) => confirmed || (partly && kind === 'checkin'));
 
-export function checkStaffsView(
-  { attempts, withdrawn },
-  stored,
-  { clocksHeld },
-) {
+export function checkStaffsView({ attempts }, stored, { clocksHeld }) {
   for (const attempt of attempts) {
     const { forbidden, confirmed, isTimed, took = 0, time } = attempt;
     assert.ok(!(forbidden && confirmed), 'A phone passed a limit it knew.');
@@ -23,7 +19,7 @@ export function checkStaffsView(
     const actions = confirmedBy(attempt);
     if (isTimed && confirmed)
       assert.ok(actions.length, 'Confirmed, unwritten.');
-    for (const action of actions.filter(({ id }) => !withdrawn.has(id))) {
+    for (const action of actions) {
       assert.ok(attempt.shown.includes(action.id), 'Confirmed, not shown.');
       const copies = stored.filter(({ id }) => id === action.id);
       assert.equal(copies.length, 1, `A confirmed ${action.kind} was lost.`);
@@ -36,23 +32,26 @@ export function checkStaffsView(
 }
 
 /** Every second entry and every extra item is flagged, and nothing else. */
-export function checkFlags(stored, { shirt, drink }) {
-  const undone = new Set(stored.map(action => action.undoes));
+export function checkFlags(stored, model) {
+  assert.deepEqual(idsOf(stored), [...model.actions.keys()].sort());
+  const voidOf = ({ id }) => model.actions.get(id).void;
+  const undone = new Set(
+    stored.filter(action => !voidOf(action)).map(action => action.undoes),
+  );
   const totals = new Map();
   const inOrder = stored.toSorted((a, b) =>
     a.at + a.id < b.at + b.id ? -1 : 1,
   );
   for (const action of inOrder) {
     const { kind, ticketId, promoItemId } = action;
-    let expected = null;
+    assert.equal(action.void, voidOf(action), `A ${kind} has the wrong void.`);
+    let expected = undone.has(action.id) ? null : voidOf(action);
     if (kind !== 'undo' && !undone.has(action.id)) {
-      expected = action.void;
       if (!expected || (kind === 'handout' && expected === 'replaced')) {
         const key = `${ticketId} ${promoItemId}`;
         totals.set(key, (totals.get(key) ?? 0) + (action.count ?? 1));
-        const item = [shirt, drink].find(({ id }) => id === promoItemId);
-        if (totals.get(key) > (item?.perTicket ?? 1)) {
-          expected ??= item ? 'over_limit' : 'duplicate';
+        if (totals.get(key) > (model.limits[promoItemId] ?? 1)) {
+          expected ??= promoItemId ? 'over_limit' : 'duplicate';
         }
       }
     }

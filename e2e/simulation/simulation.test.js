@@ -1,23 +1,25 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { test } from 'node:test';
 import { Worker } from 'node:worker_threads';
 
 const { env } = process;
 const HISTORIES = Number(env.HISTORIES ?? 200);
 const SEED = Number(env.SEED ?? 1);
-const WORKERS = Number(env.WORKERS ?? 4);
+const WORKERS = Number(env.WORKERS ?? Math.min(4, availableParallelism()));
 const PROGRESS_EVERY = 100;
 
-// Worker n plays its share from seed SEED + n, and a failure names that seed.
+// A history is one seed, so a range can be split between runs or machines.
+const seeds = Array.from({ length: HISTORIES }, (_, at) => SEED + at);
+
 const startWorker = n =>
   new Worker(new URL('worker.js', import.meta.url), {
     // Most of a history's garbage then dies young.
     resourceLimits: { maxYoungGenerationSizeMb: 192 },
     workerData: {
-      seed: SEED + n,
-      numRuns: Math.ceil((HISTORIES - n) / WORKERS),
-      endOnFailure: !env.SHRINK,
+      seeds: seeds.filter(seed => seed % WORKERS === n),
+      shrinks: Boolean(env.SHRINK),
     },
   });
 

@@ -8,8 +8,6 @@ export function createStaff({ venue, time }) {
   const { event, tickets, foreign } = venue;
   const codes = [...tickets, foreign, { id: 'fake', code: newTicketCode() }];
   const attempts = [];
-  // An undo cannot be undone, so one that staff take back is dropped.
-  const withdrawn = new Set();
 
   // An attempt's actions are those that its tab first stores on its code.
   const seen = new Set();
@@ -41,7 +39,6 @@ export function createStaff({ venue, time }) {
   return {
     codes,
     attempts,
-    withdrawn,
 
     scan(tab, number, wish) {
       const { door } = tab;
@@ -82,8 +79,7 @@ export function createStaff({ venue, time }) {
     settle(tab, number) {
       const { door } = tab;
       door.status().unsettled.forEach((entry, at) => {
-        if ((number + at) % 3 === 0) {
-          if (entry.action.kind === 'undo') withdrawn.add(entry.action.id);
+        if ((number + at) % 3 === 0 && entry.action.kind !== 'undo') {
           attempt(tab, entry.ref, () => door.undo(entry));
         } else {
           attempt(tab, entry.ref, () => door.confirmUnsettled(entry), {
