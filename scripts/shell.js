@@ -33,9 +33,11 @@ export function runTool(name, args, { cwd, env } = {}) {
   run(path.join(ROOT, 'node_modules/.bin', name), args, { cwd, env });
 }
 
-export function exportApp(args) {
-  runTool('expo', ['export', ...args], {
+export function runExpo(args) {
+  runTool('expo', args, {
     cwd: 'app',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
   });
 }
+
+export const exportApp = args => runExpo(['export', ...args]);
