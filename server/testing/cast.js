@@ -4,9 +4,13 @@ import { randomUUID } from 'node:crypto';
 import { hashTicketCode } from '../../rules/ticketCode.js';
 import { action } from './door.js';
 import { seedEvent, seedStaff } from './seed.js';
+import { apiClient } from './server.js';
 import { orderOf } from './tickets.js';
 
-/** `rival` organizes another event. */
+/**
+ * `rival` organizes another event. `volunteer` joined by QR and was accepted,
+ * and `waiting` has not been yet.
+ */
 export const CALLERS = [
   'nobody',
   'stranger',
@@ -24,7 +28,15 @@ async function post(person, route, body) {
 
 async function gather(server) {
   const people = { nobody: {} };
-  for (const name of [...CALLERS.slice(1), 'friend']) {
+  for (const name of [
+    'stranger',
+    'attendee',
+    'staff',
+    'rival',
+    'manager',
+    'owner',
+    'friend',
+  ]) {
     const isOrganizer = name === 'rival' || name === 'owner';
     people[name] = await server.newUser({ isOrganizer });
   }
@@ -48,6 +60,15 @@ export async function stage(server) {
   await seedEvent(server, rival.user.id);
   await seedStaff(server, event.id, staff.user);
   const route = `/events/${event.id}`;
+  const managing = await seedStaff(server, event.id, people.manager.user);
+  await owner.patch(`/staff/${managing.id}`, { role: 'manager' });
+  const joinCode = await post(owner, `${route}/join-codes`, {});
+  for (const name of ['waiting', 'volunteer']) {
+    const asked = { code: joinCode.code, name };
+    const joined = await post(server.stranger, '/auth/join', asked);
+    people[name] = { ...joined, ...apiClient(server.url, joined.token) };
+  }
+  await post(owner, `/staff/${people.volunteer.staffRole.id}/approve`);
 
   const buy = async (buyer, guest) =>
     (await post(buyer, '/registrations', orderOf(event.vip, [guest])))
@@ -72,7 +93,10 @@ export async function stage(server) {
     draft,
     ticket: { ...ticket, codeHash },
     sender,
+    joinCode,
     params: {
+      join: joinCode.code,
+      'join-codes': joinCode.id,
       events: event.id,
       tickets: ticket.id,
       transfers: offer.id,
@@ -87,8 +111,9 @@ export async function stage(server) {
     secrets: {
       [ticket.code]: ['attendee'],
       [spare.code]: [],
-      [answers[event.diet.id]]: ['attendee', 'owner'],
-      [email]: ['attendee', 'staff', 'owner'],
+      [answers[event.diet.id]]: ['attendee', 'manager', 'owner'],
+      [email]: ['attendee', 'volunteer', 'staff', 'manager', 'owner'],
+      [joinCode.code]: ['manager', 'owner'],
       [draft.title]: ['owner'],
     },
   };

@@ -1,4 +1,5 @@
 import { may } from '../../../rules/roles.js';
+import { isVolunteer } from '../../../rules/staff.js';
 import { forbidden, notFound } from '../../platform/errors.js';
 import { findEvent } from '../events/queries.js';
 import { roleAt } from './roles.js';
@@ -33,11 +34,18 @@ export async function checkAccess(db, eventId, user, verb) {
 
 /**
  * A route under `/events/:id` names its verb as `config.access`, and its
- * handler then has `request.event` and `request.role`.
+ * handler then has `request.event` and `request.role`. An account that joined
+ * by QR reaches only the door's routes, and those with `config.volunteers`.
  */
 export function enforceAccess(app, { db }) {
   app.decorateRequest('event', null);
   app.decorateRequest('role', null);
+  app.addHook('onRequest', ({ user, routeOptions }, reply, done) => {
+    if (!user || !isVolunteer(user)) return done();
+    const { access, public: isPublic, volunteers } = routeOptions.config;
+    if (isPublic || volunteers || access === 'workDoor') return done();
+    return done(forbidden('This account only works a door.'));
+  });
   app.addHook('onRoute', route => {
     const verb = route.config?.access;
     if (!verb) return;

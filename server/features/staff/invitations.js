@@ -1,28 +1,30 @@
 import { v7 as newId } from 'uuid';
 import { invitationPath } from '../../../rules/staff.js';
 import { findRow } from '../../platform/database/rows.js';
-import { conflict, forbidden, notFound } from '../../platform/errors.js';
+import { conflict, forbidden } from '../../platform/errors.js';
 import { translate } from '../../platform/texts.js';
-import { findOwnEvent } from '../events/queries.js';
+import { findEvent } from '../events/queries.js';
 import { announce, notify, wordedBy } from '../notifications/notify.js';
-import { STAFF_CHANGED } from './roles.js';
+import { findRole, requireStation, updateRole, wasRemoved } from './members.js';
 
-async function findRole(db, id) {
-  const role = await findRow(db, 'staffRoles', id);
-  if (!role) throw notFound('invitation');
-  return role;
+export const ownEvent = () =>
+  conflict('own_event', 'Its organizer already runs this door.');
+
+export function requireOpenEvent(event) {
+  if (event.status !== 'cancelled') return;
+  throw conflict('event_cancelled', 'This event is cancelled.');
 }
 
 /** Gives nothing if the address is invited or on the staff already. */
-const openRole = (trx, eventId, email) =>
+const openRole = (trx, eventId, { email, role = 'staff', stationId = null }) =>
   trx
     .insertInto('staffRoles')
-    .values({ id: newId(), eventId, email, status: 'invited' })
+    .values({ id: newId(), eventId, email, role, stationId, status: 'invited' })
     .onConflict(taken =>
       taken
         .columns(['eventId', 'email'])
-        .doUpdateSet({ status: 'invited' })
-        .where('staffRoles.status', '=', 'removed'),
+        .doUpdateSet({ role, stationId, status: 'invited' })
+        .where('staffRoles.status', 'in', ['removed', 'declined']),
     )
     .returningAll()
     .executeTakeFirst();
@@ -39,16 +41,14 @@ function invitationMail({ publicUrl }, role, locale, values) {
 }
 
 /** Gives `{ role, isNew }`. Inviting someone twice tells them once. */
-export async function invite(services, organizer, eventId, email) {
+export async function invite(services, organizer, event, invitation) {
   const { config, db, bus, log, mailQueue } = services;
-  const event = await findOwnEvent(db, eventId, organizer.id);
-  if (event.status === 'cancelled') {
-    throw conflict('event_cancelled', 'This event is cancelled.');
-  }
-  if (email === organizer.email) {
-    throw conflict('own_event', 'As its organizer you already run this door.');
-  }
+  const { email, stationId } = invitation;
+  const eventId = event.id;
+  requireOpenEvent(event);
+  await requireStation(db, eventId, stationId);
   const user = await findRow(db, 'users', email, 'email');
+  if (user?.id === event.organizerId) throw ownEvent();
   const values = {
     event: event.title,
     organizer: organizer.displayName || organizer.email,
@@ -57,7 +57,7 @@ export async function invite(services, organizer, eventId, email) {
   const { locale } = user ?? organizer;
 
   const opened = await db.transaction().execute(async trx => {
-    const role = await openRole(trx, eventId, email);
+    const role = await openRole(trx, eventId, invitation);
     if (!role) return null;
     await mailQueue.add(trx, [invitationMail(config, role, locale, values)]);
     const notice = {
@@ -84,35 +84,54 @@ export async function invite(services, organizer, eventId, email) {
   return { role: standing, isNew: false };
 }
 
-export async function acceptInvitation({ db, bus }, user, roleId) {
-  const { email, eventId } = await findRole(db, roleId);
-  if (email !== user.email) {
-    throw forbidden('This invitation was sent to another address.');
+async function findInvitation(db, user, roleId) {
+  const role = await findRole(db, roleId);
+  if (role.email === user.email) return role;
+  throw forbidden('This invitation was sent to another address.');
+}
+
+/** Someone who declined may change their mind. */
+export async function acceptInvitation(services, user, roleId) {
+  const { eventId, status } = await findInvitation(services.db, user, roleId);
+  if (status === 'waiting') {
+    throw forbidden('The organizer has not accepted you yet.');
   }
-  const role = await db
-    .updateTable('staffRoles')
-    .set({ status: 'active', userId: user.id })
-    .where('id', '=', roleId)
-    .where('status', '!=', 'removed')
-    .returningAll()
-    .executeTakeFirst();
-  if (!role) {
-    throw conflict('staff_removed', 'The organizer withdrew this invitation.');
-  }
-  bus.publish(STAFF_CHANGED, { eventId });
+  if (status !== 'active')
+    requireOpenEvent(await findEvent(services.db, eventId));
+  const role = await updateRole(
+    services,
+    roleId,
+    ['invited', 'declined', 'active'],
+    { status: 'active', userId: user.id },
+  );
+  if (!role) throw wasRemoved();
   return role;
 }
 
-export async function removeFromStaff({ db, bus, mailQueue }, user, roleId) {
-  const { eventId } = await findRole(db, roleId);
-  await findOwnEvent(db, eventId, user.id);
-  const role = await db
+export async function declineInvitation(services, user, roleId) {
+  await findInvitation(services.db, user, roleId);
+  const role = await updateRole(services, roleId, ['invited', 'declined'], {
+    status: 'declined',
+  });
+  if (!role)
+    throw conflict('not_invited', 'This invitation is no longer open.');
+  await services.mailQueue.withdraw(services.db, [roleId]);
+  return role;
+}
+
+/** For an event that is cancelled. Gives the ids of the invitations. */
+export async function endInvitations(trx, eventId) {
+  await trx
+    .deleteFrom('staffRoles')
+    .where('eventId', '=', eventId)
+    .where('status', '=', 'waiting')
+    .execute();
+  const ended = await trx
     .updateTable('staffRoles')
     .set({ status: 'removed' })
-    .where('id', '=', roleId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await mailQueue.withdraw(db, [roleId]);
-  bus.publish(STAFF_CHANGED, { eventId });
-  return role;
+    .where('eventId', '=', eventId)
+    .where('status', 'in', ['invited', 'declined'])
+    .returning('id')
+    .execute();
+  return ended.map(role => role.id);
 }

@@ -1,81 +1,91 @@
-import { idParams, pageQuery } from '../../../rules/fields.js';
-import { invitationSchema } from '../../../rules/staff.js';
-import { findOwnEvent } from '../events/queries.js';
-import { acceptInvitation, invite, removeFromStaff } from './invitations.js';
-import { listDoors, listInvitations, listStaff } from './lists.js';
+import { pageQuery } from '../../../rules/fields.js';
+import { invitationSchema, staffChangesSchema } from '../../../rules/staff.js';
+import { aboutOne } from '../../platform/http.js';
+import { requireVerb } from './access.js';
+import { acceptInvitation, declineInvitation, invite } from './invitations.js';
+import { addJoinRoutes } from './joinRoutes.js';
+import {
+  listDoors,
+  listInvitations,
+  listRequests,
+  listStaff,
+} from './lists.js';
+import { approveMember, changeMember, removeMember } from './members.js';
+import { doorsAnswer, roleAnswer, roleView, staffAnswer } from './views.js';
 
 // Each one mails an address of the organizer's choosing.
 export const INVITATIONS_PER_HOUR = 300;
 
 export function addStaffRoutes(app, services) {
   const { db } = services;
+  addJoinRoutes(app, services);
 
   app.post(
     '/events/:id/staff',
     {
-      schema: {
-        summary: 'Invite someone to the staff by e-mail',
-        params: idParams,
+      ...aboutOne('Invite someone by e-mail, as staff or as a manager', {
         body: invitationSchema,
-      },
+        answer: roleAnswer,
+      }),
       config: {
+        access: 'manage',
         rateLimit: { max: INVITATIONS_PER_HOUR, timeWindow: '1 hour' },
       },
     },
-    async ({ user, params, body }, reply) => {
-      const { role, isNew } = await invite(
-        services,
-        user,
-        params.id,
-        body.email,
-      );
-      return reply.code(isNew ? 201 : 200).send(role);
+    async ({ user, event, role: own, body }, reply) => {
+      if (body.role === 'manager') requireVerb(own, 'appointManagers');
+      const { role, isNew } = await invite(services, user, event, body);
+      return reply.code(isNew ? 201 : 200).send(roleView(role));
     },
   );
 
   app.get(
     '/events/:id/staff',
     {
-      schema: {
-        summary: "List an event's staff and open invitations",
-        params: idParams,
+      ...aboutOne("List an event's staff, invitations and requests to join", {
         querystring: pageQuery,
-      },
+        answer: staffAnswer,
+      }),
+      config: { access: 'manage' },
     },
-    async ({ user, params, query }) => {
-      await findOwnEvent(db, params.id, user.id);
-      return listStaff(db, params.id, query);
-    },
+    ({ event, query }) => listStaff(db, event.id, query),
   );
 
-  app.post(
-    '/staff/:id/accept',
-    { schema: { summary: 'Accept a staff invitation', params: idParams } },
-    ({ user, params }) => acceptInvitation(services, user, params.id),
-  );
-
-  app.delete(
-    '/staff/:id',
-    {
-      schema: {
-        summary: 'Remove someone from the staff, or withdraw an invitation',
-        params: idParams,
-      },
-    },
-    ({ user, params }) => removeFromStaff(services, user, params.id),
+  const onRole = (method, path, summary, act, inputs) =>
+    app[method](
+      `/staff/:id${path}`,
+      aboutOne(summary, { ...inputs, answer: roleAnswer }),
+      async ({ user, params, body }) =>
+        roleView(await act(services, user, params.id, body)),
+    );
+  onRole('post', '/accept', 'Accept my invitation', acceptInvitation);
+  onRole('post', '/decline', 'Decline my invitation', declineInvitation);
+  onRole('post', '/approve', 'Accept a request to join', approveMember);
+  onRole('patch', '', "Change someone's role or station", changeMember, {
+    body: staffChangesSchema,
+  });
+  onRole(
+    'delete',
+    '',
+    'Remove someone, their invitation or their request',
+    removeMember,
   );
 
   app.get(
     '/me/doors',
     {
+      config: { volunteers: true },
       schema: {
-        summary: 'List the events whose door I run, and my invitations',
+        summary: 'List the doors that I run, my invitations and my requests',
         querystring: pageQuery,
+        answer: doorsAnswer,
       },
     },
-    async ({ user, query }) => ({
-      ...(await listDoors(db, user, query)),
-      invitations: await listInvitations(db, user),
-    }),
+    async ({ user, query }) => {
+      // Read first, so that one accepted meanwhile is among the doors.
+      const requests = await listRequests(db, user);
+      const invitations = await listInvitations(db, user);
+      return { ...(await listDoors(db, user, query)), invitations, requests };
+    },
   );
 }

@@ -1,0 +1,92 @@
+// What the organizer and managers do to someone who is on the staff list.
+import { findRow } from '../../platform/database/rows.js';
+import { conflict, malformed, notFound } from '../../platform/errors.js';
+import { readEvent } from '../events/store.js';
+import { checkAccess, requireVerb } from './access.js';
+import { STAFF_CHANGED } from './roles.js';
+
+export async function findRole(db, id) {
+  const role = await findRow(db, 'staffRoles', id);
+  if (!role) throw notFound('invitation');
+  return role;
+}
+
+export async function requireStation(db, eventId, stationId) {
+  if (!stationId || stationId === eventId) return;
+  const { stations } = await readEvent(db, eventId);
+  if (stations.some(station => station.id === stationId)) return;
+  throw malformed({ stationId: { problem: 'invalid' } });
+}
+
+async function findManaged(db, user, roleId, changes = {}) {
+  const member = await findRole(db, roleId);
+  const { role } = await checkAccess(db, member.eventId, user, 'manage');
+  if ([member.role, changes.role].includes('manager')) {
+    requireVerb(role, 'appointManagers');
+  }
+  return member;
+}
+
+/** Gives the changed row, or nothing if its status is no longer one of `from`. */
+export async function updateRole({ db, bus }, id, from, changes) {
+  const role = await db
+    .updateTable('staffRoles')
+    .set(changes)
+    .where('id', '=', id)
+    .where('status', 'in', from)
+    .returningAll()
+    .executeTakeFirst();
+  if (role) bus.publish(STAFF_CHANGED, { eventId: role.eventId });
+  return role;
+}
+
+export const wasRemoved = () =>
+  conflict('staff_removed', 'The organizer took this place on the staff back.');
+
+export async function changeMember(services, user, roleId, changes) {
+  const member = await findManaged(services.db, user, roleId, changes);
+  if (Object.keys(changes).length === 0) return member;
+  if (changes.role === 'manager' && !member.email) {
+    throw conflict(
+      'needs_address',
+      'A manager needs an account with an address.',
+    );
+  }
+  await requireStation(services.db, member.eventId, changes.stationId);
+  const role = await updateRole(
+    services,
+    roleId,
+    ['invited', 'active'],
+    changes,
+  );
+  if (!role) throw conflict('not_on_staff', 'This person is not on the staff.');
+  return role;
+}
+
+export async function approveMember(services, user, roleId) {
+  await findManaged(services.db, user, roleId);
+  const role = await updateRole(services, roleId, ['waiting', 'active'], {
+    status: 'active',
+  });
+  if (!role)
+    throw conflict('not_waiting', 'This person is not waiting to join.');
+  return role;
+}
+
+export async function removeMember(services, user, roleId) {
+  const { db, mailQueue } = services;
+  const member = await findManaged(db, user, roleId);
+  // A removed row would let its phone send actions, so a request leaves none.
+  const request = await db
+    .deleteFrom('staffRoles')
+    .where('id', '=', roleId)
+    .where('status', '=', 'waiting')
+    .returning('id')
+    .executeTakeFirst();
+  if (!request) {
+    const from = ['invited', 'declined', 'active'];
+    await updateRole(services, roleId, from, { status: 'removed' });
+    await mailQueue.withdraw(db, [roleId]);
+  }
+  return { ...member, status: 'removed' };
+}
