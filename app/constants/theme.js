@@ -47,3 +47,6 @@ export const COVER_PALETTES = [
   ['#1D1B4B', '#FFC42E', '#E8E4FB', '#5B54C7'],
   ['#5A1A1A', '#F4A259', '#FBEBD7', '#C8452F'],
 ];
+
+/** From this width a screen that is used at a desk spreads out. */
+export const WIDE_FROM = 1000;

@@ -6,6 +6,7 @@ import { useColors } from '../hooks/common/useColors';
 import { useDoorKeeper } from '../hooks/door/useDoorKeeper';
 import { useUnreadBadge } from '../hooks/chat/useInbox';
 import { useHasShown } from '../hooks/door/useLastDoor';
+import { guarded } from './guarded';
 import { TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
@@ -31,7 +32,7 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       // An app that starts at a door has no time for the Feed beneath it.
-      screenLayout={({ children }) => hasShown && children}
+      screenLayout={hasShown ? guarded : () => null}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.ink,

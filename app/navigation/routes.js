@@ -43,6 +43,7 @@ export const STACK_ROUTES = [
   route('Staff', 'organize/:eventId/staff', 'titles.staff'),
   route('Broadcast', 'organize/:eventId/broadcast', 'titles.broadcast'),
   route('PostNews', 'organize/:eventId/news', 'titles.postNews'),
+  route('Join', 'join/:code', 'staff:join.title'),
   route('Doors', 'doors', 'titles.doors'),
   route('CheckIn', 'doors/:eventId', 'titles.checkIn', BARE),
   route('DoorOverview', 'doors/:eventId/overview', 'titles.doorOverview'),

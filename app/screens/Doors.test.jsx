@@ -66,3 +66,22 @@ test('a phone closed at a door opens on it again, with no network', async () => 
   await tap(screen.getAllByRole('button', { name: 'Back' })[0]);
   expect(await screen.findByText('On this phone')).toBeVisible();
 });
+
+test('the Feed shows every door that is running, however many began before it', async () => {
+  const ada = await newUser();
+  const inDays = days => new Date(Date.now() + days * 86_400_000).toISOString();
+  for (const [title, from] of [
+    ['Show', -20],
+    ['Fair', -10],
+    ['Tonight', -0.01],
+  ]) {
+    await seedEvent(ada.user.id, {
+      title,
+      startAt: inDays(from),
+      endAt: inDays(1),
+      status: 'published',
+    });
+  }
+  await renderApp({ as: ada });
+  expect(await screen.findAllByText('Organizer')).toHaveLength(3);
+});

@@ -9,6 +9,7 @@ export { default as Event } from './Event';
 export { default as EventEditor } from './EventEditor';
 export { default as Favorites } from './Favorites';
 export { default as Feed } from './Feed';
+export { default as Join } from './Join';
 export { default as ManageEvent } from './ManageEvent';
 export { default as Messages } from './Messages';
 export { default as MyEvents } from './MyEvents';

@@ -1,11 +1,14 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
 import i18next from '../locales';
+import { log } from './log';
 
 const TOAST_MS = 4000;
 const PUSH_MS = 6000;
+const BUG_PAUSE_MS = 15_000;
 
 let latest = null;
+let bugShownAt = 0;
 
 function show(type, text, vibration, { ms = TOAST_MS, ...rest } = {}) {
   const toast = { type, text1: text, ...rest };
@@ -36,8 +39,18 @@ export const toastSuccess = text =>
 export const toastInfo = text =>
   show('info', text, NotificationFeedbackType.Warning);
 
-export const toastError = error =>
-  show('error', errorText(error), NotificationFeedbackType.Error);
+export function toastError(error) {
+  if (error instanceof TypeError || error instanceof ReferenceError) {
+    log.error('An action failed', error);
+  } else show('error', errorText(error), NotificationFeedbackType.Error);
+}
+
+/** An error that repeats must not keep a toast over the door. */
+export function toastBug() {
+  if (Date.now() < bugShownAt + BUG_PAUSE_MS) return;
+  bugShownAt = Date.now();
+  show('error', i18next.t('errors.bug'), NotificationFeedbackType.Error);
+}
 
 export const toastPush = ({ title, body }, onPress) =>
   show('push', title, NotificationFeedbackType.Success, {

@@ -23,6 +23,12 @@ export const PHONE = {
   locale: 'en-US',
 };
 
+export const LAPTOP = {
+  viewport: { width: 1280, height: 800 },
+  isMobile: false,
+  hasTouch: false,
+};
+
 /** How long a test waits for anything: a machine may be slow and busy. */
 export const PATIENCE_MS = Number(process.env.PATIENCE_MS ?? 60_000);
 

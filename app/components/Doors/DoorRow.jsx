@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDayAndTime } from '../../utils/dates';
-import { Badge, Row } from '../common';
+import { Badge, IconButton, Row } from '../common';
 
 /** Opens the door. The Check-in screen accepts its `invitation` first. */
 export default function DoorRow({ event }) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('staff');
   const navigation = useNavigation();
   const when = formatDayAndTime(event.startAt, event.timezone);
   return (
@@ -14,10 +14,22 @@ export default function DoorRow({ event }) {
       icon="scan"
       title={event.title}
       detail={[when, event.city].filter(Boolean).join('\n')}
+      trailing={
+        event.role === 'manager' && (
+          <IconButton
+            icon="settings-outline"
+            label={`${t('common:titles.manageEvent')}: ${event.title}`}
+            onPress={() =>
+              navigation.navigate('ManageEvent', { eventId: event.id })
+            }
+          />
+        )
+      }
       onPress={() =>
         navigation.navigate('CheckIn', {
           eventId: event.id,
           invitation: event.invitation,
+          stationId: event.stationId ?? undefined,
         })
       }
     >

@@ -1,2 +1,2 @@
-export { default as DoorList } from './DoorList';
 export { default as DoorRow } from './DoorRow';
+export { default as JoinRequest } from './JoinRequest';

@@ -4,13 +4,19 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const COLUMN = 'w-full max-w-2xl self-center';
-
 /**
  * A page that stays clear of the system bars and the keyboard. `footer` holds
- * its main action. A page that is a list sets `scroll` to false.
+ * its main action. A page that is a list sets `scroll` to false, and one
+ * that is used at a desk is `wide`.
  */
-export default function Screen({ children, footer, scroll = true, scrollRef }) {
+export default function Screen({
+  children,
+  footer,
+  scroll = true,
+  scrollRef,
+  wide,
+}) {
+  const column = `w-full self-center ${wide ? 'max-w-7xl' : 'max-w-2xl'}`;
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -35,12 +41,12 @@ export default function Screen({ children, footer, scroll = true, scrollRef }) {
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
           >
-            <View className={`grow gap-4 p-3 ${COLUMN}`}>{children}</View>
+            <View className={`grow gap-4 p-3 ${column}`}>{children}</View>
           </ScrollView>
         ) : (
-          <View className={`flex-1 ${COLUMN}`}>{children}</View>
+          <View className={`flex-1 ${column}`}>{children}</View>
         )}
-        {footer && <View className={`gap-3 p-3 ${COLUMN}`}>{footer}</View>}
+        {footer && <View className={`gap-3 p-3 ${column}`}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

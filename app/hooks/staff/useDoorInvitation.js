@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { acceptInvitation } from '../../services/api/myDoors';
+import { MY_DOORS } from './useMyDoors';
 
 /** Accepts the staff invitation in the door's link, then drops it from there. */
 export function useDoorInvitation(invitationId) {
@@ -12,7 +13,12 @@ export function useDoorInvitation(invitationId) {
   );
   const { mutate: accept, error } = useMutation({
     mutationFn: () => acceptInvitation(invitationId),
-    onSuccess: skip,
+    meta: { changes: [MY_DOORS] },
+    onSuccess: ({ stationId }) =>
+      navigation.setParams({
+        invitation: undefined,
+        stationId: stationId ?? undefined,
+      }),
     // The screen shows the error; this keeps it out of a toast as well.
     onError() {},
   });

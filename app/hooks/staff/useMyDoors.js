@@ -9,6 +9,7 @@ import { usePagedQuery } from '../common/usePagedQuery';
 
 const NONE = [];
 const SHORTCUTS = 2;
+const ASK_AGAIN_MS = 1500;
 // An event may run late.
 const OVERTIME_MS = 2 * 3_600_000;
 
@@ -22,21 +23,26 @@ function useStoredDoors() {
   return data;
 }
 
+export const MY_DOORS = ['myDoors'];
+
 function refresh() {
-  refetchUnlessFetching(['myDoors']);
+  refetchUnlessFetching(MY_DOORS);
   refetchUnlessFetching(['storedDoors']);
 }
 
 /**
  * A `usePagedQuery` of the doors that I run, joined with those whose lists are
  * on this phone (`isStored`), after those to which I have an `invitation`.
+ * `requests` are mine to join a staff, which wait to be accepted.
  */
 export function useMyDoors() {
   const stored = useStoredDoors();
   const query = usePagedQuery({
-    queryKey: ['myDoors'],
+    queryKey: MY_DOORS,
     listName: 'events',
     fetchPage: fetchMyDoors,
+    refetchInterval: ({ state }) =>
+      state.data?.pages[0].requests?.length > 0 && ASK_AGAIN_MS,
   });
   useFocusEffect(
     useCallback(() => {
@@ -61,17 +67,24 @@ export function useMyDoors() {
   const invited = (query.data?.pages[0].invitations ?? []).map(
     ({ id, event }) => ({ ...event, role: 'invited', invitation: id }),
   );
-  return { ...query, items: [...invited, ...items] };
+  const requests = query.data?.pages[0].requests ?? NONE;
+  return { ...query, requests, items: [...invited, ...items] };
 }
 
-/** The next door to open, then the invitations, then the doors after it. */
+/** Every door that is open now, then the invitations, then the doors to come. */
 export function mostPressing(doors) {
+  const now = Date.now();
   const current = doors
-    .filter(({ status }) => !['draft', 'cancelled'].includes(status))
-    .filter(({ endAt }) => Date.parse(endAt) > Date.now() - OVERTIME_MS)
-    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
-  const [next, ...later] = current.filter(door => !door.invitation);
-  return [next, ...current.filter(door => door.invitation), ...later]
-    .filter(Boolean)
-    .slice(0, SHORTCUTS);
+    .filter(({ status }) => status !== 'cancelled')
+    .filter(({ status, invitation }) => status !== 'draft' || invitation)
+    .filter(({ endAt }) => Date.parse(endAt) > now - OVERTIME_MS);
+  const mine = current.filter(door => !door.invitation);
+  const hasBegun = door => Date.parse(door.startAt) <= now;
+  const byStart = (a, b) => Date.parse(a.startAt) - Date.parse(b.startAt);
+  // The latest to begin first: tonight's party before a month-long show.
+  const running = mine.filter(hasBegun).sort((a, b) => byStart(b, a));
+  const [next, ...later] = mine.filter(door => !hasBegun(door)).sort(byStart);
+  const invited = current.filter(door => door.invitation);
+  const coming = [next, ...invited, ...later].filter(Boolean);
+  return [...running, ...coming.slice(0, running.length ? 1 : SHORTCUTS)];
 }

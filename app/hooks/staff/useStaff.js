@@ -1,38 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { invitationPath, invitationSchema } from '../../../rules/staff';
+import { invitationPath } from '../../../rules/staff';
+import { stationsOf } from '../../../rules/stations';
+import {
+  approveStaff,
+  changeStaff,
+  fetchStaff,
+  removeStaff,
+} from '../../services/api/staff';
 import { shareLink } from '../../services/device/shareLink';
-import { fetchStaff, inviteStaff, removeStaff } from '../../services/api/staff';
 import { toastError, toastSuccess } from '../../utils/toast';
 import { useConfirm } from '../common/useConfirm';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useServerUrl } from '../common/useServer';
-import { useStepForm } from '../common/useStepForm';
+
+// Volunteers stand in front of the organizer while they wait.
+const REFRESH_MS = 2000;
+
+export const staffKey = eventId => ['staff', eventId];
 
 export const useStaff = eventId =>
   usePagedQuery({
-    queryKey: ['staff', eventId],
+    queryKey: staffKey(eventId),
     listName: 'staff',
     fetchPage: cursor => fetchStaff(eventId, cursor),
+    refetchInterval: useIsFocused() && REFRESH_MS,
   });
 
-export function useInvitationForm(eventId) {
+/** Options for `Choices`; none for an event that has only its entrance. */
+export function useStationOptions(event) {
   const { t } = useTranslation('staff');
-  const { mutateAsync: invite } = useMutation({
-    mutationFn: invitation => inviteStaff(eventId, invitation),
-    // The form shows the error; this keeps it out of a toast as well.
-    onError() {},
-  });
-  const form = useStepForm({
-    schema: invitationSchema,
-    initialValues: { email: '' },
-    async submit(invitation) {
-      const { status, email } = await invite(invitation);
-      toastSuccess(t(`staff.${status}.afterInviting`, { email }));
-      form.resetForm();
-    },
-  });
-  return form;
+  const stations = stationsOf(event);
+  if (stations.length === 1) return [];
+  return [
+    { value: null, label: t('station.any') },
+    ...stations.map(({ id, name }) => ({
+      value: id,
+      label: name || t('station.main'),
+    })),
+  ];
 }
 
 export function useStaffMember(event, role) {
@@ -41,21 +48,31 @@ export function useStaffMember(event, role) {
   // The address at which this phone reaches the server works for staff too.
   const [serverUrl] = useServerUrl();
   const link = serverUrl + invitationPath(role);
-  const removal = useMutation({ mutationFn: () => removeStaff(role.id) });
+  const { mutate, isPending } = useMutation({
+    mutationFn: send => send(),
+    meta: { changes: [staffKey(event.id)] },
+  });
   return {
+    isBusy: isPending,
     share: () =>
-      shareLink(t('staff.linkTitle', { event: event.title }), link).then(
+      shareLink(t('linkTitle', { event: event.title }), link).then(
         isCopied =>
-          isCopied && toastSuccess(t('staff.copied', { email: role.email })),
+          isCopied && toastSuccess(t('copied', { email: role.email })),
         toastError,
       ),
-    isRemoving: removal.isPending,
+    approve: () => mutate(() => approveStaff(role.id)),
+    change: changes => mutate(() => changeStaff(role.id, changes)),
     async remove() {
-      const question = t(`staff.${role.status}.removal`, {
-        returnObjects: true,
-        name: role.displayName || role.email,
-      });
-      if (await confirm(question)) removal.mutate();
+      // Someone who is turned away, or who declined, loses nothing.
+      const isHarmless = ['waiting', 'declined'].includes(role.status);
+      const question = () =>
+        t(`${role.status}.removal`, {
+          returnObjects: true,
+          name: role.displayName || role.email,
+        });
+      if (isHarmless || (await confirm(question()))) {
+        mutate(() => removeStaff(role.id));
+      }
     },
   };
 }

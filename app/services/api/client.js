@@ -1,16 +1,16 @@
 import axios from 'axios';
+import { log } from '../../utils/log';
 import { defaultServerUrl } from './serverUrl';
 
 const TIMEOUT_MS = 15_000;
 
-/** `status` is undefined when no answer came: `no_network` or `timeout`. */
+/** `status` is undefined when Foyer did not answer: `no_network` or `timeout`. */
 export class ApiError extends Error {
-  constructor({ response, code, message }) {
-    super(response?.data?.message ?? message);
-    const silence = code === 'ECONNABORTED' ? 'timeout' : 'no_network';
-    this.status = response?.status;
-    this.word = response ? (response.data?.error ?? 'server_error') : silence;
-    this.fields = response?.data?.fields;
+  constructor({ error, message, fields }, status) {
+    super(message);
+    this.status = status;
+    this.word = error;
+    this.fields = fields;
   }
 }
 
@@ -21,10 +21,19 @@ export const api = axios.create({
 });
 
 let session = null;
+let renew = null;
 
-/** Hands the client `{ token, onExpired }`, or null once signed out. */
+/** Hands the client `{ token, onExpired(refusal) }`, or null once signed out. */
 export function setApiSession(next) {
   session = next;
+}
+
+/**
+ * When the session ends, `renewal()` is tried first. It gives false if the
+ * account is gone, and otherwise the session stays or is replaced.
+ */
+export function setSessionRenewal(renewal) {
+  renew = renewal;
 }
 
 export const socketUrl = () =>
@@ -37,12 +46,48 @@ api.interceptors.request.use(request => {
   return request;
 });
 
-api.interceptors.response.use(
-  response => response.data,
-  error => {
-    // A late answer to an earlier session must not end the present one.
-    const isOurs = session && error.config?.headers.Authorization === bearer();
-    if (error.response?.status === 401 && isOurs) session.onExpired();
-    throw new ApiError(error);
-  },
-);
+// A proxy or a captive portal may answer in Foyer's place. Its 401 ends no
+// session, and its 200 or 403 says nothing of the door.
+function notFoyer({ status }) {
+  log.warn(`Something other than Foyer answered with ${status}.`);
+  return new ApiError({
+    error: status === 413 ? 'too_large' : 'no_network',
+    message: 'The server was not reached.',
+  });
+}
+
+const isRefusal = data =>
+  typeof data?.message === 'string' &&
+  typeof data.error === 'string' &&
+  /^[a-z_]+$/.test(data.error);
+
+function readAnswer(response) {
+  const { config, data, headers, status } = response;
+  const isFoyers = config.responseType
+    ? !headers['content-type']?.includes('html')
+    : status === 204 || typeof data === 'object';
+  if (!isFoyers) throw notFoyer(response);
+  return data;
+}
+
+async function endSession(refusal) {
+  const ended = session;
+  if (!(await renew?.()) && session === ended) ended.onExpired(refusal);
+}
+
+async function readFailure(error) {
+  if (!axios.isAxiosError(error)) throw error;
+  const { code, config, message, response } = error;
+  if (!response) {
+    const word = code === 'ECONNABORTED' ? 'timeout' : 'no_network';
+    throw new ApiError({ error: word, message });
+  }
+  if (!isRefusal(response.data)) throw notFoyer(response);
+  // A late answer to an earlier session must not end the present one.
+  const isOurs = session && config.headers.Authorization === bearer();
+  if (response.data.error === 'signed_out' && isOurs)
+    await endSession(response.data);
+  throw new ApiError(response.data, response.status);
+}
+
+api.interceptors.response.use(readAnswer, readFailure);

@@ -5,3 +5,5 @@ export const fetchMyDoors = cursor =>
 
 export const acceptInvitation = id =>
   api.post(`/staff/${encodeURIComponent(id)}/accept`);
+
+export const declineInvitation = id => api.post(`/staff/${id}/decline`);
