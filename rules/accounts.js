@@ -6,6 +6,8 @@ import { uploadUrl } from './uploads.js';
 export const LOCALES = ['en', 'es'];
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
+export const LINK_MINUTES = 60;
+export const LINK_SECRET_BYTES = 20;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_NAME_LENGTH = 80;
@@ -16,16 +18,29 @@ export const RETURN_PAGE_PATH = '/auth/return';
 export const APP_RETURN_URL = 'foyer://provider-answer/';
 
 const locale = () => string().oneOf(LOCALES);
-const code = () => text(64);
+// It may be the whole link from the mail.
+const code = () => text(4000);
 const password = () => text(MAX_PASSWORD_LENGTH);
 const newPassword = () => password().min(MIN_PASSWORD_LENGTH);
 
 /** Ties a Google token to the app that asked for it, which holds `verifier`. */
 export const nonceOf = verifier => bytesToHex(sha256(utf8ToBytes(verifier)));
 
-/** A code as it was meant: people paste it with spaces and dashes. */
+export const signInLink = (publicUrl, address, secret) =>
+  `${publicUrl}/app/sign-in?email=${encodeURIComponent(address)}&secret=${secret}`;
+
+/** A code as it was meant, without spaces and dashes; of a link, its secret. */
 export const readSignInCode = typed =>
-  typed.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}.]/gu, '');
+  typed
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}.]/gu, '')
+    .replace(/^.*&secret=(\w+).*$/, '$1');
+
+export const isWholeCode = read =>
+  read.length === CODE_DIGITS && /^\d+$/.test(read);
+
+export const isLinkSecret = read =>
+  read.length === LINK_SECRET_BYTES * 2 && /^[\da-f]+$/.test(read);
 
 export const codeRequestSchema = object({
   email: email().required(),
@@ -76,6 +91,7 @@ export const profileSchema = object({
   photoUrl: uploadUrl().min(1, problem('unknown_picture')),
   isOrganizer: boolean(),
   locale: locale(),
+  localeChosen: boolean(),
   pushToken: text(500).nullable(),
 });
 

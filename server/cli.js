@@ -11,7 +11,7 @@ const { version, description } = createRequire(import.meta.url)(
   '../package.json',
 );
 const settings = Object.entries(SETTINGS).map(
-  ([name, { help }]) => `  ${name.padEnd(24)}${help}`,
+  ([name, { help }]) => `  ${name.padEnd(26)}${help}`,
 );
 
 program

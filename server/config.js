@@ -50,6 +50,11 @@ export function readConfig(env) {
     if (pair.filter(given).length === 1)
       throw new Error(`Set both ${pair.join(' and ')}, or neither.`);
   }
+  if (
+    (config.googleIosClientId || config.googleAndroidClientId) &&
+    !config.googleClientId
+  )
+    throw new Error('Set GOOGLE_CLIENT_ID too, for the web app.');
   if (config.tlsCert) {
     naming('TLS_CERT or TLS_KEY', () =>
       createSecureContext({ cert: config.tlsCert, key: config.tlsKey }),

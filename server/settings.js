@@ -118,6 +118,11 @@ export const SETTINGS = {
   ),
   MAP_TILES_CREDIT: setting('mapTilesCredit', 'the credit line on those tiles'),
   GOOGLE_CLIENT_ID: setting('googleClientId', 'for Google sign-in'),
+  GOOGLE_IOS_CLIENT_ID: setting('googleIosClientId', 'for it in an iOS build'),
+  GOOGLE_ANDROID_CLIENT_ID: setting(
+    'googleAndroidClientId',
+    'and in an Android build',
+  ),
   FACEBOOK_APP_ID: setting('facebookAppId', 'for Facebook sign-in'),
   FACEBOOK_APP_SECRET: setting('facebookAppSecret', 'that app’s secret'),
   SIGN_IN_PROVIDERS_URL: setting(

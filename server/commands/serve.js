@@ -4,6 +4,7 @@ import { DEMO_TICKETS_PATH } from '../../rules/demo.js';
 import { buildApp } from '../app.js';
 import { addressAt, listensEverywhere, readConfig } from '../config.js';
 import { buildDemo } from '../demo/demo.js';
+import { claimSqlite } from '../platform/database/inUse.js';
 
 async function listen(app) {
   const { config, print } = app.services;
@@ -30,11 +31,12 @@ async function listen(app) {
 }
 
 export async function serve() {
-  const app = await buildApp(readConfig(process.env));
+  const config = readConfig(process.env);
+  if (!config.databaseUrl) await claimSqlite(config);
+  const app = await buildApp(config);
   await listen(app);
-  const { config, print } = app.services;
   if (!config.smtpUrl)
-    print('SMTP_URL is not set, so sign-in codes appear here.');
+    app.services.print('SMTP_URL is not set, so sign-in codes appear here.');
 }
 
 export async function demo() {

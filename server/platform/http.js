@@ -4,6 +4,7 @@ import { idParams } from '../../rules/fields.js';
 import { Refusal, answerError, answerUnreadable, notFound } from './errors.js';
 import { readInput } from './input.js';
 import { callerOf } from './callers.js';
+import { RateCounts } from './rateCounts.js';
 import { dropStalledReaders } from './stalledReaders.js';
 
 export const MAX_BODY_BYTES = 1024 * 1024;
@@ -40,6 +41,7 @@ async function limitRates(app) {
     max: REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
     keyGenerator: callerOf,
+    store: RateCounts,
   });
   const countWrongToken = app.createRateLimit({ max: WRONG_TOKENS_PER_MINUTE });
 

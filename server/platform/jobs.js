@@ -12,15 +12,16 @@ export function createJobs({ db, log }) {
   let isStopped = false;
 
   async function claimTurn(name, everyMs) {
-    const dueAt = new Date(Date.now() + everyMs * 0.9).toISOString();
+    const timeIn = ms => new Date(Date.now() + ms).toISOString();
+    const dueAt = timeIn(everyMs * 0.9);
+    // A turn that is due too far off was set while the clock was wrong.
+    const isDue = is =>
+      is.not(is.between('jobs.dueAt', timeIn(1), timeIn(everyMs * 2)));
     return db
       .insertInto('jobs')
       .values({ name, dueAt })
       .onConflict(taken =>
-        taken
-          .column('name')
-          .doUpdateSet({ dueAt })
-          .where('jobs.dueAt', '<=', new Date().toISOString()),
+        taken.column('name').doUpdateSet({ dueAt }).where(isDue),
       )
       .returning('name')
       .executeTakeFirst();

@@ -1,10 +1,11 @@
 // Google and Facebook on one local origin. oauth2-mock-server makes and
 // publishes Google's keys and tokens; the dialogs and the Graph API are ours.
-import { createHmac, randomUUID } from 'node:crypto';
+import { createHmac, hash, randomUUID } from 'node:crypto';
 import Fastify from 'fastify';
 import { OAuth2Issuer } from 'oauth2-mock-server';
 
 const CLIENT_ID = 'foyer.apps.example';
+const IOS_CLIENT_ID = 'foyer-ios.apps.example';
 const APP_ID = '1234567890';
 const APP_SECRET = 'a-test-secret';
 
@@ -21,6 +22,7 @@ const graphError = (reply, code) =>
 export async function startProviders() {
   const google = await newIssuer();
   const facebookTokens = new Map();
+  const googleCodes = new Map();
   const providers = {
     /** What the dialogs' tokens say, or null for a person who declines. */
     person: null,
@@ -29,6 +31,12 @@ export async function startProviders() {
         scopesOrTransform: (header, payload) =>
           Object.assign(payload, { aud: CLIENT_ID, sub: randomUUID() }, claims),
       }),
+    /** `asked` is the query with which an installed app opened the dialog. */
+    googleCode(claims, asked) {
+      const code = randomUUID();
+      googleCodes.set(code, { claims, asked });
+      return code;
+    },
     /** `fields` are those of debug_token, and `email`. */
     facebookToken(fields) {
       const token = randomUUID();
@@ -60,6 +68,26 @@ export async function startProviders() {
       id_token: await providers.googleToken({ ...providers.person, nonce }),
     })),
   );
+  // An installed app's dialog gives a code, which only its asker can exchange.
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    async (request, form) => Object.fromEntries(new URLSearchParams(form)),
+  );
+  app.post('/token', async ({ body }, reply) => {
+    const { claims, asked } = googleCodes.get(body.code) ?? {};
+    const isAsker =
+      asked?.client_id === IOS_CLIENT_ID &&
+      asked.client_id === body.client_id &&
+      asked.redirect_uri === body.redirect_uri &&
+      asked.code_challenge === hash('sha256', body.code_verifier, 'base64url');
+    if (!isAsker) return reply.code(400).send({ error: 'invalid_grant' });
+    const about = { ...claims, aud: asked.client_id, nonce: asked.nonce };
+    return {
+      access_token: randomUUID(),
+      id_token: await providers.googleToken(about),
+    };
+  });
   app.get(
     '/dialog/oauth',
     dialog(APP_ID, 'token', () => ({
@@ -84,6 +112,7 @@ export async function startProviders() {
     env: {
       SIGN_IN_PROVIDERS_URL: await app.listen({ host: '127.0.0.1', port: 0 }),
       GOOGLE_CLIENT_ID: CLIENT_ID,
+      GOOGLE_IOS_CLIENT_ID: IOS_CLIENT_ID,
       FACEBOOK_APP_ID: APP_ID,
       FACEBOOK_APP_SECRET: APP_SECRET,
     },

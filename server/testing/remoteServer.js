@@ -7,7 +7,7 @@ import { json } from 'node:stream/consumers';
 import { startProviders } from './providers.js';
 import * as seeds from './seed.js';
 import { startServer } from './server.js';
-import { printedCode } from './signIn.js';
+import { printedCode, printedLink } from './signIn.js';
 
 const providers = await startProviders();
 const server = await startServer(providers.env);
@@ -15,7 +15,9 @@ const server = await startServer(providers.env);
 const calls = {
   newUser: fields => server.newUser(fields),
   googleToken: claims => providers.googleToken(claims),
+  googleCode: (claims, asked) => providers.googleCode(claims, asked),
   facebookToken: fields => providers.facebookToken(fields),
+  linkFor: email => printedLink(server.printed, email),
   codeFor: email => printedCode(server.printed, email),
 };
 const run = ({ name, args }) =>

@@ -22,11 +22,12 @@ export async function freshEnv(
 }
 
 /** Calls the API over HTTP. Each verb gives `{ status, body, headers }`. */
-export function apiClient(url, token) {
+export function apiClient(url, token, moreHeaders) {
   const verb = method => async (route, body) => {
     const response = await fetch(url + route, {
       method,
       headers: {
+        ...moreHeaders,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },

@@ -5,3 +5,9 @@ export const printedCode = (lines, email) =>
     ?.slice(-6);
 
 export const anotherCode = code => (code === '000000' ? '000001' : '000000');
+
+export const printedLink = (lines, email) =>
+  lines
+    .findLast(line => line.startsWith(`Sign-in link for ${email}: `))
+    ?.split(' ')
+    .at(-1);

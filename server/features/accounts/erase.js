@@ -1,16 +1,15 @@
 // An account that is being erased has `deletionRequestedAt` and still its
 // `email`. Its row stays afterwards, nameless, for what points at it.
-import { forgetAttempts } from './attempts.js';
-import { PASSWORD_LIMITS } from './passwords.js';
-import { USER_CHANGED } from './sessions.js';
-import { CODE_LIMITS } from './signInCodes.js';
+import { eraseAttempts } from './attempts.js';
+import { USER_CHANGED, endSessions } from './sessions.js';
 import { USER_COLUMNS } from './users.js';
 
 export const setUser = (db, id, fields) =>
   db.updateTable('users').set(fields).where('id', '=', id).execute();
 
 async function eraseWaysIn(trx, userId) {
-  for (const table of ['sessions', 'passwords', 'providerLinks']) {
+  await endSessions(trx, 'erased', ['userId', '=', userId]);
+  for (const table of ['passwords', 'providerLinks']) {
     await trx.deleteFrom(table).where('userId', '=', userId).execute();
   }
 }
@@ -36,8 +35,7 @@ export const selectHalfErased = db =>
 
 /** The last step: from here on the address can start a new account. */
 export async function eraseAddress(trx, { id, email }) {
-  await eraseWaysIn(trx, id);
   await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
-  await forgetAttempts(trx, [...CODE_LIMITS, ...PASSWORD_LIMITS], email);
+  await eraseAttempts(trx, email);
   await setUser(trx, id, { email: null });
 }

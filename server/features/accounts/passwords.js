@@ -1,75 +1,82 @@
 import { Refusal } from '../../platform/errors.js';
-import { countAttempt, forgetAttempts } from './attempts.js';
+import { countAttempt, forgetAttempts, uncountAttempt } from './attempts.js';
 import { hashPassword, matchesHash } from './passwordHash.js';
 import { proveAddress } from './signInCodes.js';
-import { findOrInsertUser, USER_COLUMNS } from './users.js';
+import { PASSWORDS, ofCaller } from './signInLimits.js';
+import { findOrInsertUser, requireLiveUser, USER_COLUMNS } from './users.js';
 
-const tooMany = {
-  word: 'too_many_passwords',
-  message: 'Too many wrong passwords. Use a code instead, or try again later.',
-};
-// Apart from the limits on codes, so that nobody can lock an owner out.
-export const PASSWORD_LIMITS = [
-  { name: 'passwords', max: 5, minutes: 15, ...tooMany },
-  { name: 'daily passwords', max: 20, minutes: 24 * 60, ...tooMany },
-];
+const wrongPassword = () =>
+  new Refusal(400, 'wrong_password', 'Wrong address or password.');
 
-export async function storedHash(db, email) {
-  const row = await db
+const selectWithPassword = (db, email) =>
+  db
     .selectFrom('users')
     .innerJoin('passwords', 'passwords.userId', 'users.id')
+    .where('email', '=', email);
+
+export async function storedHash(db, email) {
+  const row = await selectWithPassword(db, email)
     .select('hash')
-    .where('email', '=', email)
     .executeTakeFirst();
   return row?.hash;
 }
 
 /** The address's user. An address with no account is refused in the same way. */
-export async function checkPassword(db, email, password) {
-  for (const limit of PASSWORD_LIMITS) await countAttempt(db, limit, email);
+export async function checkPassword(db, body, caller, limits = PASSWORDS) {
+  const { email, password = '' } = body;
+  await countAttempt(db, limits, email, caller);
+  const uncount = () => uncountAttempt(db, limits, email, caller);
   const hash = await storedHash(db, email);
+  const isRight = await matchesHash(caller, password, hash).catch(
+    async error => {
+      await uncount();
+      throw error;
+    },
+  );
   // By the hash, since the password may have changed while it was checked.
   const user =
-    (await matchesHash(password, hash)) &&
-    (await db
-      .selectFrom('users')
-      .innerJoin('passwords', 'passwords.userId', 'users.id')
+    isRight &&
+    (await selectWithPassword(db, email)
       .select(USER_COLUMNS)
-      .where('email', '=', email)
       .where('hash', '=', hash)
       .executeTakeFirst());
-  if (!user) {
-    throw new Refusal(400, 'wrong_password', 'Wrong address or password.');
-  }
-  await forgetAttempts(db, PASSWORD_LIMITS, email);
+  if (!user) throw wrongPassword();
+  await uncount();
+  await forgetAttempts(db, ofCaller(limits), email, caller);
   return user;
 }
 
 async function store({ db, sessions }, user, hash, keptSessionId) {
-  await db
-    .insertInto('passwords')
-    .values({ userId: user.id, hash })
-    .onConflict(taken => taken.column('userId').doUpdateSet({ hash }))
-    .execute();
+  await db.transaction().execute(async trx => {
+    await requireLiveUser(trx, user.id);
+    await trx
+      .insertInto('passwords')
+      .values({ userId: user.id, hash })
+      .onConflict(taken => taken.column('userId').doUpdateSet({ hash }))
+      .execute();
+  });
   await sessions.endOthers(user.id, keptSessionId);
-  await forgetAttempts(db, PASSWORD_LIMITS, user.email);
 }
 
 /** Sets or changes a signed-in user's password, and ends their other sessions. */
 export async function changePassword(services, { user, sessionId, body }) {
   const { db } = services;
-  if (await storedHash(db, user.email)) {
-    await checkPassword(db, user.email, body.password ?? '');
+  const { email } = user;
+  // Counted for this session alone: no stranger's guesses stop a change.
+  if (await storedHash(db, email)) {
+    await checkPassword(db, { ...body, email }, sessionId, ofCaller(PASSWORDS));
   }
-  await store(services, user, await hashPassword(body.newPassword), sessionId);
+  const hash = await hashPassword(user.id, body.newPassword);
+  await store(services, user, hash, sessionId);
 }
 
 /** Sets the password of whoever has the address's code, and gives that user. */
-export async function resetPassword(services, body) {
+export async function resetPassword(services, body, caller) {
   // Hashed first, so that a busy server does not use the code up.
-  const hash = await hashPassword(body.newPassword);
-  await proveAddress(services, body.email, body.code);
+  const hash = await hashPassword(caller, body.newPassword);
+  await proveAddress(services, body, caller);
   const user = await findOrInsertUser(services.db, body);
   await store(services, user, hash);
+  await forgetAttempts(services.db, PASSWORDS, user.email, caller);
   return user;
 }

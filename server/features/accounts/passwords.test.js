@@ -9,7 +9,7 @@ const PASSWORD = 'mañana por la tarde';
 
 let server;
 before(async () => {
-  server = await startServer();
+  server = await startServer({ TRUST_PROXY: 'loopback' });
 });
 after(() => server.close());
 
@@ -62,7 +62,11 @@ test('a change needs the present password, and ends the other sessions', async (
   assert.equal((await other.get('/me')).status, 200);
 
   await ada.put('/me/password', { password: PASSWORD, newPassword });
-  assert.equal((await other.get('/me')).status, 401);
+  const ended = await other.get('/me');
+  assert.deepEqual(
+    [ended.status, ended.body.reason],
+    [401, 'password_changed'],
+  );
   assert.equal((await ada.get('/me')).status, 200);
   const { email } = ada;
   assert.equal((await verify({ email, password: PASSWORD })).status, 400);
@@ -91,14 +95,31 @@ test('five guesses lock the password, and a reset by code opens it', async () =>
   assert.equal((await verify({ email, password: newPassword })).status, 200);
 });
 
-test('hashes past the queue are refused as busy, and the queue drains', async () => {
+test("a stranger's guesses stop neither the owner's password nor its change", async () => {
+  const ada = await userWithPassword();
+  const { email } = ada;
+  for (let turn = 0; turn < 6; turn += 1)
+    await verify({ email, password: 'a guess' });
+  const home = apiClient(server.url, null, { 'x-forwarded-for': '192.0.2.1' });
+  const body = { email, password: PASSWORD };
+  assert.equal((await home.post('/auth/email/verify', body)).status, 200);
+  const change = { password: PASSWORD, newPassword: 'a newer password' };
+  assert.equal((await ada.put('/me/password', change)).status, 204);
+});
+
+test('a flood of passwords makes only the flood wait, or be refused', async () => {
   const cheap = `scrypt$2$1$1$salt$${'00'.repeat(32)}`;
-  const outcomes = await Promise.allSettled(
-    Array.from({ length: MAX_WAITING_HASHES + 2 }, () =>
-      matchesHash('a guess', cheap),
+  const checked = [];
+  const check = (caller, name) =>
+    matchesHash(caller, 'a guess', cheap).then(() => checked.push(name));
+  const outcomes = await Promise.allSettled([
+    ...Array.from({ length: MAX_WAITING_HASHES + 10 }, () =>
+      check('a', 'junk'),
     ),
-  );
+    check('b', 'elsewhere'),
+    check('a', 'same network'),
+  ]);
   const refusals = outcomes.flatMap(({ reason }) => reason?.word ?? []);
-  assert.deepEqual(refusals, ['busy', 'busy']);
-  assert.equal(await matchesHash('a guess', cheap), false);
+  assert.deepEqual(refusals, Array(11).fill('busy'));
+  assert.deepEqual(checked.slice(0, 3), ['junk', 'elsewhere', 'same network']);
 });

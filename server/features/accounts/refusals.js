@@ -1,4 +1,4 @@
-import { Refusal } from '../../platform/errors.js';
+import { Refusal, conflict } from '../../platform/errors.js';
 
 const WHY_SIGNED_OUT = {
   erased: 'This account was deleted.',
@@ -16,3 +16,6 @@ export const signedOut = reason =>
   ).with({ reason });
 
 export const banned = () => new Refusal(403, 'banned', WHY_SIGNED_OUT.banned);
+
+export const beingErased = () =>
+  conflict('being_erased', 'This account is being deleted. Try again shortly.');

@@ -4,6 +4,7 @@ import {
 } from '../../../rules/accounts.js';
 import { PUBLIC } from '../../platform/http.js';
 import { requireOwnUpload } from '../../platform/uploads/store.js';
+import { CONFIG, PASSWORD_STATE, USER } from './answers.js';
 import { requireOrganizer } from './organizers.js';
 import { changePassword, storedHash } from './passwords.js';
 import { createFacebook } from './providers/facebook.js';
@@ -19,11 +20,7 @@ const ERASE_EVERY_MS = 10 * 60_000;
 const describeProviders = providers =>
   Object.entries(providers)
     .filter(([, provider]) => provider)
-    .map(([name, { clientId, authorizationEndpoint }]) => ({
-      name,
-      clientId,
-      authorizationEndpoint,
-    }));
+    .map(([name, { identify, ...forApps }]) => ({ name, ...forApps }));
 
 export function addAccountRoutes(app, services) {
   const { bus, config, db, jobs, sessions } = services;
@@ -38,7 +35,10 @@ export function addAccountRoutes(app, services) {
 
   app.get(
     '/config',
-    { ...PUBLIC, schema: { summary: 'What an app needs to know first' } },
+    {
+      ...PUBLIC,
+      schema: { summary: 'What an app needs to know first', answer: CONFIG },
+    },
     () => ({
       demo: config.demo,
       providers: describeProviders(providers),
@@ -62,13 +62,22 @@ export function addAccountRoutes(app, services) {
 
   app.get(
     '/me',
-    { config: { volunteers: true }, schema: { summary: 'The signed-in user' } },
+    {
+      config: { volunteers: true },
+      schema: { summary: 'The signed-in user', answer: USER },
+    },
     ({ user }) => user,
   );
 
   app.patch(
     '/me',
-    { schema: { summary: 'Change my profile', body: profileSchema } },
+    {
+      schema: {
+        summary: 'Change my profile',
+        body: profileSchema,
+        answer: USER,
+      },
+    },
     async ({ body, user }) => {
       if (Object.keys(body).length === 0) return user;
       if (body.isOrganizer) requireOrganizer(config, { ...user, ...body });
@@ -81,7 +90,9 @@ export function addAccountRoutes(app, services) {
 
   app.get(
     '/me/password',
-    { schema: { summary: 'Whether I have a password' } },
+    {
+      schema: { summary: 'Whether I have a password', answer: PASSWORD_STATE },
+    },
     async ({ user }) => ({ isSet: Boolean(await storedHash(db, user.email)) }),
   );
 

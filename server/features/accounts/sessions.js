@@ -1,7 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { BUS_GAP } from '../../platform/database/bus.js';
+import { insertMany } from '../../platform/database/dialect.js';
+import { keptUnchanged } from '../../platform/database/locks.js';
+import { findRow } from '../../platform/database/rows.js';
 import { inMinutes } from './attempts.js';
+import { banned, beingErased } from './refusals.js';
 import { USER_COLUMNS } from './users.js';
 
 /** Publish `{ userId }` after changing a user or ending a session of theirs. */
@@ -15,8 +19,37 @@ const daysAgo = days => inMinutes(-days * 24 * 60);
 
 export const sessionIdOf = token => hash('sha256', token);
 
+async function insertSession(trx, userId, token) {
+  const standing = trx
+    .selectFrom('users')
+    .select(['bannedAt', 'deletionRequestedAt'])
+    .where('id', '=', userId);
+  const user = await keptUnchanged(trx, standing).executeTakeFirstOrThrow();
+  if (user.deletionRequestedAt) throw beingErased();
+  if (user.bannedAt) throw banned();
+  const now = daysAgo(0);
+  await trx
+    .insertInto('sessions')
+    .values({ id: sessionIdOf(token), userId, createdAt: now, usedAt: now })
+    .execute();
+}
+
+/** Ends the sessions that `which` picks, and notes why for their phones. */
+export async function endSessions(trx, reason, ...which) {
+  const ended = await which
+    .reduce((query, test) => query.where(...test), trx.deleteFrom('sessions'))
+    .returning(['id', 'usedAt'])
+    .execute();
+  await insertMany(
+    trx,
+    'endedSessions',
+    ended.map(session => ({ ...session, reason })),
+  );
+}
+
 export function createSessions({ db, bus }) {
   const users = new LRUCache({ max: 20_000, ttl: CACHE_MS });
+  const writes = new Map();
   let changes = 0;
   function forgetAll() {
     changes += 1;
@@ -52,18 +85,25 @@ export function createSessions({ db, bus }) {
 
   return {
     userOf: sessionId => users.get(sessionId) ?? load(sessionId),
+    whyEnded: async sessionId =>
+      (await findRow(db, 'endedSessions', sessionId))?.reason,
+    /** Runs a user's write, for `writesDone` to wait on. */
+    async whileWriting(userId, write) {
+      const done = write();
+      writes.set(done, userId);
+      try {
+        return await done;
+      } finally {
+        writes.delete(done);
+      }
+    },
+    writesDone: userId =>
+      Promise.allSettled(
+        [...writes.keys()].filter(done => writes.get(done) === userId),
+      ),
     async start(userId) {
       const token = randomBytes(32).toString('base64url');
-      const createdAt = new Date().toISOString();
-      await db
-        .insertInto('sessions')
-        .values({
-          id: sessionIdOf(token),
-          userId,
-          createdAt,
-          usedAt: createdAt,
-        })
-        .execute();
+      await db.transaction().execute(trx => insertSession(trx, userId, token));
       return token;
     },
     async end(sessionId, userId) {
@@ -71,17 +111,22 @@ export function createSessions({ db, bus }) {
       bus.publish(USER_CHANGED, { userId });
     },
     async endOthers(userId, keptSessionId = '') {
+      const others = [
+        ['userId', '=', userId],
+        ['id', '!=', keptSessionId],
+      ];
       await db
-        .deleteFrom('sessions')
-        .where('userId', '=', userId)
-        .where('id', '!=', keptSessionId)
-        .execute();
+        .transaction()
+        .execute(trx => endSessions(trx, 'password_changed', ...others));
       bus.publish(USER_CHANGED, { userId });
     },
-    eraseIdle: () =>
-      db
-        .deleteFrom('sessions')
-        .where('usedAt', '<=', daysAgo(IDLE_DAYS))
-        .execute(),
+    async eraseIdle() {
+      for (const table of ['sessions', 'endedSessions']) {
+        await db
+          .deleteFrom(table)
+          .where('usedAt', '<=', daysAgo(IDLE_DAYS))
+          .execute();
+      }
+    },
   };
 }

@@ -1,98 +1,169 @@
-import { hash, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
+import { v7 as newId } from 'uuid';
 import {
   CODE_DIGITS,
   CODE_MINUTES,
+  LINK_MINUTES,
+  LINK_SECRET_BYTES,
+  isLinkSecret,
+  isWholeCode,
   readSignInCode,
+  signInLink,
 } from '../../../rules/accounts.js';
+import { mailboxOf } from '../../../rules/addresses.js';
+import { findRow } from '../../platform/database/rows.js';
 import { Refusal } from '../../platform/errors.js';
 import { translate } from '../../platform/texts.js';
-import { countAttempt, forgetAttempts, inMinutes } from './attempts.js';
+import {
+  countAttempt,
+  forgetAttempts,
+  inMinutes,
+  isWithinLimit,
+  uncountAttempt,
+} from './attempts.js';
+import { ASSURED_SEND, GUESSES, SENDS, ofCaller } from './signInLimits.js';
 
-const SENDS = {
-  name: 'sends',
-  max: 5,
-  minutes: 15,
-  word: 'too_many_codes',
-  message:
-    'Too many codes were sent to this address. Use the last one, or wait 15 minutes.',
-};
-// Counted per address, not per code: asking again buys no more guesses.
-const GUESSES = [
-  {
-    name: 'guesses',
-    max: 5,
-    minutes: 15,
-    word: 'too_many_guesses',
-    message: 'Too many wrong codes. Wait 15 minutes, then ask for a new one.',
-  },
-  {
-    name: 'daily guesses',
-    max: 20,
-    minutes: 24 * 60,
-    word: 'too_many_guesses_today',
-    message: 'Too many wrong codes. Try again in a day.',
-  },
-];
-export const CODE_LIMITS = [SENDS, ...GUESSES];
-const WELL_FORMED = new RegExp(`^\\d{${CODE_DIGITS}}$`);
-
-const hashOf = (email, code) => hash('sha256', `${email} ${code}`);
+const hashOf = (email, secret) => hash('sha256', `${email} ${secret}`);
 const wrongCode = () =>
   new Refusal(400, 'wrong_code', 'This code is wrong, used or expired.');
 
-async function mailCode({ mail, log }, { email, locale }, code) {
-  const values = { code, minutes: CODE_MINUTES };
+const liveCodes = (db, email) =>
+  db
+    .selectFrom('signInCodes')
+    .selectAll()
+    .where('email', '=', email)
+    .where('expiresAt', '>', inMinutes(0))
+    .orderBy('id', 'desc')
+    .execute();
+
+// Made-up tags share one count, or each would buy more mail to the same inbox.
+async function inboxOf(db, email) {
+  const mailbox = mailboxOf(email);
+  const standsAlone =
+    mailbox === email || (await findRow(db, 'users', email, 'email'));
+  return standsAlone ? email : `tags of ${mailbox}`;
+}
+
+/** Counts a send, or refuses it. Gives a function that takes the count back. */
+async function countSend(db, email, caller) {
+  const inbox = await inboxOf(db, email);
+  const isAssured = await isWithinLimit(db, ASSURED_SEND, inbox);
+  let counted = SENDS;
+  try {
+    await countAttempt(db, SENDS, inbox, caller);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    counted = [];
+    if (!isAssured) {
+      // The refusal tells people to look in their mail, so there must be one.
+      const hasMail = (await liveCodes(db, email)).some(row => row.isSent);
+      const message = 'No code can be sent to this address just now.';
+      throw hasMail ? error : new Refusal(429, 'busy', message);
+    }
+  }
+  return async () => {
+    if (counted.length > 0) await uncountAttempt(db, counted, inbox, caller);
+    if (isAssured) await forgetAttempts(db, [ASSURED_SEND], inbox);
+  };
+}
+
+async function deliver({ mail, log, print }, { email, locale }, values) {
+  if (!mail.enabled) {
+    print(`Sign-in link for ${email}: ${values.link}`);
+    print(`Sign-in code for ${email}: ${values.code}`);
+    return;
+  }
   try {
     await mail.send({
       to: { address: email },
       subject: translate(locale, 'accounts:codeMail.subject', values),
       text: translate(locale, 'accounts:codeMail.text', values),
     });
-  } catch (err) {
-    log.error({ err }, 'A sign-in code could not be mailed');
+  } catch ({ code, command, responseCode }) {
+    // The error's own text would put the address in the log.
+    log.error({ code, command, responseCode }, 'A sign-in code was not mailed');
     const message = 'The code could not be mailed to this address.';
     throw new Refusal(503, 'mail_failed', message);
   }
 }
 
-/** Replaces the address's code with a new one, and mails or prints that. */
-export async function sendCode(services, { email, locale }) {
-  const { config, db, mail, print } = services;
+/** Mails or prints a new code and link. One that was not sent counts for nothing. */
+export async function sendCode(services, { email, locale }, caller) {
+  const { config, db } = services;
   if (config.demo) return;
-  if (config.rateLimits) await countAttempt(db, SENDS, email);
+  const uncount = config.rateLimits && (await countSend(db, email, caller));
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  const fresh = {
-    codeHash: hashOf(email, code),
-    expiresAt: inMinutes(CODE_MINUTES),
-  };
+  const secret = randomBytes(LINK_SECRET_BYTES).toString('hex');
+  const id = newId();
+  try {
+    await db
+      .insertInto('signInCodes')
+      .values({
+        id,
+        email,
+        askedBy: hashOf(email, caller),
+        codeHash: hashOf(email, code),
+        linkHash: hashOf(email, secret),
+        isSent: false,
+        codeExpiresAt: inMinutes(CODE_MINUTES),
+        expiresAt: inMinutes(LINK_MINUTES),
+      })
+      .execute();
+    await deliver(
+      services,
+      { email, locale },
+      {
+        code,
+        link: signInLink(config.publicUrl, email, secret),
+        minutes: CODE_MINUTES,
+        linkMinutes: LINK_MINUTES,
+      },
+    );
+  } catch (error) {
+    await db.deleteFrom('signInCodes').where('id', '=', id).execute();
+    if (uncount) await uncount();
+    throw error;
+  }
   await db
-    .insertInto('signInCodes')
-    .values({ email, ...fresh })
-    .onConflict(taken => taken.column('email').doUpdateSet(fresh))
+    .updateTable('signInCodes')
+    .set({ isSent: true })
+    .where('id', '=', id)
     .execute();
-  if (mail.enabled) await mailCode(services, { email, locale }, code);
-  else print(`Sign-in code for ${email}: ${code}`);
 }
 
-/** Uses up the address's code, or refuses. */
-export async function proveAddress({ config, db }, email, typed) {
-  if (config.demo) return;
-  const code = readSignInCode(typed);
-  const isLive = is =>
-    is('email', '=', email).and('expiresAt', '>', inMinutes(0));
-  const live = db.selectFrom('signInCodes').select('email').where(isLive);
+// The newest code counts, and the newest that this caller asked for: so a
+// stranger who asks for another does not spoil the one being typed.
+async function guess(db, rows, { email, code }, caller) {
+  const fresh = rows.filter(row => row.codeExpiresAt > inMinutes(0));
   // What could not have been right costs no guess.
-  if (!WELL_FORMED.test(code) || !(await live.executeTakeFirst())) {
-    throw wrongCode();
-  }
-  for (const limit of GUESSES) await countAttempt(db, limit, email);
-  const { numDeletedRows } = await db
+  if (!isWholeCode(code) || fresh.length === 0) return undefined;
+  await countAttempt(db, GUESSES, email, caller);
+  const own = fresh.find(row => row.askedBy === hashOf(email, caller));
+  const right = [fresh[0], own].find(
+    row => row?.codeHash === hashOf(email, code),
+  );
+  if (right) await uncountAttempt(db, GUESSES, email, caller);
+  return right;
+}
+
+/** Takes a code or a link's secret, and uses up all of the address's; or refuses. */
+export async function proveAddress({ config, db }, body, caller) {
+  if (config.demo) return;
+  const { email } = body;
+  const code = readSignInCode(body.code);
+  const rows = await liveCodes(db, email);
+  const proof = isLinkSecret(code)
+    ? rows.find(row => row.linkHash === hashOf(email, code))
+    : await guess(db, rows, { email, code }, caller);
+  if (!proof) throw wrongCode();
+  const used = await db
     .deleteFrom('signInCodes')
-    .where(isLive)
-    .where('codeHash', '=', hashOf(email, code))
-    .executeTakeFirst();
-  if (!numDeletedRows) throw wrongCode();
-  await forgetAttempts(db, CODE_LIMITS, email);
+    .where('email', '=', email)
+    .returning('id')
+    .execute();
+  if (!used.some(({ id }) => id === proof.id)) throw wrongCode();
+  const own = ofCaller([...SENDS, ...GUESSES]);
+  await forgetAttempts(db, [ASSURED_SEND, ...own], email, caller);
 }
 
 export async function eraseExpiredCodes(db) {

@@ -4,8 +4,10 @@ import {
   providerSignInSchema,
   RETURN_PAGE_PATH,
 } from '../../../rules/accounts.js';
+import { networkOf } from '../../platform/callers.js';
 import { Refusal } from '../../platform/errors.js';
 import { PUBLIC } from '../../platform/http.js';
+import { CODE_SENT, PROVIDER_ANSWER, SIGNED_IN } from './answers.js';
 import { checkPassword, resetPassword } from './passwords.js';
 import { userOfIdentity } from './providers/links.js';
 import { sendReturnPage } from './providers/returnPage.js';
@@ -15,16 +17,16 @@ import { findOrInsertUser } from './users.js';
 // Per IP address, and roomy: a whole venue may share one.
 const SIGN_IN_CALLS_PER_MINUTE = 600;
 
-const signInRoute = (summary, body) => ({
+const signInRoute = (summary, body, answer) => ({
   config: { ...PUBLIC.config, rateLimit: { max: SIGN_IN_CALLS_PER_MINUTE } },
-  schema: { summary, body },
+  schema: { summary, body, answer },
 });
 
-async function userOfAddress(services, body) {
+async function userOfAddress(services, body, caller) {
   const { db } = services;
-  if (!body.code) return checkPassword(db, body.email, body.password);
-  if (body.newPassword) return resetPassword(services, body);
-  await proveAddress(services, body.email, body.code);
+  if (!body.code) return checkPassword(db, body, caller);
+  if (body.newPassword) return resetPassword(services, body, caller);
+  await proveAddress(services, body, caller);
   return findOrInsertUser(db, body);
 }
 
@@ -35,9 +37,9 @@ export function addSignInRoutes(app, services, providers) {
 
   app.post(
     '/auth/email/request',
-    signInRoute('Send a sign-in code', codeRequestSchema),
-    async ({ body }) => {
-      await sendCode(services, body);
+    signInRoute('Send a sign-in code', codeRequestSchema, CODE_SENT),
+    async request => {
+      await sendCode(services, request.body, networkOf(request));
       return { mailed: mail.enabled };
     },
   );
@@ -45,10 +47,12 @@ export function addSignInRoutes(app, services, providers) {
   app.post(
     '/auth/email/verify',
     signInRoute(
-      'Sign in with a password or a code; a code can set a new password',
+      'Sign in with a password, a code or a link; a code can set a new password',
       emailSignInSchema,
+      SIGNED_IN,
     ),
-    async ({ body }) => signIn(await userOfAddress(services, body)),
+    async request =>
+      signIn(await userOfAddress(services, request.body, networkOf(request))),
   );
 
   for (const [name, provider] of Object.entries(providers)) {
@@ -57,14 +61,21 @@ export function addSignInRoutes(app, services, providers) {
       signInRoute(
         `Sign in with a token from ${name}; 202 asks for an address and its code`,
         providerSignInSchema,
+        PROVIDER_ANSWER,
       ),
-      async ({ body }, reply) => {
+      async (request, reply) => {
+        const { body } = request;
         if (!provider) {
           const message = `Sign-in with ${name} is not set up on this server.`;
           throw new Refusal(404, 'provider_off', message);
         }
         const identity = { provider: name, ...(await provider.identify(body)) };
-        const user = await userOfIdentity(services, identity, body);
+        const user = await userOfIdentity(
+          services,
+          identity,
+          body,
+          networkOf(request),
+        );
         if (user) return signIn(user);
         return reply.code(202).send({ unprovenEmail: identity.email ?? '' });
       },

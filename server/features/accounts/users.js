@@ -2,8 +2,7 @@ import { v7 as newId } from 'uuid';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { keptUnchanged } from '../../platform/database/locks.js';
 import { pluck } from '../../platform/database/rows.js';
-import { conflict } from '../../platform/errors.js';
-import { signedOut } from './refusals.js';
+import { beingErased, signedOut } from './refusals.js';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -13,13 +12,11 @@ export const USER_COLUMNS = [
   'users.isOrganizer',
   'users.trusted',
   'users.locale',
+  'users.localeChosen',
   'users.pushToken',
   'users.createdAt',
   'users.deletionRequestedAt',
 ];
-
-const beingErased = () =>
-  conflict('being_erased', 'This account is being deleted. Try again shortly.');
 
 const inserting = (db, fields) =>
   db

@@ -5,7 +5,9 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { createPostgresBus, createSqliteBus } from './bus.js';
+import { keepPrivate, makeDataDir } from './files.js';
 import { Pool } from './pool.js';
+import { urlForDriver } from './postgresUrl.js';
 import { sqliteDialect } from './sqlite.js';
 
 const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url));
@@ -22,6 +24,18 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export const sqliteFile = config => path.join(config.dataDir, 'foyer.sqlite');
+
+export const sqliteFiles = config =>
+  ['', '-wal', '-shm'].map(suffix => sqliteFile(config) + suffix);
+
+/** SQLite gives its log the mode of the main file, so that comes first. */
+async function prepareSqliteFiles(config) {
+  await makeDataDir(config);
+  const file = sqliteFile(config);
+  if (!existsSync(file))
+    await fs.writeFile(file, '', { flag: 'a', mode: 0o600 });
+  await keepPrivate(sqliteFiles(config));
+}
 
 /** For commands that must not start an empty database by mistake. */
 export function requireDatabase(config) {
@@ -46,9 +60,9 @@ async function migrate(db) {
   if (error) throw error;
 }
 
-async function openPostgres(connectionString, log) {
+async function openPostgres(databaseUrl, log) {
   const pool = new Pool({
-    connectionString,
+    connectionString: urlForDriver(databaseUrl),
     connectionTimeoutMillis: 10_000,
     onConnect: client => client.query(PLANNER_SETTINGS),
   });
@@ -69,7 +83,7 @@ async function openSqlite(file, log) {
 async function open(config, log) {
   if (config.demo) return openSqlite(':memory:', log);
   if (config.databaseUrl) return openPostgres(config.databaseUrl, log);
-  await fs.mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  await prepareSqliteFiles(config);
   return openSqlite(sqliteFile(config), log);
 }
 

@@ -1,31 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
-import { object, text } from '../../../rules/fields.js';
+import { object, string, text } from '../../../rules/fields.js';
 import {
   MAX_UPLOAD_BYTES,
   UPLOADS_PATH,
   UPLOAD_LIMITS,
   isUploadUrl,
 } from '../../../rules/uploads.js';
-import { malformed, notFound } from '../errors.js';
+import { keepPrivate } from '../database/files.js';
+import { notFound } from '../errors.js';
 import { PUBLIC } from '../http.js';
-import { cleanPicture, pictureTooLarge } from './picture.js';
+import { pictureIn, sweepIncoming } from './incoming.js';
 import { fileOf, saveUpload, sweepUploads } from './store.js';
 
 const SWEEP_EVERY_MS = 3_600_000;
 const MAX_PARTS = 10;
-
-async function fileIn(request) {
-  let bytes;
-  try {
-    bytes = await (await request.file())?.toBuffer();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw pictureTooLarge();
-  }
-  // Whatever else is wrong with the form, it brought no whole file.
-  if (!bytes) throw malformed({ file: { problem: 'required' } });
-  return bytes;
-}
 
 async function readUpload(config, url) {
   if (!isUploadUrl(url)) throw notFound('picture');
@@ -35,9 +24,11 @@ async function readUpload(config, url) {
 }
 
 export async function addUploadRoutes(app, services) {
-  services.jobs.every('unused uploads', SWEEP_EVERY_MS, () =>
-    sweepUploads(services),
-  );
+  services.jobs.every('unused uploads', SWEEP_EVERY_MS, async () => {
+    await sweepUploads(services);
+    await sweepIncoming(services.config);
+  });
+  await keepPrivate([fileOf(services.config, UPLOADS_PATH)]);
 
   // In a scope of its own, so that no other route takes a multipart body.
   await app.register(async scope => {
@@ -50,10 +41,13 @@ export async function addUploadRoutes(app, services) {
         config: {
           rateLimit: { max: UPLOAD_LIMITS.perHour, timeWindow: '1 hour' },
         },
-        schema: { summary: 'Upload a picture, as the multipart field `file`' },
+        schema: {
+          summary: 'Upload a picture, as the multipart field `file`',
+          answer: object({ url: string().required() }),
+        },
       },
       async (request, reply) => {
-        const picture = await cleanPicture(await fileIn(request));
+        const picture = await pictureIn(services.config, request);
         const url = await saveUpload(services, request.user.id, picture);
         return reply.code(201).send({ url });
       },

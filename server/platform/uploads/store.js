@@ -24,7 +24,7 @@ export async function saveUpload({ config, db }, ownerId, webp) {
     .values({ url, ownerId, createdAt: new Date().toISOString() })
     .execute();
   await mkdir(fileOf(config, UPLOADS_PATH), { recursive: true, mode: 0o700 });
-  await writeFile(fileOf(config, url), webp, { flush: true });
+  await writeFile(fileOf(config, url), webp, { flush: true, mode: 0o600 });
   return url;
 }
 

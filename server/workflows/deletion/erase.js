@@ -7,7 +7,7 @@ import {
 } from '../../features/accounts/erase.js';
 import { eraseMessagesOf } from '../../features/chat/erase.js';
 import { eraseNotifications } from '../../features/notifications/queries.js';
-import { purgeOldVersions } from '../../platform/database/dialect.js';
+import { purgeOldVersions } from '../../platform/database/purge.js';
 import { translate } from '../../platform/texts.js';
 import { eraseUploadsOf } from '../../platform/uploads/store.js';
 import { eraseFromDoors } from './doors.js';
@@ -23,6 +23,7 @@ async function erase(services, userId) {
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!user) return;
+  await services.sessions.writesDone(userId);
   const alias = translate(user.locale, 'accounts:deletedUser');
 
   // Before their events are cancelled, or they would be mailed about that.
@@ -38,7 +39,6 @@ async function erase(services, userId) {
     await mailQueue.eraseAddress(trx, user.email);
     await eraseAddress(trx, user);
   });
-  await purgeOldVersions(db);
 }
 
 /** Gives a function that erases a disabled account, and says if it finished. */
@@ -46,10 +46,19 @@ export function startErasures(services) {
   const { db, jobs, log } = services;
   const running = new Map();
 
+  // A process that was stopped may have left a purge undone.
+  let isPurged = false;
+
+  async function purge() {
+    isPurged = false;
+    isPurged = await purgeOldVersions(db);
+    return isPurged;
+  }
+
   async function attempt(userId) {
     try {
       await erase(services, userId);
-      return true;
+      return await purge();
     } catch (err) {
       log.error({ err, userId }, 'An erasure broke off, and will be resumed');
       return false;
@@ -64,6 +73,7 @@ export function startErasures(services) {
 
   jobs.every(ERASURE_JOB, RESUME_EVERY_MS, async () => {
     for (const { id } of await selectHalfErased(db).execute()) await finish(id);
+    if (!isPurged) await purge();
   });
   return finish;
 }

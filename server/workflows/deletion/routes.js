@@ -26,6 +26,7 @@ export function addDeletionRoutes(app, services) {
   app.post(
     '/me/deletion',
     {
+      config: { erases: true },
       schema: {
         summary: 'Disable my account and erase my data; 202 while that goes on',
         body: deletionSchema,

@@ -12,6 +12,12 @@ const hostsAddress = claims =>
 export function createGoogle({ config, log }) {
   const { googleClientId: clientId, providersUrl } = config;
   if (!clientId) return null;
+  // Google wants a client for each platform that has an installed app.
+  const appClientIds = {
+    ios: config.googleIosClientId,
+    android: config.googleAndroidClientId,
+  };
+  const audience = [clientId, ...Object.values(appClientIds)].filter(Boolean);
   const publishedKeys = createRemoteJWKSet(
     new URL('/oauth2/v3/certs', providersUrl ?? 'https://www.googleapis.com'),
     { timeoutDuration: PROVIDER_TIMEOUT_MS },
@@ -26,6 +32,11 @@ export function createGoogle({ config, log }) {
 
   return {
     clientId,
+    appClientIds,
+    tokenEndpoint: new URL(
+      '/token',
+      providersUrl ?? 'https://oauth2.googleapis.com',
+    ).href,
     authorizationEndpoint: new URL(
       '/o/oauth2/v2/auth',
       providersUrl ?? 'https://accounts.google.com',
@@ -34,7 +45,7 @@ export function createGoogle({ config, log }) {
       const { payload: claims } = await jwtVerify(token, keyFor, {
         algorithms: ['RS256'],
         issuer: ISSUERS,
-        audience: clientId,
+        audience,
         requiredClaims: ['sub', 'exp'],
       }).catch(error => {
         throw error instanceof errors.JOSEError ? badToken('Google') : error;

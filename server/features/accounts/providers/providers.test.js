@@ -37,6 +37,13 @@ test("a Google account is known by Google's id, whatever its address becomes", a
   assert.deepEqual((await google(moved)).body.user, user);
 });
 
+test("a token for an installed app's client is the same account", async () => {
+  const person = { sub: randomUUID(), ...gmail() };
+  const aud = providers.env.GOOGLE_IOS_CLIENT_ID;
+  const { user } = (await google({ ...person, aud })).body;
+  assert.equal((await google(person)).body.user.id, user.id);
+});
+
 test('an address that Google hosts joins its account', async () => {
   const { user } = await server.newUser();
   const email = user.email.toUpperCase();
@@ -131,6 +138,8 @@ test('only a provider that is set up is offered, and no secret with it', async t
     {
       name: 'google',
       clientId: GOOGLE_CLIENT_ID,
+      appClientIds: {},
+      tokenEndpoint: `${SIGN_IN_PROVIDERS_URL}/token`,
       authorizationEndpoint: `${SIGN_IN_PROVIDERS_URL}/o/oauth2/v2/auth`,
     },
   ]);
