@@ -1,145 +1,208 @@
-import escapeHtml from 'escape-html';
-import QRCode from 'qrcode';
+// A queued mail's `stage` is `asked` or `unasked` until the caps let it go
+// (mailCaps.js), then `new`, and `retry` after a failure (mailSender.js).
+import { hash } from 'node:crypto';
+import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
-import { insertMany, isAnyOf } from './database/dialect.js';
+import { mailboxOf } from '../../rules/addresses.js';
+import { insertMany, insertNew, isAnyOf } from './database/dialect.js';
+import { inCommit } from './database/inCommit.js';
+import { pluck } from './database/rows.js';
+import { breathe } from './jobs.js';
+import {
+  CAP_MS,
+  LOOK_AGAIN_MS,
+  admitSome,
+  firstStage,
+  startForecast,
+  timeIn,
+} from './mailCaps.js';
+import { RETRIES, createMailSender } from './mailSender.js';
 
-const MINUTE_MS = 60_000;
-const MAILS_AT_ONCE = 5;
-const FIRST_RETRY_MS = MINUTE_MS / 2;
-const LONGEST_RETRY_MS = 30 * MINUTE_MS;
-// How long a mail stays with the process that took it, which may have died.
-const CLAIM_MS = 15 * MINUTE_MS;
-const GIVE_UP_MS = 5 * 24 * 60 * MINUTE_MS;
+const EVERY_MS = 15_000;
+// Longer than any one source goes on telling people.
+const REMEMBER_MS = 7 * CAP_MS;
+const ROWS_PER_STEP = 1000;
+const CAPPED_STAGES = ['asked', 'unasked'];
 
-const timeIn = ms => new Date(Date.now() + ms).toISOString();
-
-async function compose({ to, subject, text, qr }) {
-  if (!qr) return { to, subject, text };
-  const content = await QRCode.toBuffer(qr, { scale: 8 });
-  const words = escapeHtml(text).replaceAll('\n', '<br>');
-  return {
-    to,
-    subject,
-    text,
-    html: `<p><img src="cid:qr@foyer" alt="QR"></p><p>${words}</p>`,
-    attachments: [{ filename: 'qr.png', cid: 'qr@foyer', content }],
-  };
+/** Leaves out the mails whose `sourceId` has mailed that address before. */
+async function withoutRepeats(trx, mails) {
+  const ids = mails.map(
+    ({ sourceId, to }) =>
+      sourceId && hash('sha256', `${sourceId} ${to}`, 'base64url'),
+  );
+  const expiresAt = timeIn(REMEMBER_MS);
+  const rows = ids.filter(Boolean).map(id => ({ id, expiresAt }));
+  const fresh = new Set(await insertNew(trx, 'mailedOnce', rows));
+  return mails.filter((mail, at) => !ids[at] || fresh.delete(ids[at]));
 }
 
-// Any other failure may be the mail server's or its settings', and may pass.
-const isUndeliverable = error =>
-  error.command === 'RCPT TO' && error.responseCode >= 500;
+async function tidy({ db, jobs }) {
+  for (const table of ['queuedMails', 'countedMails', 'mailedOnce']) {
+    const expired = db
+      .selectFrom(table)
+      .select('id')
+      .where('expiresAt', '<=', timeIn(0))
+      .limit(ROWS_PER_STEP);
+    const step = db.deleteFrom(table).where('id', 'in', expired);
+    while (
+      (await step.executeTakeFirst()).numDeletedRows > 0 &&
+      !jobs.isStopped()
+    ) {
+      await breathe();
+    }
+  }
+  // Only a clock that ran fast writes times further ahead than these.
+  await db
+    .updateTable('queuedMails')
+    .set({ dueAt: timeIn(0) })
+    .where('dueAt', '>', timeIn(LOOK_AGAIN_MS + EVERY_MS))
+    .execute();
+  await db
+    .updateTable('countedMails')
+    .set({ expiresAt: timeIn(CAP_MS) })
+    .where('expiresAt', '>', timeIn(CAP_MS + EVERY_MS))
+    .execute();
+}
 
-/** Mail that outlives a restart and an SMTP outage. Without SMTP it is idle. */
-export function createMailQueue({ db, mail, jobs, log }) {
-  let sending = null;
-  let mayHaveMore = false;
+async function sendersAt(db, stage) {
+  const rows = await db
+    .selectFrom('queuedMails')
+    .select('causedBy')
+    .distinct()
+    .where('stage', '=', stage)
+    .where('dueAt', '<=', timeIn(0))
+    .execute();
+  return pluck(rows, 'causedBy');
+}
+
+/** Drops all unsent mail that an account caused. */
+export const dropMailCausedBy = (trx, userId) =>
+  trx
+    .deleteFrom('queuedMails')
+    .where('stage', 'in', [...CAPPED_STAGES, 'new', 'retry'])
+    .where('causedBy', '=', userId)
+    .execute();
+
+/**
+ * Mail that outlives a restart and an SMTP outage. Without SMTP it is idle.
+ * `compose(row)` words a mail as it leaves, and `onHeld(commit, user, cap)`
+ * tells an account that its new mail waits.
+ */
+export function createMailQueue(services, { compose, onHeld } = {}) {
+  const { db, mail, jobs } = services;
+  const sender = createMailSender(services, compose);
+  const admissions = pLimit(1);
+  const toAdmit = new Map();
   let isClosed = false;
 
-  function claimDue() {
-    const isDue = ['dueAt', '<=', timeIn(0)];
-    const oldest = db
-      .selectFrom('queuedMails')
-      .select('id')
-      .where(...isDue)
-      .orderBy('dueAt')
-      .limit(MAILS_AT_ONCE);
-    // Asking twice makes the loser of a race between processes skip the row.
-    return db
-      .updateTable('queuedMails')
-      .set({ dueAt: timeIn(CLAIM_MS) })
-      .where('id', 'in', oldest)
-      .where(...isDue)
-      .returningAll()
-      .execute();
-  }
-
-  const postpone = ({ id, attempts }) =>
-    db
-      .updateTable('queuedMails')
-      .set({
-        attempts: attempts + 1,
-        dueAt: timeIn(
-          Math.min(FIRST_RETRY_MS * 2 ** attempts, LONGEST_RETRY_MS),
-        ),
-      })
-      .where('id', '=', id)
-      .execute();
-
-  /** True if the mail has left the queue, sent or given up. */
-  async function deliver(row) {
-    try {
-      await mail.send(await compose(row));
-    } catch (error) {
-      const givenUp =
-        isUndeliverable(error) || row.createdAt < timeIn(-GIVE_UP_MS);
-      // The error's own text would put the address in the log.
-      const { code, command, responseCode } = error;
-      log.warn({ code, command, responseCode, givenUp }, 'A mail was not sent');
-      if (!givenUp) {
-        await postpone(row);
-        return false;
-      }
+  // A step at a time, so that accounts take turns here too.
+  function admit(userId, hasNewMail) {
+    const isScheduled = toAdmit.has(userId);
+    toAdmit.set(userId, hasNewMail || toAdmit.get(userId));
+    if (isScheduled) return;
+    async function step() {
+      await breathe();
+      const mustTell = toAdmit.get(userId);
+      toAdmit.delete(userId);
+      if (isClosed) return;
+      const hasMore = await inCommit(services, async commit => {
+        const done = await admitSome(commit.trx, userId);
+        if (mustTell && done.heldBy) {
+          await onHeld(commit, done.sender, done.heldBy);
+        }
+        return done.hasMore;
+      });
+      sender.wake(userId);
+      if (hasMore) admit(userId, mustTell);
     }
-    await db.deleteFrom('queuedMails').where('id', '=', row.id).execute();
-    return true;
+    sender.track(admissions(step));
   }
 
-  async function sendDue() {
-    try {
-      while (mayHaveMore && !isClosed) {
-        mayHaveMore = false;
-        const left = await Promise.all((await claimDue()).map(deliver));
-        // In an outage the rest wait for the next turn.
-        if (left.includes(true)) mayHaveMore = true;
-      }
-    } finally {
-      sending = null;
+  async function resume() {
+    await tidy(services);
+    for (const stage of CAPPED_STAGES) {
+      (await sendersAt(db, stage)).forEach(userId => admit(userId, false));
     }
+    [...(await sendersAt(db, 'new')), RETRIES].forEach(sender.wake);
   }
-
-  async function flush() {
-    if (!mail.enabled || isClosed) return;
-    mayHaveMore = true;
-    sending ??= sendDue();
-    await sending;
-  }
-  if (mail.enabled) jobs.every('mail', FIRST_RETRY_MS, flush);
+  if (mail.enabled) jobs.every('mail', EVERY_MS, resume);
 
   return {
     /**
-     * Stores `{ to, subject, text, qr?, aboutId? }` mails in the caller's
-     * transaction; `qr` is text to show as a QR code. `flush` after the commit.
+     * Stores mails in the caller's commit, and sends them after it. Each is
+     * `{ to, by, subject, text, isAsked?, passesCaps?, aboutId?, sourceId?,
+     * expiresAt?, details? }`, where `by` is the account that causes it.
      */
-    async add(trx, mails) {
+    async add({ trx, afterCommit }, mails) {
       if (!mail.enabled) return;
       const now = timeIn(0);
-      const rows = mails.map(({ to, subject, text, qr, aboutId }) => ({
+      const rows = (await withoutRepeats(trx, mails)).map(each => ({
         id: newId(),
-        to,
-        aboutId: aboutId ?? null,
-        subject,
-        text,
-        qr: qr ?? null,
+        to: each.to,
+        causedBy: each.by.id,
+        stage: firstStage(each, each.by),
+        aboutId: each.aboutId ?? null,
+        subject: each.subject,
+        text: each.text,
+        details: each.details ?? null,
         attempts: 0,
         dueAt: now,
+        expiresAt: each.expiresAt ?? null,
         createdAt: now,
       }));
       await insertMany(trx, 'queuedMails', rows);
+      const sendersOf = stages =>
+        new Set(
+          rows.filter(it => stages.includes(it.stage)).map(it => it.causedBy),
+        );
+      const [free, capped] = [['new'], CAPPED_STAGES].map(sendersOf);
+      afterCommit(() => {
+        free.forEach(userId => sender.wake(userId));
+        capped.forEach(userId => admit(userId, true));
+      });
     },
-    /** Sends what is due. A request does not wait for it. */
-    flush,
+
+    /** How many mails an account's guests would get, and how many would wait. */
+    async forecast(by, emails) {
+      const addresses = mail.enabled
+        ? [...new Set(emails)].filter(Boolean)
+        : [];
+      const waitingOf = await startForecast(db, by);
+      let waiting = 0;
+      for (let at = 0; at < addresses.length; at += ROWS_PER_STEP) {
+        const some = addresses.slice(at, at + ROWS_PER_STEP);
+        waiting += await waitingOf(some.map(to => ({ to })));
+        await breathe();
+      }
+      return { mails: addresses.length, waiting };
+    },
+
+    /** Sends all that is due, and resolves once that is done. */
+    async flush() {
+      if (mail.enabled) await resume();
+      await sender.idle();
+    },
+
     /** Drops unsent mails about things that no longer hold. */
     withdraw: (trx, aboutIds) =>
       trx
         .deleteFrom('queuedMails')
         .where(isAnyOf(trx, 'aboutId', aboutIds))
         .execute(),
-    eraseAddress: (trx, address) =>
-      trx.deleteFrom('queuedMails').where('to', '=', address).execute(),
-    async close() {
+
+    async eraseAddress(trx, address) {
+      await trx.deleteFrom('queuedMails').where('to', '=', address).execute();
+      for (const table of ['countedMails', 'subscriptions']) {
+        await trx
+          .deleteFrom(table)
+          .where('mailbox', '=', mailboxOf(address))
+          .execute();
+      }
+    },
+
+    close() {
       isClosed = true;
-      await Promise.allSettled([sending]);
+      return sender.close();
     },
   };
 }

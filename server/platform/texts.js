@@ -1,6 +1,7 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import i18next from 'i18next';
+import { timeSpan } from './timeSpan.js';
 
 const FOLDER = new URL('../locales/', import.meta.url);
 
@@ -19,7 +20,11 @@ await texts.init({
   // These are plain text; whoever puts them in HTML escapes them.
   interpolation: { escapeValue: false },
 });
+texts.services.formatter.add('span', timeSpan);
 
-/** The text under `namespace:key` in server/locales, in a user's language. */
+/**
+ * The text under `namespace:key` in server/locales, in a user's language. In a
+ * text, `{{when, span}}` words a value that `whenOf` made.
+ */
 export const translate = (locale, key, values) =>
   texts.t(key, { lng: locale, replace: values, count: values?.count });

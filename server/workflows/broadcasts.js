@@ -1,41 +1,88 @@
-import { idParams } from '../../rules/fields.js';
-import { broadcastSchema } from '../../rules/broadcasts.js';
-import { findOwnEvent, partsOf } from '../features/events/queries.js';
-import { refusal } from '../features/tickets/refusals.js';
+import { audienceQuery, broadcastSchema } from '../../rules/broadcasts.js';
+import { number, object } from '../../rules/fields.js';
+import { requireLiveUser } from '../features/accounts/users.js';
+import { partsOf } from '../features/events/queries.js';
 import { findRow } from '../platform/database/rows.js';
 import { conflict, notFound } from '../platform/errors.js';
+import { aboutOne } from '../platform/http.js';
 import { countAudience } from './audience.js';
 
 export const BROADCASTS_PER_HOUR = 30;
+const COUNTS_PER_MINUTE = 120;
+const KINDS = {
+  message: 'broadcast',
+  change: 'move',
+  cancellation: 'cancellation',
+};
 
-async function store({ db, fanOuts }, event, broadcast) {
-  const { id, levelId } = broadcast;
-  if (event.status === 'cancelled') throw refusal('event_cancelled');
-  const levels = await partsOf(db, 'levels', event.id);
+const counts = (...names) =>
+  object(Object.fromEntries(names.map(name => [name, number().required()])));
+
+async function countFor(services, { event, user }, fanOut) {
+  const { levelId } = fanOut;
+  const levels = await partsOf(services.db, 'levels', event.id);
   if (levelId && !levels.some(level => level.id === levelId)) {
     throw notFound('level');
   }
-  const recipients = await countAudience(db, broadcast);
-  await fanOuts.add(db, [{ ...broadcast, recipients }]);
-  fanOuts.start(id);
-  return findRow(db, 'fanOuts', id);
+  return countAudience(services, { ...fanOut, event, sender: user });
+}
+
+async function store(services, request, broadcast) {
+  const { db, fanOuts } = services;
+  const sentBy = request.user.id;
+  const { people: recipients } = await countFor(services, request, broadcast);
+  await db.transaction().execute(async trx => {
+    await requireLiveUser(trx, sentBy);
+    await fanOuts.add(trx, [{ ...broadcast, recipients, sentBy }]);
+  });
+  fanOuts.start(broadcast.id);
+  return findRow(db, 'fanOuts', broadcast.id);
 }
 
 export function addBroadcastRoutes(app, services) {
   const { db } = services;
 
+  app.get(
+    '/events/:id/audience',
+    {
+      config: {
+        access: 'manage',
+        rateLimit: { max: COUNTS_PER_MINUTE, timeWindow: '1 minute' },
+      },
+      ...aboutOne(
+        'Count who would be told of a message, move or cancellation',
+        {
+          querystring: audienceQuery,
+          answer: counts(
+            'people',
+            'notified',
+            'mailed',
+            'waiting',
+            'unreachable',
+          ),
+        },
+      ),
+    },
+    request => {
+      const { about, ...whom } = request.query;
+      return countFor(services, request, { ...whom, kind: KINDS[about] });
+    },
+  );
+
   app.post(
     '/events/:id/broadcasts',
     {
-      config: { rateLimit: { max: BROADCASTS_PER_HOUR, timeWindow: '1 hour' } },
-      schema: {
-        summary: "Notify an event's registrants, or those of one level",
-        params: idParams,
-        body: broadcastSchema,
+      config: {
+        access: 'manage',
+        rateLimit: { max: BROADCASTS_PER_HOUR, timeWindow: '1 hour' },
       },
+      ...aboutOne("Tell an event's holders and buyers, or some of them", {
+        body: broadcastSchema,
+        answer: counts('recipients'),
+      }),
     },
-    async ({ user, params, body }, reply) => {
-      const event = await findOwnEvent(db, params.id, user.id);
+    async (request, reply) => {
+      const { event, body } = request;
       const broadcast = {
         ...body,
         kind: 'broadcast',
@@ -43,7 +90,7 @@ export function addBroadcastRoutes(app, services) {
         levelId: body.levelId || null,
       };
       const earlier = await findRow(db, 'fanOuts', body.id);
-      const stored = earlier ?? (await store(services, event, broadcast));
+      const stored = earlier ?? (await store(services, request, broadcast));
       // Another text under a used id was not sent, and must not look sent.
       if (Object.keys(broadcast).some(key => broadcast[key] !== stored[key])) {
         throw conflict('id_taken', 'This id was used for another message.');

@@ -1,75 +1,91 @@
-// Tells all of an event's holders something: a broadcast, news or a reminder.
-// Progress is stored after each slice. A slice that is done again, after a
-// crash or by a second process, tells nobody twice.
+// Tells all of an event's people something: a broadcast, news, a reminder or a
+// move. Each slice is stored together with the progress that says so.
 import { findEvent } from '../features/events/queries.js';
-import { startOf } from '../features/events/startOf.js';
-import { wordedBy } from '../features/notifications/notify.js';
+import { showChange } from '../features/notifications/changes.js';
+import { tell } from '../features/notifications/tell.js';
+import { spendMovePasses } from '../features/tickets/mailedCodes.js';
 import { insertNew } from '../platform/database/dialect.js';
+import { inCommit } from '../platform/database/inCommit.js';
 import { findRow } from '../platform/database/rows.js';
 import { breathe } from '../platform/jobs.js';
-import { translate } from '../platform/texts.js';
-import { nextSlice } from './audience.js';
-import { dueReminders } from './reminders.js';
+import { nextSlice, peopleOf } from './audience.js';
+import { noticesOf } from './fanOutNotices.js';
+import { dueReminders, isOverdue, isStale } from './reminders.js';
 
 export const FAN_OUT_JOB = 'fan-outs';
 const EVERY_MS = 15_000;
+const WITHDRAWN_PER_STEP = 250;
 
-// A null body stands for the fan-out's, which is stored once for everyone.
-const WORDINGS = {
-  broadcast: ({ title }) => ({ title, body: null }),
-  news: (fanOut, event, locale) => ({
-    title: translate(locale, 'notifications:news', { event: event.title }),
-    body: null,
-  }),
-  reminder: (fanOut, event, locale) =>
-    wordedBy('notifications:reminder', {
-      event: event.title,
-      start: startOf(event, locale),
-    })(locale),
-};
-
-async function tell(push, fanOut, event, users) {
-  const { id: sourceId, kind } = fanOut;
-  const about = { kind, sourceId, targetType: 'event', targetId: event.id };
-  for (const locale of new Set(users.map(user => user.locale))) {
-    const { title, body } = WORDINGS[kind](fanOut, event, locale);
-    const readers = users.filter(user => user.locale === locale);
-    await push.send(
-      readers.map(user => user.id),
-      title,
-      body,
-      about,
-    );
-  }
+/** Takes some of a stale reminder back, and gives whether more is left. */
+async function withdrawSome(services, commit, { id, eventId }) {
+  const { trx } = commit;
+  const some = (table, column) =>
+    trx
+      .deleteFrom(table)
+      .where(
+        'id',
+        'in',
+        trx
+          .selectFrom(table)
+          .select('id')
+          .where(column, '=', id)
+          .limit(WITHDRAWN_PER_STEP),
+      );
+  const mails = await some('queuedMails', 'aboutId').returning('id').execute();
+  const told = await some('notifications', 'sourceId')
+    .returning('userId')
+    .execute();
+  const changes = told.map(({ userId }) => ({ id: eventId, userId }));
+  await showChange(services, commit, 'event', changes);
+  if (mails.length + told.length > 0) return true;
+  await trx.deleteFrom('fanOuts').where('id', '=', id).execute();
+  return false;
 }
 
-/** Does one slice, and gives whether this process should do another. */
-async function step({ db, push }, id) {
-  const fanOut = await findRow(db, 'fanOuts', id);
-  if (!fanOut?.isOpen) return false;
-  const event = await findEvent(db, fanOut.eventId);
-  const isReminder = fanOut.kind === 'reminder';
-  if (isReminder && fanOut.startAt !== event.startAt) {
-    await db.deleteFrom('fanOuts').where('id', '=', id).execute();
-    return false;
+/** Does one slice, and gives whether there is another. */
+async function step(services, commit, id) {
+  const { trx } = commit;
+  const progress = trx.updateTable('fanOuts').where('id', '=', id);
+  // The write makes two processes take turns.
+  const fanOut = await progress
+    .set({ isOpen: true })
+    .where('isOpen', '=', true)
+    .returningAll()
+    .executeTakeFirst();
+  if (!fanOut) return false;
+  const { kind } = fanOut;
+  const event = await findEvent(trx, fanOut.eventId);
+  if (event && isStale(fanOut, event)) {
+    return withdrawSome(services, commit, fanOut);
   }
-  const progress = db.updateTable('fanOuts').where('id', '=', id);
-  if (
-    isReminder &&
-    (event.status === 'cancelled' || Date.parse(event.startAt) <= Date.now())
-  ) {
+  if (!event || isOverdue(fanOut, event)) {
     await progress.set({ isOpen: false }).execute();
     return false;
   }
 
-  const { users, doneUpTo, hasMore } = await nextSlice(db, fanOut);
-  await tell(push, fanOut, event, users);
+  const sender = await findRow(
+    trx,
+    'users',
+    fanOut.sentBy ?? event.organizerId,
+  );
+  const slice = await nextSlice(services, trx, event, fanOut);
+  const { tickets, doneUpTo, hasMore } = slice;
+  const people = await peopleOf(services, trx, {
+    event,
+    tickets,
+    kind,
+    sender,
+  });
+  await tell(services, commit, noticesOf(people, { fanOut, event, sender }));
+  if (kind === 'move') {
+    await spendMovePasses(trx, tickets);
+    const changes = people.map(({ to }) => ({ id: event.id, userId: to.id }));
+    await showChange(services, commit, 'event', changes);
+  }
   // A reminder stays open for those who get their ticket later.
-  const { numUpdatedRows } = await progress
-    .set({ doneUpTo, isOpen: hasMore || isReminder })
-    .where('doneUpTo', '=', fanOut.doneUpTo)
-    .executeTakeFirst();
-  return hasMore && numUpdatedRows > 0;
+  const isOpen = hasMore || kind === 'reminder';
+  await progress.set({ doneUpTo, isOpen }).execute();
+  return hasMore;
 }
 
 /** The open fan-outs, but for reminders that have nothing new to look at. */
@@ -80,7 +96,7 @@ const findUnfinished = db =>
     .select('id')
     .where('isOpen', '=', true)
     .where(is =>
-      is('kind', '!=', 'reminder')
+      is('startAt', 'is', null)
         .or('version', '>', is.ref('doneUpTo'))
         .or('startAt', '<=', new Date().toISOString()),
     )
@@ -98,7 +114,8 @@ export function createFanOuts(services) {
       if (jobs.isStopped()) break;
       queue.delete(id);
       try {
-        if (await step(services, id)) queue.add(id);
+        const work = commit => step(services, commit, id);
+        if (await inCommit(services, work)) queue.add(id);
       } catch (err) {
         log.error({ err }, 'A fan-out broke off, and will be taken up again');
       }
@@ -112,7 +129,7 @@ export function createFanOuts(services) {
     draining ??= drain();
   }
 
-  /** Stores `{ id, eventId, kind, body, title?, levelId? }`s that are new. */
+  /** Stores those that are new: `{ id, eventId, kind }` and that kind's columns. */
   const add = (trx, fanOuts) =>
     insertNew(
       trx,

@@ -23,3 +23,27 @@ export async function dueReminders(db) {
     .execute();
   return events.map(event => ({ id: newId(), kind: 'reminder', ...event }));
 }
+
+/** A withdrawn reminder has no start, and is erased from everyone's list. */
+export const withdrawReminders = (trx, eventId) =>
+  trx
+    .updateTable('fanOuts')
+    .set({ startAt: null, isOpen: true })
+    .where('eventId', '=', eventId)
+    .where('kind', '=', 'reminder')
+    .returning('id')
+    .execute();
+
+export const isStale = (fanOut, event) =>
+  fanOut.kind === 'reminder' && fanOut.startAt !== event.startAt;
+
+/** Whether it is too late for a reminder, or for the notice of a move. */
+export function isOverdue(fanOut, event) {
+  if (fanOut.kind === 'move') return event.status === 'cancelled';
+  return (
+    fanOut.kind === 'reminder' &&
+    (isStale(fanOut, event) ||
+      event.status !== 'published' ||
+      Date.parse(event.startAt) <= Date.now())
+  );
+}

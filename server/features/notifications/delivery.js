@@ -1,6 +1,6 @@
 import { BUS_GAP } from '../../platform/database/bus.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { selectNotifications } from './queries.js';
+import { notificationView, selectNotifications } from './queries.js';
 
 /** Passes each push to those of its user's sockets that this process holds. */
 export function deliverOverSockets({ bus, db, push, sockets }) {
@@ -9,11 +9,12 @@ export function deliverOverSockets({ bus, db, push, sockets }) {
       .filter(({ userId }) => sockets.clientsOf(userId).length > 0)
       .map(({ id }) => id);
     if (ids.length === 0) return;
-    const notifications = await selectNotifications(db)
+    const rows = await selectNotifications(db)
       .where(isAnyOf(db, 'n.id', ids))
       .execute();
-    for (const notification of notifications) {
-      for (const client of sockets.clientsOf(notification.userId)) {
+    for (const row of rows) {
+      for (const client of sockets.clientsOf(row.userId)) {
+        const notification = notificationView(row, client.user);
         client.send({ type: 'notification', notification });
       }
     }

@@ -1,6 +1,18 @@
 import { nanoid } from 'nanoid';
+import { v7 as newId } from 'uuid';
+import { insertNew } from '../../platform/database/dialect.js';
 import { USER_CHANGED } from '../accounts/sessions.js';
-import { NOTIFIED, announce, notify } from './notify.js';
+import { publishInParts } from './changes.js';
+
+const NOTIFIED = 'notified';
+
+const BLANKS = {
+  sourceId: null,
+  namedUserId: null,
+  namedEmail: null,
+  wording: null,
+  read: false,
+};
 
 /** Push with no vendor: it stores Notifications and raises an in-app event. */
 export function createPushGateway({ db, bus }) {
@@ -27,14 +39,26 @@ export function createPushGateway({ db, bus }) {
     /** In every process, `handler` hears of each batch of `{ id, userId }`. */
     onReceive: handler => bus.subscribe(NOTIFIED, handler),
 
-    /** `about` is the `{ kind, targetType, targetId, sourceId? }` of `notify`. */
-    async send(userIds, title, body, about) {
-      const wording = () => ({ title, body });
-      // In one order, so that two processes on one fan-out cannot deadlock.
-      const notices = userIds
-        .toSorted()
-        .map(id => ({ user: { id }, wording, ...about }));
-      announce(bus, await notify(db, notices));
+    /**
+     * `about` has, for each user, the Notification's other columns. A user who
+     * has one from the same `sourceId` gets no second.
+     */
+    async send(userIds, title, body, { commit, about }) {
+      const createdAt = new Date().toISOString();
+      const rows = userIds.map((userId, at) => ({
+        id: newId(),
+        userId,
+        title,
+        body,
+        createdAt,
+        ...BLANKS,
+        ...about[at],
+      }));
+      const isNew = new Set(await insertNew(commit.trx, 'notifications', rows));
+      const stored = rows
+        .filter(row => isNew.has(row.id))
+        .map(({ id, userId }) => ({ id, userId }));
+      commit.afterCommit(() => publishInParts(bus, NOTIFIED, stored));
     },
   };
 }

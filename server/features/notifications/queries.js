@@ -1,25 +1,35 @@
 import { fetchPage } from '../../platform/database/paging.js';
+import { worded } from './wording.js';
 
 /** The bell shows "99+" from here on, so counting stops. */
 const MAX_UNREAD_COUNTED = 100;
 
-/** Notifications as their user sees them. */
 export const selectNotifications = db =>
   db
     .selectFrom('notifications as n')
     .leftJoin('fanOuts', 'fanOuts.id', 'n.sourceId')
     .leftJoin('events', 'events.id', 'fanOuts.eventId')
     .select(['n.id', 'n.userId', 'n.kind', 'n.targetType', 'n.targetId'])
-    .select(['n.title', 'n.read', 'n.createdAt'])
+    .select(['n.title', 'n.read', 'n.createdAt', 'n.wording'])
     .select(({ fn }) => fn.coalesce('n.body', 'fanOuts.body').as('body'))
     .select(['events.title as eventTitle', 'fanOuts.startAt']);
 
-export async function listNotifications(db, userId, page) {
+/** In its reader's present language, if it was stored with its wording. */
+export function notificationView({ wording, ...stored }, { locale }) {
+  if (!wording) return stored;
+  const { title, body } = worded(locale, wording);
+  return { ...stored, title, body: body ?? stored.body };
+}
+
+export async function listNotifications(db, user, page) {
   const { rows, cursor } = await fetchPage(
-    selectNotifications(db).where('n.userId', '=', userId),
+    selectNotifications(db).where('n.userId', '=', user.id),
     { ...page, by: ['n.createdAt', 'n.id'], order: 'desc' },
   );
-  return { notifications: rows, cursor };
+  return {
+    notifications: rows.map(row => notificationView(row, user)),
+    cursor,
+  };
 }
 
 export async function countUnread(db, userId) {
@@ -41,8 +51,13 @@ export const markingRead = (db, userId) =>
     .where('userId', '=', userId);
 
 /** Erases a user's own notifications, and other people's that name them. */
-export const eraseNotifications = (trx, userId) =>
-  trx
-    .deleteFrom('notifications')
-    .where(is => is('userId', '=', userId).or('namedUserId', '=', userId))
-    .execute();
+export async function eraseNotifications(trx, userId) {
+  const email = trx
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId);
+  const traces = { userId, namedUserId: userId, namedEmail: email };
+  for (const [column, value] of Object.entries(traces)) {
+    await trx.deleteFrom('notifications').where(column, '=', value).execute();
+  }
+}

@@ -1,5 +1,6 @@
 import { idParams, pageQuery } from '../../../rules/fields.js';
 import { notFound } from '../../platform/errors.js';
+import { deliverChanges } from './changes.js';
 import { deliverOverSockets } from './delivery.js';
 import { countUnread, listNotifications, markingRead } from './queries.js';
 
@@ -7,6 +8,7 @@ export function addNotificationRoutes(app, services) {
   const { db, push } = services;
   const unreadOf = async user => ({ unread: await countUnread(db, user.id) });
   deliverOverSockets(services);
+  deliverChanges(services);
 
   app.post(
     '/me/push-token',
@@ -22,7 +24,7 @@ export function addNotificationRoutes(app, services) {
         querystring: pageQuery,
       },
     },
-    ({ user, query }) => listNotifications(db, user.id, query),
+    ({ user, query }) => listNotifications(db, user, query),
   );
 
   app.get(

@@ -1,160 +1,169 @@
 // Who is told what about a ticket. All of it is stored in the ticket's commit.
-import { OFFER_HOURS } from '../../../rules/tickets.js';
-import { translate } from '../../platform/texts.js';
-import { startOf } from '../events/startOf.js';
-import { announce, notify, wordedBy } from '../notifications/notify.js';
+import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
+import { showChange } from '../notifications/changes.js';
+import { personAt, tell } from '../notifications/tell.js';
+import { findMailed } from './mailedCodes.js';
+import { createOfferNotices } from './offerNotices.js';
+import { recipientsOf } from './recipients.js';
+import { aboutTicket, mailsOf, showTickets } from './ticketMails.js';
 
-function oncePerLocale(wording) {
-  const worded = {};
-  return locale => {
-    worded[locale] ??= wording(locale);
-    return worded[locale];
-  };
+const accountsOf = (trx, tickets) =>
+  lookUp(trx, 'users', pluck(tickets, 'holderEmail').filter(Boolean), 'email');
+
+/** One notice for each holder with an account, leading to their first ticket. */
+function toHolders(tickets, accounts, { except, text, values }) {
+  const firsts = new Map(tickets.toReversed().map(it => [it.holderEmail, it]));
+  return [...firsts]
+    .map(([email, ticket]) => ({ to: accounts.get(email), ticket }))
+    .filter(({ to }) => to && !to.deletionRequestedAt && to.id !== except.id)
+    .map(({ to, ticket }) => ({ ...aboutTicket(ticket), to, text, values }));
 }
 
-export function createNotices({ bus, config, mail, mailQueue }) {
-  async function tell(commit, notices) {
-    const stored = await notify(commit.trx, notices);
-    commit.afterCommit(() => announce(bus, stored));
+function cancellerOf(ticket, by) {
+  if (!by) return 'Erasure';
+  if (by.email === ticket.holderEmail) return 'Holder';
+  return by.id === ticket.buyerId ? 'Buyer' : 'Organizer';
+}
+
+export function createNotices(services) {
+  const { mailQueue } = services;
+
+  async function mailTickets(commit, { event, tickets, by, text }) {
+    const accounts = await accountsOf(commit.trx, tickets);
+    const mails = mailsOf(tickets, { event, accounts, by, text });
+    await tell(services, commit, mails);
+    return services.mail.enabled ? mails.length : 0;
   }
 
-  async function post(commit, mails) {
-    await mailQueue.add(commit.trx, mails);
-    commit.afterCommit(mailQueue.flush);
-  }
-
-  const letter = (key, { event, locale, path, ...values }) => {
-    const all = {
-      ...values,
-      title: event.title,
-      start: startOf(event, locale),
-      place: [event.venueName, event.address].filter(Boolean).join(', '),
-      link: new URL(`/app/${path}`, config.publicUrl).href,
+  async function tellFormerAddress(commit, { event, before, by }) {
+    const to = await personAt(commit.trx, before.holderEmail, by.locale);
+    const wasMailed = (await findMailed(commit.trx, [before]))([before]);
+    const mail = { by, passesCaps: true, eventId: event.id };
+    const notice = {
+      ...{ kind: 'registration', targetType: 'event', targetId: event.id },
+      to,
+      text: 'tickets:readdressed',
+      values: { title: event.title },
+      mail: wasMailed && mail,
     };
-    return {
-      subject: translate(locale, `tickets:${key}.subject`, all),
-      text: translate(locale, `tickets:${key}.text`, all),
-    };
-  };
-
-  function ticketMail(event, { ticket, level, locale }) {
-    const { subject, text } = letter('ticketMail', {
-      event,
-      locale,
-      path: `tickets/${ticket.id}`,
-      name: ticket.holderName,
-      level: level.name,
-    });
-    const instructions = event.paymentInstructions;
-    const payment =
-      ticket.paymentStatus === 'pending' &&
-      instructions &&
-      translate(locale, 'tickets:payment', { instructions });
-    return {
-      to: ticket.holderEmail,
-      aboutId: ticket.id,
-      qr: ticket.code,
-      subject,
-      text: payment ? `${text}\n\n${payment}` : text,
-    };
+    if (to.id !== by.id) await tell(services, commit, [notice]);
   }
-
-  async function mailTickets(commit, event, holdings) {
-    if (!mail.enabled) return;
-    const mails = holdings.map(holding => ticketMail(event, holding));
-    await post(commit, mails);
-  }
-
-  const aboutTransfer = (user, transfer, key, values) => ({
-    user,
-    kind: 'transfer',
-    targetType: 'transfer',
-    targetId: transfer.id,
-    wording: wordedBy(`tickets:${key}`, values),
-  });
 
   return {
-    /** `orders` are `{ buyer, level, tickets }`; `accounts` go by address. */
-    async registered(commit, event, orders, accounts) {
-      const wordings = ['registered', 'registeredByOther'].map(key =>
-        oncePerLocale(wordedBy(`tickets:${key}`, { title: event.title })),
-      );
-      const notices = orders.flatMap(({ buyer, tickets }) => {
-        // One each, leading to a ticket in their own name if there is one.
-        const byUser = new Map([[buyer.id, [buyer, tickets[0]]]]);
-        for (const ticket of tickets.toReversed()) {
-          const holder = accounts.get(ticket.holderEmail);
-          if (holder) byUser.set(holder.id, [holder, ticket]);
-        }
-        return [...byUser.values()].map(([user, ticket]) => ({
-          user,
-          kind: 'registration',
-          targetType: 'ticket',
-          targetId: ticket.id,
-          wording: wordings[user.id === buyer.id ? 0 : 1],
+    ...createOfferNotices(services, mailTickets),
+
+    /** `orders` are `{ buyer, tickets }`. */
+    async registered(commit, event, orders) {
+      const all = pluck(orders, 'tickets').flat();
+      const accounts = await accountsOf(commit.trx, all);
+      const values = { title: event.title };
+      const notices = orders.flatMap(({ buyer, tickets }) => [
+        {
+          ...aboutTicket(
+            tickets.find(it => it.holderEmail === buyer.email) ?? tickets[0],
+          ),
+          to: buyer,
+          text: 'tickets:registered',
+          values,
           // The buyer is looking at the confirmation already.
-          read: user.id === buyer.id,
-        }));
-      });
-      await tell(commit, notices);
-      const holdings = orders.flatMap(({ buyer, level, tickets }) =>
-        tickets.map(ticket => {
-          const { locale } = accounts.get(ticket.holderEmail) ?? buyer;
-          return { ticket, level, locale };
+          read: true,
+        },
+        ...toHolders(tickets, accounts, {
+          except: buyer,
+          text: 'tickets:registeredByOther',
+          values,
         }),
-      );
-      await mailTickets(commit, event, holdings);
-    },
-
-    /** `recipient` is undefined for an address that has no account yet. */
-    offered(commit, { event, transfer, sender, recipient }) {
-      const values = {
-        title: event.title,
-        name: sender.displayName || sender.email,
-        hours: OFFER_HOURS,
-      };
-      if (recipient) {
-        const notice = aboutTransfer(recipient, transfer, 'offered', values);
-        return tell(commit, [{ ...notice, namedUserId: sender.id }]);
-      }
-      const words = letter('offerMail', {
-        ...values,
-        event,
-        locale: sender.locale,
-        path: `transfers/${transfer.id}`,
-      });
-      return post(commit, [
-        { to: transfer.toEmail, aboutId: transfer.id, ...words },
+        ...mailsOf(tickets, { event, accounts, by: buyer }),
       ]);
+      await tell(services, commit, notices);
+      const shown = notices
+        .filter(notice => notice.kind)
+        .map(({ to, targetId }) => ({ id: targetId, userId: to.id }));
+      await showChange(services, commit, 'ticket', shown);
     },
 
-    async accepted(commit, { event, transfer, sender, ...holding }) {
-      const values = { title: event.title, email: transfer.toEmail };
-      const notice = aboutTransfer(sender, transfer, 'accepted', values);
-      const namedUserId = holding.ticket.holderUserId;
-      await tell(commit, [{ ...notice, namedUserId }]);
-      await mailTickets(commit, event, [holding]);
+    /** Guests whom the organizer added or imported. */
+    async added(commit, { event, tickets, by, mail }) {
+      const accounts = await accountsOf(commit.trx, tickets);
+      await tell(services, commit, [
+        ...toHolders(tickets, accounts, {
+          except: by,
+          text: 'tickets:added',
+          values: { title: event.title },
+        }),
+        ...(mail ? mailsOf(tickets, { event, accounts, by }) : []),
+      ]);
+      await showTickets(services, commit, tickets);
     },
 
-    declined(commit, { event, transfer, sender, recipient }) {
-      const values = { title: event.title, email: transfer.toEmail };
-      const notice = aboutTransfer(sender, transfer, 'declined', values);
-      return tell(commit, [{ ...notice, namedUserId: recipient.id }]);
+    /** Gives how many mails that makes. */
+    async resent(commit, { event, tickets, by }) {
+      // One that still waits would be a second copy.
+      await mailQueue.withdraw(commit.trx, pluck(tickets, 'id'));
+      return mailTickets(commit, { event, tickets, by });
     },
 
-    cancelledByOrganizer: (commit, { event, ticket, users }) =>
-      tell(
-        commit,
-        users.map(user => ({
-          user,
-          kind: 'registration',
-          targetType: 'ticket',
-          targetId: ticket.id,
-          wording: wordedBy('tickets:cancelled', { title: event.title }),
-        })),
-      ),
+    /** A new code, perhaps at a new address. `before` is the row as it was. */
+    async recoded(commit, { event, before, ticket, by }) {
+      await mailQueue.withdraw(commit.trx, [ticket.id]);
+      const isSameAddress = before.holderEmail === ticket.holderEmail;
+      if (before.holderEmail && !isSameAddress) {
+        await tellFormerAddress(commit, { event, before, by });
+      }
+      const people = await recipientsOf(commit.trx, [ticket], by);
+      const notices = people
+        .filter(({ to }) => to.id !== by.id)
+        .map(({ to }) => ({
+          ...aboutTicket(ticket),
+          to,
+          text:
+            isSameAddress || to.email !== ticket.holderEmail
+              ? 'tickets:recoded'
+              : 'tickets:added',
+          values: { title: event.title, holder: ticket.holderName },
+          namedEmail: ticket.holderEmail || null,
+        }));
+      await tell(services, commit, notices);
+      const text = isSameAddress ? 'tickets:newCodeMail' : undefined;
+      await mailTickets(commit, { event, tickets: [ticket], by, text });
+      await showTickets(services, commit, [before, ticket]);
+    },
 
-    /** Keeps unsent mail about these tickets or transfers from going out. */
-    withdraw: (commit, ids) => mailQueue.withdraw(commit.trx, ids),
+    /** `by` is null when the tickets go with their holder's deleted account. */
+    async cancelled(commit, { event, tickets, by }) {
+      const { trx } = commit;
+      const sender = by ?? (await findRow(trx, 'users', event.organizerId));
+      const wasMailed = await findMailed(trx, tickets);
+      const people = await recipientsOf(trx, tickets, sender);
+      const textOf = ticket => `tickets:cancelledBy${cancellerOf(ticket, by)}`;
+      const notices = people
+        .filter(({ to }) => !by || to.id !== by.id)
+        .flatMap(({ to, isAsked, tickets: theirs }) => [
+          ...theirs.map(ticket => ({
+            ...aboutTicket(ticket),
+            to,
+            text: textOf(ticket),
+            values: { title: event.title, holder: by && ticket.holderName },
+            namedEmail: (by && ticket.holderEmail) || null,
+          })),
+          {
+            to,
+            text: `${textOf(theirs[0])}.mail`,
+            values: { title: event.title, count: theirs.length },
+            mail: {
+              by: sender,
+              isAsked,
+              passesCaps: wasMailed(theirs),
+              eventId: event.id,
+              cancelledIds: pluck(theirs, 'id'),
+            },
+          },
+        ]);
+      await tell(services, commit, notices);
+      await showTickets(services, commit, tickets);
+    },
+
+    /** Tells nobody, but open screens follow. */
+    changed: (commit, tickets) => showTickets(services, commit, tickets),
   };
 }

@@ -6,6 +6,7 @@ const post = body(() => row({ title: 'Gate B', body: 'Use gate B.' }));
 export const ROWS = [
   ['POST /events/:id/news', owner(201), post],
   ['POST /events/:id/broadcasts', owner(201), post],
+  ['GET /events/:id/audience', owner()],
   ['POST /me/push-token', signedIn()],
   ['GET /me/notifications', signedIn()],
   ['GET /me/notifications/unread', signedIn()],
