@@ -12,6 +12,7 @@ export default function Row({
   leading,
   title,
   detail,
+  meaning = title,
   onPress,
   trailing,
   children,
@@ -22,7 +23,7 @@ export default function Row({
       <Body
         {...(onPress && {
           role: 'button',
-          meaning: title,
+          meaning,
           onPress: () => onPress(),
         })}
         className={`min-h-16 flex-1 flex-row items-center gap-3 p-3 ${onPress ? 'active:opacity-60' : ''}`}

@@ -34,9 +34,18 @@ export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
     shownAt.current = performance.now();
   }, [shown]);
 
+  // A finger that came down on one meaning must not be lifted from another.
+  const pressedOn = useRef(null);
+  const pressIn = () => {
+    pressedOn.current = shownAt.current;
+  };
+
   const press = event => {
     const tap = tapOf(event);
-    const isUnseen = performance.now() - shownAt.current < MOMENT_MS;
+    const isUnseen =
+      performance.now() - shownAt.current < MOMENT_MS ||
+      (pressedOn.current ?? shownAt.current) !== shownAt.current;
+    pressedOn.current = null;
     const isRun = repeats && lastTap?.control === shownAt;
     if (isUnseen || (isSecondOfPair(tap) && !isRun)) {
       log.debug('A tap came too soon, and was ignored.');
@@ -46,5 +55,5 @@ export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
     onPress(event);
   };
 
-  return <Pressable {...pressable} onPress={press} />;
+  return <Pressable {...pressable} onPressIn={pressIn} onPress={press} />;
 }
