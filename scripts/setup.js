@@ -3,8 +3,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT, exportApp, run, sourceFiles } from './shell.js';
+import { ROOT, appSources, exportApp, run } from './shell.js';
 
+const SUBSET_ICONS = 'scripts/subsetIcons.js';
 const FINISH_WEB_APP = 'scripts/finishWebApp.js';
 
 const read = file => readFileSync(path.join(ROOT, file));
@@ -32,17 +33,14 @@ function install() {
 
 function buildWebApp() {
   console.log('Building the web app. The first time takes a few minutes.');
+  run('node', [SUBSET_ICONS]);
   exportApp(['--platform', 'web']);
   run('node', [FINISH_WEB_APP]);
 }
 
-const appSources = [...sourceFiles('app'), ...sourceFiles('rules')].filter(
-  file => !/\.test\.|testing/.test(file),
-);
-
 refresh('node_modules/.foyer-stamp', ['package-lock.json'], install);
 refresh(
   'app/dist/.stamp',
-  ['package-lock.json', FINISH_WEB_APP, ...appSources],
+  ['package-lock.json', SUBSET_ICONS, FINISH_WEB_APP, ...appSources()],
   buildWebApp,
 );

@@ -5,7 +5,14 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
-const GENERATED = new Set(['node_modules', 'dist', '.expo', 'android', 'ios']);
+const GENERATED = new Set([
+  'node_modules',
+  'dist',
+  '.expo',
+  'generated',
+  'android',
+  'ios',
+]);
 
 /** Source files under a folder of the repository, as paths from its root. */
 export function sourceFiles(folder) {
@@ -17,6 +24,12 @@ export function sourceFiles(folder) {
     })
     .sort();
 }
+
+/** What the app is built from. */
+export const appSources = () =>
+  [...sourceFiles('app'), ...sourceFiles('rules')].filter(
+    file => !/\.test\.|testing/.test(file),
+  );
 
 export function run(command, args, { cwd = '.', env } = {}) {
   const { status } = spawnSync(command, args, {

@@ -28,7 +28,12 @@ function layoutFaults(minTarget) {
       it.scrollWidth > it.clientWidth + 1 &&
       (it.tagName === 'HTML' || getComputedStyle(it).overflowY === 'auto'),
   );
+  // What the icon font shows for a name that its subset lacks.
+  const missing = [...document.querySelectorAll('[aria-hidden=true]')].filter(
+    it => it.textContent === '?',
+  );
   return [
+    ...missing.map(it => `missing icon: ${nameOf(it.parentElement)}`),
     ...small.map(it => `small target: ${nameOf(it)}`),
     ...wide.map(it => `scrolls sideways: ${nameOf(it)}`),
   ];

@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { useColors } from '../../hooks/common/useColors';
+import { Ionicons } from './iconSet';
 
 /** Decoration: what holds it carries the label. `color` is a theme name. */
 function Icon({ name, size = 24, color = 'ink' }) {

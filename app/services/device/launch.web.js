@@ -1,9 +1,11 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { fetchOfflineCopy, hasOfflineCopy } from './offlineCopy.web';
 
 // A service worker keeps the app on the phone. A new version is fetched in the
 // background and takes over only here, before anything is on screen.
 const PAGE_LOCK = 'foyer.page';
 const TAKEOVER_MS = 3000;
+const LIST_FIRST_MS = 20_000;
 
 const { serviceWorker, locks, storage } = navigator;
 // Offline, or in a private window. The app runs all the same.
@@ -28,22 +30,18 @@ function keepOnPhone() {
   // Otherwise a browser that is short of space may drop the outbox. Some
   // WebKit browsers cannot be asked.
   storage?.persist?.().catch(ignore);
-  const fetchLatest = () =>
-    serviceWorker
-      .register('/app/sw.js', { scope: '/' })
-      .then(registration => registration.update())
-      .catch(ignore);
-  fetchLatest();
+  // At a door the list comes first, and the door says when it has it.
+  const isAtDoor = window.location.pathname.startsWith('/app/doors/');
+  setTimeout(fetchOfflineCopy, isAtDoor ? LIST_FIRST_MS : 0);
   document.addEventListener('visibilitychange', () => {
-    if (!document.hidden) fetchLatest();
+    if (!document.hidden) fetchOfflineCopy();
   });
 }
 
 export async function launch(start) {
   // A sign-in pop-up only hands its answer to the page that opened it.
   if (maybeCompleteAuthSession().type === 'success') return;
-  // Plain http has no service worker, and the development server builds none.
-  if (!serviceWorker || process.env.NODE_ENV !== 'production') {
+  if (!hasOfflineCopy) {
     start();
   } else if (await switchToNewVersion().catch(ignore)) {
     window.location.reload();

@@ -1,0 +1,2 @@
+// An installed app is its own offline copy.
+export function fetchOfflineCopy() {}
