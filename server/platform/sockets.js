@@ -1,6 +1,8 @@
 import { EventEmitter } from 'node:events';
 import websocket from '@fastify/websocket';
-import { Refusal, bodyOf, malformed, refusalFor } from './errors.js';
+import pLimit from 'p-limit';
+import { isUuid } from '../../rules/fields.js';
+import { Refusal, bodyOf, forbidden, malformed, refusalFor } from './errors.js';
 import { readInput } from './input.js';
 
 export const MAX_MESSAGE_BYTES = 16 * 1024;
@@ -9,6 +11,17 @@ export const MAX_SOCKETS_PER_ACCOUNT = 200;
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 const BEAT_MS = 30_000;
 const TRY_AGAIN_LATER = 1013;
+
+function parse(data) {
+  try {
+    return JSON.parse(data);
+  } catch {
+    return undefined;
+  }
+}
+
+// An account that joined by QR has no address.
+const mayUse = (user, type) => user.email !== null || type.startsWith('door.');
 
 /**
  * The one WebSocket, at /ws?token=. Messages are JSON with a `type`. A client
@@ -19,15 +32,15 @@ export function createSockets({ config, log }) {
   const clientsByUser = new Map();
   const lifecycle = new EventEmitter();
 
-  async function dispatch(client, data) {
-    let message;
-    try {
-      message = JSON.parse(data);
-    } catch {
+  async function dispatch(client, message) {
+    if (message === undefined) {
       throw new Refusal(400, 'malformed', 'A message must be JSON.');
     }
     const handler = handlers.get(message?.type);
     if (!handler) throw malformed({ type: { problem: 'invalid' } });
+    if (!mayUse(client.user, message.type)) {
+      throw forbidden('This account may only work its door.');
+    }
     const { value, error } = readInput(handler.schema, message);
     if (error) throw error;
     await handler.handle(client, value);
@@ -64,9 +77,11 @@ export function createSockets({ config, log }) {
     };
     socket.setMaxListeners(0);
 
-    function report(error) {
+    function report(error, message) {
       const refusal = refusalFor(error, log);
-      client.send({ type: 'error', ...bodyOf(refusal) });
+      // So that the client can tell which of its messages it was.
+      const about = isUuid(message?.id) && { id: message.id };
+      client.send({ type: 'error', ...about, ...bodyOf(refusal) });
       return refusal;
     }
     function turnAway(word, message) {
@@ -96,7 +111,7 @@ export function createSockets({ config, log }) {
     client.onClose(() => clearInterval(beat));
 
     // One message at a time, so that a `join` is done before what follows it.
-    let turn = Promise.resolve();
+    const inTurn = pLimit(1);
     socket.on('message', data => {
       if (socket.readyState !== socket.OPEN) return;
       messagesThisBeat += 1;
@@ -104,12 +119,17 @@ export function createSockets({ config, log }) {
         turnAway('rate_limited', 'Too many messages.');
         return;
       }
-      turn = turn
-        .then(() => dispatch(client, data))
-        .catch(error => {
-          // A client asks for everything again on a new socket, and only then.
-          if (report(error).statusCode === 503) socket.close(TRY_AGAIN_LATER);
-        });
+      const message = parse(data);
+      // Out of turn: a slow database must not look like a dead network.
+      if (message?.type === 'ping') {
+        client.send({ type: 'pong' });
+        return;
+      }
+      inTurn(dispatch, client, message).catch(error => {
+        // A client asks for everything again on a new socket, and only then.
+        const { statusCode } = report(error, message);
+        if (statusCode === 503) socket.close(TRY_AGAIN_LATER);
+      });
     });
     lifecycle.emit('connect', client);
   }
@@ -132,7 +152,7 @@ export function createSockets({ config, log }) {
     serve(app) {
       app.get(
         '/ws',
-        { websocket: true, config: { tokenInQuery: true } },
+        { websocket: true, config: { tokenInQuery: true, volunteers: true } },
         accept,
       );
     },
