@@ -62,7 +62,8 @@ async function publishAndInvite(olga, staffEmail) {
   await olga.tap('Publish');
 
   await olga.pick('button', /^Staff/);
-  await olga.fill({ 'E-mail to invite': staffEmail });
+  await olga.tap('Invite by e-mail');
+  await olga.fill({ 'Addresses to invite': staffEmail });
   await olga.tap('Invite');
   await olga.sees('Invited');
   await olga.tap('Back');
