@@ -7,11 +7,14 @@ const ALPHABET = 'CBDEFGHIJKLNRTUV';
 const CODE_LENGTH = 32;
 const WELL_FORMED = new RegExp(`^[${ALPHABET}]{${CODE_LENGTH}}$`);
 
-export const newTicketCode = () =>
+/** A new code from `drawBytes(count)`. Hermes has no `crypto` of its own. */
+export const drawTicketCode = drawBytes =>
   Array.from(
-    randomBytes(CODE_LENGTH),
+    drawBytes(CODE_LENGTH),
     byte => ALPHABET[byte % ALPHABET.length],
   ).join('');
+
+export const newTicketCode = () => drawTicketCode(randomBytes);
 
 /** The code that scanned or typed text holds, or null if it is no ticket. */
 export function readTicketCode(scanned) {
