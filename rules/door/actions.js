@@ -9,12 +9,17 @@ import {
   listOf,
   mixed,
   object,
+  problem,
   string,
   text,
   utcTime,
   wholeNumber,
 } from '../fields.js';
-import { MAX_NAME_LENGTH, uncheckedAnswers } from '../registrations.js';
+import {
+  MAX_ANSWER_LENGTH,
+  MAX_NAME_LENGTH,
+  uncheckedAnswers,
+} from '../registrations.js';
 import { hashTicketCode, readTicketCode } from '../ticketCode.js';
 
 export const MAX_ACTIONS_PER_REQUEST = 1000;
@@ -36,13 +41,22 @@ function countProblem(count) {
     : null;
 }
 
+const answerField = text(MAX_ANSWER_LENGTH).nullable();
+const areAnswers = answers =>
+  Object.entries(answers ?? {}).every(
+    ([questionId, answer]) =>
+      isUuid(questionId) && !check(answerField, answer).fields,
+  );
+
 /** What staff type for a walk-up. */
 export const walkUpSchema = object({
   levelId: id().required(),
   name: text(MAX_NAME_LENGTH).required(),
   email: email().nullable(),
   paid: boolean().default(false),
-  answers: uncheckedAnswers().nullable(),
+  answers: uncheckedAnswers()
+    .nullable()
+    .test('answers', problem('invalid'), areAnswers),
 });
 
 // After a restore a phone has neither the code nor, at times, the name.
@@ -76,8 +90,8 @@ export function checkAction(sent) {
   const { kind, codeHash, live, count = 1 } = sent;
   const value = { id: sent.id, kind, codeHash, at: utcTime(sent.at), live };
   let fields;
-  const note = (name, problem) => {
-    if (problem) fields = { ...fields, [name]: problem };
+  const note = (name, fault) => {
+    if (fault) fields = { ...fields, [name]: fault };
   };
   const takeId = name => {
     value[name] = sent[name];

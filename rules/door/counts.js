@@ -5,7 +5,7 @@ import { dayOf } from './days.js';
 import { owedInAll } from './fold.js';
 import { chosenVariant } from './setup.js';
 
-const KEYS = {
+export const KEYS = {
   tickets: levelId => `tickets ${levelId}`,
   checkedIn: levelId => `checkedIn ${levelId}`,
   arrived: (levelId, day) => `arrived ${levelId} ${day}`,
@@ -14,10 +14,10 @@ const KEYS = {
   givenAt: stationId => `givenAt ${stationId}`,
   given: (itemId, variantId = '') => `given ${itemId} ${variantId}`,
   owed: (itemId, variantId = '') => `owed ${itemId} ${variantId}`,
+  owes: () => 'owes',
 };
-const OWES = 'owes';
 
-function add(counts, key, amount) {
+export function add(counts, key, amount) {
   counts[key] = (counts[key] ?? 0) + amount;
 }
 
@@ -50,7 +50,7 @@ export function tallyOf(rules, ticket, state) {
   for (const itemId of Object.keys(state.limits)) {
     const owed = owedInAll(state, itemId);
     if (owed > 0) {
-      tally[OWES] = 1;
+      tally[KEYS.owes()] = 1;
       tally[KEYS.owed(itemId)] = owed;
       const variant = chosenVariant(rules.itemsById.get(itemId), ticket);
       if (variant) tally[KEYS.owed(itemId, variant.id)] = owed;
@@ -74,12 +74,6 @@ export const countedBy = ({ days, limitsByLevel, promoItems }) =>
       variants.map(variant => [variant.id, variant.name]),
     ]),
   ]);
-
-/** `presence` is `entered` (ever, without a `day`) or `inside`. */
-export const isInTally = (tally, presence, { stationId, day }) =>
-  tally[KEYS[presence](stationId, day)] > 0;
-
-export const owesItems = tally => tally[OWES] > 0;
 
 /** Gives `count(name, ...ids)`, for a name of `KEYS`. */
 export const counter =

@@ -1,5 +1,7 @@
-// Carries an edit to each of an event's tickets, a short commit at a time so
-// that the doors take turns with it. Its progress is stored with each step.
+// Carries an edit to each of an event's tickets or flags, a short commit at a
+// time so that the doors take turns with it. Progress is stored with each step.
+import { effectsOf } from '../features/door/edits.js';
+import { refoldFlagged } from '../features/door/flags.js';
 import { findEvent } from '../features/events/queries.js';
 import { findRow } from '../platform/database/rows.js';
 import { cancelTicketsOf } from './eventCancel.js';
@@ -7,13 +9,11 @@ import { cancelTicketsOf } from './eventCancel.js';
 export const SWEEP_JOB = 'event-sweeps';
 export const TICKETS_PER_STEP = 100;
 const RESUME_EVERY_MS = 15_000;
+// Actions stored by 0.1.0 have versions below zero.
+const BEFORE_ALL = -(2 ** 31);
 
-/** Gives whether there is more to do. */
-async function step(services, commit) {
+async function sweepTickets(services, commit, { doneUpTo, lastVersion }) {
   const { trx, eventId } = commit;
-  const ofEvent = ['eventId', '=', eventId];
-  const sweep = await findRow(trx, 'eventSweeps', eventId, 'eventId');
-  if (!sweep) return false;
   const event = await findEvent(trx, eventId);
   const isCancelled = event.status === 'cancelled';
   // A ticket written since the edit has reached the doors afresh, so only a
@@ -22,9 +22,9 @@ async function step(services, commit) {
     .selectFrom('tickets')
     .select(['id', 'version', 'status', 'registrationId', 'levelId'])
     .select('holderEmail')
-    .where(...ofEvent)
-    .where('version', '>', sweep.doneUpTo)
-    .$if(!isCancelled, query => query.where('version', '<', sweep.lastVersion))
+    .where('eventId', '=', eventId)
+    .where('version', '>', doneUpTo)
+    .$if(!isCancelled, query => query.where('version', '<', lastVersion))
     .orderBy('version')
     .limit(TICKETS_PER_STEP)
     .execute();
@@ -34,34 +34,68 @@ async function step(services, commit) {
   } else {
     await commit.updateTickets(tickets.map(({ id }) => ({ id })));
   }
+  return tickets.length === TICKETS_PER_STEP ? tickets.at(-1).version : null;
+}
 
-  const hasMore = tickets.length === TICKETS_PER_STEP;
+// By the table of its progress. Each gives how far it came, or null at the end.
+const SWEEPS = {
+  eventSweeps: sweepTickets,
+  flagSweeps: (services, commit, { doneUpTo, lastVersion }) =>
+    refoldFlagged(commit, doneUpTo, lastVersion),
+};
+
+/** Gives whether there is more to do. */
+async function step(services, commit, table) {
+  const { trx, eventId } = commit;
+  const sweep = await findRow(trx, table, eventId, 'eventId');
+  if (!sweep) return false;
+  const doneUpTo = await SWEEPS[table](services, commit, sweep);
+  const hasMore = doneUpTo !== null;
   const progress = hasMore
-    ? trx.updateTable('eventSweeps').set({ doneUpTo: tickets.at(-1).version })
-    : trx.deleteFrom('eventSweeps');
-  await progress.where(...ofEvent).execute();
+    ? trx.updateTable(table).set({ doneUpTo })
+    : trx.deleteFrom(table);
+  await progress.where('eventId', '=', eventId).execute();
   return hasMore;
 }
 
-async function finish(services, eventId) {
+async function finish(services, eventId, table) {
   const { jobs, writer } = services;
   let hasMore = true;
   while (hasMore && !jobs.isStopped()) {
-    hasMore = await writer.alone(eventId, commit => step(services, commit));
+    hasMore = await writer.alone(eventId, commit =>
+      step(services, commit, table),
+    );
   }
 }
 
-/** Call in the edit's commit, which is enough for a small event. */
-export async function startSweep(services, commit, lastVersion) {
+export async function startSweep(
+  services,
+  commit,
+  lastVersion,
+  table = 'eventSweeps',
+) {
   const { trx, eventId } = commit;
-  const start = { doneUpTo: 0, lastVersion };
+  const start = { doneUpTo: BEFORE_ALL, lastVersion };
   await trx
-    .insertInto('eventSweeps')
+    .insertInto(table)
     .values({ eventId, ...start })
     .onConflict(taken => taken.column('eventId').doUpdateSet(start))
     .execute();
-  if (await step(services, commit)) {
-    commit.afterCommit(() => finish(services, eventId));
+  if (await step(services, commit, table)) {
+    commit.afterCommit(() => finish(services, eventId, table));
+  }
+}
+
+/**
+ * Tells the doors of a saved edit, and starts the sweeps that it needs. Call it
+ * in the edit's commit, which is enough for a small event.
+ */
+export async function afterEdit(services, commit, stored, event) {
+  const version = commit.touch();
+  const { changesFlags, changesRows } = effectsOf(stored, event);
+  if (changesFlags) await startSweep(services, commit, version, 'flagSweeps');
+  if (changesRows || event.status === 'cancelled') {
+    await startSweep(services, commit, version, 'eventSweeps');
   }
 }
 
@@ -69,7 +103,9 @@ export async function startSweep(services, commit, lastVersion) {
 export function resumeSweeps(services) {
   const { db, jobs } = services;
   jobs.every(SWEEP_JOB, RESUME_EVERY_MS, async () => {
-    const left = await db.selectFrom('eventSweeps').select('eventId').execute();
-    for (const { eventId } of left) await finish(services, eventId);
+    for (const table of Object.keys(SWEEPS)) {
+      const left = await db.selectFrom(table).select('eventId').execute();
+      for (const { eventId } of left) await finish(services, eventId, table);
+    }
   });
 }

@@ -13,11 +13,16 @@ export async function requireMarks(db, eventId, marks) {
   if (!marks.every(mark => known.has(mark))) throw cursorGone();
 }
 
-export const cursorAt = (position, mark) => `${position}.${mark}`;
+/** A cursor is a follower's place (see changes.js) and a mark, as text. */
+export const cursorAt = ({ position, readUpTo }, mark) =>
+  `${position}${readUpTo > position ? `-${readUpTo}` : ''}.${mark}`;
 
 export function readCursor(cursor) {
   if (!cursor) return { position: 0, mark: markOf(NO_COMMIT) };
-  const [, position, mark] = /^(\d{1,9})\.(.+)$/.exec(cursor) ?? [];
-  if (!mark || Number(position) > versionOf(mark)) throw cursorGone();
-  return { position: Number(position), mark };
+  const [, position, readUpTo = 0, mark] =
+    /^(\d{1,9})(?:-(\d{1,9}))?\.(.+)$/.exec(cursor) ?? [];
+  if (!mark || Math.max(position, readUpTo) > versionOf(mark)) {
+    throw cursorGone();
+  }
+  return { position: Number(position), readUpTo: Number(readUpTo), mark };
 }

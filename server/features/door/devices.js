@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { prepared } from '../../platform/database/prepared.js';
 
 const CONTACT_PRECISION_MS = 10_000;
 const recentlyNoted = new LRUCache({ max: 10_000, ttl: CONTACT_PRECISION_MS });
 
-/** Records a phone's contact, with its `{ listComplete, waiting }` if it told. */
+/** Records a phone's contact, with its report if it made one. */
 export function saveDevice(db, { eventId, deviceId, userId }, report) {
   const seen = { ...report, lastContactAt: new Date().toISOString() };
   return db
@@ -22,13 +24,25 @@ export function saveDevice(db, { eventId, deviceId, userId }, report) {
     .execute();
 }
 
-/** Sending actions is contact too, noted every few seconds at most. */
-export async function noteContacts({ trx, eventId }, requests) {
-  for (const { deviceId, user } of requests) {
-    const key = `${eventId} ${user.id} ${deviceId}`;
-    if (!recentlyNoted.has(key)) {
-      recentlyNoted.set(key, true);
-      await saveDevice(trx, { eventId, deviceId, userId: user.id });
-    }
+const lowerWaiting = prepared((db, eventId, deviceId, userId, arrived) =>
+  db
+    .updateTable('doorDevices')
+    .set({
+      waiting: sql`case when waiting > ${arrived} then waiting - ${arrived} else 0 end`,
+    })
+    .where('eventId', '=', eventId)
+    .where('deviceId', '=', deviceId)
+    .where('userId', '=', userId)
+    .where('waiting', '>', 0),
+);
+
+/** Sending actions is contact too, and `arrived` of those that waited are here. */
+export async function noteContact({ trx, eventId }, sender, arrived) {
+  const { deviceId, user } = sender;
+  const key = `${eventId} ${user.id} ${deviceId}`;
+  if (!recentlyNoted.has(key)) {
+    recentlyNoted.set(key, true);
+    await saveDevice(trx, { eventId, deviceId, userId: user.id });
   }
+  if (arrived > 0) await lowerWaiting(trx, eventId, deviceId, user.id, arrived);
 }

@@ -1,61 +1,69 @@
-import { verdictOf } from '../../../rules/verdict.js';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { markOf, readHead } from '../tickets/marks.js';
+import { readChanges } from './changes.js';
 import { cursorAt, readCursor, requireMarks } from './cursors.js';
-import { ticketsChangedAfter } from './queries.js';
-import { wireRow } from './rows.js';
+import { versionOf } from './records.js';
+import { looseAction, wireRow } from './rows.js';
 import { loadSetup } from './setup.js';
-import { stateOf, subjectsOfCodes, subjectsOfTickets } from './subjects.js';
 
-// Building a page holds the thread, and so every scan, for about 15 ms.
 export const ROWS_PER_PAGE = 2000;
+const PAGE_BYTES = 4 * 1024 * 1024;
+const ACTION_BYTES = 350;
 
-/** The rows that changed after a cursor, oldest change first. */
+const bytesOf = ({ ticket, actions }) =>
+  Object.values(ticket.answers).reduce(
+    (bytes, answer) => bytes + answer.length,
+    actions.length * ACTION_BYTES,
+  );
+
+/**
+ * What changed after a cursor: whole rows, or in the form `slim` the tickets
+ * that changed themselves and, apart, the new actions of the others.
+ */
 export async function listPage(
   db,
   eventId,
-  { cursor, marks = [], limit = ROWS_PER_PAGE },
+  { cursor, marks = [], form, limit = ROWS_PER_PAGE },
 ) {
-  const from = readCursor(cursor);
+  let from = readCursor(cursor);
   await requireMarks(db, eventId, [from.mark, ...marks]);
+  const upTo = (await readHead(db, eventId)).version;
 
-  const changed = await ticketsChangedAfter(
-    db,
-    eventId,
-    from.position,
-    limit + 1,
-  );
-  const subjects = await subjectsOfTickets(db, changed.slice(0, limit));
+  const records = new Map();
+  const actions = [];
+  const isWanted =
+    form === 'slim' ? undefined : ({ ticketId }) => !records.has(ticketId);
+  let bytes = 0;
+  let more;
+  do {
+    // Between reads, scans have their turn.
+    if (more) await nextTurn();
+    const read = await readChanges(db, eventId, from, upTo, isWanted);
+    for (const record of read.records) {
+      records.set(record.ticket.id, record);
+      bytes += bytesOf(record);
+    }
+    actions.push(...read.actions);
+    ({ next: from, more } = read);
+  } while (more && records.size + actions.length < limit && bytes < PAGE_BYTES);
+
   // Read after the rows, so that neither is older than what the rows hold.
   const setup = await loadSetup(db, eventId);
   const head = await readHead(db, eventId);
-  const { limits, ...shown } = setup;
-  const position = subjects.at(-1)?.ticket.version ?? from.position;
+  const loose = actions.filter(({ ticketId }) => !records.has(ticketId));
   return {
-    ...shown,
-    tickets: subjects.map(subject => wireRow(subject, setup)),
-    cursor: cursorAt(position, markOf(head)),
-    position,
-    mark: markOf(head),
-    more: changed.length > limit,
-    total: head.total,
-    serverTime: new Date().toISOString(),
-  };
-}
-
-export async function lookUpCode(db, eventId, { codeHash, marks = [] }) {
-  await requireMarks(db, eventId, marks);
-  const subject = (await subjectsOfCodes(db, eventId, [codeHash])).get(
-    codeHash,
-  );
-  const { ticket, stray } = subject;
-  const setup = await loadSetup(db, eventId);
-  const { event } = setup;
-  return {
-    verdict:
-      stray ??
-      verdictOf({ event, ticket, codeHash, state: stateOf(subject, setup) }),
-    ticket: ticket ? wireRow(subject, setup) : undefined,
-    mark: markOf(await readHead(db, eventId)),
-    serverTime: new Date().toISOString(),
+    shown: setup.shown,
+    changes: {
+      tickets: [...records.values()]
+        .sort((a, b) => versionOf(a) - versionOf(b))
+        .map(record => wireRow(record, setup, form)),
+      actions: form === 'slim' ? loose.map(looseAction) : undefined,
+      cursor: cursorAt(from, markOf(head)),
+      position: from.position,
+      mark: markOf(head),
+      more,
+      total: head.total,
+      serverTime: new Date().toISOString(),
+    },
   };
 }

@@ -5,21 +5,11 @@ const selectTickets = db =>
   db
     .selectFrom('tickets')
     .innerJoin('registrations', 'registrations.id', 'tickets.registrationId')
-    .select([
-      'tickets.id',
-      'tickets.eventId',
-      'tickets.version',
-      'tickets.codeHash',
-      'tickets.formerCodeHashes',
-      'tickets.holderName',
-      'tickets.holderEmail',
-      'tickets.answers',
-      'tickets.registrationId',
-      'tickets.levelId',
-      'tickets.status',
-      'tickets.checkedInAt',
-      'registrations.paymentStatus',
-    ]);
+    .select(['tickets.id', 'tickets.eventId', 'tickets.levelId', 'version'])
+    .select(['tickets.codeHash', 'barcodeHash', 'formerCodeHashes'])
+    .select(['holderName', 'holderEmail', 'answers', 'transferred'])
+    .select(['tickets.status', 'registrationId', 'buyerId', 'reference'])
+    .select(['priceText', 'quantity', 'paymentStatus', 'paymentMark']);
 
 /** The tickets, of any event, that have or had one of these codes. */
 export const ticketsByCodeHash = prepared((db, codeHashes) =>
@@ -28,17 +18,20 @@ export const ticketsByCodeHash = prepared((db, codeHashes) =>
     .where(isAnyOf(db, 'ticketCodes.codeHash', codeHashes)),
 );
 
-export const ticketsById = (db, ids) =>
-  selectTickets(db)
-    .where(isAnyOf(db, 'tickets.id', ids))
-    .execute();
+export const ticketsById = prepared((db, ids) =>
+  selectTickets(db).where(isAnyOf(db, 'tickets.id', ids)),
+);
 
-export const ticketsChangedAfter = prepared((db, eventId, version, limit) =>
-  selectTickets(db)
-    .where('tickets.eventId', '=', eventId)
-    .where('tickets.version', '>', version)
-    .orderBy('tickets.version')
-    .limit(limit),
+const between = (query, table, eventId, after, upTo, limit) =>
+  query
+    .where(`${table}.eventId`, '=', eventId)
+    .where('version', '>', after)
+    .where('version', '<=', upTo)
+    .orderBy('version')
+    .limit(limit);
+
+export const ticketsBetween = prepared((db, eventId, after, upTo, limit) =>
+  between(selectTickets(db), 'tickets', eventId, after, upTo, limit),
 );
 
 // The name is joined, not copied, so that erasing an account erases it here.
@@ -49,29 +42,46 @@ const selectActions = db =>
     .selectAll('doorActions')
     .select('users.displayName as byName');
 
+export const actionsBetween = prepared((db, eventId, after, upTo, limit) =>
+  between(selectActions(db), 'doorActions', eventId, after, upTo, limit),
+);
+
+/** The same actions, with only their `version`, `ticketId` and `flag`. */
+export const outlinesBetween = prepared((db, eventId, after, upTo, limit) => {
+  const outlines = db
+    .selectFrom('doorActions')
+    .select(['version', 'ticketId', 'flag']);
+  return between(outlines, 'doorActions', eventId, after, upTo, limit);
+});
+
 const actionsWithIds = prepared((db, ids) =>
   selectActions(db).where(isAnyOf(db, 'doorActions.id', ids)),
 );
 
-const actionsOnNoTicket = prepared((db, codeHashes) =>
+const actionsOnNoTicket = prepared((db, codeHashes, limit) =>
   selectActions(db)
     .where('ticketId', 'is', null)
-    .where(isAnyOf(db, 'codeHash', codeHashes)),
+    .where(isAnyOf(db, 'codeHash', codeHashes))
+    .limit(limit),
+);
+
+export const actionsOfTickets = prepared((db, ticketIds, limit) =>
+  selectActions(db)
+    .where(isAnyOf(db, 'ticketId', ticketIds))
+    .limit(limit),
+);
+
+/** The orders' `pay` and `register` actions. */
+export const actionsOfOrders = prepared((db, registrationIds, limit) =>
+  selectActions(db)
+    .where(isAnyOf(db, 'registrationId', registrationIds))
+    .limit(limit),
 );
 
 // Filtered here: asked for the event too, a database may read all its actions.
-const ofEvent = (eventId, actions) =>
-  actions.filter(action => action.eventId === eventId);
-
 export const actionsById = async (db, eventId, ids) =>
-  ofEvent(eventId, await actionsWithIds(db, ids));
+  (await actionsWithIds(db, ids)).filter(it => it.eventId === eventId);
 
-export const actionsOfTickets = prepared((db, ticketIds) =>
-  selectActions(db).where(isAnyOf(db, 'ticketId', ticketIds)),
-);
-
-/** Actions on codes that are no ticket of this event. */
-export async function actionsOnStrayCodes(db, eventId, codeHashes) {
-  if (codeHashes.length === 0) return [];
-  return ofEvent(eventId, await actionsOnNoTicket(db, codeHashes));
-}
+/** Actions, of any event, on codes that were none of that event's. */
+export const actionsOnStrayCodes = (db, codeHashes, limit) =>
+  codeHashes.length === 0 ? [] : actionsOnNoTicket(db, codeHashes, limit);

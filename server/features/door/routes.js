@@ -5,36 +5,52 @@ import {
   codeHashField,
   deviceIdField,
   deviceReportSchema,
+  formField,
   handoutSchema,
-} from '../../../rules/doorActions.js';
+} from '../../../rules/door/actions.js';
 import { id, idParams, object, text } from '../../../rules/fields.js';
 import { Refusal, malformed } from '../../platform/errors.js';
-import { findEvent, findOwnEvent } from '../events/queries.js';
-import { requireStaff } from '../staff/roles.js';
-import { adoptActions } from './adopt.js';
+import * as answers from './answers.js';
 import { saveDevice } from './devices.js';
-import { feedDoors } from './feed.js';
-import { listPage, lookUpCode } from './list.js';
-import { recordActions } from './record.js';
+import { adoptActions, discardActions, liftStop } from './held.js';
+import { listPage } from './list.js';
+import { createLookups } from './lookups.js';
+import { pushChanges } from './pushes.js';
+import { createReceiver } from './receive.js';
 
 const HANDOUT_REFUSALS = {
   over_limit: 'That would pass this ticket’s limit for the item.',
   cancelled: 'This ticket or its event is cancelled.',
-  replaced: 'This ticket was transferred, and the code is no longer valid.',
+  replaced: 'This code was replaced, and is no longer valid.',
   other_event: 'This ticket is not for this event.',
   unknown: 'This is not a valid ticket.',
   staff_removed: 'You are no longer on this event’s staff.',
+  wrong_station: 'This station does not give this item to this ticket.',
+  closed: 'This station is closed at this hour.',
+  too_many_actions: 'This ticket has too many actions, and takes only undos.',
 };
 
-const marksQuery = object({ marks: text(MAX_MARKS * 40) });
-const marksOf = ({ query }) => (query.marks ? query.marks.split(',') : []);
+const listQuery = object({ marks: text(MAX_MARKS * 40), form: formField() });
+const marksOf = ({ marks }) => (marks ? marks.split(',') : []);
+
+// These check `workDoor` themselves, once for all who scan at the same moment.
+const SCANS = { volunteers: true };
+
+const aboutRemovedStaff = (summary, answer) => ({
+  config: { access: 'manage' },
+  schema: {
+    summary,
+    params: idParams,
+    body: object({ byUserId: id().required() }),
+    answer,
+  },
+});
 
 export async function addDoorRoutes(app, services) {
   const { db } = services;
-  feedDoors(services);
-
-  const roleAtDoor = async ({ params, user }) =>
-    requireStaff(db, await findEvent(db, params.id), user.id);
+  const lookUp = createLookups(db);
+  const receive = createReceiver(services);
+  pushChanges(services);
 
   await app.register(async compressed => {
     // A fifth of the bytes over a venue's network, for little work.
@@ -45,16 +61,18 @@ export async function addDoorRoutes(app, services) {
     compressed.get(
       '/events/:id/codes',
       {
+        config: { access: 'workDoor' },
         schema: {
           summary: 'A page of the door list, or what changed after a cursor',
           params: idParams,
-          querystring: marksQuery.shape({ cursor: text(200) }),
+          querystring: listQuery.shape({ cursor: text(200) }),
+          answer: answers.page,
         },
       },
-      async request => {
-        const role = await roleAtDoor(request);
-        const from = { cursor: request.query.cursor, marks: marksOf(request) };
-        return { role, ...(await listPage(db, request.params.id, from)) };
+      async ({ event, role, query }) => {
+        const from = { ...query, marks: marksOf(query) };
+        const { shown, changes } = await listPage(db, event.id, from);
+        return { role, ...shown, ...changes };
       },
     );
   });
@@ -62,38 +80,47 @@ export async function addDoorRoutes(app, services) {
   app.get(
     '/events/:id/codes/:codeHash',
     {
+      config: SCANS,
       schema: {
-        summary: 'The verdict on one code',
+        summary: 'The verdict on one code, at the main station or another',
         params: idParams.shape({ codeHash: codeHashField() }),
-        querystring: marksQuery,
+        querystring: listQuery.shape({ stationId: id() }),
+        answer: answers.lookup,
       },
     },
-    async request => {
-      await roleAtDoor(request);
-      return lookUpCode(db, request.params.id, {
-        codeHash: request.params.codeHash,
-        marks: marksOf(request),
-      });
-    },
+    ({ params, query, user }) =>
+      lookUp(params.id, {
+        userId: user.id,
+        codeHash: params.codeHash,
+        stationId: query.stationId || undefined,
+        marks: marksOf(query),
+        form: query.form,
+      }),
   );
 
   app.post(
     '/checkins',
     {
+      config: SCANS,
       schema: {
-        summary: 'Record check-ins, handouts and undos',
+        summary:
+          'Record entries, exits, handouts, payments, walk-ups and undos',
         body: checkinsSchema,
+        describedBody: answers.describedCheckins,
+        answer: answers.results,
       },
     },
-    ({ user, body }) => recordActions(services, user, body),
+    ({ user, body }) => receive(user, body),
   );
 
   app.post(
     '/handouts',
     {
+      config: SCANS,
       schema: {
         summary: 'Hand out an item, within its limit',
         body: handoutSchema,
+        answer: answers.handout,
       },
     },
     async ({ user, body: { eventId, deviceId, ...handout } }, reply) => {
@@ -102,7 +129,7 @@ export async function addDoorRoutes(app, services) {
         results: [result],
         mark,
         serverTime,
-      } = await recordActions(services, user, { eventId, deviceId, actions });
+      } = await receive(user, { eventId, deviceId, actions });
       if (result.fields) throw malformed(result.fields);
       if (result.outcome === 'refused') {
         throw new Refusal(422, result.reason, HANDOUT_REFUSALS[result.reason]);
@@ -115,34 +142,41 @@ export async function addDoorRoutes(app, services) {
   app.put(
     '/events/:id/devices/:deviceId',
     {
+      config: { access: 'workDoor' },
       schema: {
         summary: 'Report how a phone stands',
         params: idParams.shape({ deviceId: deviceIdField() }),
         body: deviceReportSchema,
+        answer: answers.report,
       },
     },
     async ({ user, params, body }) => {
-      await roleAtDoor({ params, user });
       const { id: eventId, deviceId } = params;
       await saveDevice(db, { eventId, deviceId, userId: user.id }, body);
+      await liftStop(db, eventId, user.id);
       return { serverTime: new Date().toISOString() };
     },
   );
 
   app.post(
     '/events/:id/door/adopt',
-    {
-      schema: {
-        summary: 'Let the actions of someone removed from the staff count',
-        params: idParams,
-        body: object({ byUserId: id().required() }),
-      },
-    },
-    async ({ user, params, body }) => {
-      await findOwnEvent(db, params.id, user.id);
-      return {
-        adopted: await adoptActions(services, params.id, body.byUserId),
-      };
-    },
+    aboutRemovedStaff(
+      'Let the actions of someone removed from the staff count',
+      answers.adoption,
+    ),
+    async ({ event, body }) => ({
+      adopted: await adoptActions(services, event.id, body.byUserId),
+    }),
+  );
+
+  app.post(
+    '/events/:id/door/discard',
+    aboutRemovedStaff(
+      'Drop the actions of someone removed from the staff, and refuse more',
+      answers.discarding,
+    ),
+    async ({ event, body }) => ({
+      discarded: await discardActions(services, event.id, body.byUserId),
+    }),
   );
 }

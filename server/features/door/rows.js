@@ -1,36 +1,73 @@
+// Actions and Rows (see rules/door/shapes.js) as they are sent.
+import { statusOf } from '../../../rules/door/fold.js';
+import { guestKey } from '../../../rules/search.js';
+import { stateOf, versionOf } from './records.js';
+
 const wireAction = action => ({
   id: action.id,
   kind: action.kind,
   codeHash: action.codeHash,
   at: action.at,
+  stationId: action.stationId ?? undefined,
   promoItemId: action.promoItemId ?? undefined,
+  variantId: action.variantId ?? undefined,
   count: action.count ?? undefined,
+  levelId: action.levelId ?? undefined,
+  paid: action.paid ?? undefined,
   undoes: action.undoes ?? undefined,
   byUserId: action.byUserId,
   byName: action.byName,
   deviceId: action.deviceId,
   void: action.void ?? undefined,
+  stamp: action.stamp ?? undefined,
 });
 
-function doorAnswers(answers, questions) {
-  const shown = {};
-  for (const { id } of questions) shown[id] = answers[id];
-  return shown;
+/** An action that travels without its ticket's row. */
+export function looseAction(action) {
+  const loose = wireAction(action);
+  loose.ticketId = action.ticketId;
+  loose.version = action.version;
+  return loose;
 }
 
-/** A ticket as the door's list holds it: a hash, never the code. */
-export const wireRow = ({ ticket, actions }, { questions }) => ({
-  id: ticket.id,
-  version: ticket.version,
-  codeHash: ticket.codeHash,
-  formerCodeHashes: ticket.formerCodeHashes,
-  holderName: ticket.holderName,
-  holderEmail: ticket.holderEmail,
-  answers: doorAnswers(ticket.answers, questions),
-  registrationId: ticket.registrationId,
-  levelId: ticket.levelId,
-  paymentStatus: ticket.paymentStatus,
-  status: ticket.status,
-  checkedInAt: ticket.checkedInAt,
-  actions: actions.map(wireAction),
-});
+/** `buyer` is for the organizer's search. */
+export const searchKeyOf = (ticket, { shown }, buyer) =>
+  guestKey({
+    name: ticket.holderName,
+    emails: [ticket.holderEmail, buyer?.email],
+    terms: [
+      ...shown.questions.map(({ id }) => ticket.answers[id]),
+      ticket.reference,
+      buyer?.displayName,
+    ],
+  });
+
+export function wireRow(record, setup, form) {
+  const { ticket, actions } = record;
+  const state = actions.length > 0 && stateOf(setup.rules, record);
+  const answers = {};
+  for (const { id } of setup.questions) answers[id] = ticket.answers[id];
+  return {
+    id: ticket.id,
+    version: versionOf(record),
+    ticketVersion: ticket.version,
+    codeHash: ticket.codeHash,
+    barcodeHash: ticket.barcodeHash,
+    formerCodeHashes: ticket.formerCodeHashes,
+    transferred: ticket.transferred,
+    holderName: ticket.holderName,
+    holderEmail: ticket.holderEmail,
+    answers,
+    levelId: ticket.levelId,
+    registrationId: ticket.registrationId,
+    reference: ticket.reference,
+    priceText: ticket.priceText,
+    quantity: ticket.quantity,
+    paymentStatus: ticket.paymentStatus,
+    paymentMark: ticket.paymentMark ?? undefined,
+    status: state ? statusOf(state) : ticket.status,
+    checkedInAt: state.checkin?.at ?? null,
+    actions: actions.map(wireAction),
+    searchKey: form === 'slim' ? searchKeyOf(ticket, setup) : undefined,
+  };
+}

@@ -1,64 +1,68 @@
 import { LRUCache } from 'lru-cache';
-import { limitsByLevel } from '../../../rules/fold.js';
+import { doorAnswerIds, prepare } from '../../../rules/door/setup.js';
+import { stationsOf } from '../../../rules/stations.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { notFound } from '../../platform/errors.js';
-import { partsOf } from '../events/queries.js';
+import { findEvent, partsOf } from '../events/queries.js';
+import { listDays } from './days.js';
 
-const pick =
-  (...keys) =>
-  row =>
-    Object.fromEntries(keys.map(key => [key, row[key]]));
+const FEATURES = ['stations', 'walkUps', 'payments', 'slim'];
 
-// Every edit of an event gives it a later `updatedAt`, which is in the key.
-const partsByEdit = new LRUCache({ max: 500 });
-
-const eventsWithId = prepared((db, eventId) =>
-  db
-    .selectFrom('events')
-    .select([
-      'id',
-      'organizerId',
-      'title',
-      'status',
-      'startAt',
-      'endAt',
-      'timezone',
-      'updatedAt',
-    ])
-    .where('id', '=', eventId),
+const pick = keys => row =>
+  Object.fromEntries(keys.split(' ').map(key => [key, row[key]]));
+const ofEvent = pick(
+  'id organizerId title status startAt endAt timezone updatedAt dayStartsAt staffTakePayment capacity',
 );
+const ofLevel = pick('id name promoItemIds atDoor free priceText quantity');
+const ofItem = pick('id name perTicket perDay stock variants questionId');
+const ofQuestion = pick('id label kind options');
 
-async function readEvent(db, eventId) {
-  const [event] = await eventsWithId(db, eventId);
-  if (!event) throw notFound('event');
-  return event;
-}
-
-async function readParts(db, eventId) {
-  const levels = await partsOf(db, 'levels', eventId);
-  const promoItems = await partsOf(db, 'promoItems', eventId);
-  const questions = await partsOf(db, 'questions', eventId);
+/**
+ * What a door knows of an event with its parts: `shown` goes on each page of
+ * the list, and `questions` are those whose answers staff may see.
+ */
+export function setupOf(event) {
+  const shown = {
+    features: FEATURES,
+    event: ofEvent(event),
+    stations: stationsOf(event),
+    days: listDays(event),
+    levels: event.levels.map(ofLevel),
+    promoItems: event.promoItems.map(ofItem),
+    questions: event.questions.filter(it => it.showAtDoor).map(ofQuestion),
+  };
+  const answerIds = doorAnswerIds(shown);
   return {
-    limits: limitsByLevel({ levels, promoItems }),
-    levels: levels.map(pick('id', 'name', 'promoItemIds')),
-    promoItems: promoItems.map(pick('id', 'name', 'perTicket')),
-    questions: questions
-      .filter(question => question.showAtDoor)
-      .map(pick('id', 'label')),
+    shown,
+    event: shown.event,
+    rules: prepare(shown),
+    questions: event.questions.filter(({ id }) => answerIds.includes(id)),
   };
 }
 
-/** What a door knows of its event. Only answers marked for it reach staff. */
-export async function loadSetup(db, eventId) {
-  const event = await readEvent(db, eventId);
-  const edit = `${eventId} ${event.updatedAt}`;
-  const parts = partsByEdit.get(edit) ?? (await readParts(db, eventId));
-  partsByEdit.set(edit, parts);
-  return { event, ...parts };
-}
+/** Not cached, so it is safe in a commit whose edit may yet be rolled back. */
+export const readSetup = async (db, eventId) =>
+  setupOf({
+    ...(await findEvent(db, eventId)),
+    levels: await partsOf(db, 'levels', eventId),
+    promoItems: await partsOf(db, 'promoItems', eventId),
+    questions: await partsOf(db, 'questions', eventId),
+  });
 
-/** The same, uncached, for a commit whose edit may yet be rolled back. */
-export const readSetup = async (trx, eventId) => ({
-  event: await readEvent(trx, eventId),
-  ...(await readParts(trx, eventId)),
-});
+const setups = new LRUCache({ max: 500 });
+
+const editsOf = prepared((db, eventId) =>
+  db
+    .selectFrom('events')
+    .select(['status', 'updatedAt'])
+    .where('id', '=', eventId),
+);
+
+/** Every edit gives an event a later `updatedAt`, which ends its cached set-up. */
+export async function loadSetup(db, eventId) {
+  const [edit] = await editsOf(db, eventId);
+  if (!edit) throw notFound('event');
+  const key = `${eventId} ${edit.updatedAt} ${edit.status}`;
+  if (!setups.has(key)) setups.set(key, await readSetup(db, eventId));
+  return setups.get(key);
+}

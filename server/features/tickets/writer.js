@@ -1,4 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as pause,
+} from 'node:timers/promises';
 import { outageOf } from '../../platform/database/outage.js';
 import { Refusal } from '../../platform/errors.js';
 import { openCommit } from './commit.js';
@@ -12,6 +15,9 @@ export const MAX_WAITING_WEIGHT = 200_000;
 // Urgent work goes first, but leaves every few commits to the rest.
 const URGENT_STREAK = 4;
 const MAX_GATHERING_MS = 8;
+// Work heavier than this is a backlog, which may be asked to wait a little.
+const MAX_LIGHT_WEIGHT = 50;
+const MAX_BACKLOG_WAIT_MS = 3000;
 
 // A commit costs as much as ten requests, so it waits while more keep coming.
 async function gather({ waiting }) {
@@ -23,11 +29,14 @@ async function gather({ waiting }) {
   } while (waiting.length > before && performance.now() < until);
 }
 
-function takeBatch(lane) {
+function takeBatch(lane, maxWeight) {
   const urgent = lane.waiting.find(job => job.urgent);
-  const other = lane.waiting.find(job => !job.urgent);
+  const other = lane.waiting.find(
+    job => !job.urgent && job.weight <= maxWeight,
+  );
   const first =
     urgent && (!other || lane.streak < URGENT_STREAK) ? urgent : other;
+  if (!first) return [];
   lane.streak = first.urgent ? lane.streak + 1 : 0;
 
   const batch = [];
@@ -36,6 +45,7 @@ function takeBatch(lane) {
     const joins =
       job.apply === first.apply &&
       job.urgent === first.urgent &&
+      job.weight <= maxWeight &&
       (job === first || weight + job.weight <= MAX_COMMIT_WEIGHT);
     if (joins) {
       batch.push(job);
@@ -50,6 +60,9 @@ function takeBatch(lane) {
 /** One writer per event: requests that wait on it share a commit. */
 export function createTicketWriter({ db, bus, log }) {
   const lanes = new Map();
+  const readers = new Set();
+  const isBeingRead = eventId =>
+    [...readers].some(it => it.eventId === eventId && it.until > Date.now());
 
   async function write(eventId, batch) {
     const requests = batch.map(job => job.request);
@@ -84,7 +97,9 @@ export function createTicketWriter({ db, bus, log }) {
   async function drain(eventId, lane) {
     while (lane.waiting.length > 0) {
       await gather(lane);
-      await settle(eventId, takeBatch(lane));
+      const maxWeight = isBeingRead(eventId) ? MAX_LIGHT_WEIGHT : Infinity;
+      const batch = takeBatch(lane, maxWeight);
+      await (batch.length > 0 ? settle(eventId, batch) : pause(1));
     }
     lanes.delete(eventId);
   }
@@ -112,6 +127,16 @@ export function createTicketWriter({ db, bus, log }) {
     /** Runs `work(commit)` in a commit of its own; a throw rolls it back. */
     alone: (eventId, work) =>
       share(eventId, async commit => [await work(commit)]),
+    /** Lets `read()` catch up with an event: backlogs wait, and scans do not. */
+    async aheadOfBacklogs(eventId, read) {
+      const reader = { eventId, until: Date.now() + MAX_BACKLOG_WAIT_MS };
+      readers.add(reader);
+      try {
+        return await read();
+      } finally {
+        readers.delete(reader);
+      }
+    },
     idle: () => Promise.all([...lanes.values()].map(lane => lane.drained)),
   };
 }

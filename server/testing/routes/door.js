@@ -20,6 +20,7 @@ export const ROWS = [
   ['PUT /events/:id/devices/:deviceId', door(), phone],
   ['GET /events/:id/door', door()],
   ['POST /events/:id/door/adopt', owner(), adoption],
+  ['POST /events/:id/door/discard', owner(), adoption],
   ['GET /events/:id/door/flags', owner()],
   ['PUT /events/:id/door/flags/:actionId', owner(), sends({ handled: true })],
   ['GET /events/:id/door/log.csv', owner()],

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { chartArrivals, slotOf } from './arrivals.js';
+import { slotOf } from '../eventIndex/tally.js';
+import { chartArrivals } from './arrivals.js';
 import { wallClock } from './wallClock.js';
 
 function chart(timezone, times, startAt = times[0], endAt = times.at(-1)) {

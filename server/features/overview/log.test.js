@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { action, secondsAgo, seedDoor } from '../../../testing/door.js';
-import { seedTickets } from '../../../testing/seed.js';
-import { startServer } from '../../../testing/server.js';
+import { action, secondsAgo, seedDoor } from '../../testing/door.js';
+import { seedTickets } from '../../testing/seed.js';
+import { startServer } from '../../testing/server.js';
 import { SLICE_ACTIONS } from './log.js';
 
 const server = await startServer();

@@ -1,17 +1,14 @@
+import { SLOT_MS } from '../eventIndex/tally.js';
 import { wallClock } from './wallClock.js';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MINUTES = 1440;
-const SLOT_MS = 5 * MINUTE_MS;
 const BAR_MINUTES = [5, 10, 15, 30, 60, 120, 180, 360, 720, DAY_MINUTES];
 const AIM_BARS = 24;
 const MIN_BARS = 6;
 // A trial scan days ahead must not squeeze the evening into one bar.
 const EVENT_MARGIN_MS = 6 * HOUR_MS;
-
-/** Arrivals are counted in slots; every zone's bars begin where a slot does. */
-export const slotOf = time => Math.floor(Date.parse(time) / SLOT_MS);
 
 function barMinutes(spanMs) {
   const needed = spanMs / MINUTE_MS / AIM_BARS;

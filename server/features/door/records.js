@@ -1,0 +1,108 @@
+// A record is a ticket with its actions: `{ ticket, actions }`. For a code that
+// is no ticket of this event, `ticket` is null and `stray` says why.
+import { foldTicket } from '../../../rules/door/fold.js';
+import { pluck } from '../../platform/database/rows.js';
+import { findBarcodes } from '../tickets/queries.js';
+import {
+  actionsOfTickets,
+  actionsOnStrayCodes,
+  ticketsByCodeHash,
+  ticketsById,
+} from './queries.js';
+
+/** Reading this many actions holds the thread for about 50 ms. */
+export const ACTIONS_PER_READ = 10_000;
+export const NO_LIMIT = 2 ** 31 - 1;
+
+/** Thrown by a read that found more actions than its `limit`. Ask for less. */
+export class TooManyToRead extends Error {}
+
+/** Gives the rows of `read(limit + 1)`, unless they are more than `limit`. */
+export async function within(limit, read) {
+  const rows = await read(limit + 1);
+  if (rows.length > limit) throw new TooManyToRead();
+  return rows;
+}
+
+export async function recordsOf(db, tickets, limit = NO_LIMIT) {
+  if (tickets.length === 0) return [];
+  const records = new Map(
+    tickets.map(ticket => [ticket.id, { ticket, actions: [], state: null }]),
+  );
+  const ids = pluck(tickets, 'id');
+  const actions = await within(limit, most => actionsOfTickets(db, ids, most));
+  for (const action of actions) {
+    records.get(action.ticketId).actions.push(action);
+  }
+  return [...records.values()];
+}
+
+/** The records of as many of the first tickets as one read may hold. */
+export async function leadingRecordsOf(db, tickets) {
+  try {
+    const limit = tickets.length > 1 ? ACTIONS_PER_READ : NO_LIMIT;
+    return await recordsOf(db, tickets, limit);
+  } catch (error) {
+    if (!(error instanceof TooManyToRead)) throw error;
+    const quarter = tickets.slice(0, Math.ceil(tickets.length / 4));
+    return leadingRecordsOf(db, quarter);
+  }
+}
+
+const hashesOf = ({ codeHash, barcodeHash, formerCodeHashes }) => [
+  codeHash,
+  ...(barcodeHash ? [barcodeHash] : []),
+  ...formerCodeHashes,
+];
+
+/** A Map from each of the hashes, of codes or of barcodes, to its record. */
+export async function recordsOfCodes(db, eventId, hashes, limit = NO_LIMIT) {
+  const wanted = new Set(hashes);
+  const own = new Map();
+  const foreign = new Set();
+  const noteOwn = ticket => {
+    own.set(ticket.id, ticket);
+    for (const hash of hashesOf(ticket)) wanted.delete(hash);
+  };
+  for (const ticket of await ticketsByCodeHash(db, [...wanted])) {
+    if (ticket.eventId === eventId) noteOwn(ticket);
+    else for (const hash of hashesOf(ticket)) foreign.add(hash);
+  }
+  const barcodes = await findBarcodes(db, eventId, [...wanted]);
+  if (barcodes.size > 0) {
+    (await ticketsById(db, [...barcodes.values()])).forEach(noteOwn);
+  }
+
+  const records = new Map();
+  for (const record of await recordsOf(db, [...own.values()], limit)) {
+    for (const hash of hashesOf(record.ticket)) records.set(hash, record);
+  }
+  for (const hash of wanted) {
+    const stray = foreign.has(hash) ? 'other_event' : 'unknown';
+    records.set(hash, { ticket: null, actions: [], state: null, stray });
+  }
+  const strays = most => actionsOnStrayCodes(db, [...wanted], most);
+  for (const action of await within(limit, strays)) {
+    if (action.eventId === eventId) {
+      records.get(action.codeHash).actions.push(action);
+    }
+  }
+  return records;
+}
+
+/** The record's fold. Whoever changes the record sets its `state` to null. */
+export function stateOf(rules, record) {
+  record.state ??= foldTicket(rules, record.ticket, record.actions);
+  return record.state;
+}
+
+export const sceneOf = (rules, record) => ({
+  rules,
+  ticket: record.ticket,
+  stray: record.stray,
+  state: stateOf(rules, record),
+});
+
+/** A row's version: its ticket's, or its newest action's. */
+export const versionOf = ({ ticket, actions }) =>
+  actions.reduce((most, it) => Math.max(most, it.version), ticket.version);

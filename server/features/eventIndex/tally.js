@@ -1,0 +1,85 @@
+// What the overview counts besides the tally that phones keep too.
+import { KEYS, add, tallyOf } from '../../../rules/door/counts.js';
+import { isPayment } from '../../../rules/door/fold.js';
+import { searchKey } from '../../../rules/search.js';
+
+/** Arrivals are counted in slots; every zone's bars begin where a slot does. */
+export const SLOT_MS = 5 * 60_000;
+/** Typed answers beyond this many for one question are counted together. */
+export const MAX_TYPED_ANSWERS = 50;
+export const WHOLE_EVENT = 'all';
+
+export const slotOf = at => Math.floor(Date.parse(at) / SLOT_MS);
+
+export const answerKey = (row, key) => `answer ${row.key} ${key}`;
+
+/** A question's answers, as rows `{ key, answer, isOther }` to count under. */
+function answerRows({ id, label, options }, place) {
+  let made = 0;
+  function newRow(answer, isOther = false) {
+    made += 1;
+    return { key: `${place}.${made}`, answer, isOther };
+  }
+  const picked = new Map(options.map(option => [option, newRow(option)]));
+  const typed = new Map();
+  const other = newRow(null, true);
+  const blank = newRow(null);
+  return {
+    id,
+    label,
+    all: () => [...picked.values(), ...typed.values(), other, blank],
+    of(ticket) {
+      const answer = ticket.answers[id];
+      if (!answer) return blank;
+      if (picked.has(answer)) return picked.get(answer);
+      const key = searchKey(answer) || answer;
+      if (!typed.has(key) && typed.size < MAX_TYPED_ANSWERS) {
+        typed.set(key, newRow(answer));
+      }
+      return typed.get(key) ?? other;
+    },
+  };
+}
+
+function tallyArrivals(tally, { checkin, visits }) {
+  if (checkin) tally[`arrivals ${WHOLE_EVENT} ${slotOf(checkin.at)}`] = 1;
+  for (const [stationId, { days }] of visits) {
+    for (const { first } of days.values()) {
+      if (first) tally[`arrivals ${stationId} ${slotOf(first.at)}`] = 1;
+    }
+  }
+}
+
+/** Gives `{ questions, tallyOf(rules, record, state) }` for an event's door questions. */
+export function createTallier(doorQuestions) {
+  const questions = doorQuestions.map(answerRows);
+
+  function tallyAnswers(tally, rules, ticket) {
+    const keys = rules.promoItems
+      .flatMap(({ id }) => [KEYS.given(id), KEYS.owed(id)])
+      .filter(key => tally[key]);
+    for (const question of keys.length > 0 ? questions : []) {
+      const row = question.of(ticket);
+      for (const key of keys) tally[answerKey(row, key)] = tally[key];
+    }
+  }
+
+  return {
+    questions,
+    tallyOf(rules, { ticket, actions }, state) {
+      const tally = tallyOf(rules, ticket, state);
+      if (questions.length > 0) tallyAnswers(tally, rules, ticket);
+      if (!state.isCancelled) tallyArrivals(tally, state);
+      if (state.walkUp && !state.isCancelled) tally.walkUps = 1;
+      // Money taken twice is still in somebody's box.
+      for (const action of actions) {
+        if (isPayment(action) && !state.undone.has(action.id)) {
+          const { byUserId, levelId, count } = action;
+          const isFree = action.paid && ticket.paymentMark === 'waived';
+          if (!isFree) add(tally, `takings ${byUserId} ${levelId}`, count);
+        }
+      }
+      return tally;
+    },
+  };
+}
