@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { loadGazetteer } from '../server/platform/places/gazetteer.js';
 import { startServer } from '../server/testing/server.js';
 import { plainPicture } from '../server/testing/uploads.js';
+import { createEvent, fill, named, tap, wallTimeIn } from './support/editor.js';
 import { launchBrowser, newPhone } from './support/phone.js';
 
 const server = await startServer();
@@ -10,17 +11,6 @@ const browser = await launchBrowser();
 // On a busy machine its first load outlasts the app's patience.
 before(() => loadGazetteer());
 after(() => Promise.all([browser.close(), server.close()]));
-
-const named = (within, role, name) =>
-  within.getByRole(role, { name, exact: true });
-const tap = (within, name, role = 'button') =>
-  named(within, role, name).click();
-
-async function fill(within, fields) {
-  for (const [label, text] of Object.entries(fields)) {
-    await within.getByLabel(label, { exact: true }).fill(text);
-  }
-}
 
 async function openNewEvent(t) {
   const olga = await server.newUser({ isOrganizer: true });
@@ -178,6 +168,63 @@ test('every field is stored as typed, and survives being opened and saved again'
   const { updatedAt, ...published } = await stored();
   assertHas(draft, { ...published, status: 'draft' });
   assert.equal(published.status, 'published');
+});
+
+test('a door with days, an area and sizes is set up, and opens again unchanged', async t => {
+  const olga = await server.newUser({ isOrganizer: true });
+  const page = await newPhone(t, browser, { as: olga });
+  const id = await createEvent(page, server.url, {
+    title: 'Three Days of Type',
+    days: 3,
+    levels: [
+      { name: 'Full', places: 300, price: '€90', atDoor: true },
+      { name: 'Speaker', places: 9, hidden: true, salesEnd: wallTimeIn(5) },
+    ],
+    items: [
+      { name: 'Lunch', perTicket: 3, perDay: 1, stock: 900 },
+      { name: 'Shirt', sizes: ['S', 'L'], stock: { S: 4, L: 6 } },
+    ],
+    main: { entry: 'daily' },
+    stations: [
+      { purpose: 'desk', name: 'Pickup', opens: wallTimeIn(2) },
+      { purpose: 'area', name: 'Green room', levels: ['Speaker'], capacity: 8 },
+    ],
+    dayStartsAt: '5 am',
+    staffTakePayment: true,
+    questions: [
+      { label: 'I accept the rules', tickBox: true, required: true },
+      { label: 'Table', staffOnly: true, showAtDoor: true },
+    ],
+  });
+  const read = async () => (await olga.get(`/events/${id}`)).body;
+  const event = await read();
+  const { levels, promoItems, stations, questions } = event;
+  assertHas(event, { dayStartsAt: '05:00', staffTakePayment: true });
+  assertHas(levels[0], { atDoor: true, hidden: false, salesEndAt: null });
+  assertHas(levels[1], { atDoor: false, hidden: true, free: true });
+  assertHas(promoItems[0], { perTicket: 3, perDay: 1, stock: 900 });
+  assertHas(promoItems[1], { questionId: questions[2].id });
+  assert.deepEqual(
+    promoItems[1].variants.map(({ name, stock }) => `${name} ${stock}`),
+    ['S 4', 'L 6'],
+  );
+  assertHas(stations[0], { id, entry: 'daily', promoItemIds: [] });
+  assertHas(stations[1], { entry: 'none', promoItemIds: null });
+  assertHas(stations[2], {
+    entry: 'in_out',
+    levelIds: [levels[1].id],
+    capacity: 8,
+  });
+  assert.ok(levels[1].salesEndAt > stations[1].opensAt);
+  assertHas(questions[0], { kind: 'tickBox', required: true });
+  assertHas(questions[1], { staffOnly: true });
+  assertHas(questions[2], { label: 'Shirt size', options: ['S', 'L'] });
+
+  await page.getByRole('button', { name: /^Edit event/ }).click();
+  await tap(page, 'Save');
+  await page.getByText('Changes saved').waitFor();
+  const saved = await read();
+  assert.deepEqual(saved, { ...event, updatedAt: saved.updatedAt });
 });
 
 test('a wrong field comes into view, leaving asks, and a retry makes one event', async t => {

@@ -1,5 +1,5 @@
 // What can be wrong between the fields of an event. Each check yields
-// `[path, problem]` pairs.
+// `[path, problem, limit?]`.
 import { EVENT_LIMITS } from './events.js';
 
 const DAY_MS = 86_400_000;
@@ -8,13 +8,14 @@ const LISTS = ['levels', 'promoItems', 'questions', 'schedule', 'stations'];
 /** An event's rows of one list, each after its path. */
 const rowsAt = (rows, list) => rows.map((row, at) => [`${list}[${at}]`, row]);
 
-const folded = name => name.normalize('NFC').toLowerCase();
+/** Two names that staff could not tell apart have the same key. */
+export const nameKey = name => name.trim().normalize('NFC').toLowerCase();
 
 function* repeats(rows, field, word, keyOf = value => value) {
   const seen = new Set();
   for (const [path, row] of rows) {
     const key = keyOf(row[field]);
-    if (seen.has(key)) yield [`${path}.${field}`, word];
+    if (key && seen.has(key)) yield [`${path}.${field}`, word, row[field]];
     seen.add(key);
   }
 }
@@ -71,13 +72,13 @@ function* inItems({ promoItems, questions }) {
   );
   yield* repeats(variantsByItem.flat(), 'id', 'id_taken');
   for (const variants of variantsByItem) {
-    yield* repeats(variants, 'name', 'name_taken', folded);
+    yield* repeats(variants, 'name', 'name_taken', nameKey);
   }
 }
 
 function* inStations({ stations, levels, promoItems }) {
   const rows = rowsAt(stations, 'stations');
-  yield* repeats(rows, 'name', 'name_taken', folded);
+  yield* repeats(rows, 'name', 'name_taken', nameKey);
   yield* unknown(rows, 'levelIds', levels, 'unknown_level');
   yield* unknown(rows, 'promoItemIds', promoItems, 'unknown_item');
   yield* backwards(rows, 'opensAt', 'closesAt');
@@ -91,8 +92,10 @@ const CHECKS = [inDates, inPoint, inIds, inLevels, inItems, inStations];
  */
 export const clashesIn = (event, stored) =>
   Object.fromEntries(
-    CHECKS.flatMap(check => [...check(event, stored)]).map(([path, word]) => [
-      path,
-      { problem: word },
-    ]),
+    CHECKS.flatMap(check => [...check(event, stored)]).map(
+      ([path, word, limit]) => [
+        path,
+        { problem: word, ...(limit && { limit }) },
+      ],
+    ),
   );

@@ -14,7 +14,7 @@ import { ENTRIES, STATION_DEFAULTS } from './stations.js';
 import { uploadUrl } from './uploads.js';
 
 const EVENT_STATUSES = ['draft', 'published', 'cancelled'];
-const QUESTION_KINDS = ['text', 'tickBox'];
+export const QUESTION_KINDS = ['text', 'tickBox'];
 const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 /** The answer to a tick box that was ticked. An empty box has no answer. */
@@ -217,10 +217,24 @@ export const zoneSchema = object({ timezone: timezone().required() });
 
 export const newEventSchema = eventFields.shape({ id: id().min(1) });
 
-/** A field that is left out stays as it is. */
-export const eventChangesSchema = eventFields
-  .partial()
-  .shape({ updatedAt: time() });
+export const MAX_UNANSWERED_SAVES = 100;
+
+/**
+ * A field that is left out stays as it is. With `updatedAt`, the edit is refused
+ * if the event was saved since, unless by one of `retryOf`: the `saveId`s of
+ * this client's earlier tries, whose answers it never got.
+ */
+export const eventChangesSchema = eventFields.partial().shape({
+  updatedAt: time(),
+  saveId: id(),
+  retryOf: listOf(id().required(), MAX_UNANSWERED_SAVES),
+});
+
+/** The copy's id, and when it starts. */
+export const duplicateSchema = object({
+  id: id().min(1),
+  startAt: time().required(),
+});
 
 export const sumOf = (levels, key) =>
   levels.reduce((sum, row) => sum + row[key], 0);

@@ -1,4 +1,54 @@
-import { NewEvent, StoredEvent } from '../components/EventEditor';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { may } from '../../rules/roles';
+import { Button, Empty, Pending, Screen } from '../components/common';
+import { EventForm } from '../components/EventEditor';
+import { useProfileChange } from '../hooks/account/useProfile';
+import { useUser } from '../hooks/account/useSession';
+import { useEvent } from '../hooks/events/useEvent';
+
+function NewEvent() {
+  const { t } = useTranslation('editor');
+  const change = useProfileChange();
+  if (useUser()?.isOrganizer) return <EventForm />;
+  return (
+    <Screen>
+      <Empty icon="calendar-outline" title={t('closed.notOrganizer')}>
+        <Button
+          small
+          label={t('closed.become')}
+          busy={change.isPending}
+          onPress={() => change.mutate({ isOrganizer: true })}
+        />
+      </Empty>
+    </Screen>
+  );
+}
+
+function refusalFor({ role, status }) {
+  if (!may(role, 'manage')) return 'notYours';
+  return status === 'cancelled' ? 'cancelled' : null;
+}
+
+/** Opens the form on a fresh read, and keeps it whatever later reads bring. */
+function StoredEvent({ eventId }) {
+  const { t } = useTranslation('editor');
+  const query = useEvent(eventId);
+  const [event, setEvent] = useState(null);
+  if (!event && query.isSuccess && !query.isFetching) setEvent(query.data);
+
+  const refusal = event && refusalFor(event);
+  if (event && !refusal) return <EventForm event={event} />;
+  return (
+    <Screen>
+      {refusal ? (
+        <Empty icon="lock-closed-outline" title={t(`closed.${refusal}`)} />
+      ) : (
+        <Pending query={query} />
+      )}
+    </Screen>
+  );
+}
 
 export default function EventEditor({ route }) {
   const eventId = route.params?.eventId;

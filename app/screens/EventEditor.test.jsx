@@ -127,6 +127,8 @@ test('leaving with changes asks first, and so does cancelling the event', async 
 test("another organizer's event opens no form", async () => {
   const event = await seedEvent((await newUser()).user.id);
   await renderApp({ as: await newUser(), path: `editor/${event.id}` });
-  await screen.findByText('Only its organizer can edit this event.');
+  await screen.findByText(
+    'Only its organizer and managers can edit this event.',
+  );
   expect(screen.queryByLabelText('Title')).toBeNull();
 });

@@ -7,7 +7,7 @@ import i18next from '../locales';
 const locale = () => ({ en: enUS, es })[i18next.resolvedLanguage];
 
 function inZone(pattern) {
-  const inUtc = pattern.replace(/p$/, "p 'UTC'");
+  const inUtc = pattern.replace(/p( zzz)?$/, "p 'UTC'");
   return (time, zone) => {
     try {
       return formatInTimeZone(time, zone, pattern, { locale: locale() });
@@ -24,6 +24,19 @@ export const formatDayOfMonth = inZone('d');
 export const formatDay = inZone('EEE, PP');
 export const formatShortDay = inZone('P');
 export const formatDayAndTime = inZone('EEE, PP · p');
+const formatStart = inZone('EEE, PP · p zzz');
+
+// A night that runs past midnight is still one day's event.
+const ONE_NIGHT_MS = 14 * 3_600_000;
+
+/** An event's start with its zone, and its last day if it has several. */
+export function formatWhen({ startAt, endAt, timezone: zone }) {
+  const start = formatStart(startAt, zone);
+  if (!(Date.parse(endAt) - Date.parse(startAt) > ONE_NIGHT_MS)) return start;
+  // An event that ends at midnight does not reach the day that begins then.
+  const lastDay = formatDay(Date.parse(endAt) - 1, zone);
+  return lastDay === formatDay(startAt, zone) ? start : `${start} – ${lastDay}`;
+}
 
 export const formatAgo = (time, now = Date.now()) =>
   formatDistanceStrict(time, now, { addSuffix: true, locale: locale() });

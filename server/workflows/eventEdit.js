@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { limitsByLevel } from '../../rules/fold.js';
+import { requireLiveUser } from '../features/accounts/users.js';
 import { refoldTickets } from '../features/door/refold.js';
 import { composeEvent } from '../features/events/compose.js';
+import { allowPublishing } from '../features/events/publishing.js';
 import { keepRemovedQuestions } from '../features/events/removedQuestions.js';
 import { readEvent, updateEvent } from '../features/events/store.js';
 import { checkAccess, requireVerb } from '../features/staff/access.js';
@@ -12,6 +14,15 @@ import { startSweep } from './eventSweep.js';
 
 const stale = () =>
   conflict('stale', 'This event was changed meanwhile. Load it again.');
+
+const isStale = ({ updatedAt, retryOf = [] }, stored) =>
+  Boolean(updatedAt) &&
+  updatedAt !== stored.updatedAt &&
+  !retryOf.includes(stored.saveId);
+
+// This is also done in the name of an account that is being erased or banned.
+const onlyWithdraws = ({ status, ...rest }) =>
+  status !== 'published' && Object.keys(rest).length === 0;
 
 const doorQuestionIds = ({ questions }) =>
   new Set(questions.filter(it => it.showAtDoor).map(it => it.id));
@@ -36,6 +47,9 @@ async function save(services, commit, event) {
   const stored = await readEvent(trx, eventId);
   if (stored.updatedAt !== event.updatedAt) throw stale();
   await guardLiveEvent(trx, stored, event);
+  if (stored.status === 'draft' && event.status === 'published') {
+    await allowPublishing(trx, services.config, event.organizerId);
+  }
   const removedQuestions = await keepRemovedQuestions(trx, stored, event);
   await updateEvent(trx, { ...event, removedQuestions }, stored.updatedAt);
   const version = commit.touch();
@@ -59,11 +73,13 @@ export async function editEvent(services, userId, eventId, changes) {
   if (stored.status === 'cancelled') {
     throw conflict('event_cancelled', 'This event is cancelled.');
   }
-  if (changes.updatedAt && changes.updatedAt !== stored.updatedAt)
-    throw stale();
-  await requireOwnUpload(db, userId, changes, 'coverUrl');
+  if (isStale(changes, stored)) throw stale();
+  if (changes.coverUrl !== stored.coverUrl) {
+    await requireOwnUpload(db, userId, changes, 'coverUrl');
+  }
   const event = await composeEvent(changes, stored);
-  return writer.alone(eventId, commit =>
-    save(services, commit, { ...event, updatedAt: stored.updatedAt }),
-  );
+  return writer.alone(eventId, async commit => {
+    if (!onlyWithdraws(changes)) await requireLiveUser(commit.trx, userId);
+    return save(services, commit, { ...event, updatedAt: stored.updatedAt });
+  });
 }

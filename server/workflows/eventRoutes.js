@@ -1,5 +1,6 @@
 import { eventChangesSchema, eventQuery } from '../../rules/events.js';
 import { eventAnswer } from '../features/events/answers.js';
+import { OPEN_PAGE } from '../features/events/openPage.js';
 import { readEvent } from '../features/events/store.js';
 import { eventView } from '../features/events/views.js';
 import { aboutOne } from '../platform/http.js';
@@ -13,7 +14,7 @@ export function addEventWorkflowRoutes(app, services) {
   app.get(
     '/events/:id',
     {
-      config: { access: 'view' },
+      config: OPEN_PAGE,
       ...aboutOne(
         'Read an event with its levels, items, questions, stations and schedule',
         { querystring: eventQuery, answer: eventAnswer },

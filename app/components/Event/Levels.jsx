@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { LevelFacts, Section } from '../common';
 
-export default function Levels({ event: { levels, promoItems }, isOpen }) {
+export default function Levels({
+  event: { levels, promoItems, timezone },
+  isOpen,
+}) {
   const { t } = useTranslation('discover');
   return (
     <Section icon="ticket-outline" title={t('event.levels')}>
@@ -14,7 +17,12 @@ export default function Levels({ event: { levels, promoItems }, isOpen }) {
           key={level.id}
           className={`flex-row items-center gap-3 ${at > 0 ? 'border-t border-line pt-3' : ''}`}
         >
-          <LevelFacts level={level} items={promoItems} showsPlaces={isOpen} />
+          <LevelFacts
+            level={level}
+            items={promoItems}
+            zone={timezone}
+            showsPlaces={isOpen}
+          />
         </View>
       ))}
     </Section>

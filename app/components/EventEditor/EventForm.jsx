@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { may } from '../../../rules/roles';
 import { useErrorReveal } from '../../hooks/editor/useErrorReveal';
 import { EditingContext, useEventForm } from '../../hooks/editor/useEventForm';
 import { useEventSave } from '../../hooks/editor/useEventSave';
 import { Button, Screen } from '../common';
+import { DeleteDraft } from '../ManageEvent';
 import SaveBar from './SaveBar';
 import Sections from './Sections';
 
@@ -15,6 +17,7 @@ export default function EventForm({ event }) {
   const saving = useEventSave(form, event);
   const { scroll, content, reveal } = useErrorReveal(saving.failure);
   const context = useMemo(() => ({ ...editing, reveal }), [editing, reveal]);
+  const mayEnd = may(event?.role, 'cancelEvent');
 
   return (
     <EditingContext.Provider value={context}>
@@ -34,13 +37,16 @@ export default function EventForm({ event }) {
             upload={upload}
             isFeatured={event?.featured}
           />
-          {event && (
+          {mayEnd && saving.status === 'draft' && (
+            <DeleteDraft event={event} onDeleted={saving.allowLeaving} />
+          )}
+          {mayEnd && saving.status === 'published' && (
             <Button
               small
               look="danger"
               label={t('cancel.button')}
               busy={saving.savingAs === 'cancelled'}
-              onPress={saving.cancelEvent}
+              onPress={() => saving.saveAs('cancelled')}
             />
           )}
         </View>

@@ -1,9 +1,9 @@
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useEditing } from '../../hooks/editor/useEventForm';
 import { stepsOf } from '../../utils/eventForm';
-import { FieldError, Input, Toggle } from '../common';
+import { Choices, FieldError, Input, Toggle } from '../common';
 import DateTimeField from './DateTimeField';
 
 /** The translation key of the label of the field at `path`. */
@@ -11,6 +11,18 @@ export function labelKeyOf(path) {
   const [key, , inRow] = stepsOf(path);
   return inRow ? `${key}.${inRow}` : `fields.${key}`;
 }
+
+/** What a row is called by its place. The first station is the main one. */
+export const rowNameOf = (t, list, at) =>
+  list === 'stations' && at === 0
+    ? t('stations.main')
+    : t(`${list}.row`, { number: at + 1 });
+
+/** Gives the props of a row's field by its key. */
+export const binder = (row, path) => key => ({
+  path: `${path}.${key}`,
+  value: row[key],
+});
 
 /** Marks where the field at `path` is, so that its error can be scrolled to. */
 function Anchor({ path, className, children }) {
@@ -54,6 +66,18 @@ export function TimeField({ path, ...picker }) {
   return (
     <Anchor path={path}>
       <DateTimeField {...useField(path)} {...picker} />
+    </Anchor>
+  );
+}
+
+export function ChoiceField({ path, hint, ...choices }) {
+  const { label, error, onChange } = useField(path);
+  return (
+    <Anchor path={path} className="gap-1">
+      <Text className="text-base text-muted">{label}</Text>
+      <Choices label={label} onChange={onChange} {...choices} />
+      {hint && !error && <Text className="text-sm text-muted">{hint}</Text>}
+      <FieldError error={error} />
     </Anchor>
   );
 }

@@ -21,7 +21,7 @@ function hintFor({ lat, isPlaced }) {
 
 export default function Place({ values }) {
   const { t } = useTranslation('editor');
-  const place = useEventPlace(values, useEditing().set);
+  const place = useEventPlace(values, useEditing().change);
   const { venueName, address, city, lat, lng } = values;
   const pins = useMemo(
     () => (lat === null ? [] : [{ lat, lng, title: t('fields.venueName') }]),

@@ -6,7 +6,7 @@ import { useConfirm } from '../../hooks/common/useConfirm';
 import { useEditing } from '../../hooks/editor/useEventForm';
 import { isWithin } from '../../utils/eventForm';
 import { Button, Icon, Tappable } from '../common';
-import { Fault } from './Field';
+import { Fault, rowNameOf } from './Field';
 
 const Card = memo(({ list, at, row, kind, ...shared }) => {
   const { t } = useTranslation('editor');
@@ -18,12 +18,14 @@ const Card = memo(({ list, at, row, kind, ...shared }) => {
     setOpen(true);
   }
 
-  const name = t(`${list}.row`, { number: at + 1 });
+  const name = rowNameOf(t, list, at);
   const typed = row[kind.titleKey].trim();
-  const detail = isOpen ? '' : kind.describe(row, t);
+  const facts = isOpen ? [] : kind.describe(row, t, shared);
+  const detail = facts.filter(Boolean).join(' · ');
   const remove = async () => {
     const question = {
       title: t('rows.removeQuestion', { name: typed }),
+      body: !row.isNew && kind.removalKey ? t(kind.removalKey) : null,
       action: t('rows.remove'),
     };
     if (!typed || (await confirm(question))) removeRow(list, row.id);
@@ -56,7 +58,7 @@ const Card = memo(({ list, at, row, kind, ...shared }) => {
       {isOpen && (
         <View className="gap-3 px-3 pb-3">
           <kind.Fields row={row} path={path} {...shared} />
-          {!row.sold && (
+          {!row.sold && !row.isMain && (
             <Button
               small
               look="plain"
@@ -74,9 +76,10 @@ const Card = memo(({ list, at, row, kind, ...shared }) => {
 
 /**
  * One of the event's lists, a folding card to a row. `kind` is
- * `{ titleKey, describe(row, t), Fields }`; other props go to its `Fields`.
+ * `{ titleKey, describe(row, t, props), Fields, removalKey? }`; other props go
+ * to its `Fields`. `onAdd` takes the place of adding a blank row.
  */
-function RowList({ list, rows, ...card }) {
+function RowList({ list, rows, onAdd, ...card }) {
   const { t } = useTranslation('editor');
   const { addRow } = useEditing();
   return (
@@ -94,7 +97,7 @@ function RowList({ list, rows, ...card }) {
           look="outlined"
           icon="add"
           label={t(`${list}.add`)}
-          onPress={() => addRow(list)}
+          onPress={onAdd ?? (() => addRow(list))}
         />
       ) : (
         <Text className="text-base text-muted">

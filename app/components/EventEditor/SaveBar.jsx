@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { errorsOf, stepsOf } from '../../utils/eventForm';
 import { errorText } from '../../utils/toast';
 import { Banner, Button } from '../common';
-import { labelKeyOf } from './Field';
+import { labelKeyOf, rowNameOf } from './Field';
 
 const MAX_NAMED = 3;
 
@@ -14,7 +14,7 @@ function complaint(t, failure, errors) {
   const names = Object.keys(errors).map(path => {
     const [list, at] = stepsOf(path);
     const label = t(labelKeyOf(path));
-    return at ? `${label} (${t(`${list}.row`, { number: +at + 1 })})` : label;
+    return at ? `${label} (${rowNameOf(t, list, Number(at))})` : label;
   });
   if (names.length === 0) return null;
   if (failure.word !== 'malformed') return errorText(failure);

@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { rowsAfterMove } from '../../utils/eventForm/move';
 import { Section } from '../common';
 import Cover from './Cover';
+import Door from './Door';
 import { CountField, TextField, ToggleField } from './Field';
 import Place from './Place';
-import { LEVEL, PROMO_ITEM, QUESTION, SCHEDULE_ITEM } from './rowKinds';
 import RowList from './RowList';
+import { ITEM } from './rows/Item';
+import { LEVEL } from './rows/Level';
+import { QUESTION } from './rows/Question';
+import { SESSION } from './rows/Session';
 import TimeSpan from './TimeSpan';
 
 /** What every event needs comes first, and the optional parts after it. */
@@ -30,15 +35,15 @@ export default function Sections({ values, upload, isFeatured }) {
       </Section>
       <Section icon="calendar-outline" title={t('sections.when')}>
         <TimeSpan
-          startPath="startAt"
-          endPath="endAt"
-          start={values.startAt}
-          end={values.endAt}
+          start={field('startAt')}
+          end={field('endAt')}
           hours={2}
+          hint={values.schedule.length > 0 ? t('hints.startAt') : null}
+          alsoMoved={(from, to) => rowsAfterMove(values, from, to)}
         />
       </Section>
       <Section icon="ticket-outline" title={t('fields.levels')}>
-        <RowList {...list('levels')} kind={LEVEL} />
+        <RowList {...list('levels')} kind={LEVEL} near={values.startAt} />
       </Section>
       <Section icon="options-outline" title={t('sections.orders')}>
         <TextField
@@ -58,6 +63,10 @@ export default function Sections({ values, upload, isFeatured }) {
             hint={t('hints.maxPerOrder')}
           />
         </View>
+        <CountField
+          {...field('maxPerAccount')}
+          hint={t('hints.maxPerAccount')}
+        />
         <ToggleField
           {...field('transferAllowed')}
           hint={t('hints.transferAllowed')}
@@ -66,21 +75,32 @@ export default function Sections({ values, upload, isFeatured }) {
       <Section icon="gift-outline" title={t('fields.promoItems')}>
         <RowList
           {...list('promoItems')}
-          kind={PROMO_ITEM}
+          kind={ITEM}
           levels={values.levels}
+          questions={values.questions}
         />
+      </Section>
+      <Section icon="scan-outline" title={t('sections.door')}>
+        <Door values={values} />
       </Section>
       <Section icon="time-outline" title={t('fields.schedule')}>
-        <RowList {...list('schedule')} kind={SCHEDULE_ITEM} />
+        <RowList {...list('schedule')} kind={SESSION} />
       </Section>
       <Section icon="help-circle-outline" title={t('fields.questions')}>
-        <RowList {...list('questions')} kind={QUESTION} />
+        <RowList
+          {...list('questions')}
+          kind={QUESTION}
+          items={values.promoItems}
+        />
       </Section>
       <Section icon="star-outline" title={t('sections.feed')}>
-        <ToggleField
-          {...field('featuredRequested')}
-          hint={t(isFeatured ? 'hints.featured' : 'hints.featuredRequested')}
-        />
+        <ToggleField {...field('unlisted')} hint={t('hints.unlisted')} />
+        {!values.unlisted && (
+          <ToggleField
+            {...field('featuredRequested')}
+            hint={t(isFeatured ? 'hints.featured' : 'hints.featuredRequested')}
+          />
+        )}
       </Section>
     </>
   );

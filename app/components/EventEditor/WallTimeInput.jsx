@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Text } from 'react-native';
 import { formatDayAndTime } from '../../utils/dates';
-import { isWallTime, utcAsWall, wallAsUtc } from '../../utils/wallTime';
+import { isWallTime, utcAsWall, wallAsUtc } from '../../../rules/wallTime';
 import { Button, Icon, Sheet, Tappable } from '../common';
 
 // The pickers run in UTC, which has every wall time exactly once.
@@ -26,7 +26,7 @@ function askOnAndroid(start, onPicked) {
   ask('date', start, day => ask('time', day, onPicked));
 }
 
-export default function WallTimeInput({ label, value, box, onChange }) {
+export default function WallTimeInput({ label, value, near, box, onChange }) {
   const { t, i18n } = useTranslation('editor');
   const [draft, setDraft] = useState(null);
   const isSet = isWallTime(value);
@@ -39,7 +39,9 @@ export default function WallTimeInput({ label, value, box, onChange }) {
     onChange(utcAsWall(picked));
   };
   const open = () => {
-    const start = new Date(wallAsUtc(isSet ? value : thisEvening()));
+    const start = new Date(
+      wallAsUtc([value, near].find(isWallTime) ?? thisEvening()),
+    );
     if (Platform.OS === 'android') askOnAndroid(start, finish);
     else setDraft(start);
   };

@@ -1,2 +1,1 @@
-export { default as NewEvent } from './NewEvent';
-export { default as StoredEvent } from './StoredEvent';
+export { default as EventForm } from './EventForm';

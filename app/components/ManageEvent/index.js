@@ -1,1 +1,2 @@
 export { default as Hub } from './Hub';
+export { default as DeleteDraft } from './DeleteDraft';

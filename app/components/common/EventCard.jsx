@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatWhen } from '../../utils/dates';
 import { kmBetween } from '../../utils/distance';
 import Badge from './Badge';
 import Cover from './Cover';
@@ -29,6 +29,7 @@ export default function EventCard({ event, origin, onOpen }) {
     <View role="article" className="overflow-hidden rounded-2xl bg-card">
       <Tappable
         role="link"
+        meaning={event.id}
         className="active:opacity-60"
         onPress={() => {
           onOpen?.();
@@ -38,8 +39,8 @@ export default function EventCard({ event, origin, onOpen }) {
         <Cover event={event} className="aspect-[12/5] w-full" />
         <View className="gap-0.5 p-3">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text className="text-sm font-semibold text-link">
-              {formatDayAndTime(event.startAt, event.timezone)}
+            <Text className="shrink text-sm font-semibold text-link">
+              {formatWhen(event)}
             </Text>
             {badge && <Badge tone={tone} label={t(`card.${badge}`)} />}
           </View>

@@ -1,9 +1,9 @@
-import { formatDayAndTime } from '../../utils/dates';
+import { formatWhen } from '../../utils/dates';
 import Row from './Row';
 
-/** Which event a screen is about: its title, start and place. */
+/** Which event a screen is about: its title, dates and place. */
 export default function EventLine({ event, onPress }) {
-  const when = formatDayAndTime(event.startAt, event.timezone);
+  const when = formatWhen(event);
   const where = [event.venueName, event.city].filter(Boolean).join(', ');
   return (
     <Row

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import { useFormik } from 'formik';
+import { setIn, useFormik } from 'formik';
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pickAndUploadImage } from '../../services/api/uploads';
@@ -15,7 +15,7 @@ import { useStableCallback } from '../common/useStableCallback';
 
 export const EditingContext = createContext(null);
 
-/** `{ errors, set, addRow, reveal, ... }`: all of the form but its values. */
+/** `{ errors, set, change, addRow, reveal, ... }`: all of the form but its values. */
 export const useEditing = () => useContext(EditingContext);
 
 /**
@@ -28,6 +28,7 @@ export function useEventForm(event) {
     event
       ? valuesOf(event)
       : blankValues({
+          id: newId(),
           timezone: getCalendars()[0]?.timeZone ?? 'UTC',
           levelId: newId(),
           levelName: t('levels.first'),
@@ -36,12 +37,22 @@ export function useEventForm(event) {
   const form = useFormik({ initialValues, validateOnChange: false });
   const { errors, values } = form;
 
-  const set = useStableCallback((path, value) => {
-    form.setFieldValue(path, value);
-    const all = Object.entries(errors);
-    const left = all.filter(([at]) => !isWithin(at, path));
-    if (left.length < all.length) form.setErrors(Object.fromEntries(left));
+  /** Takes `{ [path]: value }`, and clears those fields' errors. */
+  const change = useStableCallback(fields => {
+    const changes = Object.entries(fields);
+    const isChanged = at => changes.some(([path]) => isWithin(at, path));
+    form.setFormikState(state => {
+      const all = Object.entries(state.errors);
+      const left = all.filter(([at]) => !isChanged(at));
+      return {
+        ...state,
+        values: changes.reduce((next, it) => setIn(next, ...it), state.values),
+        errors:
+          left.length < all.length ? Object.fromEntries(left) : state.errors,
+      };
+    });
   });
+  const set = useStableCallback((path, value) => change({ [path]: value }));
   const addRow = useStableCallback(list =>
     form.setFieldValue(list, [
       ...values[list],
@@ -55,11 +66,12 @@ export function useEventForm(event) {
     ),
   );
   const editing = useMemo(
-    () => ({ errors, set, addRow, removeRow }),
-    [errors, set, addRow, removeRow],
+    () => ({ errors, set, change, addRow, removeRow }),
+    [errors, set, change, addRow, removeRow],
   );
   const upload = useMutation({
     mutationFn: pickAndUploadImage,
+    meta: { changes: [] },
     onSuccess: url => url && set('coverUrl', url),
   });
   return { form, editing, upload };

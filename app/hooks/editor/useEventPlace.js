@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { nameKey } from '../../../rules/eventClashes';
 import { MAX_PLACE_QUERY } from '../../../rules/events';
 import { fetchPlaceAt, fetchPlaces } from '../../services/api/places';
 import { useStableCallback } from '../common/useStableCallback';
@@ -46,13 +47,14 @@ export const placed = async values =>
   values.isPlaced ? values : { ...values, ...(await locate(values)).found };
 
 /** Keeps the pin and the zone in step with what the organizer types or picks. */
-export function useEventPlace(values, set) {
-  const { city, address, lat, lng, isPlaced } = values;
+export function useEventPlace(values, changeFields) {
+  const { city, address, lat, lng, timezone, isPlaced } = values;
+  const pinsByCity = useRef(new Map());
   const [choices, setChoices] = useState([]);
   const [error, setError] = useState(null);
   const change = useStableCallback(fields => {
     setError(null);
-    Object.entries(fields).forEach(([path, value]) => set(path, value));
+    changeFields(fields);
   });
 
   useEffect(() => {
@@ -75,11 +77,21 @@ export function useEventPlace(values, set) {
   }, [city, address, lat, lng, isPlaced, error, change]);
 
   const unpinned = { lat: null, lng: null, isPlaced: false };
+
+  // A name that is typed again means the place that it meant before.
+  function typeCity(text) {
+    const pins = pinsByCity.current;
+    if (lat !== null) pins.set(nameKey(city), { lat, lng, timezone, isPlaced });
+    const known = text.trim() && pins.get(nameKey(text));
+    if (nameKey(text) !== nameKey(city)) setChoices([]);
+    change({ city: text, ...(known || unpinned) });
+  }
+
   return {
     choices,
     error,
     retry: () => setError(null),
-    typeCity: text => change({ city: text, ...unpinned }),
+    typeCity,
     // Within a city, a corrected address leaves the pin where it was put.
     typeAddress: text =>
       change({ address: text, ...((!city || lat === null) && unpinned) }),

@@ -10,18 +10,22 @@ import { useServerUrl } from '../common/useServer';
 
 const NEWS_AT_ONCE = 5;
 
+export const newsKey = eventId => ['news', eventId];
+
 export const useNews = eventId =>
   usePagedQuery({
-    queryKey: ['news', eventId],
+    queryKey: newsKey(eventId),
     listName: 'news',
     fetchPage: cursor => fetchNews(eventId, { cursor, limit: NEWS_AT_ONCE }),
   });
+
+export const directionsKey = eventId => ['directions', eventId];
 
 /** Opens the way to the venue; undefined until there is a link. */
 export function useDirections(eventId) {
   // Fetched ahead, since a browser opens a window only straight after a tap.
   const { data } = useQuery({
-    queryKey: ['directions', eventId],
+    queryKey: directionsKey(eventId),
     queryFn: () => fetchDirections(eventId),
   });
   const url = data?.links?.[deviceKind];

@@ -5,11 +5,14 @@ import { fetchEvents, fetchPins } from '../../services/api/events';
 import { refetchUnlessFetching } from '../../services/api/queryClient';
 import { usePagedQuery } from '../common/usePagedQuery';
 
+export const EVENTS_KEY = ['events'];
+export const PINS_KEY = ['pins'];
+
 /** Upcoming events, featured first. `filters` are those of `GET /events`. */
 export function useEvents(filters = {}) {
-  useFocusEffect(useCallback(() => refetchUnlessFetching(['events']), []));
+  useFocusEffect(useCallback(() => refetchUnlessFetching(EVENTS_KEY), []));
   return usePagedQuery({
-    queryKey: ['events', filters],
+    queryKey: [...EVENTS_KEY, filters],
     listName: 'events',
     fetchPage: cursor => fetchEvents(filters, cursor),
   });
@@ -18,7 +21,7 @@ export function useEvents(filters = {}) {
 /** Every event that passes `filters` inside a map's `box`, as pins. */
 export const usePins = (filters, box) =>
   useQuery({
-    queryKey: ['pins', filters, box],
+    queryKey: [...PINS_KEY, filters, box],
     queryFn: async () => (await fetchPins({ ...filters, ...box })).pins,
     enabled: Boolean(box),
     placeholderData: keepPreviousData,

@@ -6,10 +6,13 @@ import {
 } from '../../services/api/events';
 import { queryClient } from '../../services/api/queryClient';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { EVENTS_KEY } from './useEvents';
+
+const FAVORITES_KEY = [...EVENTS_KEY, 'favorites'];
 
 export const useFavorites = () =>
   usePagedQuery({
-    queryKey: ['events', 'favorites'],
+    queryKey: FAVORITES_KEY,
     listName: 'events',
     fetchPage: fetchFavorites,
   });
@@ -26,7 +29,7 @@ function showEverywhere({ eventId, favorite }) {
     event.id === eventId ? { ...event, favorite } : event;
   queryClient.setQueryData(['favorite', eventId], { favorite });
   queryClient.setQueriesData(
-    { queryKey: ['events'] },
+    { queryKey: EVENTS_KEY },
     list =>
       list && {
         ...list,
@@ -43,6 +46,7 @@ export function useHeart(eventId, isSaved) {
   const { mutate, isPending, variables } = useMutation({
     mutationFn: wish => saveFavorite(wish.eventId, wish.favorite),
     onSuccess: (answer, wish) => showEverywhere(wish),
+    meta: { changes: [FAVORITES_KEY] },
     // Quick taps reach the server in their order.
     scope: { id: 'favorites' },
   });

@@ -1,5 +1,5 @@
 const PLACE = ['city', 'lat', 'lng', 'timezone'];
-const LISTS = ['levels', 'promoItems', 'schedule', 'questions'];
+const LISTS = ['levels', 'promoItems', 'stations', 'schedule', 'questions'];
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const rowIn = (rows, { id }) => rows.find(row => row.id === id);
@@ -35,20 +35,34 @@ export function mergeValues(base, mine, theirs) {
   return merged;
 }
 
-/** Puts back the removed levels and items that the server's `fields` name. */
+/** For each list, the server's word for a row that may not be removed. */
+const REFUSALS = {
+  levels: 'level_has_tickets',
+  promoItems: 'item_handed_out',
+  stations: 'station_in_use',
+};
+
+/** `rows` with each of `missing` back after the row that it followed in `base`. */
+function putBack(base, rows, missing) {
+  const all = [...rows];
+  for (const row of missing) {
+    const before = base
+      .slice(0, base.indexOf(row))
+      .filter(it => rowIn(all, it))
+      .at(-1);
+    all.splice(all.findIndex(it => it.id === before?.id) + 1, 0, row);
+  }
+  return all;
+}
+
+/** Puts back the removed rows that the server's `fields` name. */
 export function restoreRefused(base, mine, fields) {
-  const withRefused = (list, word) => {
-    const names = Object.values(fields)
-      .filter(({ problem }) => problem === word)
-      .map(({ limit }) => limit);
+  const restored = Object.entries(REFUSALS).map(([list, word]) => {
+    const { problem, limit: name } = fields[list] ?? {};
     const refused = base[list].filter(
-      row => names.includes(row.name) && !rowIn(mine[list], row),
+      row => problem === word && row.name === name && !rowIn(mine[list], row),
     );
-    return [...mine[list], ...refused];
-  };
-  return {
-    ...mine,
-    levels: withRefused('levels', 'level_has_tickets'),
-    promoItems: withRefused('promoItems', 'item_handed_out'),
-  };
+    return [list, putBack(base[list], mine[list], refused)];
+  });
+  return { ...mine, ...Object.fromEntries(restored) };
 }

@@ -1,19 +1,40 @@
 // What the editor's fields hold: text as it is typed, and wall times.
-import { EVENT_DEFAULTS, sumOf, zoneSchema } from '../../../rules/events';
+import { nameKey } from '../../../rules/eventClashes';
+import { EVENT_DEFAULTS, zoneSchema } from '../../../rules/events';
 import { check } from '../../../rules/fields';
-import { toWallTime } from '../wallTime';
+import { stationsOf } from '../../../rules/stations';
+import { toWallTime } from '../../../rules/wallTime';
+import { NEW_QUESTION } from './sizes';
+import { countText, sizesText } from './typed';
 
 const pick = (source, keys) =>
   Object.fromEntries(keys.map(key => [key, source[key]]));
 
 const AS_STORED = [
-  ...['title', 'description', 'coverUrl', 'paymentInstructions'],
+  ...['id', 'title', 'description', 'coverUrl', 'paymentInstructions'],
   ...['venueName', 'address', 'city', 'lat', 'lng', 'timezone'],
-  ...['transferAllowed', 'featuredRequested'],
+  ...['transferAllowed', 'featuredRequested', 'unlisted'],
+  ...['dayStartsAt', 'staffTakePayment'],
 ];
 
+const itemValues = ({ id, name, variants, ...item }, levels) => ({
+  id,
+  name,
+  perTicket: countText(item.perTicket),
+  perDay: countText(item.perDay),
+  stock: countText(item.stock),
+  sizes: sizesText(variants.map(variant => variant.name)),
+  sizeStocks: Object.fromEntries(
+    variants.map(variant => [nameKey(variant.name), countText(variant.stock)]),
+  ),
+  questionId: variants.length > 0 ? item.questionId : NEW_QUESTION,
+  levelIds: levels
+    .filter(level => level.promoItemIds.includes(id))
+    .map(level => level.id),
+});
+
 export function valuesOf(event) {
-  const { levels, capacity, timezone } = event;
+  const { levels, timezone } = event;
   const unknownZone = check(zoneSchema, event).fields ? timezone : null;
   const wall = time =>
     time ? toWallTime(time, unknownZone ? 'UTC' : timezone) : '';
@@ -25,20 +46,24 @@ export function valuesOf(event) {
     unknownZone,
     startAt: wall(event.startAt),
     endAt: wall(event.endAt),
-    capacity: capacity === sumOf(levels, 'quantity') ? '' : String(capacity),
-    maxPerOrder: String(event.maxPerOrder),
+    capacity: event.hasOwnCapacity ? countText(event.capacity) : '',
+    maxPerOrder: countText(event.maxPerOrder),
+    maxPerAccount: countText(event.maxPerAccount),
     tags: event.tags.join(', '),
     levels: levels.map(level => ({
       ...pick(level, ['id', 'name', 'priceText', 'free', 'sold']),
-      quantity: String(level.quantity),
+      ...pick(level, ['atDoor', 'hidden']),
+      quantity: countText(level.quantity),
+      salesStartAt: wall(level.salesStartAt),
+      salesEndAt: wall(level.salesEndAt),
     })),
-    promoItems: event.promoItems.map(({ id, name, perTicket }) => ({
-      id,
-      name,
-      perTicket: String(perTicket),
-      levelIds: levels
-        .filter(level => level.promoItemIds.includes(id))
-        .map(level => level.id),
+    promoItems: event.promoItems.map(item => itemValues(item, levels)),
+    stations: stationsOf(event).map(station => ({
+      ...pick(station, ['id', 'name', 'entry', 'levelIds', 'promoItemIds']),
+      isMain: station.id === event.id,
+      opensAt: wall(station.opensAt),
+      closesAt: wall(station.closesAt),
+      capacity: countText(station.capacity),
     })),
     schedule: event.schedule.map(item => ({
       ...pick(item, ['id', 'title']),
@@ -47,7 +72,8 @@ export function valuesOf(event) {
       endsAt: wall(item.endsAt),
     })),
     questions: event.questions.map(question => ({
-      ...pick(question, ['id', 'label', 'required', 'showAtDoor']),
+      ...pick(question, ['id', 'label', 'kind', 'required']),
+      ...pick(question, ['showAtDoor', 'staffOnly']),
       options: question.options.join('\n'),
     })),
   };
@@ -55,10 +81,18 @@ export function valuesOf(event) {
 
 /** For each list, a new row's fields, given the form's values. */
 const BLANK_ROWS = {
-  levels: () => ({ name: '', quantity: '', priceText: '', free: false }),
-  promoItems: ({ levels }) => ({
+  levels: () => ({
     name: '',
-    perTicket: '1',
+    quantity: '',
+    priceText: '',
+    free: false,
+    atDoor: false,
+    hidden: false,
+    salesStartAt: '',
+    salesEndAt: '',
+  }),
+  promoItems: ({ levels }) => ({
+    ...itemValues({ name: '', perTicket: 1, variants: [] }, []),
     levelIds: levels.map(level => level.id),
   }),
   schedule: ({ schedule, startAt }) => ({
@@ -69,9 +103,11 @@ const BLANK_ROWS = {
   }),
   questions: () => ({
     label: '',
+    kind: 'text',
     options: '',
     required: false,
     showAtDoor: false,
+    staffOnly: false,
   }),
 };
 
@@ -81,13 +117,7 @@ export const blankRow = (list, id, values) => ({
   isNew: true,
 });
 
-export const blankValues = ({ timezone, levelId, levelName }) => ({
-  ...valuesOf({
-    ...EVENT_DEFAULTS,
-    capacity: 0,
-    lat: null,
-    lng: null,
-    timezone,
-  }),
+export const blankValues = ({ id, timezone, levelId, levelName }) => ({
+  ...valuesOf({ ...EVENT_DEFAULTS, id, lat: null, lng: null, timezone }),
   levels: [{ ...blankRow('levels', levelId), name: levelName }],
 });

@@ -25,7 +25,6 @@ export const eventAnswer = object({
   organizerName: string().nullable(),
   role: string().nullable(),
   places: count(),
-  publishedAt: string().nullable(),
   updatedAt: word(),
   levels: listOf({
     ...levels.innerType.fields,

@@ -1,6 +1,6 @@
 import { clashesIn } from '../../../rules/eventClashes.js';
 import { EVENT_DEFAULTS, sumOf } from '../../../rules/events.js';
-import { malformed } from '../../platform/errors.js';
+import { conflict, malformed } from '../../platform/errors.js';
 import { composeLists, withoutUndefined } from './composeLists.js';
 import { locate, outdatedBy } from './locate.js';
 
@@ -32,6 +32,10 @@ export async function composeEvent(body, stored) {
     ...composeLists(changes, before),
     ...(stored && outdatedBy(changes, stored)),
   };
+  // Anyone may read a cancelled event, and a draft was shown to nobody.
+  if (event.status === 'cancelled' && before.status === 'draft') {
+    throw conflict('not_published', 'A draft can be deleted, not cancelled.');
+  }
   const clashes = clashesIn(event, stored);
   if (Object.keys(clashes).length > 0) throw malformed(clashes);
 
@@ -47,11 +51,7 @@ export async function composeEvent(body, stored) {
     ...place,
     coverUrl: event.coverUrl || null,
     ...capacityOf(changes, before, event.levels),
-    publishedAt:
-      before.publishedAt ??
-      (isPublished && before.status === 'draft'
-        ? new Date().toISOString()
-        : null),
+    saveId: changes.saveId ?? null,
     featuredRequested: asksToBeFeatured(changes, before),
   };
 }

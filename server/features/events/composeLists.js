@@ -51,6 +51,7 @@ export function composeLists(changes, before) {
   return {
     levels: levels.map(level => ({
       ...withSecret(level),
+      priceText: level.free ? '' : level.priceText,
       promoItemIds: level.promoItemIds.filter(isItem),
     })),
     promoItems: promoItems.map(item => ({

@@ -1,3 +1,4 @@
+import { searchKey } from '../../../rules/search.js';
 import {
   findPlaces,
   isAmbiguous,
@@ -47,9 +48,11 @@ export async function locate(event) {
 /** Blanks for what a change of place outdates, for `locate` to fill again. */
 export function outdatedBy(changes, stored) {
   const changed = key => key in changes && changes[key] !== stored[key];
+  const isRenamed = key =>
+    key in changes && searchKey(changes[key]) !== searchKey(stored[key]);
   const isPinned = 'lat' in changes || 'lng' in changes;
   const outdated = {};
-  if (!isPinned && (changed('city') || changed('address'))) {
+  if (!isPinned && (isRenamed('city') || isRenamed('address'))) {
     Object.assign(outdated, { lat: null, lng: null });
   }
   const hasMoved = 'lat' in outdated || changed('lat') || changed('lng');

@@ -1,38 +1,20 @@
-import { v7 as newId } from 'uuid';
 import {
   myEventsQuery,
   newEventSchema,
   placesQuery,
 } from '../../../rules/events.js';
-import { fieldConflict, forbidden } from '../../platform/errors.js';
 import { loadGazetteer } from '../../platform/places/gazetteer.js';
 import { withCountryNames } from '../../platform/places/areas.js';
 import { nearestPlace, suggestPlaces } from '../../platform/places/places.js';
 import { requireOwnUpload } from '../../platform/uploads/store.js';
 import { eventAnswer, myEventsAnswer, placesAnswer } from './answers.js';
-import { composeEvent } from './compose.js';
+import { createEvent } from './create.js';
 import { listMyEvents } from './mine.js';
-import { insertEvent, readEvent } from './store.js';
 import { eventView } from './views.js';
 
-async function createEvent(db, user, body) {
-  if (!user.isOrganizer) {
-    throw forbidden('Turn on "organizer" in your profile to create events.');
-  }
-  await requireOwnUpload(db, user.id, body, 'coverUrl');
-  const id = body.id ?? newId();
-  const event = { ...(await composeEvent(body)), id, organizerId: user.id };
-  const stored = await db.transaction().execute(async trx => {
-    await insertEvent(trx, event);
-    return readEvent(trx, id);
-  });
-  if (stored.organizerId !== user.id) {
-    throw fieldConflict({ id: { problem: 'id_taken' } });
-  }
-  return eventView(stored, 'organizer');
-}
+export function addEventRoutes(app, services) {
+  const { db } = services;
 
-export function addEventRoutes(app, { db }) {
   app.post(
     '/events',
     {
@@ -43,8 +25,9 @@ export function addEventRoutes(app, { db }) {
       },
     },
     async ({ user, body }, reply) => {
-      const event = await createEvent(db, user, body);
-      return reply.code(201).send(event);
+      await requireOwnUpload(db, user.id, body, 'coverUrl');
+      const event = await createEvent(services, user, body);
+      return reply.code(201).send(eventView(event, 'organizer'));
     },
   );
 

@@ -6,7 +6,7 @@ const EDITABLE = [
   ...['venueName', 'address', 'city', 'lat', 'lng'],
   ...['startAt', 'endAt', 'timezone', 'featuredRequested'],
   ...['capacity', 'hasOwnCapacity', 'maxPerOrder', 'maxPerAccount'],
-  ...['transferAllowed', 'paymentInstructions', 'unlisted', 'publishedAt'],
+  ...['transferAllowed', 'paymentInstructions', 'unlisted', 'saveId'],
   ...['stations', 'dayStartsAt', 'staffTakePayment'],
 ];
 
@@ -33,7 +33,7 @@ export async function readEvent(db, id) {
   return row && { ...row, ...(await readParts(db, id)) };
 }
 
-/** Does nothing if an event with this id exists. */
+/** Gives false, and does nothing, if an event with this id exists. */
 export async function insertEvent(trx, event) {
   const inserted = await trx
     .insertInto('events')
@@ -48,6 +48,7 @@ export async function insertEvent(trx, event) {
     .returning('id')
     .executeTakeFirst();
   if (inserted) await writeParts(trx, event);
+  return Boolean(inserted);
 }
 
 /** Each save gets a later `updatedAt` than the last, whatever the clock says. */

@@ -1,5 +1,5 @@
 import { eventBody, row } from '../events.js';
-import { body, owner, signedIn, statuses } from './callers.js';
+import { anyone, body, owner, signedIn, statuses } from './callers.js';
 
 const wholeEvent = body(() => {
   const item = row({ name: 'Cap', perTicket: 1 });
@@ -24,11 +24,11 @@ export const ROWS = [
   ['GET /me/events', signedIn()],
   ['GET /me/favorites', signedIn()],
   ['POST /events', statuses(403, { rival: 201, owner: 201 }), wholeEvent],
-  ['GET /events/:id', signedIn()],
+  ['GET /events/:id', anyone()],
   ['PUT /events/:id', owner(), edit],
-  ['GET /events/:id/directions', signedIn()],
+  ['GET /events/:id/directions', anyone()],
   ['GET /events/:id/favorite', signedIn()],
   ['PUT /events/:id/favorite', signedIn()],
   ['DELETE /events/:id/favorite', signedIn()],
-  ['GET /events/:id/news', signedIn()],
+  ['GET /events/:id/news', anyone()],
 ];

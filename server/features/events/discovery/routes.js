@@ -11,6 +11,7 @@ import {
   favoriteAnswer,
   pinsAnswer,
 } from '../answers.js';
+import { OPEN_PAGE } from '../openPage.js';
 import { directionsTo } from './directions.js';
 import {
   addFavorite,
@@ -97,7 +98,7 @@ export function addDiscoveryRoutes(app, services) {
   app.get(
     '/events/:id/directions',
     {
-      config: { access: 'view' },
+      config: OPEN_PAGE,
       ...aboutOne("Get links that open the venue in a device's maps app", {
         answer: directionsAnswer,
       }),
@@ -107,8 +108,13 @@ export function addDiscoveryRoutes(app, services) {
 
   app.get(
     '/events/:id/news',
-    aboutOne("List an event's news, newest first", { querystring: pageQuery }),
-    ({ user, params, query }) => listNews(db, user.id, params.id, query),
+    {
+      config: OPEN_PAGE,
+      ...aboutOne("List an event's news, newest first", {
+        querystring: pageQuery,
+      }),
+    },
+    ({ event, query }) => listNews(db, event.organizerId, event.id, query),
   );
 
   app.post(

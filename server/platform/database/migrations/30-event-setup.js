@@ -10,7 +10,7 @@ const COLUMNS = {
     maxPerAccount: ['integer', 20],
     unlisted: ['boolean', false],
     hasOwnCapacity: ['boolean', true],
-    publishedAt: ['text'],
+    saveId: ['text'],
   },
   levels: {
     atDoor: ['boolean', false],
@@ -92,9 +92,6 @@ export async function up(db) {
   await sql`
     update events set "hasOwnCapacity" = false where capacity =
       (select coalesce(sum(quantity), 0) from levels where "eventId" = events.id)
-  `.execute(db);
-  await sql`
-    update events set "publishedAt" = "updatedAt" where status != 'draft'
   `.execute(db);
   for (const [name, columns] of Object.entries(COVERING)) {
     await db.schema.dropIndex(name).execute();

@@ -1,8 +1,8 @@
 // A wall time is what a clock on the wall shows, as `2030-05-17T20:00`. None of
-// this goes through the phone's own zone, whose clock changes on other days.
+// this goes through the device's own zone, whose clock changes on other days.
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export const isWallTime = text => /^2\d{3}-\d\d-\d\dT\d\d:\d\d$/.test(text);
 
@@ -27,10 +27,5 @@ export function fromWallTime(wall, zone) {
   return moment === undefined ? null : new Date(moment).toISOString();
 }
 
-/** The end that goes with a start that moved: the length stays the same. */
-export function endAfterMove({ start, end }, newStart, defaultMs) {
-  if (!isWallTime(newStart)) return end;
-  if (!end) return utcAsWall(wallAsUtc(newStart) + defaultMs);
-  if (!isWallTime(start) || !isWallTime(end)) return end;
-  return utcAsWall(wallAsUtc(newStart) + wallAsUtc(end) - wallAsUtc(start));
-}
+/** The wall time `ms` later, whatever the clocks do meanwhile. */
+export const shiftWall = (wall, ms) => utcAsWall(wallAsUtc(wall) + ms);
