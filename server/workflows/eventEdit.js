@@ -10,6 +10,7 @@ import { checkAccess, requireVerb } from '../features/staff/access.js';
 import { conflict } from '../platform/errors.js';
 import { requireOwnUpload } from '../platform/uploads/store.js';
 import { guardLiveEvent } from './eventGuards.js';
+import { tellOfEdit } from './eventNotices.js';
 import { startSweep } from './eventSweep.js';
 
 const stale = () =>
@@ -42,16 +43,17 @@ async function refoldOverLimit(commit) {
   );
 }
 
-async function save(services, commit, event) {
+async function save(services, commit, event, by) {
   const { trx, eventId } = commit;
   const stored = await readEvent(trx, eventId);
-  if (stored.updatedAt !== event.updatedAt) throw stale();
+  if (stored?.updatedAt !== event.updatedAt) throw stale();
   await guardLiveEvent(trx, stored, event);
   if (stored.status === 'draft' && event.status === 'published') {
     await allowPublishing(trx, services.config, event.organizerId);
   }
   const removedQuestions = await keepRemovedQuestions(trx, stored, event);
   await updateEvent(trx, { ...event, removedQuestions }, stored.updatedAt);
+  await tellOfEdit(services, commit, { before: stored, after: event, by });
   const version = commit.touch();
   const differs = read => !isDeepStrictEqual(read(stored), read(event));
   if (differs(limitsByLevel)) await refoldOverLimit(commit);
@@ -80,6 +82,7 @@ export async function editEvent(services, userId, eventId, changes) {
   const event = await composeEvent(changes, stored);
   return writer.alone(eventId, async commit => {
     if (!onlyWithdraws(changes)) await requireLiveUser(commit.trx, userId);
-    return save(services, commit, { ...event, updatedAt: stored.updatedAt });
+    const { updatedAt } = stored;
+    return save(services, commit, { ...event, updatedAt }, { id: userId });
   });
 }

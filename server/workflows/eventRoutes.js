@@ -1,11 +1,19 @@
-import { eventChangesSchema, eventQuery } from '../../rules/events.js';
-import { eventAnswer } from '../features/events/answers.js';
+import {
+  duplicateSchema,
+  eventChangesSchema,
+  eventQuery,
+} from '../../rules/events.js';
+import { deletedAnswer, eventAnswer } from '../features/events/answers.js';
 import { OPEN_PAGE } from '../features/events/openPage.js';
 import { readEvent } from '../features/events/store.js';
 import { eventView } from '../features/events/views.js';
 import { aboutOne } from '../platform/http.js';
+import { deleteDraft } from './eventDelete.js';
+import { duplicateEvent } from './eventDuplicate.js';
 import { editEvent } from './eventEdit.js';
 import { resumeSweeps } from './eventSweep.js';
+
+const DELETIONS_PER_HOUR = 120;
 
 export function addEventWorkflowRoutes(app, services) {
   const { db } = services;
@@ -35,5 +43,35 @@ export function addEventWorkflowRoutes(app, services) {
     },
     async ({ user, event, role, body }) =>
       eventView(await editEvent(services, user.id, event.id, body), role),
+  );
+
+  app.delete(
+    '/events/:id',
+    {
+      config: {
+        access: 'cancelEvent',
+        rateLimit: { max: DELETIONS_PER_HOUR, timeWindow: '1 hour' },
+      },
+      ...aboutOne('Delete a draft', { answer: deletedAnswer }),
+    },
+    async ({ event }) => {
+      await deleteDraft(services, event.id);
+      return { deleted: true };
+    },
+  );
+
+  app.post(
+    '/events/:id/duplicate',
+    {
+      config: { access: 'manage' },
+      ...aboutOne('Copy an event and its staff to a draft that starts anew', {
+        body: duplicateSchema,
+        answer: eventAnswer,
+      }),
+    },
+    async ({ user, event, body }, reply) => {
+      const copy = await duplicateEvent(services, user, event.id, body);
+      return reply.code(201).send(eventView(copy, 'organizer'));
+    },
   );
 }

@@ -64,6 +64,8 @@ export const myEventsAnswer = pageOf({
   sold: count(),
 });
 
+export const deletedAnswer = object({ deleted: flag() });
+
 export const favoriteAnswer = object({ favorite: flag() });
 
 export const directionsAnswer = object({

@@ -14,6 +14,7 @@ const wholeEvent = body(() => {
   };
 });
 const edit = body(({ event }) => ({ levels: [event.plain, event.vip] }));
+const newStart = body(() => ({ startAt: eventBody().startAt }));
 const box = () => ({ query: { west: 0, south: 40, east: 5, north: 45 } });
 const city = () => ({ query: { query: 'Barcelona' } });
 
@@ -26,6 +27,10 @@ export const ROWS = [
   ['POST /events', statuses(403, { rival: 201, owner: 201 }), wholeEvent],
   ['GET /events/:id', anyone()],
   ['PUT /events/:id', owner(), edit],
+  // The scene's event is published.
+  ['DELETE /events/:id', statuses(403, { owner: 409 })],
+  // A manager who is not an organizer in Profile can own no event.
+  ['POST /events/:id/duplicate', statuses(403, { owner: 201 }), newStart],
   ['GET /events/:id/directions', anyone()],
   ['GET /events/:id/favorite', signedIn()],
   ['PUT /events/:id/favorite', signedIn()],

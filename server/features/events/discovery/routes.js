@@ -120,7 +120,10 @@ export function addDiscoveryRoutes(app, services) {
   app.post(
     '/events/:id/news',
     {
-      config: { rateLimit: { max: NEWS_PER_HOUR, timeWindow: '1 hour' } },
+      config: {
+        access: 'manage',
+        rateLimit: { max: NEWS_PER_HOUR, timeWindow: '1 hour' },
+      },
       ...aboutOne('Post news, and tell the ticket holders', {
         body: newsSchema,
       }),

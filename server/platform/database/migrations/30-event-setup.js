@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { createIndex } from '../columns.js';
 import { insertNew, textType } from '../dialect.js';
 
 // `[type, default]`. A column with no default, or in NULLABLE, takes null.
@@ -101,5 +102,6 @@ export async function up(db) {
       .columns(['status', 'unlisted', ...columns, 'searchKey'])
       .execute();
   }
+  await createIndex(db, 'favorites', 'eventId').execute();
   await restoreAnsweredQuestions(db);
 }
