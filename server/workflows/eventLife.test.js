@@ -7,7 +7,7 @@ import { assertFields, eventBody, row } from '../testing/events.js';
 import { seedStaff, seedTickets } from '../testing/seed.js';
 import { startServer } from '../testing/server.js';
 import { assertRefused } from '../testing/tickets.js';
-import { plainPicture, upload } from '../testing/uploads.js';
+import { uploadedUrl } from '../testing/uploads.js';
 
 const server = await startServer({ ORGANIZERS: '@example.com' });
 after(server.close);
@@ -31,8 +31,7 @@ async function newManager(event, fields) {
 
 test('a manager lists and edits an event with its cover, and cannot end it', async () => {
   const olga = await newOrganizer();
-  const picture = await plainPicture().png().toBuffer();
-  const coverUrl = (await upload(server, olga, picture)).body.url;
+  const coverUrl = await uploadedUrl(server, olga);
   const event = await create(olga, { coverUrl });
   const manager = await newManager(event);
   const path = pathOf(event);
