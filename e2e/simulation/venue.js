@@ -14,7 +14,7 @@ import { sql } from 'kysely';
 import { buildApp } from '../../server/app.js';
 import { readConfig } from '../../server/config.js';
 import { insertUser } from '../../server/features/accounts/users.js';
-import { addOverviewRoutes } from '../../server/features/door/overview/routes.js';
+import { addOverviewRoutes } from '../../server/features/overview/routes.js';
 import { addDoorRoutes } from '../../server/features/door/routes.js';
 import { addStaffRoutes } from '../../server/features/staff/routes.js';
 import { addTicketRoutes } from '../../server/features/tickets/routes.js';
