@@ -1,7 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
-import { limitsByLevel } from '../../rules/fold.js';
 import { requireLiveUser } from '../features/accounts/users.js';
-import { refoldTickets } from '../features/door/refold.js';
+import { reviewEdit } from '../features/door/edits.js';
 import { composeEvent } from '../features/events/compose.js';
 import { allowPublishing } from '../features/events/publishing.js';
 import { keepRemovedQuestions } from '../features/events/removedQuestions.js';
@@ -11,7 +9,7 @@ import { conflict } from '../platform/errors.js';
 import { requireOwnUpload } from '../platform/uploads/store.js';
 import { guardLiveEvent } from './eventGuards.js';
 import { tellOfEdit } from './eventNotices.js';
-import { startSweep } from './eventSweep.js';
+import { afterEdit } from './eventSweep.js';
 
 const stale = () =>
   conflict('stale', 'This event was changed meanwhile. Load it again.');
@@ -25,41 +23,18 @@ const isStale = ({ updatedAt, retryOf = [] }, stored) =>
 const onlyWithdraws = ({ status, ...rest }) =>
   status !== 'published' && Object.keys(rest).length === 0;
 
-const doorQuestionIds = ({ questions }) =>
-  new Set(questions.filter(it => it.showAtDoor).map(it => it.id));
-
-// A limit with handouts can only rise, which clears flags and raises none.
-async function refoldOverLimit(commit) {
-  const flagged = await commit.trx
-    .selectFrom('doorActions')
-    .select('ticketId')
-    .distinct()
-    .where('eventId', '=', commit.eventId)
-    .where('flag', '=', 'over_limit')
-    .execute();
-  await refoldTickets(
-    commit,
-    flagged.map(action => action.ticketId),
-  );
-}
-
-async function save(services, commit, event, by) {
+async function save(services, commit, event, { by, doorClashes }) {
   const { trx, eventId } = commit;
   const stored = await readEvent(trx, eventId);
   if (stored?.updatedAt !== event.updatedAt) throw stale();
-  await guardLiveEvent(trx, stored, event);
+  await guardLiveEvent(trx, stored, event, doorClashes);
   if (stored.status === 'draft' && event.status === 'published') {
     await allowPublishing(trx, services.config, event.organizerId);
   }
   const removedQuestions = await keepRemovedQuestions(trx, stored, event);
   await updateEvent(trx, { ...event, removedQuestions }, stored.updatedAt);
   await tellOfEdit(services, commit, { before: stored, after: event, by });
-  const version = commit.touch();
-  const differs = read => !isDeepStrictEqual(read(stored), read(event));
-  if (differs(limitsByLevel)) await refoldOverLimit(commit);
-  if (event.status === 'cancelled' || differs(doorQuestionIds)) {
-    await startSweep(services, commit, version);
-  }
+  await afterEdit(services, commit, stored, event);
   return readEvent(trx, eventId);
 }
 
@@ -80,9 +55,15 @@ export async function editEvent(services, userId, eventId, changes) {
     await requireOwnUpload(db, userId, changes, 'coverUrl');
   }
   const event = await composeEvent(changes, stored);
+  const doorClashes = await reviewEdit(db, stored, event);
   return writer.alone(eventId, async commit => {
     if (!onlyWithdraws(changes)) await requireLiveUser(commit.trx, userId);
     const { updatedAt } = stored;
-    return save(services, commit, { ...event, updatedAt }, { id: userId });
+    return save(
+      services,
+      commit,
+      { ...event, updatedAt },
+      { by: { id: userId }, doorClashes },
+    );
   });
 }
