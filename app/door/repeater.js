@@ -1,11 +1,14 @@
+import { isBug, logIfBug } from './failures.js';
+
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 5000;
 
 /**
  * Runs `step` one at a time. It gives the milliseconds until its next run, or
- * nothing to rest until `run`. A throw is retried with jittered backoff.
+ * nothing to rest until `run`. A failure is retried with jittered backoff; a
+ * bug is logged, and rests.
  */
-export function createRepeater({ clock, random }, step) {
+export function createRepeater({ clock, random, log }, step) {
   let running = null;
   let isWanted = false;
   let isStopped = false;
@@ -17,7 +20,8 @@ export function createRepeater({ clock, random }, step) {
       const wait = await step();
       failures = 0;
       return wait;
-    } catch {
+    } catch (error) {
+      if (isBug(error)) return logIfBug(log)(error);
       failures += 1;
       const most = Math.min(FIRST_RETRY_MS * 2 ** failures, LAST_RETRY_MS);
       return (most * (1 + random())) / 2;
@@ -47,6 +51,7 @@ export function createRepeater({ clock, random }, step) {
     nudge() {
       if (failures === 0) run();
     },
+    isStopped: () => isStopped,
     stop() {
       isStopped = true;
       cancelTimer?.();

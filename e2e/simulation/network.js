@@ -1,4 +1,4 @@
-import { cursorAt } from '../../server/features/door/cursors.js';
+import { cursorAt, readCursor } from '../../server/features/door/cursors.js';
 
 const TIMEOUT_MS = 15_000;
 const RECONNECT_MS = 2000;
@@ -16,17 +16,30 @@ export const WEATHER = {
 const failure = fields => Object.assign(new Error(fields.word), fields);
 const queryOf = ({ cursor, marks }) =>
   new URLSearchParams({
+    form: 'slim',
     ...(cursor && { cursor }),
     ...(marks.length > 0 && { marks: marks.join(',') }),
   });
 
 /** The page that a server with a smaller page size would have given. */
-function cutPage(page, size) {
-  if (page.tickets.length <= size) return page;
-  const tickets = page.tickets.slice(0, size);
-  const position = tickets.at(-1).version;
-  const cursor = cursorAt(position, page.mark);
-  return { ...page, tickets, position, cursor, more: true };
+function cutPage(page, size, cursor) {
+  const versionOf = change => change.ticketVersion ?? change.version;
+  const versions = [...(page.tickets ?? []), ...(page.actions ?? [])].map(
+    versionOf,
+  );
+  if (versions.length <= size) return page;
+  const position = versions.sort((a, b) => a - b)[size - 1];
+  const isKept = change => versionOf(change) <= position;
+  const from = readCursor(cursor);
+  const readUpTo = from.position === 0 ? page.position : from.readUpTo;
+  return {
+    ...page,
+    tickets: page.tickets.filter(isKept),
+    actions: page.actions.filter(isKept),
+    cursor: cursorAt({ position, readUpTo }, page.mark),
+    position,
+    more: true,
+  };
 }
 
 /** The engine's network for one tab, through its phone's weather. */
@@ -38,7 +51,10 @@ export function createNetwork({ time, venue, random }, phone, tab) {
     (weather().extra ?? 0) +
     random() * (happens('late') ? 20_000 : weather().delay);
 
-  const serverError = () => ({ status: random() < 0.5 ? 500 : 503, body: {} });
+  const serverError = () => ({
+    status: random() < 0.5 ? 500 : 503,
+    body: { error: 'unavailable' },
+  });
 
   const call = (method, url, payload) =>
     new Promise((resolve, reject) => {
@@ -51,7 +67,9 @@ export function createNetwork({ time, venue, random }, phone, tab) {
       }
       // A test's way to fail writes sooner than any read is answered.
       if (payload && phone.writeFailure) {
-        tab.after(1, () => reject(failure(phone.writeFailure)));
+        tab.after(1, () =>
+          reject(failure({ word: 'failed', ...phone.writeFailure })),
+        );
         return;
       }
       tab.after(TIMEOUT_MS, fail('timeout'));
@@ -62,8 +80,9 @@ export function createNetwork({ time, venue, random }, phone, tab) {
           (await venue.request(tab.user, method, url, payload));
         if (happens('replyLost') || weather().isCut) return;
         tab.after(delay(), () => {
-          if (!answer) fail('no_network')();
-          else if (answer.status < 300) resolve(answer.body);
+          if (answer?.status < 300) resolve(answer.body);
+          // As the app's client, it believes only a refusal in Foyer's shape.
+          else if (!answer?.body.error) fail('no_network')();
           else
             reject(failure({ status: answer.status, word: answer.body.error }));
         });
@@ -102,10 +121,11 @@ export function createNetwork({ time, venue, random }, phone, tab) {
       cutPage(
         await call('GET', `/events/${eventId}/codes?${queryOf(from)}`),
         phone.pageSize,
+        from.cursor,
       ),
     lookup: (eventId, codeHash, marks) =>
       call('GET', `/events/${eventId}/codes/${codeHash}?${queryOf({ marks })}`),
-    send: body => call('POST', '/checkins', body),
+    send: body => call('POST', '/checkins', { ...body, form: 'slim' }),
     report: (eventId, deviceId, body) =>
       call('PUT', `/events/${eventId}/devices/${deviceId}`, body),
     watch,

@@ -1,3 +1,4 @@
+import toAscii from 'any-ascii';
 import { v7 } from 'uuid';
 import { openDoors } from '../../app/door/doors.js';
 import { openSqliteStore } from '../../app/door/stores/sqliteStore.js';
@@ -19,6 +20,8 @@ function slowStore({ random }, phone, tab) {
       await pause();
       if (name === 'write' && phone.isFull)
         throw new Error('The disk is full.');
+      if (name !== 'write' && phone.failsToRead?.(given[0]))
+        throw new Error('The disk is busy.');
       const result = await phone.store[name](...given);
       if (name === 'write' && result) tab.onWrite?.(given[0]);
       await pause();
@@ -30,9 +33,10 @@ function slowStore({ random }, phone, tab) {
 function tabsPort(phone, tab) {
   return {
     oneAtATime(name, work) {
-      const turn = phone.lock.then(() => (tab.isAlive ? work() : NEVER));
+      const before = Promise.resolve(phone.locks.get(name));
+      const turn = before.then(() => (tab.isAlive ? work() : NEVER));
       const released = Promise.race([turn.catch(() => {}), tab.death]);
-      phone.lock = Promise.all([phone.lock, released]);
+      phone.locks.set(name, Promise.all([before, released]));
       return turn;
     },
     tell(news) {
@@ -66,7 +70,8 @@ function startTab(world, phone) {
     };
   });
   const now = () => time.now() + phone.skew;
-  const bytes = () => Uint8Array.from({ length: 16 }, () => random() * 256);
+  const randomBytes = length =>
+    Uint8Array.from({ length }, () => random() * 256);
 
   tab.enter = () => {
     if (!tab.door) Object.assign(tab, tab.doors?.open(venue.event.id));
@@ -81,12 +86,13 @@ function startTab(world, phone) {
     clock: { now, after: tab.after },
     network: createNetwork(world, phone, tab),
     tabs: tabsPort(phone, tab),
-    newId: () => v7({ msecs: now(), random: bytes() }),
-    random,
+    newId: () => v7({ msecs: now(), random: randomBytes(16) }),
+    log: { warn() {}, error: (what, error) => world.bugs.push(error) },
+    ...{ random, randomBytes, toAscii },
   }).then(doors => {
     tab.doors = doors;
     tab.enter();
-    return doors.keep().catch(() => {});
+    return doors.keep();
   });
   phone.tabs.push(tab);
   return tab;
@@ -103,7 +109,7 @@ export function createPhone(world, settings) {
     isFull: false,
     requests: [],
     tabs: [],
-    lock: Promise.resolve(),
+    locks: new Map(),
     ...settings,
     openTab: () => startTab(world, phone),
     restart(user = phone.user) {

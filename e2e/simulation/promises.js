@@ -83,6 +83,16 @@ export async function readServer(venue, codes) {
   return { lookups, headcount: { tickets, checkedIn }, stored };
 }
 
+/** A row without what is null, and with its actions in one order. */
+export function comparable(row) {
+  if (!row) return null;
+  const actions = row.actions.toSorted((a, b) => (a.id < b.id ? -1 : 1));
+  const { ticketVersion, transferred, ...rest } = row;
+  return JSON.parse(
+    JSON.stringify({ ...rest, actions }, (key, value) => value ?? undefined),
+  );
+}
+
 export function checkAgreement(door, { lookups, headcount, stored }) {
   const status = door.status();
   assert.equal(status.waiting, 0, 'Actions still wait.');
@@ -91,7 +101,11 @@ export function checkAgreement(door, { lookups, headcount, stored }) {
   const recent = new Map(door.recent().map(one => [one.action.id, one.flag]));
   for (const [ref, { verdict, ticket }] of lookups) {
     const card = door.card(ref);
-    assert.deepEqual(card.ticket, ticket ?? null, 'A row differs.');
+    assert.deepEqual(
+      comparable(card.ticket),
+      comparable(ticket),
+      'A row differs.',
+    );
     if (ticket) {
       assert.equal(card.verdict, verdict, 'A verdict differs.');
       assert.equal(card.checkin?.at ?? null, ticket.checkedInAt);

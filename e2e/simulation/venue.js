@@ -111,6 +111,7 @@ export async function openVenue({ guests, only }) {
     const headers = { authorization: `Bearer ${token}` };
     const answer = await app.inject({ method, url, payload, headers });
     assert.doesNotMatch(answer.body, /route does not exist/, url);
+    assert.ok(answer.statusCode < 500, `${url} failed.`);
     await nextTurn();
     return { status: answer.statusCode, body: answer.body && answer.json() };
   }
@@ -193,7 +194,9 @@ export async function openVenue({ guests, only }) {
         if (sockets.has(drop) && message.type.startsWith('door.'))
           hear(message);
       });
-      socket.send(JSON.stringify({ type: 'door.watch', eventId: event.id }));
+      socket.send(
+        JSON.stringify({ type: 'door.watch', eventId: event.id, form: 'slim' }),
+      );
       await nextTurn();
       return drop;
     },
@@ -280,6 +283,9 @@ export async function openVenue({ guests, only }) {
     },
     storedActions: () =>
       app.services.db.selectFrom('doorActions').selectAll().execute(),
+
+    heldActions: () =>
+      app.services.db.selectFrom('heldActions').selectAll().execute(),
 
     async close() {
       await stop();

@@ -20,6 +20,8 @@ export async function openWorld({ seed = 1, guests = GUESTS, only } = {}) {
     venue,
     random: seededRandom(seed),
     phones: [],
+    /** What the engines logged as programming errors. Any fails the world. */
+    bugs: [],
     addPhone(settings) {
       const phone = createPhone(world, { user: venue.people.sam, ...settings });
       world.phones.push(phone);
@@ -29,6 +31,7 @@ export async function openWorld({ seed = 1, guests = GUESTS, only } = {}) {
       world.phones.flatMap(phone => phone.tabs).forEach(tab => tab.kill());
       await venue.close();
       time.stop();
+      if (world.bugs.length > 0) throw world.bugs[0];
     },
   };
   return world;

@@ -1,10 +1,9 @@
-import { v7 as newId } from 'uuid';
 import { openDoors } from '../../app/door/doors.js';
-import { realClock } from '../../app/door/realClock.js';
-import { tabs } from '../../app/door/stores/oneTab.js';
+import { failure } from '../../app/door/failures.js';
 import { openSqliteStore } from '../../app/door/stores/sqliteStore.js';
 import { openDatabaseAsync } from '../../app/testing/expoSqlite.cjs';
 import { until } from '../../server/testing/until.js';
+import { NODE_PORTS } from './enginePorts.js';
 
 /**
  * The native app's door engine on a SQLite file, once it has its list. It is
@@ -14,25 +13,30 @@ export async function openNativeDoor({ file, user, eventId, api = null }) {
   const db = await openDatabaseAsync(file);
   const phone = { api };
   async function call(verb, route, sent) {
-    if (!phone.api) throw new Error('No network.');
-    const { status, body } = await phone.api[verb](route, sent);
+    if (!phone.api) throw failure('no_network');
+    const { status, body } = await phone.api[verb](route, sent).catch(cause => {
+      throw failure('no_network', cause);
+    });
     if (status < 300) return body;
     throw Object.assign(new Error(body.message), { status, word: body.error });
   }
   function get(route, { cursor, marks }) {
-    const query = Object.entries({ cursor, marks: marks.join(',') });
+    const query = Object.entries({
+      cursor,
+      marks: marks.join(','),
+      form: 'slim',
+    });
     const given = new URLSearchParams(query.filter(([, value]) => value));
     return call('get', `/events/${eventId}/${route}?${given}`);
   }
   const doors = await openDoors({
-    ...{ user, tabs, newId },
+    ...NODE_PORTS,
+    user,
     store: openSqliteStore(async () => db),
-    clock: realClock,
-    random: Math.random,
     network: {
       codes: (id, query) => get('codes', query),
       lookup: (id, codeHash, marks) => get(`codes/${codeHash}`, { marks }),
-      send: body => call('post', '/checkins', body),
+      send: body => call('post', '/checkins', { ...body, form: 'slim' }),
       report: (id, deviceId, body) =>
         call('put', `/events/${id}/devices/${deviceId}`, body),
       watch: () => () => {},

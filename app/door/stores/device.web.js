@@ -1,4 +1,4 @@
-import { STORE_NAME } from './format.js';
+import { STORE_NAME } from './keys.js';
 import { openIdbStore } from './idbStore.js';
 
 export const store = openIdbStore();
@@ -6,7 +6,8 @@ export const store = openIdbStore();
 const channel = new BroadcastChannel(STORE_NAME);
 
 export const tabs = {
-  // Plain http has no locks. Two tabs may then send one action; it is stored once.
+  // Plain http has no locks. Two tabs may then send one action, which is stored
+  // once, and each may store its list over the other's.
   oneAtATime: (name, work) =>
     navigator.locks ? navigator.locks.request(name, work) : work(),
   tell: news => channel.postMessage(news),

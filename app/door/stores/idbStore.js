@@ -1,12 +1,12 @@
 import { openDB, unwrap } from 'idb';
-import { FORMAT_VERSION, STORE_NAME, endOf } from './format.js';
+import { STORE_NAME, endOf } from './keys.js';
 
 const TABLE = 'pairs';
 
 const rangeOf = (prefix, after) =>
   IDBKeyRange.bound(after ?? prefix, endOf(prefix), after !== undefined);
 
-/** The door's store in a browser. A newer format refuses to open. */
+/** The door's store in a browser. migrations.js has its keys' formats. */
 export function openIdbStore(name = STORE_NAME) {
   let opening = null;
   // Safari drops the connection of a page that slept; the next call reopens it.
@@ -14,7 +14,7 @@ export function openIdbStore(name = STORE_NAME) {
     opening = null;
   };
   function open() {
-    opening ??= openDB(name, FORMAT_VERSION, {
+    opening ??= openDB(name, 1, {
       upgrade: db => db.createObjectStore(TABLE),
       terminated: forget,
     });

@@ -1,39 +1,31 @@
-import { FORMAT_VERSION, STORE_NAME, endOf } from './format.js';
+import pLimit from 'p-limit';
+import { STORE_NAME, endOf } from './keys.js';
 
-const SCHEMA = `
-  CREATE TABLE IF NOT EXISTS pairs (key TEXT PRIMARY KEY, value TEXT NOT NULL);
-  PRAGMA user_version = ${FORMAT_VERSION};`;
-const SETTINGS = `
+const SET_UP = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
-  PRAGMA secure_delete = ON;`;
+  PRAGMA secure_delete = ON;
+  CREATE TABLE IF NOT EXISTS pairs (key TEXT PRIMARY KEY, value TEXT NOT NULL);`;
 
 /** The door's store on a phone, given expo-sqlite's `openDatabaseAsync`. */
 export function openSqliteStore(openDatabaseAsync, name = `${STORE_NAME}.db`) {
   let db = null;
-  let turn = Promise.resolve();
+  // One connection: any query that ran during a transaction would join it.
+  const oneAtATime = pLimit(1);
 
   async function open() {
     const opened = await openDatabaseAsync(name);
-    const found = await opened.getFirstAsync('PRAGMA user_version');
-    if (found.user_version > FORMAT_VERSION) {
-      throw new Error('A newer version of the app wrote the door’s store.');
-    }
-    await opened.execAsync(SETTINGS + (found.user_version ? '' : SCHEMA));
+    await opened.execAsync(SET_UP);
     return opened;
   }
 
-  // One connection: any query that ran during a transaction would join it.
   const inTurn =
     work =>
-    (...given) => {
-      const result = turn.then(async () => {
+    (...given) =>
+      oneAtATime(async () => {
         db ??= await open();
         return work(...given);
       });
-      turn = result.catch(() => {});
-      return result;
-    };
 
   const get = async key =>
     (await db.getFirstAsync('SELECT value FROM pairs WHERE key = ?', key))

@@ -1,19 +1,19 @@
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { onSocket } from '../../services/api/socket';
+import { onChanged } from '../../services/api/changes';
 import { useDoors } from './useDoors';
 
 const KEEP_EVERY_MS = 10 * 60_000;
 
-/** While signed in: sends every outbox, and erases lists that have expired. */
+/** While signed in: sends every outbox, and erases lists that may not stay. */
 export function useDoorKeeper() {
   const getDoors = useDoors();
   useEffect(() => {
-    // A store that cannot be read is reported by the door that needs it.
-    const keep = async () => (await getDoors())?.keep().catch(() => {});
+    const keep = async () => (await getDoors())?.keep();
     const timer = setInterval(keep, KEEP_EVERY_MS);
-    const stopHearing = onSocket('open', keep);
+    // A removal from the staff is such a change, and so is each reconnection.
+    const stopHearing = onChanged('invitation', keep);
     const subscriptions = [
       addNetworkStateListener(keep),
       AppState.addEventListener('change', now => now === 'active' && keep()),

@@ -1,3 +1,4 @@
+import { getRandomValues } from 'expo-crypto';
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
 import { openDoors } from '../../door/doors';
@@ -5,16 +6,25 @@ import { realClock } from '../../door/realClock';
 import { store, tabs } from '../../door/stores/device';
 import { selectUser } from '../../redux/sessionSlice';
 import { doorNetwork } from '../../services/api/door';
+import { refetchUnlessFetching } from '../../services/api/queryClient';
+import { toAscii } from '../../services/device/transliteration';
 import { newId } from '../../utils/ids';
+import { log } from '../../utils/log';
 import { useUser } from '../account/useSession';
+
+export const DEVICE_PORTS = {
+  ...{ store, tabs, newId, toAscii, log },
+  clock: realClock,
+  random: Math.random,
+  randomBytes: count => getRandomValues(new Uint8Array(count)),
+};
 
 const engines = new Map();
 
 function startEngine(id, redux) {
   const signedIn = () => selectUser(redux.getState());
   const engine = openDoors({
-    ...{ store, tabs, newId },
-    clock: realClock,
+    ...DEVICE_PORTS,
     user: {
       id,
       get displayName() {
@@ -22,7 +32,7 @@ function startEngine(id, redux) {
       },
     },
     network: doorNetwork,
-    random: Math.random,
+    onRemoved: () => refetchUnlessFetching(['storedDoors']),
   });
   // An outbox must never travel under the next user's session.
   const unsubscribe = redux.subscribe(() => {

@@ -1,25 +1,28 @@
 import { api } from './client';
 import { onSocketTypes, sendOnSocket } from './socket';
 
+// Rows with search keys, and new actions without their rows. A 0.1.0 server
+// ignores it.
+const form = 'slim';
 const marksParam = marks => marks.join(',') || undefined;
 
 /** The door engine's network. */
 export const doorNetwork = {
   codes: (eventId, { cursor, marks }) =>
     api.get(`/events/${eventId}/codes`, {
-      params: { cursor, marks: marksParam(marks) },
+      params: { cursor, marks: marksParam(marks), form },
     }),
   lookup: (eventId, codeHash, marks) =>
     api.get(`/events/${eventId}/codes/${codeHash}`, {
-      params: { marks: marksParam(marks) },
+      params: { marks: marksParam(marks), form },
     }),
-  send: body => api.post('/checkins', body),
+  send: body => api.post('/checkins', { ...body, form }),
   report: (eventId, deviceId, body) =>
     api.put(`/events/${eventId}/devices/${deviceId}`, body),
 
   /** Hears the event's messages, and `close`, until the result is called. */
   watch(eventId, listener) {
-    const ask = () => sendOnSocket({ type: 'door.watch', eventId });
+    const ask = () => sendOnSocket({ type: 'door.watch', eventId, form });
     const hear = message => message.eventId === eventId && listener(message);
     const stopHearing = onSocketTypes({
       open: ask,

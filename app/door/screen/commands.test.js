@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openScene } from '../../e2e/simulation/scene.js';
-import { newTicketCode } from '../../rules/ticketCode.js';
+import { openScene } from '../../../e2e/simulation/scene.js';
+import { newTicketCode } from '../../../rules/ticketCode.js';
 
 const CONFIRMED = { confirmed: true };
 const refused = reason => ({ confirmed: false, reason });
@@ -75,7 +75,8 @@ test('a lost reply gives one check-in and no flag', async t => {
 test('a live action goes behind its own ticket’s backlog, ahead of the rest', async t => {
   const { a, ref, tickets, event, until } = await twoDoors(t);
   const isLive = body => body.actions.some(({ live }) => live);
-  a.phone.intercept = body => body?.actions && { status: 429, body: {} };
+  a.phone.intercept = body =>
+    body?.actions && { status: 429, body: { error: 'slow_down' } };
   await until(a.door.checkIn(a.door.scan(tickets[1].code)));
   await until(a.door.checkIn(ref));
   await until(a.door.handOut(ref, event.shirt.id, 1));
@@ -171,7 +172,7 @@ for (const [choice, verdict] of [
 test('an action undone after a crash reaches the log, even if its request never did', async t => {
   const { a, ref, until, pass, doorOf, stored } = await twoDoors(t);
   a.phone.intercept = sent =>
-    sent?.actions ? { status: 503, body: {} } : undefined;
+    sent?.actions ? { status: 503, body: { error: 'unavailable' } } : undefined;
   a.phone.weather = 'slow';
   a.door.checkIn(ref);
   await pass(500);

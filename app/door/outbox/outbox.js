@@ -1,20 +1,22 @@
-import { readEach, readValue } from './reading.js';
+import { withoutPerson } from '../../../rules/door/walkUp.js';
+import { parse, readAll } from '../stores/reading.js';
 
-const ENTRIES_PER_READ = 500;
+const FIRST_ERA = 'first';
 
 /**
  * Every action taken on this phone for one event, by any user. An entry is
- * `{ action, userId, byName, asking?, storedIn?, reason? }`. It counts as stored
- * only while `storedIn` is the present era, so one write un-stores them all.
+ * `{ action, userId, byName, role, asking?, storedIn?, reason? }`. Each restore
+ * of the server begins an era, and an entry counts as stored only while
+ * `storedIn` is the present one. So one write makes them all wait again.
  */
-export function createOutbox(ports, { eventId, keys, saver, marks, onEntry }) {
+export function createOutbox(ports, { eventId, keys, writes, marks, onEntry }) {
   const { user, store, tabs, newId } = ports;
   const byId = new Map();
   const byHash = new Map();
   const waiting = new Set();
   const asking = new Set();
   const inOrder = [];
-  let era = 'first';
+  let era = FIRST_ERA;
 
   const isMine = entry => entry.userId === user.id;
   const isStored = entry =>
@@ -24,10 +26,11 @@ export function createOutbox(ports, { eventId, keys, saver, marks, onEntry }) {
 
   function file(entry) {
     const { id, codeHash } = entry.action;
-    if (!byId.has(id)) inOrder.push(id);
+    if (!byId.has(id)) {
+      inOrder.push(id);
+      byHash.set(codeHash, [...(byHash.get(codeHash) ?? []), id]);
+    }
     byId.set(id, entry);
-    const others = byHash.get(codeHash) ?? [];
-    byHash.set(codeHash, [...others.filter(other => other !== id), id]);
     if (!isMine(entry)) return;
     if (entry.asking) asking.add(id);
     else asking.delete(id);
@@ -51,6 +54,7 @@ export function createOutbox(ports, { eventId, keys, saver, marks, onEntry }) {
     get: id => byId.get(id),
     all: () => [...byId.values()],
     latest: count => inOrder.slice(-count).map(outbox.get).filter(Boolean),
+    isEmpty: () => byId.size === 0,
     hashes: () => byHash.keys(),
     has: codeHash => byHash.has(codeHash),
     onCode: codeHash => (byHash.get(codeHash) ?? []).map(outbox.get),
@@ -59,12 +63,14 @@ export function createOutbox(ports, { eventId, keys, saver, marks, onEntry }) {
     countWaiting: () => waiting.size,
 
     async load() {
-      era = (await readValue(store, keys.era)) ?? era;
-      const found = [];
-      await readEach(ports, keys.everyonesEntries, ENTRIES_PER_READ, entry => {
-        if (!byId.has(entry.action.id)) found.push(entry);
-      });
-      found.sort((a, b) => (a.action.at < b.action.at ? -1 : 1)).forEach(file);
+      const storedEra = parse(await store.get(keys.era));
+      const found = await readAll(ports, keys.everyonesEntries);
+      if (era === FIRST_ERA) era = storedEra ?? era;
+      // After a read that failed, staff may have gone on: theirs are newer.
+      const newer = outbox.all();
+      const entries = found.map(({ value }) => value);
+      entries.sort((a, b) => (a.action.at < b.action.at ? -1 : 1));
+      [...entries, ...newer].forEach(file);
     },
 
     nextWaiting(count) {
@@ -82,10 +88,10 @@ export function createOutbox(ports, { eventId, keys, saver, marks, onEntry }) {
 
     /** Writes this user's entries, and takes them only once that held. */
     async keep(entries) {
-      const outcome = await saver.write(() => ({
-        values: [
-          [keys.hasOutbox, true],
-          ...entries.map(entry => [keyOf(entry), entry]),
+      const outcome = await writes.write(() => ({
+        changes: [
+          [keys.hasOutbox, 'true'],
+          ...entries.map(entry => [keyOf(entry), JSON.stringify(entry)]),
         ],
       }));
       if (outcome !== 'written') return false;
@@ -100,12 +106,17 @@ export function createOutbox(ports, { eventId, keys, saver, marks, onEntry }) {
       const entries = results
         .filter(({ id }) => byId.has(id))
         .map(({ id, reason }) => {
-          const { action, userId, byName } = byId.get(id);
-          return { action, userId, byName, storedIn: era, reason };
+          const { action, asking: was, ...entry } = byId.get(id);
+          return {
+            ...entry,
+            action: withoutPerson(action),
+            storedIn: era,
+            reason,
+          };
         });
       for (const entry of entries) {
         file(entry);
-        saver.defer(keyOf(entry), entry);
+        writes.defer(keyOf(entry), entry);
         onEntry(entry);
       }
       if (entries.length > 0) tell({ entries });
@@ -114,7 +125,7 @@ export function createOutbox(ports, { eventId, keys, saver, marks, onEntry }) {
     /** Forgets an entry that was never confirmed. */
     drop(entry) {
       unfile(entry.action);
-      saver.defer(keyOf(entry), null);
+      writes.defer(keyOf(entry), null);
       onEntry(entry);
       tell({ dropped: [entry.action] });
     },
@@ -130,12 +141,20 @@ export function createOutbox(ports, { eventId, keys, saver, marks, onEntry }) {
       }
     },
 
-    /** The server lost part of its history: everything waits again. */
-    beginEra() {
+    /**
+     * The server lost part of its history: everything waits again. Walk-ups
+     * get their names back from `list`, until they are delivered once more.
+     */
+    beginEra(list) {
       era = newId();
-      saver.defer(keys.era, era);
-      for (const entry of byId.values()) {
-        if (isMine(entry) && !entry.asking) waiting.add(entry.action.id);
+      writes.defer(keys.era, era);
+      for (const entry of outbox.all().filter(isMine)) {
+        const { kind, codeHash } = entry.action;
+        const name =
+          kind === 'register' && list?.withHash(codeHash)?.holderName;
+        const action = name ? { ...entry.action, name } : entry.action;
+        file({ ...entry, action });
+        if (name) writes.defer(keyOf(entry), { ...entry, action });
       }
     },
   };

@@ -1,0 +1,159 @@
+import { logIfBug } from '../failures.js';
+import { FROM_THE_START } from '../list/listStore.js';
+import { createRepeater } from '../repeater.js';
+
+const POLL_MS = 3000;
+// Pushes bring the changes; this poll notices a socket that died in silence.
+const POLL_WHILE_PUSHED_MS = 15_000;
+const SETUP = [
+  'event',
+  'levels',
+  'promoItems',
+  'questions',
+  'stations',
+  'days',
+  'features',
+];
+
+/**
+ * Takes a page of the changes above position `from`. Gives false when the list
+ * has not reached `from`: its rows are good, but its cursor would skip some.
+ */
+export async function takePage(
+  { list, overlay, take },
+  page,
+  { from, isPolled },
+) {
+  const { head } = list;
+  const isCurrent = () =>
+    from <= head.position && page.position >= head.position;
+  const setup = Object.fromEntries(SETUP.map(name => [name, page[name]]));
+  let recount = null;
+  // A push leaves the set-up out unless it has changed.
+  if (
+    page.event &&
+    isCurrent() &&
+    JSON.stringify(setup) !== JSON.stringify(head.setup)
+  ) {
+    // An upgraded server has more to say of every row. The old ones serve meanwhile.
+    const isUpgraded =
+      head.cursor && `${page.features}` !== `${head.setup.features}`;
+    list.updateHead({ setup, ...(isUpgraded && FROM_THE_START) });
+    recount = overlay.refreshAll();
+  }
+  await take(page);
+  const followsOn = from <= head.position;
+  const { cursor, position, total, more, role = head.role } = page;
+  // A late push says nothing of the rows that have changed since, which a
+  // download under way has yet to reach. Only its own last page ends it.
+  if (followsOn && isPolled)
+    list.updateHead({ role, isComplete: head.isComplete || !more });
+  if (isCurrent()) list.updateHead({ cursor, position, total });
+  if (
+    followsOn &&
+    !more &&
+    head.isComplete &&
+    !(page.serverTime < head.syncedAt && !isCurrent())
+  ) {
+    list.updateHead({ syncedAt: page.serverTime });
+  }
+  await recount;
+  return followsOn;
+}
+
+/** Keeps an open door's list up to date, by polls and by the socket's pushes. */
+export function startDownload(
+  ports,
+  {
+    eventId,
+    connection,
+    marks,
+    serverClock,
+    current,
+    isRemoved,
+    onAdmitted,
+    onChange,
+  },
+) {
+  const { network, log } = ports;
+  let isPushed = false;
+  let pushMark = null;
+  let mustWatchAgain = true;
+  let unwatch;
+
+  const fetchPage = cursor =>
+    connection.call(
+      sent => network.codes(eventId, { cursor, marks: sent }),
+      page => page,
+      { checksMarks: true },
+    );
+
+  /** Gives whether the list is now level with the server. */
+  async function catchUp(copy, isWanted) {
+    let from = copy.list.head.position;
+    let page = await fetchPage(copy.list.head.cursor);
+    onAdmitted();
+    while (page && isWanted()) {
+      // The next page downloads while this one is taken in.
+      const next = page.more && fetchPage(page.cursor);
+      Promise.resolve(next).catch(() => {});
+      const followsOn = await takePage(copy, page, { from, isPolled: true });
+      onChange();
+      const saved = copy.save();
+      if (!followsOn) return false;
+      if (!next) await saved;
+      from = page.position;
+      page = await next;
+    }
+    return isWanted();
+  }
+
+  const polls = createRepeater(ports, async () => {
+    const copy = current();
+    mustWatchAgain ||= isRemoved();
+    // Cards and counts also change with the hour, network or not.
+    onChange();
+    const isLevel = await catchUp(copy, () => copy === current());
+    // eslint-disable-next-line no-use-before-define -- each calls the other
+    if (mustWatchAgain && !polls.isStopped()) watch();
+    if (!isLevel || marks.areMany()) return 0;
+    return isPushed ? POLL_WHILE_PUSHED_MS : POLL_MS;
+  });
+
+  async function takePush(push) {
+    serverClock.observe(push.serverTime);
+    connection.noteReach(true);
+    marks.take(push.mark, [pushMark]);
+    pushMark = push.mark;
+    const followsOn = await takePage(current(), push, { from: push.from });
+    onChange();
+    if (!followsOn || push.more) polls.run();
+  }
+
+  function hear(message) {
+    if (message.type === 'door.changes') {
+      if (!isRemoved()) takePush(message).catch(logIfBug(log));
+      return;
+    }
+    isPushed = message.type === 'door.watching';
+    mustWatchAgain = message.type === 'door.stale';
+    pushMark = null;
+    polls.run();
+  }
+
+  function watch() {
+    mustWatchAgain = false;
+    unwatch?.();
+    unwatch = network.watch(eventId, hear);
+  }
+
+  watch();
+  polls.run();
+  return {
+    ...polls,
+    stop() {
+      unwatch();
+      polls.stop();
+    },
+  };
+}
