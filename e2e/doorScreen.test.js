@@ -1,15 +1,11 @@
 // The modes, and the other ways to a ticket's card.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { qrPicture } from './support/camera.js';
 import { AMBER, RED, doorTests, eventually } from './support/door.js';
 
 const newDoor = await doorTests();
-
-async function search(phone, text) {
-  await phone.tap('Search by name');
-  await phone.page.getByLabel('Name or e-mail').fill(text);
-}
 
 test('Express checks in by the scan, stops for unpaid tickets and items, and is remembered', async t => {
   const door = await newDoor(t);
@@ -31,7 +27,8 @@ test('Express checks in by the scan, stops for unpaid tickets and items, and is 
   await phone.camera.show(ben.code);
   await phone.reads('Valid ticket', ben);
   await phone.sees('Not paid yet');
-  assert.equal(await phone.button('Mark paid').count(), 0);
+  await phone.sees('€20');
+  assert.equal(await phone.button('Paid here').count(), 0);
   await phone.tap('Check in');
   await phone.reads('Checked in', ben);
   await phone.camera.show(cleo.code);
@@ -52,13 +49,13 @@ test('the Items desk leads with what is owed, allows partial pickup and checks n
 
   await phone.camera.show(ada.code);
   await phone.reads('1 × T-shirt, 3 × Drink');
+  await phone.sees('Has not checked in');
   await phone.tap('Give 1: Drink');
   await phone.reads('1 × T-shirt, 2 × Drink');
   await phone.sees('1 of 3 given');
   assert.equal(await phone.button('Check in').count(), 0);
   await phone.tap('Give all');
   await phone.reads('Handed out');
-  await phone.tap('Scan next');
   await phone.takeAway();
   await phone.camera.show(ada.code);
 
@@ -76,9 +73,10 @@ test('a family enters on one scan, and the organizer marks its order paid', asyn
   const phone = await door.open(door.organizer);
   await phone.checkIn(ada);
 
+  await phone.sees('3 × €20');
   await phone.tap('Check in Ben');
   await phone.tap('Check in Cleo');
-  await phone.tap('Mark paid');
+  await phone.tap('Paid here');
 
   await phone.card.getByText('Not paid yet').waitFor({ state: 'detached' });
   await door.counts({ checkedIn: 3, flagged: 0 });
@@ -96,12 +94,12 @@ test('search works offline without accents, and Recent undoes', async t => {
   const phone = await door.open();
   await phone.goOffline();
 
-  await search(phone, 'muller SOREN');
+  await phone.search('muller SOREN');
   await phone.page.getByRole('button', { name: /^Søren Müller/ }).tap();
   await phone.tap('Check in');
   await phone.reads('Checked in', soren);
   await phone.tap('Scan next');
-  await search(phone, 'zz');
+  await phone.search('zz');
   await phone.sees('Nobody found');
   await phone.tap('Close');
 
@@ -122,7 +120,7 @@ test('with the camera denied, staff are told how to allow it, and work by search
   const phone = await door.open('Sam', { cameraArgs });
   await phone.sees('The camera is blocked');
 
-  await search(phone, 'ok');
+  await phone.search('ok');
   await phone.page.getByRole('button', { name: /^Ada Okafor/ }).tap();
   await phone.reads('Valid ticket', ada);
   await phone.tap('Scan next');
@@ -202,13 +200,13 @@ test('a finger that came down on one ticket’s button does not act on the next 
   const [ben] = await door.sell('plain', ['Ben']);
   const [cleo] = await door.sell('plain', ['Cleo']);
   const phone = await door.open();
-  await phone.page.clock.setFixedTime(Date.now());
   await phone.camera.show(ada.code);
   await phone.reads('Valid ticket', ada);
   await phone.button('Check in').hover();
   await phone.page.mouse.down();
   await phone.camera.show(ben.code);
   await phone.reads('Valid ticket', ben);
+  await sleep(600);
   await phone.page.mouse.up();
 
   await phone.checkIn(cleo);
@@ -224,7 +222,7 @@ test('search draws more of its hits as they are scrolled to, and starts each que
   const names = Array.from({ length: 40 }, (_, at) => `Guest ${10 + at}`);
   await door.sell('plain', names);
   const phone = await door.open();
-  await search(phone, 'guest');
+  await phone.search('guest');
   const hits = phone.page.getByRole('button', { name: /^Guest/ });
   await eventually(async () => {
     await hits.last().scrollIntoViewIfNeeded();

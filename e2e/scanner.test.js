@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { qrVideoArgs } from './support/camera.js';
 import { doorTests, eventually } from './support/door.js';
 import { overPlainHttp } from './support/phone.js';
 
@@ -47,9 +48,70 @@ test('typing in the search field stays there, and a code typed into it is scanne
   assert.equal(await field.inputValue(), 'ana ru');
   assert.deepEqual(await phone.sounds(), []);
 
-  await field.clear();
   await field.pressSequentially(`${tickets[1].code}\n`);
   await phone.reads('Valid ticket', tickets[1]);
+
+  // These letters could be the start of a code.
+  await phone.tap('Scan next');
+  await phone.search('ben');
+  await phone.type(tickets[0].code, 'Tab');
+  await phone.reads('Valid ticket', tickets[0]);
+});
+
+for (const [browser, missing] of [
+  ['Firefox for Android', ['VideoFrame']],
+  ['iOS 15', ['VideoFrame', 'OffscreenCanvas', 'requestVideoFrameCallback']],
+]) {
+  test(`a real QR video is scanned without what ${browser} lacks`, async t => {
+    const door = await newDoor(t);
+    const [ticket] = await door.sell('plain', ['Ana Ruiz']);
+    const cameraArgs = qrVideoArgs([ticket.code]);
+    const phone = await door.phoneOf(door.organizer, { cameraArgs });
+    await phone.page.addInitScript(names => {
+      for (const name of names) {
+        delete window[name];
+        delete HTMLVideoElement.prototype[name];
+      }
+    }, missing);
+    await phone.page.goto(phone.link.url + door.path);
+    await phone.reads('Valid ticket', ticket);
+    assert.equal(
+      await phone.page.evaluate(() => typeof VideoFrame),
+      'undefined',
+    );
+  });
+}
+
+test('a picture that cannot be scanned says so, until it can', async t => {
+  const door = await newDoor(t);
+  const phone = await door.phoneOf(door.organizer, { serviceWorkers: 'block' });
+  const context = phone.page.context();
+  await context.route(/\.wasm/, route => route.abort());
+  await phone.page.goto(phone.link.url + door.path);
+  await phone.sees("The camera can't scan");
+  await context.unrouteAll();
+  await phone.sees('Scan a ticket, then tap Check in');
+});
+
+test('the switch goes through the cameras, and its choice is remembered', async t => {
+  const door = await newDoor(t);
+  const cameraArgs = [
+    '--use-fake-ui-for-media-stream',
+    '--use-fake-device-for-media-stream=device-count=3',
+  ];
+  const phone = await door.open('Sam', { cameraArgs, permissions: ['camera'] });
+  const filming = () =>
+    phone.page.evaluate(
+      () => document.querySelector('video')?.srcObject?.getTracks()[0].label,
+    );
+  await phone.tap('Camera 1 of 3: switch');
+  await eventually(filming, 'fake_device_1');
+  await phone.page.waitForFunction(() =>
+    localStorage.getItem('persist:foyer').includes('doorCamera'),
+  );
+  await phone.page.reload();
+  await phone.button('Camera 2 of 3: switch').waitFor();
+  assert.equal(await filming(), 'fake_device_1');
 });
 
 test('the camera comes back after something else took it', async t => {
@@ -66,7 +128,7 @@ test('the camera comes back after something else took it', async t => {
   await phone.reads('Valid ticket', tickets[0]);
 });
 
-test('the torch follows its button, and the screen is kept awake until the door is left', async t => {
+test('the torch follows its button, and the screen is kept awake from the first tap until the door is left', async t => {
   const door = await newDoor(t);
   const { page, link, hasList } = await door.phoneOf(door.organizer);
   await page.addInitScript(() => {
@@ -77,7 +139,13 @@ test('the torch follows its button, and the screen is kept awake until the door 
       applyConstraints: async ({ advanced }) =>
         Object.assign(device, ...advanced),
     });
+    // As Safari does, it refuses until the page is touched.
+    let isTouched = false;
+    window.addEventListener('pointerdown', () => {
+      isTouched = true;
+    });
     navigator.wakeLock.request = async () => {
+      if (!isTouched) throw new DOMException('Not yet', 'NotAllowedError');
       device.awake = true;
       return { release: () => Object.assign(device, { awake: false }) };
     };

@@ -9,6 +9,7 @@ export const REST_MS = 70;
 export const SIGNALS = {
   valid: [[1319, 110]],
   confirmed: [[1319, 50], [1976, 110]],
+  left: [[1976, 110], [1319, 50]],
   checked_in: [[784, 140], [784, 140]],
   unchecked: [[659, 60], [587, 60], [659, 60]],
   unknown: [[311, 500]],
@@ -17,3 +18,7 @@ export const SIGNALS = {
   other_event: [[440, 130], [311, 130], [440, 130]],
   refused: [[349, 90], [349, 90], [349, 90], [262, 260]],
 };
+
+/** A signal's vibration, in milliseconds on, off, on, and so on. */
+export const rhythmOf = name =>
+  SIGNALS[name].flatMap(([, ms]) => [ms, REST_MS]);

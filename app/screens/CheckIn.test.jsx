@@ -1,7 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import {
   newUser,
   press,
@@ -114,4 +119,33 @@ test('with the camera denied there is a way to the settings, and search', async 
 
   await headline('Checked in');
   await serverCounts(1);
+});
+
+test('the camera switches, and starts with the one that was chosen', async () => {
+  await openDoor({ preferences: { doorCamera: 'front' } });
+  expect(camera()).toHaveProp('facing', 'front');
+  await press('Camera 2 of 2: switch');
+  await waitFor(() => expect(camera()).toHaveProp('facing', 'back'));
+
+  const lenses = ['Back Camera', 'Back Ultra Wide Camera'];
+  fireEvent(camera(), 'availableLensesChanged', { lenses });
+  for (const number of [1, 2, 3]) await press(`Camera ${number} of 4: switch`);
+  await waitFor(() => expect(camera()).toHaveProp('selectedLens', lenses[1]));
+});
+
+test("no scroll view takes a tap to close the scanner's unseen keyboard", async () => {
+  const { ben } = await openDoor({ granted: false });
+  const tapRules = () =>
+    screen
+      .UNSAFE_getAllByType(ScrollView)
+      .filter(view => within(view).queryByText(/camera is blocked|T-shirt/))
+      .map(view => view.props.keyboardShouldPersistTaps);
+  await screen.findByText('The camera is blocked');
+  expect(tapRules()).toEqual(['handled']);
+  fireEvent.changeText(
+    screen.getByTestId('keyboard-scanner', HIDDEN),
+    `${ben.code}\n`,
+  );
+  await headline('Valid ticket');
+  expect(tapRules()).toEqual(['handled']);
 });

@@ -9,7 +9,7 @@ import {
 import { startServer } from '../../server/testing/server.js';
 import { attachCamera, soundsPlayed } from './camera.js';
 import { openLink } from './link.js';
-import { PATIENCE_MS, launchBrowser, newPhone } from './phone.js';
+import { LAPTOP, PATIENCE_MS, launchBrowser, newPhone } from './phone.js';
 
 /** Waits until `read()` gives `expected`. */
 export async function eventually(read, expected) {
@@ -22,6 +22,22 @@ export async function eventually(read, expected) {
       await sleep(50);
     }
   }
+}
+
+function countTaps() {
+  if (window.tapsTaken === undefined) {
+    const add = step => {
+      window.tapsTaken += step;
+    };
+    window.addEventListener('pointerup', () => add(1), true);
+    const { debug } = console;
+    // eslint-disable-next-line no-console -- the app logs each tap that it ignores
+    console.debug = line => {
+      if (line.startsWith('A tap came too soon')) add(-1);
+      debug(line);
+    };
+  }
+  window.tapsTaken = 0;
 }
 
 /** What staff do on a page that shows the Check-in screen. */
@@ -72,7 +88,24 @@ export function staffAt(page, { link, camera }) {
       await phone.tap('Check in');
       await phone.reads('Checked in', ticket);
     },
-    setMode: name => page.getByRole('radio', { name }).tap(),
+    setMode: name => page.getByRole('radio', { name, exact: true }).tap(),
+    /** A search hit, a companion or a station, by the start of its name. */
+    row: name => page.getByRole('button', { name: new RegExp(`^${name}`) }),
+    async search(text) {
+      await phone.tap('Search by name');
+      await page.getByLabel('Name or e-mail').fill(text);
+    },
+    async pickStation(name) {
+      await phone.sees('Where are you working?');
+      await phone.row(`${name}(?!: change)`).tap();
+      await phone.row(`${name}: change station`).waitFor();
+    },
+    /** How many taps the app took while `work` ran. */
+    async tapsDuring(work) {
+      await page.evaluate(countTaps);
+      await work();
+      return page.evaluate(() => window.tapsTaken);
+    },
     hasList: () => page.getByText(/^List: (just now|.* ago)$/).waitFor(),
     /** Waits until the app and its decoder are kept for use with no network. */
     hasApp: () =>
@@ -107,25 +140,33 @@ export async function doorTests() {
   const sharedBrowser = await launch();
   after(() => Promise.all([server, ...browsers].map(part => part.close())));
 
-  return async function newDoor(t, fields) {
-    const organizer = await server.newUser({
-      displayName: 'Olga',
-      isOrganizer: true,
-    });
-    const event = await seedEvent(server, organizer.user.id, fields);
+  const newOrganizer = () =>
+    server.newUser({ displayName: 'Olga', isOrganizer: true });
+
+  function doorOf(t, organizer, event) {
     const door = {
       server,
       organizer,
       event,
       path: `/app/doors/${event.id}`,
-      /** `level` is `plain` or `vip`; an attendee may be just a name. */
+      /** `level` is `plain`, `vip` or a level's name; an attendee may be just a name. */
       sell: (level, attendees, order) =>
         seedTickets(
           server.services,
-          event[level],
+          event[level] ?? event.levels.find(({ name }) => name === level),
           attendees.map(name => (name.name ? name : { name })),
           order,
         ),
+      /** Edits the event as its organizer. */
+      async edit(changes) {
+        const { status, body } = await organizer.put(
+          `/events/${event.id}`,
+          changes,
+        );
+        assert.equal(status, 200, JSON.stringify(body));
+      },
+      summary: async () =>
+        (await organizer.get(`/events/${event.id}/door`)).body,
       async hire(displayName) {
         const staff = await server.newUser({ displayName });
         const role = await seedStaff(server, event.id, staff.user);
@@ -151,7 +192,7 @@ export async function doorTests() {
       /** Waits for these counts in the organizer's summary. */
       counts: expected =>
         eventually(async () => {
-          const { body } = await organizer.get(`/events/${event.id}/door`);
+          const body = await door.summary();
           const given = ({ id }) =>
             body.promoItems.find(item => item.id === id).given;
           const all = {
@@ -180,7 +221,36 @@ export async function doorTests() {
           .execute(),
     };
     return door;
+  }
+
+  async function newDoor(t, fields) {
+    const organizer = await newOrganizer();
+    return doorOf(
+      t,
+      organizer,
+      await seedEvent(server, organizer.user.id, fields),
+    );
+  }
+
+  /** A door whose event `create(page, url)` makes, on the organizer's `laptop`. */
+  newDoor.madeBy = async (t, create) => {
+    const organizer = await newOrganizer();
+    const laptop = await newPhone(t, sharedBrowser, {
+      as: organizer,
+      ...LAPTOP,
+    });
+    const { body } = await organizer.get(
+      `/events/${await create(laptop, server.url)}`,
+    );
+    return Object.assign(doorOf(t, organizer, body), { laptop });
   };
+  return newDoor;
+}
+
+/** Opens the overview on the organizer's laptop, and waits for these texts. */
+export async function overviewOf({ laptop, server, path }, texts) {
+  await laptop.goto(`${server.url}${path}/overview`);
+  for (const text of texts) await laptop.getByText(text).first().waitFor();
 }
 
 /** The theme's colours for verdicts. */

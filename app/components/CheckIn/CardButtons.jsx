@@ -1,15 +1,16 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../common';
 
-function CardButtons({ main, second, busy, waitingScans, perform }) {
+export default function CardButtons({ main, second, waitingScans, controls }) {
   const { t } = useTranslation('door');
+  const { seen, busy, perform } = controls;
   const next = waitingScans
     ? t('buttons.nextWaiting', { count: waitingScans })
     : t('buttons.next');
   const choice = name => ({
     label: name === 'next' ? next : t(`buttons.${name}`),
+    meaning: `${seen} ${name}`,
     onPress: () => perform(name),
   });
   return (
@@ -22,10 +23,9 @@ function CardButtons({ main, second, busy, waitingScans, perform }) {
           <View className="w-14 items-center justify-center">
             <IconButton
               icon="close"
-              label={next}
               disabled={busy}
               className="bg-line"
-              onPress={() => perform('next')}
+              {...choice('next')}
             />
           </View>
         )}
@@ -39,5 +39,3 @@ function CardButtons({ main, second, busy, waitingScans, perform }) {
     </View>
   );
 }
-
-export default memo(CardButtons);

@@ -2,30 +2,43 @@ import { Text, View } from 'react-native';
 import { useDoorWords } from '../../hooks/door/useDoorWords';
 import { Button, Icon, TONES, Tappable } from '../common';
 
+const ICONS = {
+  handout: 'gift',
+  exit: 'exit',
+  pay: 'cash',
+  register: 'person-add',
+};
+
 function markOf({ action, flag, undone, pending }) {
   if (undone) return { tone: 'neutral', icon: 'arrow-undo' };
   if (flag) return { tone: 'bad', icon: 'flag' };
   if (pending) return { tone: 'neutral', icon: 'cloud-upload' };
-  return { tone: 'good', icon: action.kind === 'handout' ? 'gift' : 'enter' };
+  return { tone: 'good', icon: ICONS[action.kind] ?? 'enter' };
 }
 
 /**
  * One action in a log. With `onOpen` it stands among other tickets' actions,
  * so it names its holder and leads to their card.
  */
-export default function EntryRow({ entry, checkIn, busy, onUndo, onOpen }) {
-  const words = useDoorWords(checkIn);
+export default function EntryRow({ entry, meaning, busy, onUndo, onOpen }) {
+  const words = useDoorWords();
   const { t } = words;
   const { action, flag, undone, pending, here } = entry;
   const { tone, icon } = markOf(entry);
   const title = [onOpen && words.whose(entry), words.what(entry)]
     .filter(Boolean)
     .join(' · ');
+  const station =
+    entry.stationName !== null && words.station({ name: entry.stationName });
   const Body = onOpen ? Tappable : View;
   return (
     <View className="flex-row items-center gap-2 rounded-xl bg-card pr-2">
       <Body
-        {...(onOpen && { role: 'button', onPress: () => onOpen(entry.ref) })}
+        {...(onOpen && {
+          role: 'button',
+          meaning,
+          onPress: () => onOpen(entry.ref),
+        })}
         className={`flex-1 flex-row items-center gap-3 py-2 pl-3 ${onOpen ? 'active:opacity-60' : ''}`}
       >
         <View
@@ -45,12 +58,17 @@ export default function EntryRow({ entry, checkIn, busy, onUndo, onOpen }) {
           >
             {words.what(entry)}
           </Text>
+          {entry.isFormerHolder && !onOpen && (
+            <Text className="text-sm text-muted">{words.whose(entry)}</Text>
+          )}
           {Boolean(flag) && !undone && (
             <Text className="text-sm font-bold text-danger">
               {t(`overview:flags.reasons.${flag}`)}
             </Text>
           )}
-          <Text className="text-sm text-muted">{words.when(action.at)}</Text>
+          <Text className="text-sm text-muted">
+            {[words.when(action.at), station].filter(Boolean).join(' · ')}
+          </Text>
           <Text className="text-sm text-muted">
             {pending
               ? t('entry.pending')
@@ -66,6 +84,7 @@ export default function EntryRow({ entry, checkIn, busy, onUndo, onOpen }) {
           look="outlined"
           label={t('buttons.undo')}
           aria-label={t('buttons.undoWhat', { what: title })}
+          meaning={meaning}
           disabled={busy}
           onPress={() => onUndo(entry)}
         />

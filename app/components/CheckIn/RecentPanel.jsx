@@ -1,27 +1,29 @@
-import { useEffect, useState } from 'react';
-import { Text } from 'react-native';
-import { useDoorWords } from '../../hooks/door/useDoorWords';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTick } from '../../hooks/common/useTick';
+import { useDoorWords } from '../../hooks/door/useDoorWords';
 import { signal } from '../../services/device/signals';
 import { Banner, Empty } from '../common';
 import EntryRow from './EntryRow';
 import Panel from './Panel';
+import ShortList from './ShortList';
 
-const isFlagged = entry => Boolean(entry.flag) && !entry.undone;
+const idOf = entry => entry.action.id;
 
-export default function RecentPanel({ checkIn }) {
-  const { door, status, open, closePanel } = checkIn;
-  const { t, why } = useDoorWords(checkIn);
+export default function RecentPanel({ door, status, actions }) {
+  const { t, why } = useDoorWords();
   const [undo, setUndo] = useState({});
   useTick();
 
-  const entries = door.recent().filter(({ action }) => action.kind !== 'undo');
-  // Flags come first, or the badge would lead to a long scroll. Which ones is
-  // settled on opening, so that no row moves under a thumb.
+  const recent = useSyncExternalStore(door.subscribe, door.recent);
+  // New flags come first, or the badge would lead to a long scroll. Which ones
+  // is settled on opening, so that no row moves under a thumb.
   const [pinned] = useState(
-    () => new Set(entries.filter(isFlagged).map(({ action }) => action.id)),
+    () => new Set(recent.filter(entry => entry.isNewFlag).map(idOf)),
   );
-  const rank = ({ action }) => (pinned.has(action.id) ? 0 : 1);
+  const rank = entry => (pinned.has(idOf(entry)) ? 0 : 1);
+  const entries = recent
+    .filter(({ action }) => action.kind !== 'undo')
+    .sort((a, b) => rank(a) - rank(b));
 
   useEffect(() => {
     if (status.flagged > 0) door.markFlagsSeen();
@@ -36,37 +38,29 @@ export default function RecentPanel({ checkIn }) {
 
   return (
     <Panel
-      onClose={closePanel}
-      top={
-        <Text
-          role="heading"
-          aria-level={2}
-          className="pl-1 text-xl font-semibold text-ink"
-        >
-          {t('recent.title')}
-        </Text>
-      }
+      title={t('recent.title')}
+      onClose={actions.closePanel}
       warning={undo.reason && <Banner tone="bad" text={why(undo.reason)} />}
-      isLoading={status.counting}
-      rows={entries
-        .sort((a, b) => rank(a) - rank(b))
-        .map(item => (
+    >
+      <ShortList
+        rows={entries.map((item, place) => (
           <EntryRow
-            key={item.action.id}
+            key={idOf(item)}
             entry={item}
-            checkIn={checkIn}
+            meaning={place}
             busy={undo.busy}
             onUndo={entry => undoEntry(entry)}
-            onOpen={open}
+            onOpen={actions.open}
           />
         ))}
-      empty={
-        <Empty
-          icon="time-outline"
-          title={t('recent.none')}
-          hint={t('recent.noneHint')}
-        />
-      }
-    />
+        empty={
+          <Empty
+            icon="time-outline"
+            title={t('recent.none')}
+            hint={t('recent.noneHint')}
+          />
+        }
+      />
+    </Panel>
   );
 }

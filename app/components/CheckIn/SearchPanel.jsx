@@ -1,66 +1,118 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readTicketCode } from '../../../rules/ticketCode';
-import { Banner, Empty, SearchInput } from '../common';
+import { Text } from 'react-native';
+import { isSearchable } from '../../../rules/search/patterns';
+import { useDoorWords } from '../../hooks/door/useDoorWords';
+import { codeAtEnd } from '../../utils/codeAtEnd';
+import { offersWalkUps } from '../../utils/visit/setting';
+import { Banner, Button, Empty, SearchInput } from '../common';
+import { isBrief } from './DoorAnswers';
 import Panel from './Panel';
+import ShortList from './ShortList';
 import TicketRow from './TicketRow';
 
 const LONGEST_SEARCH = 200;
 
-const Hit = memo(({ hit, ticket, verdict, level, onOpen }) => (
-  <TicketRow
-    ticket={ticket}
-    verdict={verdict}
-    detail={[level, ticket.holderEmail].filter(Boolean).join(' · ')}
-    onOpen={() => onOpen(hit)}
-  />
-));
+const Hit = memo(({ guest, job, levels, questions, onOpen }) => {
+  const { answer } = useDoorWords();
+  const { levelId, answers, holderEmail } = guest.ticket;
+  const facts = [
+    levels.find(level => level.id === levelId)?.name,
+    ...questions
+      .filter(({ id }) => answers[id] && isBrief({ value: answers[id] }))
+      .map(({ id, label }) => `${label}\u00a0${answer(answers[id])}`),
+    holderEmail,
+  ];
+  return (
+    <TicketRow
+      guest={guest}
+      job={job}
+      detail={facts.filter(Boolean).join(' · ')}
+      meaning={guest.ref}
+      onOpen={() => onOpen(guest.ref)}
+    />
+  );
+});
 
-export default function SearchPanel({ checkIn }) {
+export default function SearchPanel({ door, status, setting, actions }) {
   const { t } = useTranslation('door');
-  const { door, status, scan, open, closePanel } = checkIn;
   const [text, setText] = useState('');
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- a new status means that the list changed
-  const hits = useMemo(() => door.search(text), [door, text, status]);
-  const levelOf = ticket =>
-    status.levels.find(level => level.id === ticket.levelId)?.name;
-  const state = text.trim().length < 2 ? 'start' : 'none';
+  const { hits, more, similar } = useSyncExternalStore(door.subscribe, () =>
+    door.search(text),
+  );
+  const state = isSearchable(text) ? 'none' : 'start';
+  const isFound = hits.length > 0 && !similar;
+
+  // A keyboard-type scanner types here while the field has the focus, after
+  // whatever staff had typed, and ends with Enter or Tab.
+  const takeScan = () => {
+    const code = codeAtEnd(text, actions.isListed);
+    if (code) actions.scan(code);
+    // So short a barcode could have been typed as a bib: Express leaves it be.
+    else if (!isFound && actions.isListed(text)) actions.open(door.refOf(text));
+  };
+
+  const warnings = [
+    !status.listComplete && <Banner key="partial" text={t('search.partial')} />,
+    similar && (
+      <Banner key="similar" icon="help-circle" text={t('search.similar')} />
+    ),
+    more && (
+      <Text key="more" className="px-1 text-base text-muted">
+        {t('search.more', { count: hits.length })}
+      </Text>
+    ),
+  ].filter(Boolean);
+
   return (
     <Panel
-      onClose={closePanel}
+      onClose={actions.closePanel}
       top={
         <SearchInput
           autoFocus
           label={t('search.label')}
           maxLength={LONGEST_SEARCH}
           value={text}
-          // A keyboard-type scanner types here while the field has the focus.
-          onChangeText={typed =>
-            readTicketCode(typed) ? scan(typed) : setText(typed)
-          }
+          onChangeText={setText}
+          onSubmitEditing={takeScan}
+          onBlur={takeScan}
         />
       }
-      warning={!status.listComplete && <Banner text={t('search.partial')} />}
-      topic={text}
-      isLoading={status.counting && state !== 'start'}
-      rows={hits.map(({ ref, ticket, verdict }, place) => (
-        <Hit
-          // eslint-disable-next-line react/no-array-index-key -- new words in a row cost far less than a new row
-          key={place}
-          hit={ref}
-          ticket={ticket}
-          verdict={verdict}
-          level={levelOf(ticket)}
-          onOpen={open}
-        />
-      ))}
-      empty={
-        <Empty
-          icon="search-outline"
-          title={t(`search.${state}`)}
-          hint={t(`search.${state}Hint`)}
-        />
+      warning={warnings.length > 0 && warnings}
+      footer={
+        state === 'none' &&
+        offersWalkUps(status, setting) && (
+          <Button
+            small={isFound}
+            look={isFound ? 'outlined' : 'filled'}
+            icon="person-add"
+            label={t('walkUp.open')}
+            onPress={() => actions.openPanel('walkUp', { typed: text })}
+          />
+        )
       }
-    />
+    >
+      <ShortList
+        topic={text}
+        rows={hits.map((guest, place) => (
+          <Hit
+            // eslint-disable-next-line react/no-array-index-key -- new words in a row cost far less than a new row
+            key={place}
+            guest={guest}
+            job={setting.job}
+            levels={status.levels}
+            questions={status.questions}
+            onOpen={actions.open}
+          />
+        ))}
+        empty={
+          <Empty
+            icon="search-outline"
+            title={t(`search.${state}`)}
+            hint={t(`search.${state}Hint`)}
+          />
+        }
+      />
+    </Panel>
   );
 }

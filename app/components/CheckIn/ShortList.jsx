@@ -35,7 +35,6 @@ export default function ShortList({ rows, empty, topic }) {
       contentContainerClassName="gap-2 px-3 pb-3"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       scrollEventThrottle={100}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onScroll={drawAhead}

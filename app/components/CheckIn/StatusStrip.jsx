@@ -34,8 +34,8 @@ function Download({ label, loaded, total }) {
 }
 
 /** How far this phone can be trusted: its network, its list and its outbox. */
-export default function StatusStrip({ door, status }) {
-  const { t, ago } = useDoorWords({ door, status });
+export default function StatusStrip({ status }) {
+  const { t, ago } = useDoorWords();
   const { online, listComplete, loaded, total, syncedAt, waiting } = status;
   useTick();
   const list = listComplete

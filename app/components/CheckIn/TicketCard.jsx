@@ -1,166 +1,149 @@
 import { memo, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, Text, View } from 'react-native';
-import { useTick } from '../../hooks/common/useTick';
-import { useMarkPaid, useVisitActions } from '../../hooks/door/useVisitActions';
-import { choicesFor, isGood } from '../../utils/visit';
-import { sameProps } from '../../utils/sameProps';
-import { Button, Icon } from '../common';
+import { ScrollView, View } from 'react-native';
+import { isGood } from '../../utils/visit/card';
+import {
+  choicesFor,
+  hasItemsToGive,
+  headlineOf,
+} from '../../utils/visit/rules';
 import CardButtons from './CardButtons';
 import Checklist from './Checklist';
+import DoorAnswers, { isBrief } from './DoorAnswers';
 import EntryRow from './EntryRow';
-import TicketRow from './TicketRow';
+import Group from './Group';
+import Party from './Party';
 import Tray from './Tray';
 import Verdict from './Verdict';
+import Warnings from './Warnings';
 
-function Group({ title, children }) {
+/** Scrolls a view that stays up from ticket to ticket back to its top. */
+function useScrollReset(topic) {
+  const ref = useRef(null);
+  const isScrolled = useRef(false);
+  useLayoutEffect(() => {
+    if (isScrolled.current) ref.current.scrollTo({ y: 0, animated: false });
+    isScrolled.current = false;
+  }, [topic]);
+  function onScroll() {
+    isScrolled.current = true;
+  }
+  return { ref, onScroll, scrollEventThrottle: 100 };
+}
+
+function hasGuestParts(card, job, isFull) {
+  const parts = [card.orderMates.length];
+  if (job !== 'out') {
+    parts.push(card.unpaid, card.formerCodeUse, isFull && job === 'in');
+    parts.push(card.doorAnswers.length, card.items.length);
+  }
+  return isGood(card) && parts.some(Boolean);
+}
+
+function GuestParts({ visit, job, isFull, controls }) {
+  const { card } = visit;
+  const party = card.orderMates.length > 0 && (
+    <Party visit={visit} job={job} controls={controls} />
+  );
+  if (job === 'out') return party;
   return (
-    <View className="gap-2">
-      <Text
-        role="heading"
-        aria-level={3}
-        className="px-1 text-sm font-semibold text-muted"
-      >
-        {title}
-      </Text>
-      {children}
-    </View>
+    <>
+      <Warnings card={card} job={job} isFull={isFull} controls={controls} />
+      <DoorAnswers answers={card.doorAnswers.filter(isBrief)} />
+      {card.items.length > 0 && <Checklist card={card} controls={controls} />}
+      <DoorAnswers answers={card.doorAnswers.filter(one => !isBrief(one))} />
+      {party}
+    </>
   );
 }
 
-function Unpaid({ canMarkPaid, ...order }) {
+function History({ entries, controls: { seen, busy, perform } }) {
   const { t } = useTranslation('door');
-  const payment = useMarkPaid(order);
   return (
-    <View className="min-h-14 flex-row items-center gap-2 rounded-xl bg-caution py-1.5 pl-3 pr-1.5">
-      <Icon name="cash" color="night" />
-      <Text className="flex-1 text-lg font-bold text-night">{t('unpaid')}</Text>
-      {canMarkPaid && (
-        <Button
-          small
-          look="outlined"
-          label={t('markPaid')}
-          busy={payment.isPending}
-          onPress={payment.mutate}
+    <Group title={t('history')}>
+      {entries.map((entry, place) => (
+        <EntryRow
+          key={entry.action.id}
+          entry={entry}
+          meaning={`${seen} ${place}`}
+          busy={busy}
+          onUndo={() => perform('undo', entry)}
         />
-      )}
-    </View>
-  );
-}
-
-function DoorAnswer({ label, value }) {
-  return (
-    <View
-      accessible
-      className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-xl bg-hero px-4 py-2"
-    >
-      <Text className="shrink text-lg font-medium text-haze">{label}</Text>
-      <Text className="shrink text-4xl font-bold text-snow">{value}</Text>
-    </View>
+      ))}
+    </Group>
   );
 }
 
 /** One card stays up from ticket to ticket, and draws only what differs. */
-function TicketCard({ eventId, checkIn }) {
+function TicketCard({
+  visit,
+  setting,
+  actions,
+  waitingScans,
+  isFull,
+  ...facts
+}) {
   const { t } = useTranslation('door');
-  const { door, status, visit, mode } = checkIn;
-  const { card, busy } = visit;
-  const { perform, noteTouch } = useVisitActions(checkIn);
-  const [main, second] = choicesFor(card, mode);
-  const scroller = useRef(null);
-  const isScrolled = useRef(false);
-  useLayoutEffect(() => {
-    if (isScrolled.current)
-      scroller.current?.scrollTo({ y: 0, animated: false });
-    isScrolled.current = false;
-  }, [visit.id]);
-  useTick();
-  const good = isGood(card);
-  // At full height, a growing history cannot move the checklist under a thumb.
-  const isTall = good && card.items.length > 0 && checkIn.paused;
+  const { id, card, code } = visit;
+  const headline = headlineOf(visit, setting);
+  const [main, second] = choicesFor(visit, setting);
+  const scrolling = useScrollReset(`${id} ${headline}`);
   const history = card.history.filter(({ action }) => action.kind !== 'undo');
+  const hasBody =
+    history.length > 0 || hasGuestParts(card, setting.job, isFull);
+  // At full height, a growing history cannot move the checklist under a thumb.
+  // A finished card gives way, so that the next ticket can be aimed at.
+  const isTall = hasItemsToGive(visit, setting) && !visit.isExpress;
 
-  const parts = [
-    good && card.unpaid && (
-      <Unpaid
-        key={card.ticket.registrationId}
-        door={door}
-        eventId={eventId}
-        registrationId={card.ticket.registrationId}
-        canMarkPaid={status.role === 'organizer'}
-      />
-    ),
-    good && card.doorAnswers.length > 0 && (
-      <View key="answers" className="gap-1">
-        {card.doorAnswers.map(answer => (
-          <DoorAnswer key={answer.label} {...answer} />
-        ))}
-      </View>
-    ),
-    good && card.items.length > 0 && (
-      <Checklist key="items" items={card.items} busy={busy} perform={perform} />
-    ),
-    good && card.orderMates.length > 0 && (
-      <Group key="order" title={t('order')}>
-        {card.orderMates.map((mate, place) => (
-          <TicketRow
-            // eslint-disable-next-line react/no-array-index-key -- the next card reuses the row
-            key={place}
-            ticket={mate.ticket}
-            verdict={mate.verdict}
-            busy={busy}
-            onOpen={() => perform('open', mate.ref)}
-            onCheckIn={mode !== 'items' && (() => perform('checkInMate', mate))}
-          />
-        ))}
-      </Group>
-    ),
-    history.length > 0 && (
-      <Group key="history" title={t('history')}>
-        {history.map(entry => (
-          <EntryRow
-            key={entry.action.id}
-            entry={entry}
-            checkIn={checkIn}
-            busy={busy}
-            onUndo={() => perform('undo', entry)}
-          />
-        ))}
-      </Group>
-    ),
-  ].filter(Boolean);
+  const ownActions = {
+    next: actions.dismiss,
+    open: actions.open,
+    showQr: () =>
+      actions.openPanel('qr', { code, name: card.ticket.holderName }),
+  };
+  const controls = {
+    // Part of each control's `meaning`: it changes when they all may have.
+    seen: [id, headline, isTall, card.unpaid].join(),
+    busy: Boolean(visit.isBusy),
+    perform: (name, detail) =>
+      ownActions[name]
+        ? ownActions[name](detail)
+        : actions.perform(id, name, detail),
+  };
 
   return (
     <Tray
       role="region"
-      onStartShouldSetResponderCapture={noteTouch}
       aria-label={t('card')}
-      className={isTall ? 'flex-1' : 'shrink'}
+      className={isTall ? 'flex-1' : 'max-h-[88%] shrink'}
     >
-      <Verdict checkIn={checkIn} />
-      {parts.length > 0 && (
-        <ScrollView
-          ref={scroller}
-          onScroll={() => {
-            isScrolled.current = true;
-          }}
-          scrollEventThrottle={100}
-          persistentScrollbar
-          className="border-b border-line"
-          contentContainerClassName="gap-2 p-3"
-        >
-          {parts}
-        </ScrollView>
-      )}
-      <CardButtons
-        main={main}
-        second={second}
-        busy={busy}
-        waitingScans={checkIn.waitingScans}
-        perform={perform}
-      />
+      {/* The verdict scrolls too, or large text would leave room for nothing else. */}
+      <ScrollView
+        {...scrolling}
+        persistentScrollbar
+        // Android 7 to 10 take the scanner's unseen field for an open keyboard.
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        className={hasBody ? 'border-b border-line' : ''}
+      >
+        <Verdict
+          visit={visit}
+          headline={headline}
+          job={setting.job}
+          {...facts}
+        />
+        <View className={hasBody ? 'gap-2 p-3' : ''}>
+          {isGood(card) && (
+            <GuestParts {...{ visit, isFull, controls }} job={setting.job} />
+          )}
+          {history.length > 0 && (
+            <History entries={history} controls={controls} />
+          )}
+        </View>
+      </ScrollView>
+      <CardButtons {...{ main, second, waitingScans, controls }} />
     </Tray>
   );
 }
 
-export default memo(TicketCard, sameProps);
+export default memo(TicketCard);

@@ -1,39 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Row } from '../common';
+import { Text } from 'react-native';
+import { isGood } from '../../utils/visit/card';
+import { Badge, Row } from '../common';
 import { HEADLINES } from './headlines';
 
+/** Whether the guest has entered or collected at this station, or may not. */
+function badgeOf(guest, job) {
+  if (!isGood(guest)) return guest.verdict;
+  if (job === 'out') return guest.inside ? 'inside' : null;
+  if (job === 'in') return guest.verdict === 'checked_in' ? 'checked_in' : null;
+  const { items } = guest;
+  return items.length > 0 && items.every(item => item.owed === 0)
+    ? 'all_given'
+    : null;
+}
+
 /** A search hit, or another ticket of the order. */
-export default function TicketRow({
-  ticket,
-  verdict,
-  detail,
-  busy = false,
-  onOpen,
-  onCheckIn,
-}) {
+export default function TicketRow({ guest, job, owed, onOpen, ...row }) {
   const { t } = useTranslation('door');
-  const name = ticket.holderName;
+  const badge = badgeOf(guest, job);
   return (
-    <Row
-      title={name}
-      detail={detail}
-      onPress={() => !busy && onOpen()}
-      trailing={
-        verdict === 'valid' &&
-        onCheckIn && (
-          <Button
-            small
-            look="outlined"
-            label={t('buttons.checkIn')}
-            aria-label={t('buttons.checkInName', { name })}
-            disabled={busy}
-            onPress={onCheckIn}
-          />
-        )
-      }
-    >
-      {verdict !== 'valid' && (
-        <Badge tone={HEADLINES[verdict].tone} label={t(`badges.${verdict}`)} />
+    <Row title={guest.ticket.holderName} onPress={onOpen} {...row}>
+      {Boolean(owed) && (
+        <Text className="text-lg font-bold leading-6 text-ink">{owed}</Text>
+      )}
+      {badge && (
+        <Badge tone={HEADLINES[badge]?.tone} label={t(`badges.${badge}`)} />
       )}
     </Row>
   );

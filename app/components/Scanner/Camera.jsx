@@ -1,11 +1,19 @@
 import { CameraView } from 'expo-camera';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 const LOOK_EVERY_MS = 40;
 const QR_ONLY = { barcodeTypes: ['qr'] };
+const SIDES = ['back', 'front'];
 
-export default function Camera({ torch, onLook }) {
+/** A `cameraId` is a side, or one of an iPhone's back lenses by its name. */
+export default function Camera({
+  cameraId = SIDES[0],
+  torch,
+  onLook,
+  onCameras,
+  onBroken,
+}) {
   // The camera reports codes one by one, and never that it sees none.
   const seen = useRef([]);
   useEffect(() => {
@@ -15,12 +23,26 @@ export default function Camera({ torch, onLook }) {
     );
     return () => clearInterval(timer);
   }, [onLook]);
+
+  const [backLenses, setBackLenses] = useState([]);
+  useEffect(
+    () => onCameras({ ids: [...SIDES, ...backLenses], current: cameraId }),
+    [onCameras, backLenses, cameraId],
+  );
+
+  const facing = cameraId === 'front' ? 'front' : 'back';
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
-      facing="back"
+      facing={facing}
+      selectedLens={SIDES.includes(cameraId) ? undefined : cameraId}
       enableTorch={torch}
       barcodeScannerSettings={QR_ONLY}
+      onAvailableLensesChanged={({ lenses }) => {
+        if (facing === 'back' && lenses.length > 1) setBackLenses(lenses);
+      }}
+      onCameraReady={() => onBroken(false)}
+      onMountError={() => onBroken(true)}
       onBarcodeScanned={({ data }) => seen.current.push(data ?? '')}
     />
   );

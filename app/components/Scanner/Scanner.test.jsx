@@ -9,6 +9,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('the camera', () => {
+  const view = { onCameras() {}, onBroken() {} };
   const camera = () => screen.UNSAFE_getByType(CameraView).props;
   // A code that lies still is reported every 500 ms.
   function hold(data, reports) {
@@ -20,7 +21,7 @@ describe('the camera', () => {
 
   test('fires a held code once, and again after it left', () => {
     const onCode = jest.fn();
-    render(<Scanner onCode={onCode} />);
+    render(<Scanner onCode={onCode} camera={view} />);
     hold(CODE, 5);
     expect(onCode.mock.calls).toEqual([[CODE]]);
     wait(500);
@@ -30,9 +31,11 @@ describe('the camera', () => {
 
   test('follows its latest torch, pause and listener', () => {
     const [before, after] = [jest.fn(), jest.fn()];
-    render(<Scanner onCode={before} paused />);
+    render(<Scanner onCode={before} camera={view} paused />);
     hold(CODE, 2);
-    screen.rerender(<Scanner onCode={after} torch />);
+    screen.rerender(
+      <Scanner onCode={after} camera={{ ...view, torch: true }} />,
+    );
     hold(CODE, 1);
     expect(before).not.toHaveBeenCalled();
     expect(after.mock.calls).toEqual([[CODE]]);

@@ -1,5 +1,3 @@
-import { readTicketCode } from '../../../rules/ticketCode';
-
 // Longer than a blurred moment, and than the 500 ms for which expo-camera
 // holds back a repeat. Shorter than taking a ticket away and showing it again.
 const GONE_AFTER_MS = 750;
@@ -13,32 +11,41 @@ const TURN_MS = 1500;
  * texts of each look, empty looks too; it gives the text to fire, or null.
  */
 export function createCodeWatch() {
-  const answered = new Map();
+  const inView = new Map();
   let watched = 0;
   let lookedAt = 0;
   let latest = null;
 
-  return (texts, { now, paused }) => {
-    const elapsed = Math.min(now - lookedAt, LONGEST_LOOK_MS);
-    watched += elapsed;
+  return (texts, { now, paused, isTicket }) => {
+    watched += Math.min(now - lookedAt, LONGEST_LOOK_MS);
     lookedAt = now;
-    answered.forEach((seenAt, text) => {
-      if (texts.includes(text)) answered.set(text, watched);
-      else if (watched - seenAt >= GONE_AFTER_MS) answered.delete(text);
+    for (const text of texts) {
+      const code = inView.get(text) ?? { isTicket: isTicket(text) };
+      inView.set(text, { ...code, seenAt: watched });
+    }
+    inView.forEach(({ seenAt }, text) => {
+      if (watched - seenAt >= GONE_AFTER_MS) inView.delete(text);
     });
 
-    // A poster behind a ticket must not take its card away.
-    const tickets = texts.filter(readTicketCode);
-    if (tickets.length > 0) {
-      texts
-        .filter(text => !tickets.includes(text))
-        .forEach(text => answered.set(text, watched));
+    // A poster behind a ticket must not take its card away. Android reports
+    // one code a frame, so the two may be seen only by turns: anything else
+    // waits until the ticket has gone, and is spent if the ticket shows again.
+    const codes = [...inView.values()];
+    const hasTicket = codes.some(code => code.isTicket);
+    if (texts.some(text => inView.get(text).isTicket)) {
+      for (const code of codes) code.isSpent ||= !code.isTicket;
     }
 
-    const isTaken = tickets.includes(latest?.text) && now - latest.at < TURN_MS;
-    const text = texts.find(each => !answered.has(each));
+    const isTaken =
+      texts.includes(latest?.text) &&
+      inView.get(latest.text).isTicket &&
+      now - latest.at < TURN_MS;
+    const text = texts.find(each => {
+      const code = inView.get(each);
+      return !code.isSpent && (code.isTicket || !hasTicket);
+    });
     if (paused || isTaken || text === undefined) return null;
-    answered.set(text, watched);
+    inView.get(text).isSpent = true;
     latest = { text, at: now };
     return text;
   };

@@ -1,8 +1,12 @@
+import { readTicketCode } from '../../../rules/ticketCode';
 import { createCodeWatch } from './codeWatch';
 
 const ANA = 'C'.repeat(32);
 const BEN = 'B'.repeat(32);
 const POSTER = 'https://example.com';
+
+const BARCODE = '5001100000017';
+const isTicket = text => text === BARCODE || readTicketCode(text);
 
 function camera() {
   const watch = createCodeWatch();
@@ -11,7 +15,7 @@ function camera() {
   return (texts, ms, { paused = false, frameMs = 40 } = {}) =>
     Array.from({ length: Math.ceil(ms / frameMs) }, () => {
       now += frameMs;
-      return watch(texts, { now, paused });
+      return watch(texts, { now, paused, isTicket });
     }).filter(text => text !== null);
 }
 
@@ -41,12 +45,22 @@ test('a stall of the phone is not taken for the code leaving', () => {
 
 test('the next code fires on its first frame', () => {
   const hold = camera();
-  expect([ANA, POSTER, BEN, ''].flatMap(text => hold([text], 40))).toEqual([
-    ANA,
-    POSTER,
-    BEN,
-    '',
-  ]);
+  const texts = [POSTER, '', ANA, BARCODE, BEN];
+  expect(texts.flatMap(text => hold([text], 40))).toEqual(texts);
+});
+
+test('a poster that is reported by turns with a ticket, as on Android, never fires', () => {
+  const hold = camera();
+  const turns = [ANA, POSTER, POSTER, ANA, POSTER, ANA, POSTER];
+  expect(turns.flatMap(text => hold([text], 200))).toEqual([ANA]);
+  expect(hold([POSTER], 3000)).toEqual([]);
+});
+
+test('a wrong code that follows a ticket fires once the ticket has gone', () => {
+  const hold = camera();
+  hold([ANA], 200);
+  expect(hold([POSTER], 600)).toEqual([]);
+  expect(hold([POSTER], 400)).toEqual([POSTER]);
 });
 
 test('two tickets in view take turns, once each', () => {

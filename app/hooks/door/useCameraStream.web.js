@@ -7,8 +7,8 @@ import { useIsInFront } from '../common/useIsInFront';
 
 const RETRY_MS = 1000;
 
-/** The back camera's stream, opened again after a call or another app took it. */
-export function useCameraStream() {
+/** A camera's stream, opened again after a call or another app took it. */
+export function useCameraStream(cameraId) {
   const [stream, setStream] = useState(null);
   const isInFront = useIsInFront();
 
@@ -20,7 +20,7 @@ export function useCameraStream() {
       if (!isWanted) return;
       const retry = () => setTimeout(open, RETRY_MS);
       try {
-        opened = await openCamera();
+        opened = await openCamera(cameraId);
       } catch (error) {
         if (error.name !== 'NotAllowedError') retry();
         return;
@@ -34,7 +34,7 @@ export function useCameraStream() {
       isWanted = false;
       if (opened) closeCamera(opened);
     };
-  }, [isInFront]);
+  }, [isInFront, cameraId]);
 
   return stream;
 }

@@ -1,15 +1,20 @@
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TICKED } from '../../../rules/events';
 import { formatDayAndTime, formatDay, formatTime } from '../../utils/dates';
 
 const MINUTE_MS = 60_000;
 
-/** How the door words times and actions: on its own clock, in the event's zone. */
-export function useDoorWords({ door, status }) {
+/** `{ now(), zone }`: the door's own clock, and its event's time zone. */
+export const DoorClock = createContext(null);
+
+/** How the door words times, stations, items and actions. */
+export function useDoorWords() {
   const { t } = useTranslation('door');
-  const zone = status.event?.timezone;
+  const { now, zone } = useContext(DoorClock);
 
   function ago(time) {
-    const minutes = Math.floor((door.now() - new Date(time)) / MINUTE_MS);
+    const minutes = Math.floor((now() - new Date(time)) / MINUTE_MS);
     if (minutes < 1) return t('ago.now');
     if (minutes < 60) return t('ago.minutes', { count: minutes });
     const hours = Math.floor(minutes / 60);
@@ -18,25 +23,41 @@ export function useDoorWords({ door, status }) {
       : t('ago.days', { count: Math.floor(hours / 24) });
   }
 
-  function when(time) {
-    // The zone comes with the list's first page.
-    if (!zone) return ago(time);
-    const isToday = formatDay(time, zone) === formatDay(door.now(), zone);
-    return `${(isToday ? formatTime : formatDayAndTime)(time, zone)} · ${ago(time)}`;
+  function clock(time) {
+    const isToday = formatDay(time, zone) === formatDay(now(), zone);
+    return (isToday ? formatTime : formatDayAndTime)(time, zone);
   }
+
+  const amount = (count, name, size) =>
+    [`${count}\u00a0×\u00a0${name ?? t('entry.noItem')}`, size]
+      .filter(Boolean)
+      .join('\u00a0');
 
   return {
     t,
     ago,
-    when,
+    clock,
+    isPast: time => new Date(time) <= now(),
+    // The zone comes with the list's first page.
+    when: time => (zone ? `${clock(time)} · ${ago(time)}` : ago(time)),
     who: ({ byName, here }) =>
       t(`who.${here ? 'here' : 'elsewhere'}`, {
         name: byName,
         context: byName ? 'named' : undefined,
       }),
-    what: ({ action, itemName }) =>
-      t(`entry.${action.kind}`, { amount: action.count, item: itemName }),
-    whose: entry => entry.holderName ?? t('entry.noName'),
+    what: ({ action, itemName, variantName }) =>
+      action.kind === 'handout'
+        ? amount(action.count, itemName, variantName)
+        : t(`entry.${action.kind}`),
+    owed: items =>
+      items
+        .map(item => amount(item.owed, item.name, item.variant?.name))
+        .join(', '),
+    whose: entry =>
+      entry.holderName ??
+      t(entry.isFormerHolder ? 'entry.formerHolder' : 'entry.noName'),
     why: reason => t([`reasons.${reason}`, 'reasons.malformed']),
+    answer: value => (value === TICKED ? t('ticked') : value),
+    station: ({ name }) => name || t('stations.main'),
   };
 }

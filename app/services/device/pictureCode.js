@@ -4,7 +4,7 @@ import { failure } from '../../utils/failure';
 import { codesInPicture } from './codesInPicture';
 
 /** The text of the QR in a picture that the user picks, or null if cancelled. */
-export async function pickCodeFromPicture() {
+export async function pickCodeFromPicture(isTicket = readTicketCode) {
   let texts;
   try {
     const picked = await launchImageLibraryAsync({ mediaTypes: ['images'] });
@@ -14,5 +14,5 @@ export async function pickCodeFromPicture() {
     throw failure('no_code', { cause });
   }
   if (texts.length === 0) throw failure('no_code');
-  return texts.find(readTicketCode) ?? texts[0];
+  return texts.find(text => isTicket(text)) ?? texts[0];
 }

@@ -1,5 +1,10 @@
 import { Asset } from 'expo-asset';
 import decoderFile from 'zxing-wasm/reader/zxing_reader.wasm';
+import { pixelsOf } from './qrPixels.web';
+
+// The longest side in pixels: a frame must be quick, a picture may be a page.
+const FRAME_SIDE = 960;
+const STILL_SIDE = 3000;
 
 let worker;
 const waiting = new Set();
@@ -17,10 +22,17 @@ export function prepareDecoder() {
   worker.postMessage({ decoderUrl: Asset.fromModule(decoderFile).uri });
 }
 
-function decode(image, isStill) {
+function decode(image, longestSide) {
   prepareDecoder();
   const { port1: answers, port2: reply } = new MessageChannel();
-  worker.postMessage({ image, isStill, reply }, [image, reply]);
+  if (window.OffscreenCanvas) {
+    worker.postMessage({ image, longestSide, reply }, [image, reply]);
+  } else {
+    // Before iOS 16.4 a worker cannot draw.
+    const pixels = pixelsOf(image, longestSide);
+    image.close();
+    worker.postMessage({ pixels, reply }, [pixels.data.buffer, reply]);
+  }
   return new Promise((resolve, reject) => {
     const settle = ({ texts, failure }) => {
       waiting.delete(settle);
@@ -34,9 +46,14 @@ function decode(image, isStill) {
 }
 
 /** The texts of the QR codes that a video shows now. */
-export const decodeFrame = async video =>
-  // Unlike a bitmap, it reaches the worker with no copy made on this thread.
-  decode(new window.VideoFrame(video), false);
+export async function decodeFrame(video) {
+  // A VideoFrame reaches the worker with no copy made on this thread. Firefox
+  // for Android and iOS before 16.4 have none.
+  const frame = window.VideoFrame
+    ? new window.VideoFrame(video)
+    : await createImageBitmap(video);
+  return decode(frame, FRAME_SIDE);
+}
 
 export const decodePicture = async blob =>
-  decode(await createImageBitmap(blob), true);
+  decode(await createImageBitmap(blob), STILL_SIDE);

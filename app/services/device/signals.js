@@ -1,7 +1,7 @@
-import { REST_MS, SIGNALS } from '../../../rules/signals';
 import cancelled from '../../assets/sounds/cancelled.wav';
 import checkedIn from '../../assets/sounds/checked_in.wav';
 import confirmed from '../../assets/sounds/confirmed.wav';
+import left from '../../assets/sounds/left.wav';
 import otherEvent from '../../assets/sounds/other_event.wav';
 import refused from '../../assets/sounds/refused.wav';
 import replaced from '../../assets/sounds/replaced.wav';
@@ -20,6 +20,7 @@ const SOUNDS = {
   unknown,
   unchecked,
   confirmed,
+  left,
   refused,
 };
 
@@ -28,10 +29,10 @@ export function prepareSignals() {
   loadSounds(SOUNDS);
 }
 
-/** Sounds and vibrates a verdict, `confirmed` or `refused`. */
+/** Sounds and vibrates a verdict, `confirmed`, `left` or `refused`. */
 export function signal(name) {
   prepareSignals();
   // The card says it too, so a phone that stays silent goes on scanning.
   playSound(name).catch(() => {});
-  vibrate(SIGNALS[name].flatMap(([, ms]) => [ms, REST_MS]));
+  vibrate(name);
 }

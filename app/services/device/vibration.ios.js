@@ -1,16 +1,14 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+// Haptics do nothing while the camera is on. The plain vibration does, but has
+// one length, so staff count instead: one is good, two is amber, three is red.
+import { Vibration } from 'react-native';
 
-const TAP_EVERY_MS = 50;
-const tap = () => impactAsync(ImpactFeedbackStyle.Heavy).catch(() => {});
+const BUZZES = { valid: 1, confirmed: 1, left: 1, checked_in: 2, unchecked: 2 };
+const BUZZES_FOR_RED = 3;
+const BUZZ_EVERY_MS = 600;
 
-// An iPhone's vibration has one length, so a run of taps stands for a buzz.
-export function vibrate(pattern) {
-  let start = 0;
-  pattern.forEach((ms, index) => {
-    const buzzMs = index % 2 === 0 ? ms : 0;
-    for (let at = 0; at < buzzMs; at += TAP_EVERY_MS) {
-      setTimeout(tap, start + at);
-    }
-    start += ms;
-  });
+export function vibrate(name) {
+  const further = (BUZZES[name] ?? BUZZES_FOR_RED) - 1;
+  // While one pattern runs, React Native drops any other.
+  Vibration.cancel();
+  Vibration.vibrate([0, ...Array(further).fill(BUZZ_EVERY_MS)]);
 }

@@ -1,4 +1,4 @@
 import { Vibration } from 'react-native';
+import { rhythmOf } from '../../../rules/signals';
 
-/** `pattern` holds milliseconds on, off, on, and so on. */
-export const vibrate = pattern => Vibration.vibrate([0, ...pattern]);
+export const vibrate = name => Vibration.vibrate([0, ...rhythmOf(name)]);

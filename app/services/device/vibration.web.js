@@ -1,1 +1,4 @@
-export const vibrate = pattern => navigator.vibrate?.(pattern);
+import { rhythmOf } from '../../../rules/signals';
+
+// Safari cannot vibrate.
+export const vibrate = name => navigator.vibrate?.(rhythmOf(name));
