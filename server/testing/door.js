@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { freshCode } from '../features/tickets/newTicket.js';
 import { seedEvent, seedStaff, seedTickets } from './seed.js';
 
 export const secondsAgo = seconds =>
@@ -12,6 +13,18 @@ export const action = (kind, { codeHash }, fields) => ({
   at: secondsAgo(60),
   ...fields,
 });
+
+/** A `register` action with a new code. */
+export function walkUp(level, fields) {
+  const { code, codeHash } = freshCode();
+  const person = { code, levelId: level.id, name: 'Wanda Walk', paid: false };
+  return action('register', { codeHash }, { ...person, ...fields });
+}
+
+export const outcomes = results =>
+  results.map(({ outcome, reason }) =>
+    reason ? `${outcome} ${reason}` : outcome,
+  );
 
 /** An event with its organizer, one of the staff, and `count` VIP tickets. */
 export async function seedDoor(server, count = 1) {
@@ -31,7 +44,13 @@ export async function seedDoor(server, count = 1) {
     })),
   );
   const sender = { eventId: event.id, deviceId: randomUUID() };
+  const route = `/events/${event.id}`;
+  const post =
+    user =>
+    async (...actions) =>
+      (await user.post('/checkins', { ...sender, actions })).body.results;
   return {
+    route,
     organizer,
     staff,
     event,
@@ -40,8 +59,24 @@ export async function seedDoor(server, count = 1) {
     sender,
     ticket: tickets[0],
     /** Sends actions as the staff member, and gives their results. */
-    send: async (...actions) =>
-      (await staff.post('/checkins', { ...sender, actions })).body.results,
+    send: post(staff),
+    sendAsOrganizer: post(organizer),
+    overview: async () => (await organizer.get(`${route}/door`)).body,
+    flags: async () => (await organizer.get(`${route}/door/flags`)).body.flags,
+    lookUp: async ({ codeHash }) =>
+      (await organizer.get(`${route}/codes/${codeHash}`)).body,
+    /** Saves the event as `change(event)` leaves it, and gives the answer. */
+    async edit(change) {
+      const { body } = await organizer.get(route);
+      change(body);
+      return organizer.put(route, body);
+    },
+    setStaffStatus: status =>
+      server.db
+        .updateTable('staffRoles')
+        .set({ status })
+        .where('id', '=', role.id)
+        .execute(),
     stored: () =>
       server.db
         .selectFrom('doorActions')

@@ -68,12 +68,7 @@ async function finish(services, eventId, table) {
   }
 }
 
-export async function startSweep(
-  services,
-  commit,
-  lastVersion,
-  table = 'eventSweeps',
-) {
+async function startSweep(services, commit, table, lastVersion) {
   const { trx, eventId } = commit;
   const start = { doneUpTo: BEFORE_ALL, lastVersion };
   await trx
@@ -93,9 +88,9 @@ export async function startSweep(
 export async function afterEdit(services, commit, stored, event) {
   const version = commit.touch();
   const { changesFlags, changesRows } = effectsOf(stored, event);
-  if (changesFlags) await startSweep(services, commit, version, 'flagSweeps');
+  if (changesFlags) await startSweep(services, commit, 'flagSweeps', version);
   if (changesRows || event.status === 'cancelled') {
-    await startSweep(services, commit, version, 'eventSweeps');
+    await startSweep(services, commit, 'eventSweeps', version);
   }
 }
 

@@ -9,6 +9,7 @@ import {
 import { isPayment, step } from '../../../rules/door/fold.js';
 import { insertMany } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
+import { createNotices } from '../tickets/notices.js';
 import { reflagRecord, updateActions } from './flags.js';
 import { openOrders } from './payments.js';
 import { actionsById, ticketsById } from './queries.js';
@@ -201,16 +202,21 @@ export async function openBatch(services, commit, setup, sent) {
     return keep(action, record);
   }
 
+  /** For the tickets that a walk-up or a payment has rewritten. */
+  async function readAgain(ticketIds) {
+    if (ticketIds.length === 0) return;
+    const tickets = await ticketsById(trx, ticketIds);
+    for (const ticket of tickets) {
+      const record = records.get(ticket.codeHash);
+      if (record) Object.assign(record, { ticket, state: null });
+    }
+    await createNotices(services).changed(commit, tickets);
+  }
+
   async function store() {
     const issuedIds = await walkUps.store();
     const payments = await orders.settle(rules);
-    const rewritten = [...issuedIds, ...payments.ticketIds];
-    for (const fresh of rewritten.length
-      ? await ticketsById(trx, rewritten)
-      : []) {
-      const record = records.get(fresh.codeHash);
-      if (record) Object.assign(record, { ticket: fresh, state: null });
-    }
+    await readAgain([...issuedIds, ...payments.ticketIds]);
     for (const action of payments.actions) altered.add(action);
     for (const record of changedRecords) {
       // Flags depend on the order of the steps, so they need a fold by time.

@@ -15,9 +15,9 @@ const codes = (door, query = {}) =>
   );
 const idsOf = page => page.tickets.map(({ id }) => id);
 
-async function watch(t, door) {
+async function watch(t, door, form) {
   const socket = await openSocket(t, server.url, door.staff);
-  socket.send({ type: 'door.watch', eventId: door.event.id });
+  socket.send({ type: 'door.watch', eventId: door.event.id, form });
   await socket.next('door.watching');
   return socket;
 }
@@ -113,4 +113,62 @@ test('removed staff lose the list and the pushes', async t => {
   socket.send({ type: 'door.watch', eventId: door.event.id });
   assert.equal((await socket.next()).error, 'forbidden');
   assert.equal((await codes(door)).status, 403);
+});
+
+test('a first download gives each row once, with all its actions', async () => {
+  const door = await seedDoor(server, 2001);
+  await door.send(action('checkin', door.ticket));
+  const { body: first } = await codes(door, { form: 'slim' });
+  const row = first.tickets.find(({ id }) => id === door.ticket.id);
+  assert.deepEqual([row.status, row.actions.length], ['checked_in', 1]);
+  assert.match(row.searchKey, /guest/);
+  const { body: second } = await codes(door, {
+    form: 'slim',
+    cursor: first.cursor,
+  });
+  assert.deepEqual(
+    [idsOf(second), second.actions],
+    [[door.tickets[2000].id], []],
+  );
+});
+
+test('the slim form sends an action without its row, and the set-up once', async t => {
+  const door = await seedDoor(server, 2);
+  const { cursor } = (await codes(door)).body;
+  const socket = await watch(t, door, 'slim');
+  const pushes = [];
+  for (const ticket of door.tickets) {
+    const actions = [action('checkin', ticket)];
+    const body = { ...door.sender, form: 'slim', actions };
+    const [result] = (await door.staff.post('/checkins', body)).body.results;
+    pushes.push(await socket.next('door.changes'));
+    assert.deepEqual(
+      [result.ticket, result.action.ticketId],
+      [undefined, ticket.id],
+    );
+    assert.deepEqual(pushes.at(-1).actions, [result.action]);
+  }
+  assert.deepEqual(
+    pushes.map(push => 'levels' in push),
+    [true, false],
+  );
+  const { body: polled } = await codes(door, { cursor, form: 'slim' });
+  assert.deepEqual([polled.tickets, polled.actions.length], [[], 2]);
+});
+
+test('lookups that share their queries each get their own answer', async () => {
+  const door = await seedDoor(server, 2);
+  const stranger = await server.newUser();
+  const ask = (user, { codeHash }, marks = '') =>
+    user.get(`${door.route}/codes/${codeHash}?marks=${marks}`);
+  const answers = await Promise.all([
+    ask(door.staff, door.tickets[0]),
+    ask(stranger, door.tickets[0]),
+    ask(door.staff, door.tickets[1], '1.lost'),
+    ask(door.staff, door.tickets[1]),
+  ]);
+  assert.deepEqual(
+    answers.map(({ body }) => body.error ?? body.ticket.id),
+    [door.tickets[0].id, 'forbidden', 'cursor_gone', door.tickets[1].id],
+  );
 });

@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
-import { action, secondsAgo, seedDoor } from '../../testing/door.js';
+import { after, mock, test } from 'node:test';
+import { MAX_ACTIONS_PER_TICKET } from '../../../rules/door/arrival.js';
+import { hashScanned } from '../../../rules/ticketCode.js';
+import { action, outcomes, secondsAgo, seedDoor } from '../../testing/door.js';
+import { seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
-import { freshCode } from '../tickets/newTicket.js';
+import { freshCode, replacedCode } from '../tickets/newTicket.js';
+import { ACTIONS_PER_READ } from './records.js';
 
 const server = await startServer();
 after(server.close);
 
 const LIVE = { live: true };
-const outcomes = results =>
-  results.map(({ outcome, reason }) =>
-    reason ? `${outcome} ${reason}` : outcome,
-  );
 const change = ({ event, ticket }, columns) =>
   server.services.writer.alone(event.id, commit =>
     commit.updateTickets([{ id: ticket.id, ...columns }]),
@@ -23,14 +23,8 @@ const shirt = (door, fields) =>
     count: 1,
     ...fields,
   });
-const remove = ({ role }) =>
-  server.db
-    .updateTable('staffRoles')
-    .set({ status: 'removed' })
-    .where('id', '=', role.id)
-    .execute();
 
-test('a check-in is stored with who did it, and stamps the ticket', async () => {
+test('a check-in is stored with who did it, and leaves the ticket as it was', async () => {
   const door = await seedDoor(server);
   const checkin = action('checkin', door.ticket, LIVE);
   const [{ outcome, ticket }] = await door.send(checkin);
@@ -38,6 +32,7 @@ test('a check-in is stored with who did it, and stamps the ticket', async () => 
   assert.equal(ticket.status, 'checked_in');
   assert.equal(ticket.checkedInAt, checkin.at);
   assert.ok(ticket.version > door.ticket.version);
+  assert.equal(ticket.ticketVersion, door.ticket.version);
   assert.deepEqual(
     ticket.actions.map(({ id, byName }) => [id, byName]),
     [[checkin.id, 'Sam']],
@@ -208,37 +203,6 @@ test('on a replaced code the item counts, and the new holder still enters', asyn
   ]);
 });
 
-test('removed staff send their outbox and get no rows; it can be adopted', async () => {
-  const door = await seedDoor(server);
-  await remove(door);
-  const queued = action('checkin', door.ticket);
-  const results = await door.send(queued, shirt(door, LIVE));
-  assert.deepEqual(outcomes(results), [
-    'flagged staff_removed',
-    'refused staff_removed',
-  ]);
-  assert.ok(results.every(result => !result.ticket));
-
-  const lookUp = async () =>
-    (
-      await door.organizer.get(
-        `/events/${door.event.id}/codes/${queued.codeHash}`,
-      )
-    ).body.verdict;
-  assert.equal(await lookUp(), 'valid');
-  const adopt = who =>
-    who.post(`/events/${door.event.id}/door/adopt`, {
-      byUserId: door.staff.user.id,
-    });
-  assert.equal((await adopt(door.staff)).status, 403);
-  assert.deepEqual((await adopt(door.organizer)).body, { adopted: 1 });
-  assert.equal(await lookUp(), 'checked_in');
-  assert.deepEqual(
-    (await door.stored()).map(({ flag }) => flag),
-    [null],
-  );
-});
-
 test('a malformed action names its field and blocks no other', async () => {
   const door = await seedDoor(server);
   const good = action('checkin', door.ticket);
@@ -285,16 +249,113 @@ test('1,000 actions are taken, and 1,001 refused by name', async () => {
   assert.equal(results.filter(({ ticket }) => ticket).length, 1);
 });
 
-test('a stranger who shares a commit with staff stores nothing', async () => {
-  const door = await seedDoor(server, 2);
+test('a stranger is refused before the event’s queue', async () => {
+  const door = await seedDoor(server);
   const stranger = await server.newUser();
-  const [refused, [result]] = await Promise.all([
-    stranger.post('/checkins', {
-      ...door.sender,
-      actions: [action('checkin', door.tickets[1])],
-    }),
-    door.send(action('checkin', door.ticket)),
+  const { writer } = server.services;
+  const queued = mock.method(writer, 'share');
+  const { status } = await stranger.post('/checkins', {
+    ...door.sender,
+    actions: [action('checkin', door.ticket)],
+  });
+  queued.mock.restore();
+  assert.deepEqual([status, queued.mock.callCount()], [403, 0]);
+});
+
+const fill = (door, ticket, count = MAX_ACTIONS_PER_TICKET) =>
+  door.send(...Array.from({ length: count }, () => action('checkin', ticket)));
+
+test('a ticket takes 1,000 actions, and then only undos that take one back', async () => {
+  const door = await seedDoor(server);
+  const [{ id: undoes }] = await fill(door, door.ticket);
+  const results = await door.send(
+    shirt(door),
+    shirt(door, LIVE),
+    action('undo', door.ticket, { undoes }),
+    action('undo', door.ticket, { undoes }),
+    action('undo', door.ticket, { undoes: randomUUID() }),
+    action('checkin', door.ticket, { id: undoes }),
+  );
+  const full = 'refused too_many_actions';
+  assert.deepEqual(outcomes(results), [
+    full,
+    full,
+    'accepted',
+    full,
+    full,
+    'accepted',
   ]);
-  assert.deepEqual([refused.status, result.outcome], [403, 'accepted']);
-  assert.equal((await door.stored()).length, 1);
+});
+
+test('tickets too heavy for one read are answered and listed in parts', async () => {
+  const count = ACTIONS_PER_READ / 900 + 1;
+  const door = await seedDoor(server, count);
+  for (const ticket of door.tickets) await fill(door, ticket, 900);
+  const sent = door.tickets.map(({ codeHash }) => shirt(door, { codeHash }));
+  const results = await door.send(...sent);
+  assert.deepEqual(
+    results.map(({ id, outcome }) => [id, outcome]),
+    sent.map(({ id }) => [id, 'accepted']),
+  );
+  const listed = new Map();
+  let page = { cursor: '', more: true };
+  while (page.more) {
+    page = (await door.staff.get(`${door.route}/codes?cursor=${page.cursor}`))
+      .body;
+    for (const row of page.tickets) listed.set(row.id, row.actions.length);
+  }
+  assert.deepEqual(
+    [...listed.values()],
+    door.tickets.map(() => 901),
+  );
+  assert.equal((await door.overview()).promoItems[0].given, sent.length);
+});
+
+test('another seller’s barcode works at its own event, until it is replaced', async () => {
+  const [door, other] = [await seedDoor(server), await seedDoor(server)];
+  const barcode = { codeHash: hashScanned(' 1001\n') };
+  const [ticket] = await seedTickets(server.services, door.event.vip, [
+    { name: 'Ada', barcodeHash: hashScanned('1001') },
+  ]);
+  assert.equal((await other.lookUp(barcode)).verdict, 'unknown');
+  const results = await door.send(
+    action('checkin', barcode, LIVE),
+    action('checkin', ticket, LIVE),
+  );
+  assert.deepEqual(outcomes(results), ['accepted', 'refused duplicate']);
+  await change({ event: door.event, ticket }, replacedCode(ticket));
+  assert.equal((await door.lookUp(barcode)).verdict, 'replaced');
+});
+
+test('an entry on a barcode that is imported later can be sent again and undone', async () => {
+  const door = await seedDoor(server);
+  const early = action('checkin', { codeHash: hashScanned('1002') });
+  await door.send(early);
+  await seedTickets(server.services, door.event.vip, [
+    { name: 'Ada', barcodeHash: early.codeHash },
+  ]);
+  assert.deepEqual(outcomes(await door.send(early)), ['flagged unknown']);
+  await door.send(action('undo', early, { undoes: early.id }));
+  assert.deepEqual(await door.flags(), []);
+});
+
+test('the overview lowers a phone’s waiting count as its actions arrive', async () => {
+  const door = await seedDoor(server);
+  await door.staff.put(`${door.route}/devices/${door.sender.deviceId}`, {
+    listComplete: true,
+    waiting: 3,
+    protocol: 2,
+  });
+  const phone = async () => (await door.overview()).devices[0];
+  await door.send(
+    shirt(door),
+    shirt(door),
+    action('checkin', door.ticket, LIVE),
+  );
+  assert.deepEqual(
+    [(await phone()).waiting, (await phone()).outdated],
+    [1, false],
+  );
+  await door.send(shirt(door), shirt(door));
+  assert.equal((await phone()).waiting, 0);
 });

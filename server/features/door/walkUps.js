@@ -4,6 +4,7 @@ import { answersSchema, placesLeft } from '../../../rules/registrations.js';
 import { lookUp, pluck } from '../../platform/database/rows.js';
 import { cancelTickets } from '../tickets/cancel.js';
 import { issueTickets, loadPlaces } from '../tickets/issue.js';
+import { createNotices } from '../tickets/notices.js';
 
 const TAKEN = { problem: 'id_taken' };
 
@@ -23,7 +24,7 @@ export async function openWalkUps(services, commit, setup, registers) {
     for (const id of (await lookUp(trx, table, ids)).keys()) takenIds.add(id);
   }
   const orders = [];
-  const withdrawn = new Set();
+  const withdrawn = new Map();
   const levelWith = levelId => places.levels.find(({ id }) => id === levelId);
 
   // A question may have changed since the phone asked it. The rest still count.
@@ -64,8 +65,8 @@ export async function openWalkUps(services, commit, setup, registers) {
       return ticket;
     },
     withdraw(ticket) {
-      if (ticket.status === 'cancelled' || withdrawn.has(ticket)) return;
-      withdrawn.add(ticket);
+      if (ticket.status === 'cancelled' || withdrawn.has(ticket.id)) return;
+      withdrawn.set(ticket.id, ticket);
       if (hasAny) levelWith(ticket.levelId).sold -= 1;
     },
     /** Gives the ids of the tickets that it wrote. */
@@ -75,9 +76,21 @@ export async function openWalkUps(services, commit, setup, registers) {
       const refusal = issued.find(order => order instanceof Error);
       if (refusal) throw refusal;
       if (withdrawn.size > 0) {
-        await cancelTickets(services, commit, [...withdrawn]);
+        await cancelTickets(services, commit, [...withdrawn.values()]);
       }
-      return pluck([...orders, ...withdrawn], 'id');
+      const toMail = orders.flatMap(({ id, by }, at) => {
+        const [ticket] = issued[at].tickets;
+        return ticket.holderEmail && !withdrawn.has(id) ? { ticket, by } : [];
+      });
+      for (const by of new Set(pluck(toMail, 'by'))) {
+        const tickets = pluck(
+          toMail.filter(it => it.by === by),
+          'ticket',
+        );
+        const guests = { event: places, tickets, by, mail: true };
+        await createNotices(services).added(commit, guests);
+      }
+      return [...pluck(orders, 'id'), ...withdrawn.keys()];
     },
   };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { action, secondsAgo, seedDoor } from '../../testing/door.js';
 import { startServer } from '../../testing/server.js';
-import { freshCode } from '../tickets/newTicket.js';
+import { replacedCode } from '../tickets/newTicket.js';
 
 const server = await startServer();
 after(server.close);
@@ -112,31 +112,40 @@ test('only the organizer reads and handles flags, and only their own', async () 
   assert.ok((await door.stored()).every(({ handled }) => !handled));
 });
 
-test('removed staff’s actions are offered until they are adopted', async () => {
-  const door = await doorWithRepeats(1);
-  const byUserId = door.staff.user.id;
-  await server.db
-    .updateTable('staffRoles')
-    .set({ status: 'removed' })
-    .where('userId', '=', byUserId)
-    .execute();
-  await door.send(
-    action('checkin', door.tickets[1]),
-    action('checkin', freshCode()),
+test('the flag and the log never name the new holder for an old code', async () => {
+  const door = await seedDoor(server);
+  const { shirt } = door.event;
+  await door.send(action('handout', door.ticket, { promoItemId: shirt.id }));
+  await server.services.writer.alone(door.event.id, commit =>
+    commit.updateTickets([
+      {
+        id: door.ticket.id,
+        ...replacedCode(door.ticket),
+        transferred: true,
+        holderName: 'Nora New',
+        holderEmail: 'nora@example.com',
+      },
+    ]),
   );
-  const counts = async () => {
-    const { removedStaff, checkedIn, flagged } = await door.read('');
-    return { removedStaff, checkedIn, flagged };
-  };
-  assert.deepEqual(await counts(), {
-    removedStaff: [{ byUserId, byName: 'Sam', actions: 2 }],
-    checkedIn: 1,
-    flagged: 1,
+  await door.send(action('checkin', door.ticket));
+  const [flag] = await door.flags();
+  assert.deepEqual([flag.reason, flag.isFormerHolder], ['replaced', true]);
+  const { body: log } = await door.organizer.get(`${door.route}/door/log.csv`);
+  assert.match(log, /handout/);
+  assert.doesNotMatch(JSON.stringify(flag) + log, /nora/i);
+});
+
+test('a repeat at a daily station names that day’s entry', async () => {
+  const door = await seedDoor(server);
+  await door.edit(event => {
+    event.stations = [{ id: event.id, name: 'Gate', entry: 'daily' }];
   });
-  await door.organizer.post(`${door.route}/adopt`, { byUserId });
-  assert.deepEqual(await counts(), {
-    removedStaff: [],
-    checkedIn: 2,
-    flagged: 2,
-  });
+  const entries = ['01T10', '02T10', '02T11'].map(time =>
+    action('checkin', door.ticket, { at: `2026-05-${time}:00:00.000Z` }),
+  );
+  await door.send(...entries);
+  assert.deepEqual(
+    (await door.flags()).map(it => [it.id, it.stationName, it.checkedInAt]),
+    [[entries[2].id, 'Gate', entries[1].at]],
+  );
 });

@@ -236,3 +236,88 @@ test('each phone is listed with its owner and its last report', async () => {
   });
   assert.ok(lastContactAt >= before);
 });
+
+test('each station counts who entered, who came today and who is inside', async () => {
+  const door = await seedDoor(server, 3);
+  const stationId = randomUUID();
+  await door.edit(event => {
+    event.stations = [{ id: stationId, name: 'Garden', entry: 'in_out' }];
+  });
+  const [stayed, left, earlier] = door.tickets;
+  const move = (kind, ticket, at = secondsAgo(0)) =>
+    action(kind, ticket, { stationId, at, live: true });
+  await door.send(
+    move('checkin', earlier, secondsAgo(2 * 86_400)),
+    move('checkin', stayed),
+    move('checkin', left),
+    move('exit', left),
+  );
+  const { stations, checkedIn } = await door.overview();
+  assert.deepEqual(
+    stations.map(({ id, entered, today, inside }) => [
+      id,
+      entered,
+      today,
+      inside,
+    ]),
+    [
+      [door.event.id, 0, 0, 0],
+      [stationId, 3, 2, 1],
+    ],
+  );
+  const { bars, outside } = stations[1].arrivals;
+  assert.equal(
+    bars.reduce((sum, bar) => sum + bar.count, outside),
+    3,
+  );
+  assert.equal(checkedIn, 3);
+});
+
+test('each size counts what left the table, what is owed and what is left', async () => {
+  const door = await seedDoor(server, 2);
+  const variants = ['S', 'M', 'L'].map(name => ({
+    id: randomUUID(),
+    name,
+    stock: 5,
+  }));
+  await door.edit(({ promoItems: [shirt] }) =>
+    Object.assign(shirt, { variants, questionId: door.event.size.id }),
+  );
+  const swap = ticket => ({
+    ...give(door.event.shirt, ticket),
+    variantId: variants[2].id,
+  });
+  await door.send(swap(door.ticket), swap(freshCode()));
+  const [shirt] = (await door.overview()).promoItems;
+  assert.deepEqual(
+    [shirt, ...shirt.variants].map(it => [it.name, it.given, it.owed, it.left]),
+    [
+      ['T-shirt', 2, 1, 13],
+      ['S', 0, 0, 5],
+      ['M', 0, 1, 5],
+      ['L', 2, 0, 3],
+    ],
+  );
+});
+
+test('a day’s no-shows are those whom some entry would have let in', async () => {
+  const door = await seedDoor(server, 2);
+  await seedTickets(server.services, door.event.plain, [
+    { name: 'Tuesday pass' },
+  ]);
+  const noon = day => `2026-05-0${day}T10:00:00.000Z`;
+  const { status } = await door.edit(event => {
+    const gate = { entry: 'daily', levelIds: [door.event.vip.id] };
+    Object.assign(event, { startAt: noon(4), endAt: noon(5) });
+    event.stations = [
+      { id: event.id, name: 'Gate', ...gate },
+      { id: randomUUID(), name: 'Tuesday', entry: 'once', opensAt: noon(5) },
+    ];
+  });
+  assert.equal(status, 200);
+  await door.send(action('checkin', door.ticket, { at: noon(4) }));
+  assert.deepEqual((await door.overview()).days, [
+    { date: '2026-05-04', expected: 2, arrived: 1, noShows: 1 },
+    { date: '2026-05-05', expected: 3, arrived: 0, noShows: 3 },
+  ]);
+});
