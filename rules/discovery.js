@@ -34,9 +34,11 @@ const filters = object({
 /** A box whose `west` is greater than its `east` crosses the date line. */
 export const eventsQuery = filters.shape(together(SIDES)).concat(pageQuery);
 
-export const pinsQuery = filters.shape(
+export const boxQuery = object(
   Object.fromEntries(SIDES.map(side => [side, degrees(side).required()])),
 );
+
+export const pinsQuery = filters.concat(boxQuery);
 
 /** The same `id` again posts nothing new. */
 export const newsSchema = object({

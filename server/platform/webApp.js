@@ -5,10 +5,12 @@ import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
+import { withPreview } from './linkPreview.js';
 
 export const BUILD = fileURLToPath(new URL('../../app/dist', import.meta.url));
 export const HASHED_NAME = /[-.][\da-f]{32}(@\dx)?\.\w+(\.br)?$/;
 export const SETTINGS_SLOT = '-SETTINGS';
+const EVENT_PAGE = /^events\/([^/]+)\/?$/;
 
 // Phones keep the page with its content security policy, which depends on the
 // settings. Naming those in the page's revision makes phones fetch it again.
@@ -20,7 +22,8 @@ async function serviceWorkerFor(settings) {
   return source.replace(SETTINGS_SLOT, digest);
 }
 
-export async function serveWebApp(app, { config }) {
+/** `previewOfEvent(id)` gives what `withPreview` takes, or null. */
+export async function serveWebApp(app, { config, previewOfEvent }) {
   app.addHook('onRoute', route => {
     route.config = { ...route.config, public: true };
   });
@@ -61,9 +64,19 @@ export async function serveWebApp(app, { config }) {
       .headers({ 'cache-control': 'no-cache', 'service-worker-allowed': '/' })
       .send(await serviceWorkerFor(tileOrigins)),
   );
-  app.get('/app/*', (request, reply) => {
+  app.get('/app/*', async (request, reply) => {
     const file = request.params['*'];
     reply.header('vary', 'accept-encoding');
+    const [, eventId] = EVENT_PAGE.exec(file) ?? [];
+    const preview = eventId && (await previewOfEvent?.(eventId));
+    if (preview) {
+      const page = await readFile(path.join(BUILD, 'index.html'), 'utf8');
+      const url = new URL(request.url, config.publicUrl);
+      return reply
+        .type('text/html; charset=utf-8')
+        .header('cache-control', 'no-cache')
+        .send(withPreview(page, url, preview));
+    }
     // An address that names no file is a screen, which the app routes.
     return reply.sendFile(path.extname(file) ? file : 'index.html');
   });

@@ -3,7 +3,11 @@ import {
   eventChangesSchema,
   eventQuery,
 } from '../../rules/events.js';
-import { deletedAnswer, eventAnswer } from '../features/events/answers.js';
+import {
+  deletedAnswer,
+  eventAnswer,
+  salesAnswer,
+} from '../features/events/answers.js';
 import { OPEN_PAGE } from '../features/events/openPage.js';
 import { readEvent } from '../features/events/store.js';
 import { eventView } from '../features/events/views.js';
@@ -14,6 +18,15 @@ import { editEvent } from './eventEdit.js';
 import { resumeSweeps } from './eventSweep.js';
 
 const DELETIONS_PER_HOUR = 120;
+
+async function countSales({ eventIndex }, eventId) {
+  const counts = { paid: 0, pending: 0, waived: 0 };
+  const { entries } = await eventIndex.of(eventId);
+  for (const { status, paymentStatus } of entries) {
+    if (status !== 'cancelled') counts[paymentStatus] += 1;
+  }
+  return counts;
+}
 
 export function addEventWorkflowRoutes(app, services) {
   const { db } = services;
@@ -43,6 +56,17 @@ export function addEventWorkflowRoutes(app, services) {
     },
     async ({ user, event, role, body }) =>
       eventView(await editEvent(services, user.id, event.id, body), role),
+  );
+
+  app.get(
+    '/events/:id/sales',
+    {
+      config: { access: 'manage' },
+      ...aboutOne("Count an event's standing tickets by their payment", {
+        answer: salesAnswer,
+      }),
+    },
+    ({ event }) => countSales(services, event.id),
   );
 
   app.delete(

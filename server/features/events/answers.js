@@ -96,3 +96,13 @@ export const placesAnswer = object({
     timezone: string(),
   }),
 });
+
+export const townsAnswer = object({
+  towns: listOf({ name: word(), lat: degrees(), lng: degrees() }),
+});
+
+export const salesAnswer = object({
+  paid: count(),
+  pending: count(),
+  waived: count(),
+});

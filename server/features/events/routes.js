@@ -1,3 +1,4 @@
+import { boxQuery } from '../../../rules/discovery.js';
 import {
   myEventsQuery,
   newEventSchema,
@@ -5,12 +6,24 @@ import {
 } from '../../../rules/events.js';
 import { loadGazetteer } from '../../platform/places/gazetteer.js';
 import { withCountryNames } from '../../platform/places/areas.js';
-import { nearestPlace, suggestPlaces } from '../../platform/places/places.js';
+import {
+  nearestPlace,
+  suggestPlaces,
+  townsIn,
+} from '../../platform/places/places.js';
 import { requireOwnUpload } from '../../platform/uploads/store.js';
-import { eventAnswer, myEventsAnswer, placesAnswer } from './answers.js';
+import {
+  eventAnswer,
+  myEventsAnswer,
+  placesAnswer,
+  townsAnswer,
+} from './answers.js';
 import { createEvent } from './create.js';
 import { listMyEvents } from './mine.js';
 import { eventView } from './views.js';
+
+// Each reads all of the gazetteer, and a map asks once for each move.
+const MAPS_PER_MINUTE = 600;
 
 export function addEventRoutes(app, services) {
   const { db } = services;
@@ -68,5 +81,21 @@ export function addEventRoutes(app, services) {
         user.locale,
       ),
     }),
+  );
+
+  app.get(
+    '/places/towns',
+    {
+      config: {
+        public: true,
+        rateLimit: { max: MAPS_PER_MINUTE, timeWindow: '1 minute' },
+      },
+      schema: {
+        summary: 'Name the largest towns in a box, for a map with no tiles',
+        querystring: boxQuery,
+        answer: townsAnswer,
+      },
+    },
+    async ({ query }) => ({ towns: await townsIn(query) }),
   );
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { restoreAnsweredQuestions } from '../../platform/database/migrations/30-event-setup.js';
 import { assertFields, eventBody, row } from '../../testing/events.js';
 import { inHours, seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
@@ -248,6 +249,52 @@ test('a removed question is no longer asked, and stays if it was answered', asyn
 
   const { body: back } = await put(event, { questions: [size] });
   assert.deepEqual([back.questions, back.removedQuestions], [[size], []]);
+});
+
+test('answers whose question was deleted come back under a question of their own', async () => {
+  const event = await conference();
+  const [[size], lost] = [event.questions, randomUUID()];
+  await seedTickets(server.services, event.levels[0], [
+    { name: 'Ana', answers: { [size.id]: 'L', [lost]: 'Vegan' } },
+    { name: 'Bo', answers: { [lost]: 'Anything' } },
+  ]);
+  await restoreAnsweredQuestions(server.db);
+  const { questions, removedQuestions } = await read(event, olga);
+  assert.deepEqual(
+    [questions, names(removedQuestions)],
+    [event.questions, ['Removed question 1']],
+  );
+  const csv = await olga.get(`/events/${event.id}/attendees.csv`);
+  assert.match(csv.body, /answer: Removed question 1[^]*Ana.*,Vegan/);
+});
+
+test('a level that becomes free loses its price', async () => {
+  const event = await conference();
+  const level = { ...event.levels[0], priceText: '€20', free: true };
+  const { body } = await put(event, { levels: [level] });
+  assert.equal(body.levels[0].priceText, '');
+});
+
+test('sales count the standing tickets by their payment', async () => {
+  const event = await conference();
+  const seed = (count, paymentStatus) =>
+    seedTickets(
+      server.services,
+      event.levels[0],
+      many(count, { id: undefined }),
+      {
+        paymentStatus,
+        perOrder: 2,
+      },
+    );
+  const [ticket] = await seed(3, 'pending');
+  await seed(1, 'paid');
+  await olga.post(`/tickets/${ticket.id}/cancel`);
+  assert.deepEqual(await read(event, olga, '/sales'), {
+    paid: 1,
+    pending: 2,
+    waived: 0,
+  });
 });
 
 test('a capacity that equals the levels’ sum stays when they grow', async () => {

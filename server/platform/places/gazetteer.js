@@ -50,6 +50,23 @@ function readIndex({ keys, labels, lats, lngs, populations, districts }) {
     named: name => citiesFrom(name, key => key === name),
     startingWith: (start, limit) =>
       citiesFrom(start, key => key.startsWith(start), limit),
+    /** The largest city in each cell of a grid over the box, largest first. */
+    largestIn({ west, south, east, north }, cellsAcross) {
+      const eastOfWest = lng => (lng < west ? lng - west + 360 : lng - west);
+      const width = eastOfWest(east);
+      const cellAt = share => Math.floor(share * cellsAcross);
+      const largest = new Map();
+      for (let at = 0; at < lats.length; at += 1) {
+        const isBetween = lats[at] >= south && lats[at] < north;
+        if (isBetween && eastOfWest(lngs[at]) < width && !districts[at]) {
+          const cell =
+            cellAt((lats[at] - south) / (north - south)) * cellsAcross +
+            cellAt(eastOfWest(lngs[at]) / width);
+          if (!largest.has(cell)) largest.set(cell, at);
+        }
+      }
+      return [...largest.values()].map(cityAt);
+    },
     /** Measured to a city's edge, so that Berlin wins over its own suburbs. */
     nearest({ lat, lng }) {
       const squeeze = Math.cos((lat * Math.PI) / 180);

@@ -46,3 +46,11 @@ export const nearestPlace = async point => ({
   ...toPlace((await loadGazetteer()).nearest(point)),
   timezone: timezoneAt(point),
 });
+
+const TOWNS_ACROSS = 8;
+
+/** Names for a map of this box that has no tiles, the largest town first. */
+export const townsIn = async box =>
+  (await loadGazetteer())
+    .largestIn(box, TOWNS_ACROSS)
+    .map(({ name, lat, lng }) => ({ name, lat, lng }));

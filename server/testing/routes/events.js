@@ -22,11 +22,13 @@ export const ROWS = [
   ['GET /events', signedIn()],
   ['GET /events/pins', signedIn(), box],
   ['GET /places', signedIn(), city],
+  ['GET /places/towns', anyone(), box],
   ['GET /me/events', signedIn()],
   ['GET /me/favorites', signedIn()],
   ['POST /events', statuses(403, { rival: 201, owner: 201 }), wholeEvent],
   ['GET /events/:id', anyone()],
   ['PUT /events/:id', owner(), edit],
+  ['GET /events/:id/sales', owner()],
   // The scene's event is published.
   ['DELETE /events/:id', statuses(403, { owner: 409 })],
   // A manager who is not an organizer in Profile can own no event.

@@ -172,3 +172,42 @@ test('pins count every match in view, and each leads to its events', async () =>
     assert.equal(found.length, count);
   }
 });
+
+test('a letter with a sign finds that name, not every word with the letter', async () => {
+  const published = { status: 'published', lat: 0, lng: 0, city: 'Cork' };
+  for (const fields of [
+    { title: 'Modern C++20' },
+    { title: 'Compilers', tags: ['c++', 'f#'] },
+    { title: 'C# for all' },
+    { title: 'R&B night' },
+    { title: 'Craft beer' },
+  ]) {
+    await ada.post('/events', eventBody({ ...published, ...fields }));
+  }
+  for (const [query, expected] of [
+    ['C++', ['Compilers', 'Modern C++20']],
+    ['c#', ['C# for all']],
+    ['r&b', ['R&B night']],
+    ['craft b', ['Craft beer']],
+  ]) {
+    assert.deepEqual((await titles({ query })).sort(), expected, query);
+  }
+});
+
+test("a map's towns are spread over its box, the largest first, for anyone", async () => {
+  const names = async box => {
+    const route = `/places/towns?${new URLSearchParams(box)}`;
+    return (await server.stranger.get(route)).body.towns.map(it => it.name);
+  };
+  const coast = await names({ west: 1.5, south: 41, east: 3, north: 42.1 });
+  assert.equal(coast[0], 'Barcelona');
+  assert.ok(coast.includes('Girona') && coast.length <= 64);
+  const pacific = await names({
+    west: 177,
+    south: -22,
+    east: -171,
+    north: -13,
+  });
+  assert.ok(pacific.includes('Suva') && pacific.includes('Apia'));
+  assert.deepEqual(await names({ west: 2, south: 41, east: 2, north: 41 }), []);
+});

@@ -1,9 +1,9 @@
 import geolib from 'geolib';
 import { sql } from 'kysely';
 import { DEFAULT_RADIUS_KM } from '../../../../rules/discovery.js';
-import { searchWords } from '../../../../rules/search.js';
 import { isAnyOf } from '../../../platform/database/dialect.js';
 import { pluck } from '../../../platform/database/rows.js';
+import { holdsWords } from './words.js';
 
 export const FEW_EVENTS = 500;
 const EARTH_RADIUS_KM = 6371;
@@ -38,19 +38,6 @@ function inCircle({ lat, lng, radius = DEFAULT_RADIUS_KM }) {
   const haversine = sql`power(sin(radians(lat - ${lat}) / 2), 2)
     + ${Math.cos(radians(lat))} * cos(radians(lat)) * power(sin(radians(lng - ${lng}) / 2), 2)`;
   return sql`${box} and ${haversine} <= ${Math.sin(radius / EARTH_RADIUS_KM / 2) ** 2}`;
-}
-
-// A search word is letters and digits, so it holds none of LIKE's wildcards.
-function holdsWords(query) {
-  // The longest is likely the rarest, and rules a row out soonest.
-  const words = [...new Set(searchWords(query))].sort(
-    (a, b) => b.length - a.length,
-  );
-  if (words.length === 0) return sql`false`;
-  return sql.join(
-    words.map(word => sql`"searchKey" like ${`%${word}%`}`),
-    sql` and `,
-  );
 }
 
 /** The listed events that are not over, and pass an `eventsQuery`'s filters. */

@@ -59,7 +59,7 @@ async function addColumns(db) {
 }
 
 /** Removing a question used to delete its row, and leave its answers behind. */
-async function restoreAnsweredQuestions(db) {
+export async function restoreAnsweredQuestions(db) {
   const { rows } = await sql`
     select answered.id, "eventId", locale
     from (
