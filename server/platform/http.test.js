@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
-import { MAX_ACTIONS_PER_REQUEST } from '../../rules/doorActions.js';
+import { MAX_ACTIONS_PER_REQUEST } from '../../rules/door/actions.js';
 import { ROWS_PER_PAGE } from '../features/door/list.js';
 import { MAX_WAITING_WEIGHT } from '../features/tickets/writer.js';
 import { action, seedDoor } from '../testing/door.js';
