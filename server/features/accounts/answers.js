@@ -45,6 +45,7 @@ export const CONFIG = object({
     }),
   ).required(),
   publicUrl: string().required(),
+  mail: boolean().required(),
   mapTilesUrl: orNull(),
   mapTilesCredit: orNull(),
 });

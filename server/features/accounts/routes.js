@@ -43,6 +43,7 @@ export function addAccountRoutes(app, services) {
       demo: config.demo,
       providers: describeProviders(providers),
       publicUrl: config.publicUrl,
+      mail: services.mail.enabled,
       mapTilesUrl: config.mapTilesUrl ?? null,
       mapTilesCredit: config.mapTilesCredit ?? null,
     }),
