@@ -20,11 +20,7 @@ test('acceptance check 5: a valid QR is green, is checked in, and is amber with 
 
   assert.equal(await phone.colour(), AMBER);
   assert.equal(await door.statusOf(ada), 'checked_in');
-  const { checkedInAt } = await door.server.db
-    .selectFrom('tickets')
-    .select('checkedInAt')
-    .where('id', '=', ada.id)
-    .executeTakeFirst();
+  const { checkedInAt } = await door.rowOf(ada);
   const time = formatInTimeZone(checkedInAt, 'Asia/Tokyo', 'p');
   assert.match(
     await phone.card.getByRole('alert').innerText(),

@@ -204,14 +204,11 @@ export async function doorTests() {
             Object.keys(expected).map(name => [name, all[name]]),
           );
         }, expected),
-      statusOf: async ({ id }) =>
-        (
-          await server.db
-            .selectFrom('tickets')
-            .select('status')
-            .where('id', '=', id)
-            .executeTakeFirstOrThrow()
-        ).status,
+      /** The ticket as the server now has it for doors. */
+      rowOf: async ({ codeHash }) =>
+        (await organizer.get(`/events/${event.id}/codes/${codeHash}`)).body
+          .ticket,
+      statusOf: async ticket => (await door.rowOf(ticket)).status,
       storedActions: () =>
         server.db
           .selectFrom('doorActions')
