@@ -10,8 +10,10 @@ import { addStaffRoutes } from './features/staff/routes.js';
 import { addTicketRoutes } from './features/tickets/routes.js';
 import { addUploadRoutes } from './platform/uploads/routes.js';
 import { addBroadcastRoutes } from './workflows/broadcasts.js';
+import { addCalendarRoutes } from './workflows/calendar.js';
 import { addDeletionRoutes } from './workflows/deletion/routes.js';
 import { addEventWorkflowRoutes } from './workflows/eventRoutes.js';
+import { addUnsubscribeRoutes } from './workflows/unsubscribe.js';
 
 /** Each entry is `(app, services) => void`, and adds one group of routes. */
 export const ROUTES = [
@@ -29,4 +31,6 @@ export const ROUTES = [
   addDeletionRoutes,
   addNotificationRoutes,
   addBroadcastRoutes,
+  addCalendarRoutes,
+  addUnsubscribeRoutes,
 ];

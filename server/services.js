@@ -7,6 +7,7 @@ import { createMailer } from './platform/mail.js';
 import { createMailQueue } from './platform/mailQueue.js';
 import { createSockets } from './platform/sockets.js';
 import { createFanOuts } from './workflows/fanOuts.js';
+import { mailHooks } from './workflows/mail.js';
 
 /** The long-lived parts that routes share. */
 export async function openServices(config, { log, print }) {
@@ -15,7 +16,7 @@ export async function openServices(config, { log, print }) {
   services.mail = createMailer(services);
   services.sockets = createSockets(services);
   services.jobs = createJobs(services);
-  services.mailQueue = createMailQueue(services);
+  services.mailQueue = createMailQueue(services, mailHooks(services));
   services.sessions = createSessions(services);
   services.writer = createTicketWriter(services);
   services.push = createPushGateway(services);

@@ -1,10 +1,11 @@
 import { v7 as newId } from 'uuid';
 import { invitationPath } from '../../../rules/staff.js';
+import { inCommit } from '../../platform/database/inCommit.js';
 import { findRow } from '../../platform/database/rows.js';
 import { conflict, forbidden } from '../../platform/errors.js';
-import { translate } from '../../platform/texts.js';
 import { findEvent } from '../events/queries.js';
-import { announce, notify, wordedBy } from '../notifications/notify.js';
+import { showChange } from '../notifications/changes.js';
+import { personAt, tell } from '../notifications/tell.js';
 import { findRole, requireStation, updateRole, wasRemoved } from './members.js';
 
 export const ownEvent = () =>
@@ -29,52 +30,47 @@ const openRole = (trx, eventId, { email, role = 'staff', stationId = null }) =>
     .returningAll()
     .executeTakeFirst();
 
-function invitationMail({ publicUrl }, role, locale, values) {
-  const say = key => translate(locale, `staff:invitation.${key}`, values);
-  const link = new URL(invitationPath(role), publicUrl).href;
-  return {
-    to: role.email,
-    aboutId: role.id,
-    subject: say('title'),
-    text: [say('body'), say('howToAccept'), link].join('\n\n'),
-  };
+async function tellInvited(services, commit, { role, event, organizer }) {
+  await tell(services, commit, [
+    {
+      to: await personAt(commit.trx, role.email, organizer.locale),
+      text: 'staff:invitation',
+      values: {
+        event: event.title,
+        organizer: organizer.displayName || organizer.email,
+      },
+      kind: 'staff_invite',
+      targetType: 'staff_role',
+      targetId: role.id,
+      namedUserId: organizer.id,
+      mail: {
+        by: organizer,
+        aboutId: role.id,
+        eventId: event.id,
+        path: invitationPath(role),
+        action: 'staff:invitation.howToAccept',
+      },
+    },
+  ]);
+  await showChange(services, commit, 'invitation', [role]);
 }
 
 /** Gives `{ role, isNew }`. Inviting someone twice tells them once. */
 export async function invite(services, organizer, event, invitation) {
-  const { config, db, bus, log, mailQueue } = services;
+  const { db } = services;
   const { email, stationId } = invitation;
   const eventId = event.id;
   requireOpenEvent(event);
   await requireStation(db, eventId, stationId);
   const user = await findRow(db, 'users', email, 'email');
   if (user?.id === event.organizerId) throw ownEvent();
-  const values = {
-    event: event.title,
-    organizer: organizer.displayName || organizer.email,
-  };
-  const wording = wordedBy('staff:invitation', values);
-  const { locale } = user ?? organizer;
 
-  const opened = await db.transaction().execute(async trx => {
-    const role = await openRole(trx, eventId, invitation);
-    if (!role) return null;
-    await mailQueue.add(trx, [invitationMail(config, role, locale, values)]);
-    const notice = {
-      user,
-      kind: 'staff_invite',
-      targetType: 'staff_role',
-      targetId: role.id,
-      namedUserId: organizer.id,
-      wording,
-    };
-    return { role, told: await notify(trx, user ? [notice] : []) };
+  const opened = await inCommit(services, async commit => {
+    const role = await openRole(commit.trx, eventId, invitation);
+    if (role) await tellInvited(services, commit, { role, event, organizer });
+    return role;
   });
-  if (opened) {
-    announce(bus, opened.told);
-    mailQueue.flush().catch(err => log.error({ err }, 'Sending mail failed'));
-    return { role: opened.role, isNew: true };
-  }
+  if (opened) return { role: opened, isNew: true };
   const standing = await db
     .selectFrom('staffRoles')
     .selectAll()

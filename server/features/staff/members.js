@@ -1,7 +1,9 @@
 // What the organizer and managers do to someone who is on the staff list.
+import { inCommit } from '../../platform/database/inCommit.js';
 import { findRow } from '../../platform/database/rows.js';
 import { conflict, malformed, notFound } from '../../platform/errors.js';
 import { readEvent } from '../events/store.js';
+import { showChange } from '../notifications/changes.js';
 import { checkAccess, requireVerb } from './access.js';
 import { STAFF_CHANGED } from './roles.js';
 
@@ -28,15 +30,19 @@ async function findManaged(db, user, roleId, changes = {}) {
 }
 
 /** Gives the changed row, or nothing if its status is no longer one of `from`. */
-export async function updateRole({ db, bus }, id, from, changes) {
-  const role = await db
-    .updateTable('staffRoles')
-    .set(changes)
-    .where('id', '=', id)
-    .where('status', 'in', from)
-    .returningAll()
-    .executeTakeFirst();
-  if (role) bus.publish(STAFF_CHANGED, { eventId: role.eventId });
+export async function updateRole(services, id, from, changes) {
+  const role = await inCommit(services, async commit => {
+    const changed = await commit.trx
+      .updateTable('staffRoles')
+      .set(changes)
+      .where('id', '=', id)
+      .where('status', 'in', from)
+      .returningAll()
+      .executeTakeFirst();
+    if (changed) await showChange(services, commit, 'invitation', [changed]);
+    return changed;
+  });
+  if (role) services.bus.publish(STAFF_CHANGED, { eventId: role.eventId });
   return role;
 }
 
