@@ -35,6 +35,7 @@ export { default as PasswordField } from './PasswordField';
 export { default as PaymentNote } from './PaymentNote';
 export { default as Pending } from './Pending';
 export { default as Picture } from './Picture';
+export { default as Reach } from './Reach';
 export { default as Row } from './Row';
 export { default as Screen } from './Screen';
 export { default as SearchInput } from './SearchInput';
