@@ -1,11 +1,11 @@
 import { addAccountRoutes } from './features/accounts/routes.js';
 import { addChatRoutes } from './features/chat/routes.js';
-import { addOverviewRoutes } from './features/door/overview/routes.js';
 import { addDoorRoutes } from './features/door/routes.js';
 import { addDiscoveryRoutes } from './features/events/discovery/routes.js';
 import { addEventRoutes } from './features/events/routes.js';
 import { addGuestRoutes } from './features/guests/routes.js';
 import { addNotificationRoutes } from './features/notifications/routes.js';
+import { addOverviewRoutes } from './features/overview/routes.js';
 import { addStaffRoutes } from './features/staff/routes.js';
 import { addTicketRoutes } from './features/tickets/routes.js';
 import { addUploadRoutes } from './platform/uploads/routes.js';

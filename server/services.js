@@ -1,4 +1,6 @@
 import { createSessions } from './features/accounts/sessions.js';
+import { doorRecord } from './features/door/doorRecord.js';
+import { createEventIndex } from './features/eventIndex/eventIndex.js';
 import { createPushGateway } from './features/notifications/pushGateway.js';
 import { createTicketWriter } from './features/tickets/writer.js';
 import { openDatabase } from './platform/database/open.js';
@@ -19,6 +21,8 @@ export async function openServices(config, { log, print }) {
   services.mailQueue = createMailQueue(services, mailHooks(services));
   services.sessions = createSessions(services);
   services.writer = createTicketWriter(services);
+  services.doorRecord = doorRecord;
+  services.eventIndex = createEventIndex(services);
   services.push = createPushGateway(services);
   services.fanOuts = createFanOuts(services);
 

@@ -23,11 +23,13 @@ const ERROR = {
 };
 
 // A route's `schema.answer` is the yup schema of what it sends. It is only
-// described here: permissions.test.js holds real answers against it.
+// described here: permissions.test.js holds real answers against it. A
+// route whose handler checks part of its body gives the whole as `describedBody`.
 function describeRoute({ schema = {}, url, route }) {
+  const described = { ...schema, body: schema.describedBody ?? schema.body };
   const inputs = ['body', 'params', 'querystring']
-    .filter(part => schema[part])
-    .map(part => [part, convertSchema(schema[part])]);
+    .filter(part => described[part])
+    .map(part => [part, convertSchema(described[part])]);
   return {
     url,
     schema: {
