@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import { requireSessions } from './features/accounts/guard.js';
+import { previewOfEvent } from './features/events/preview.js';
 import { enforceAccess } from './features/staff/access.js';
 import { HTTP_OPTIONS, setUpHttp } from './platform/http.js';
 import { loggerOptions } from './platform/logging.js';
@@ -36,7 +37,11 @@ export async function buildApp(config, { print = toConsole, only } = {}) {
   enforceAccess(app, services);
   await setUpHttp(app, services);
   services.sockets.serve(app);
-  if (!only) await app.register(serveWebApp, { config });
+  if (!only)
+    await app.register(serveWebApp, {
+      config,
+      previewOfEvent: id => previewOfEvent(services.db, id),
+    });
   for (const addRoutes of only ?? ROUTES) await addRoutes(app, services);
   return app;
 }

@@ -1,11 +1,21 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { toastError } from '../../utils/toast';
 
-// A failed call shows a retry prompt; it is never paused or repeated unseen.
+// A failed call shows a retry prompt at once; it is never paused.
 const atOnce = { networkMode: 'always', retry: false };
 
+const RECOVERY_MS = 5000;
+const UNREACHED = ['no_network', 'timeout'];
+
+// A screen that says "No connection" asks again until the network is back.
+const refetchInterval = ({ state }) =>
+  UNREACHED.includes(state.error?.word) && RECOVERY_MS;
+
 export const queryClient = new QueryClient({
-  defaultOptions: { queries: atOnce, mutations: atOnce },
+  defaultOptions: {
+    queries: { ...atOnce, refetchInterval },
+    mutations: atOnce,
+  },
   mutationCache: new MutationCache({
     onError(error, variables, context, mutation) {
       if (!mutation.options.onError) toastError(error);
