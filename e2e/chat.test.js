@@ -4,6 +4,7 @@ import { postMessage } from '../server/features/chat/messages.js';
 import { seedChat } from '../server/testing/chat.js';
 import { freePort, startPostgres } from '../server/testing/postgres.js';
 import { spawnServer } from '../server/testing/process.js';
+import { startRelay } from '../server/testing/relay.js';
 import { startServer } from '../server/testing/server.js';
 import { launchBrowser, newPhone } from './support/phone.js';
 
@@ -92,6 +93,39 @@ test('two browsers chat through a server restart', async t => {
   await tap(ada, 'Leave group');
   await ada.getByRole('tab', { name: /Messages/ }).click();
   await ada.getByText(/Open an event to join/).waitFor();
+});
+
+test('a silent cut is noticed, and what was sent into it arrives in order', async t => {
+  const scene = await openScene(t);
+  t.after(scene.close);
+  const relay = await startRelay(t, scene.seeder.url);
+  let openedBeside = 0;
+  async function open(as, url) {
+    const page = await newPhone(t, browser, { as });
+    page.on('websocket', () => {
+      if (url !== relay.url) openedBeside += 1;
+    });
+    await page.goto(new URL(`/app/groups/${scene.groupId}`, url).href);
+    await page.getByText(/Say hello/).waitFor();
+    await page.getByText(/Reconnecting/).waitFor({ state: 'hidden' });
+    return page;
+  }
+  const beside = await open(scene.organizer, scene.seeder.url);
+  const writer = await open(scene.ada, relay.url);
+  const reader = await open(scene.organizer, relay.url);
+
+  relay.fallSilent();
+  await say(writer, 'First');
+  await writer.getByText(/Reconnecting/).waitFor();
+  await say(writer, 'Second');
+  await reader.getByText(/Reconnecting/).waitFor();
+  relay.mend();
+  for (const page of [writer, reader, beside]) {
+    await sees(page, 'Second');
+    assert.deepEqual(await transcriptOf(page), ['First', 'Second']);
+  }
+  // A socket that was only quiet for as long has stayed.
+  assert.equal(openedBeside, 1);
 });
 
 test('a message and a mute cross two processes on one PostgreSQL', async t => {

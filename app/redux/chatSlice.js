@@ -1,17 +1,21 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { sessionEnded } from './sessionSlice';
+import { sessionEnded, userLoaded } from './sessionSlice';
 
-// What was typed and is not on the server yet. An outbox entry is `{ id,
+// What `ownerId` typed and is not on the server yet. An outbox entry is `{ id,
 // groupId, body, failure? }`; `drafts` holds each composer's text by group id.
 const initialState = { outbox: [], drafts: {} };
 
 const without = (outbox, id) => outbox.filter(entry => entry.id !== id);
 
+/** Whether typed words outlive a session that ended for this reason. */
+export const outlivesSession = reason => Boolean(reason) && reason !== 'erased';
+
 const slice = createSlice({
   name: 'chat',
   initialState,
   reducers: {
-    messageQueued(state, { payload: { id, groupId, body } }) {
+    messageQueued(state, { payload: { id, groupId, body, ownerId } }) {
+      state.ownerId = ownerId;
       state.outbox = [...without(state.outbox, id), { id, groupId, body }];
     },
     messageFailed(state, { payload: { id, failure } }) {
@@ -21,12 +25,20 @@ const slice = createSlice({
     messageSettled(state, { payload: id }) {
       state.outbox = without(state.outbox, id);
     },
-    draftKept(state, { payload: { groupId, text } }) {
+    draftKept(state, { payload: { groupId, text, ownerId } }) {
+      state.ownerId = ownerId;
       if (text) state.drafts[groupId] = text;
       else delete state.drafts[groupId];
     },
   },
-  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(sessionEnded, (state, { payload: reason }) =>
+        outlivesSession(reason) ? state : initialState,
+      )
+      .addCase(userLoaded, (state, { payload: user }) =>
+        user.id === state.ownerId ? state : initialState,
+      ),
 });
 
 export const { messageQueued, messageFailed, messageSettled, draftKept } =

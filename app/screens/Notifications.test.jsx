@@ -11,6 +11,8 @@ import {
   seedEvent,
   seedTickets,
   setOnline,
+  tap,
+  type,
 } from '../testing';
 import { newId } from '../utils/ids';
 
@@ -148,4 +150,59 @@ test('an offer from before sign-up, and an invitation, are accepted here', async
   await screen.findByText('You are on the door staff of Harbour Lights.');
   expect((await bob.get('/me/doors')).body.events[0].role).toBe('staff');
   await expectUnread(bob, 0);
+});
+
+test('an offer that is taken back, and a declined invitation, no longer read as open', async () => {
+  const { ada, olga, event, ticket } = await holder();
+  const bob = await newUser();
+  const { email } = bob.user;
+  await openConnected(bob, 'notifications');
+  const offer = await ada.post(`/tickets/${ticket.id}/transfer`, {
+    toEmail: email,
+  });
+  await screen.findByText('Ada offers you a ticket');
+  await ada.post(`/transfers/${offer.body.id}/cancel`);
+  await screen.findByText('No longer open');
+  await waitFor(() => expect(screen.queryByText('Accept')).toBeNull());
+
+  await olga.post(`/events/${event.id}/staff`, { email });
+  await press('Decline');
+  await screen.findByText('Decline the invitation to Harbour Lights?');
+  await tap(screen.getAllByText('Decline').at(-1));
+  await waitFor(() =>
+    expect(screen.getAllByText('No longer open')).toHaveLength(2),
+  );
+  expect((await bob.get('/me/doors')).body.invitations).toEqual([]);
+});
+
+test('the list follows a change of language', async () => {
+  const { ada, olga, event } = await holder();
+  await olga.put(`/events/${event.id}`, { venueName: 'Pier 9' });
+  await renderApp({ as: ada, path: 'notifications' });
+  await screen.findAllByText('Harbour Lights has a new venue');
+  await screen.unmountAsync();
+  await renderApp({
+    as: ada,
+    path: 'notifications',
+    preferences: { language: 'es' },
+  });
+  await screen.findByText('Harbour Lights cambia de lugar');
+});
+
+test('before a broadcast the organizer sees whom each audience reaches', async () => {
+  const { ada, olga, event } = await holder();
+  await seedTickets(
+    event.plain,
+    [{ name: 'Noa', email: `${newId()}@example.com` }],
+    { paymentStatus: 'pending' },
+  );
+  await renderApp({ as: olga, path: `organize/${event.id}/broadcast` });
+  await screen.findByText(/^1 person will be told. 1 cannot be reached/);
+  await tap(screen.getByText('Unpaid'));
+  await screen.findByText(/^Nobody will be told. 1 cannot be reached/);
+  await type('Title', 'Please pay');
+  await type('Message', 'By Friday');
+  await press('Send');
+  await screen.findByText('It reached nobody');
+  await expectUnread(ada, 0);
 });

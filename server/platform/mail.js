@@ -21,7 +21,7 @@ export function transportOptions(url) {
   };
 }
 
-export const senderOf = config =>
+const senderOf = config =>
   config.mailFrom ?? `Foyer <no-reply@${new URL(config.publicUrl).hostname}>`;
 
 // RFC 3463: no such mailbox or domain, a bad address, moved, no mail service.
@@ -44,14 +44,33 @@ export const isRelayDown = ({ code, syscall }) =>
   syscall === 'connect' || ['EDNS', 'ETLS', 'EAUTH'].includes(code);
 
 export function createMailer({ config }) {
-  const transport =
-    config.smtpUrl &&
-    nodemailer.createTransport(transportOptions(config.smtpUrl), {
+  const openPool = () => ({
+    sending: 0,
+    transport: nodemailer.createTransport(transportOptions(config.smtpUrl), {
       from: senderOf(config),
-    });
+    }),
+  });
+  let current = config.smtpUrl && openPool();
+
+  async function send(message) {
+    const pool = current;
+    pool.sending += 1;
+    try {
+      return await pool.transport.sendMail(message);
+    } catch (error) {
+      // After a few refusals Postfix slows a connection to a reply a second.
+      // nodemailer cannot drop just that one, so later mail gets new ones.
+      if (error.responseCode && pool === current) current = openPool();
+      throw error;
+    } finally {
+      pool.sending -= 1;
+      if (pool !== current && pool.sending === 0) pool.transport.close();
+    }
+  }
+
   return {
-    enabled: Boolean(transport),
-    send: message => transport.sendMail(message),
-    close: () => transport && transport.close(),
+    enabled: Boolean(current),
+    send,
+    close: () => current && current.transport.close(),
   };
 }

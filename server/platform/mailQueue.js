@@ -22,6 +22,7 @@ const EVERY_MS = 15_000;
 // Longer than any one source goes on telling people.
 const REMEMBER_MS = 7 * CAP_MS;
 const ROWS_PER_STEP = 1000;
+const FEW_MAILS = 10;
 const CAPPED_STAGES = ['asked', 'unasked'];
 
 /** Leaves out the mails whose `sourceId` has mailed that address before. */
@@ -136,6 +137,8 @@ export function createMailQueue(services, { compose, onHeld } = {}) {
     async add({ trx, afterCommit }, mails) {
       if (!mail.enabled) return;
       const now = timeIn(0);
+      // A few mails go ahead of their sender's own large mailings.
+      const dueAt = mails.length <= FEW_MAILS ? timeIn(-CAP_MS) : now;
       const rows = (await withoutRepeats(trx, mails)).map(each => ({
         id: newId(),
         to: each.to,
@@ -146,7 +149,7 @@ export function createMailQueue(services, { compose, onHeld } = {}) {
         text: each.text,
         details: each.details ?? null,
         attempts: 0,
-        dueAt: now,
+        dueAt,
         expiresAt: each.expiresAt ?? null,
         createdAt: now,
       }));

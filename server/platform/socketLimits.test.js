@@ -81,3 +81,39 @@ test('an account holds a limited number of sockets', async t => {
       (await answerTo(await open(t, organizer), asking)) === 'door.watching',
   );
 });
+
+test('a ping is answered, and a refusal names its message', async t => {
+  const client = await open(t, organizer);
+  assert.equal(await answerTo(client, '{"type":"ping"}'), 'pong');
+  client.send({ type: 'message', id: event.id });
+  const { error, id } = await client.next();
+  assert.deepEqual([error, id], ['malformed', event.id]);
+});
+
+test('an account that joined by QR uses the socket for its door only', async t => {
+  const { body: link } = await organizer.post(
+    `/events/${event.id}/join-codes`,
+    {},
+  );
+  const { body: joined } = await server.stranger.post('/auth/join', {
+    code: link.code,
+    name: 'Vic',
+  });
+  await organizer.post(`/staff/${joined.staffRole.id}/approve`);
+  const client = await open(t, joined);
+  const answers = [];
+  for (const message of [
+    { type: 'join', groupId: event.id },
+    { type: 'message', groupId: event.id, body: 'Hi' },
+    { type: 'inbox.watch' },
+    { type: 'ping' },
+    watch,
+  ]) {
+    answers.push(await answerTo(client, JSON.stringify(message)));
+  }
+  assert.deepEqual(answers, [
+    ...Array(3).fill('forbidden'),
+    'pong',
+    'door.watching',
+  ]);
+});

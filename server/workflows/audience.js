@@ -13,8 +13,8 @@ const AUDIENCES = {
   all: (services, db, tickets) => tickets,
   unpaid: (services, db, tickets) =>
     tickets.filter(ticket => ticket.paymentStatus === 'pending'),
-  not_arrived: (services, db, tickets) =>
-    tickets.filter(ticket => ticket.status !== 'checked_in'),
+  not_arrived: async ({ doorRecord }, db, tickets) =>
+    (await doorRecord.of(db, tickets)).filter(ticket => !ticket.checkedInAt),
 };
 
 /** Those that stand, or that stood until their event was cancelled. */

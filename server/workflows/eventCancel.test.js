@@ -11,6 +11,7 @@ import {
   startServer,
 } from '../testing/server.js';
 import { startSmtp } from '../testing/smtp.js';
+import { openSocket } from '../testing/socket.js';
 import { assertRefused, openSale, orderOf } from '../testing/tickets.js';
 import { SWEEP_JOB, TICKETS_PER_STEP } from './eventSweep.js';
 
@@ -75,6 +76,30 @@ test('a holder with no account is mailed once, however far apart their tickets',
       .map(mail => mail.subject),
     ['Harbour Lights is cancelled'],
   );
+});
+
+test('open invitations end, with their unsent mail', async t => {
+  t.mock.method(server.services.log, 'warn', () => {});
+  smtp.refusals.set('later', '450 4.2.0 Try later');
+  const sale = await openSale(server);
+  const nina = await server.newUser({ email: 'later@example.com' });
+  const { email } = nina.user;
+  const { body } = await sale.organizer.post(`/events/${sale.event.id}/staff`, {
+    email,
+  });
+  await server.services.mailQueue.flush();
+  const unsent = () => sale.rows('queuedMails', { to: email });
+  assert.equal((await unsent()).length, 1);
+  const line = await openSocket(t, server.url, nina);
+
+  await cancel(sale);
+  assert.deepEqual(await line.next('changed'), {
+    type: 'changed',
+    what: 'invitation',
+    id: body.id,
+  });
+  assert.deepEqual(await unsent(), []);
+  assert.deepEqual((await nina.get('/me/doors')).body.invitations, []);
 });
 
 test('a cancelled event stays so: no edit, sale or entry', async () => {

@@ -1,1 +1,2 @@
 export { default as EventChatButtons } from './EventChatButtons';
+export { default as Unsent } from './Unsent';

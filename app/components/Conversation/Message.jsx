@@ -7,7 +7,7 @@ import { useUser } from '../../hooks/account/useSession';
 import { daySent, timeSent } from '../../utils/chatTimes';
 import { IconButton } from '../common';
 
-function Message({ message, previous, organizerId, onMute }) {
+function Message({ message, previous, isByOrganizer, onMute }) {
   const { t } = useTranslation('chat');
   const userId = useUser()?.id;
   const { senderId, body, createdAt } = message;
@@ -31,7 +31,7 @@ function Message({ message, previous, organizerId, onMute }) {
         >
           {isFromOther && opensRun && (
             <Text numberOfLines={2} className="text-sm font-semibold text-link">
-              {senderId === organizerId && (
+              {isByOrganizer && (
                 <Text className="text-ink">{t('organizer')} · </Text>
               )}
               {name}
@@ -50,7 +50,7 @@ function Message({ message, previous, organizerId, onMute }) {
             {timeSent(createdAt)}
           </Text>
         </View>
-        {isFromOther && userId === organizerId && (
+        {isFromOther && onMute && !isByOrganizer && (
           <IconButton
             icon="ellipsis-vertical"
             color="muted"

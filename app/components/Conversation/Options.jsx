@@ -1,32 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../hooks/account/useSession';
+import { Text } from 'react-native';
+import { useLeaveGroup } from '../../hooks/chat/useGroup';
 import { Button, Row, Sheet } from '../common';
 import MutedMembers from './MutedMembers';
 
-export default function Options({ group, onLeave, onClose }) {
+export default function Options({ group, onClose }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const isOrganizer = useUser()?.id === group.organizerId;
-  const closingFirst = act => () => {
-    onClose();
-    act();
-  };
+  const leaving = useLeaveGroup(group, onClose);
+  // Asked in this same sheet: iOS cannot present one while another closes.
+  const [isAsking, setAsking] = useState(false);
+  const say = key => t(`options.${group.kind}.${key}`);
+
+  if (isAsking) {
+    return (
+      <Sheet title={say('leaveTitle')} onClose={onClose}>
+        <Text className="text-base text-ink">{say('leaveBody')}</Text>
+        <Button
+          key="confirm"
+          look="danger"
+          label={say('leave')}
+          busy={leaving.isPending}
+          onPress={() => leaving.mutate()}
+        />
+        <Button label={t('common:goBack')} onPress={() => setAsking(false)} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('options.label')} onClose={onClose}>
       <Row
         icon="calendar-outline"
         title={group.eventTitle}
         detail={t('conversation.toEvent')}
-        onPress={closingFirst(() =>
-          navigation.navigate('Event', { eventId: group.eventId }),
-        )}
+        onPress={() => {
+          onClose();
+          navigation.navigate('Event', { eventId: group.eventId });
+        }}
       />
-      {isOrganizer && <MutedMembers groupId={group.id} />}
+      {group.mayMute && <MutedMembers groupId={group.id} />}
       <Button
         look="danger"
-        label={t(`options.${group.kind}.leave`)}
-        onPress={closingFirst(onLeave)}
+        label={say('leave')}
+        onPress={() => setAsking(true)}
       />
     </Sheet>
   );

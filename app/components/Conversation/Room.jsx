@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { useChatOutbox } from '../../hooks/chat/useChatOutbox';
-import { useChatNames, useLeaveGroup } from '../../hooks/chat/useGroup';
-import { useReadMark } from '../../hooks/chat/useReadMark';
+import { useSendMessage } from '../../hooks/chat/useChatOutbox';
+import { useChatNames } from '../../hooks/chat/useGroup';
 import { useSocketOpen } from '../../hooks/common/useSocketOpen';
-import { useTranscript } from '../../hooks/chat/useTranscript';
 import { Banner, IconButton, Screen } from '../common';
 import Composer from './Composer';
 import Options from './Options';
@@ -24,12 +22,9 @@ export default function Room({ group }) {
   const navigation = useNavigation();
   const title = useChatNames().titleOf(group);
   const isOnline = useSocketOpen();
-  const { messages, history } = useTranscript(group);
-  const outbox = useChatOutbox(group.id, messages);
-  const leave = useLeaveGroup(group);
+  const sendMessage = useSendMessage(group.id);
   const list = useRef(null);
   const [showsOptions, setShowsOptions] = useState(false);
-  useReadMark(group, messages.at(-1)?.seq ?? 0);
 
   useLayoutEffect(() => {
     const open = () => setShowsOptions(true);
@@ -39,12 +34,15 @@ export default function Room({ group }) {
   }, [navigation, t, title]);
 
   const send = body => {
-    outbox.send(body);
+    sendMessage(body);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
-  const footer = group.muted ? (
-    <Banner tone="neutral" icon="volume-mute" text={t('conversation.muted')} />
+  const silence =
+    (group.isClosed && 'errors.organizer_gone') ||
+    (group.muted && 'conversation.muted');
+  const footer = silence ? (
+    <Banner tone="neutral" icon="volume-mute" text={t(silence)} />
   ) : (
     <>
       {!isOnline && (
@@ -57,19 +55,10 @@ export default function Room({ group }) {
   );
   return (
     <Screen scroll={false} footer={footer}>
-      <Transcript
-        ref={list}
-        group={group}
-        messages={messages}
-        history={history}
-        outbox={outbox}
-      />
+      {/* After an erasure, every message that is held is read again. */}
+      <Transcript key={group.erasures} ref={list} group={group} />
       {showsOptions && (
-        <Options
-          group={group}
-          onLeave={leave}
-          onClose={() => setShowsOptions(false)}
-        />
+        <Options group={group} onClose={() => setShowsOptions(false)} />
       )}
     </Screen>
   );

@@ -1,21 +1,28 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useChatOutbox } from '../../hooks/chat/useChatOutbox';
 import { useMuting } from '../../hooks/chat/useGroup';
+import { useReadMark } from '../../hooks/chat/useReadMark';
+import { useTranscript } from '../../hooks/chat/useTranscript';
 import { useStableCallback } from '../../hooks/common/useStableCallback';
+import { Unsent } from '../Chat';
 import { Empty, Pending } from '../common';
 import Message from './Message';
-import Unsent from './Unsent';
 
 // Someone who has scrolled back stays in place when a message arrives.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
-export default function Transcript({ ref, group, messages, history, outbox }) {
+export default function Transcript({ ref, group }) {
   const { t } = useTranslation('chat', { keyPrefix: 'conversation' });
   const mute = useStableCallback(useMuting(group.id).mute);
+  const { messages, history } = useTranscript(group);
+  const unsent = useChatOutbox(group.id, messages);
+  useReadMark(group, messages.at(-1)?.seq ?? 0);
+  const organizerIds = [group.organizerId, ...group.managerIds];
   const rows = useMemo(
-    () => [...messages, ...outbox.unsent].reverse(),
-    [messages, outbox.unsent],
+    () => [...messages, ...unsent].reverse(),
+    [messages, unsent],
   );
   if (!history.data) return <Pending query={history} />;
   if (rows.length === 0) {
@@ -52,11 +59,11 @@ export default function Transcript({ ref, group, messages, history, outbox }) {
           <Message
             message={item}
             previous={rows[index + 1]}
-            organizerId={group.organizerId}
-            onMute={mute}
+            isByOrganizer={organizerIds.includes(item.senderId)}
+            onMute={group.mayMute ? mute : undefined}
           />
         ) : (
-          <Unsent entry={item} outbox={outbox} />
+          <Unsent entry={item} />
         )
       }
     />

@@ -11,9 +11,13 @@ export default function GroupRow({ group, onPress }) {
   const { t } = useTranslation('chat');
   const { nameOf, titleOf } = useChatNames();
   const userId = useUser()?.id;
-  const { lastMessage: last, peer, unread } = group;
+  const { lastMessage: last, peer, unread, unsent } = group;
+
+  const look = unread ? 'font-semibold text-ink' : 'text-muted';
 
   function preview() {
+    if (unsent?.failure) return `${t('inbox.notSent')}: ${unsent.body}`;
+    if (unsent) return `${t('outbox.pending')} ${unsent.body}`;
     if (!last) return t('inbox.noMessages');
     if (!last.senderId) return t('erased');
     if (last.senderId === userId) return `${t('you')}: ${last.body}`;
@@ -23,6 +27,7 @@ export default function GroupRow({ group, onPress }) {
   return (
     <Tappable
       role="button"
+      meaning={group.id}
       onPress={onPress}
       className="flex-row items-center gap-3 rounded-xl bg-card p-3 active:opacity-60"
     >
@@ -53,7 +58,7 @@ export default function GroupRow({ group, onPress }) {
         <View className="flex-row items-center gap-2">
           <Text
             numberOfLines={2}
-            className={`flex-1 text-sm ${unread ? 'font-semibold text-ink' : 'text-muted'}`}
+            className={`flex-1 text-sm ${unsent?.failure ? 'font-semibold text-danger' : look}`}
           >
             {preview()}
           </Text>

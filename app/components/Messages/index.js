@@ -1,1 +1,1 @@
-export { default as Inbox } from './Inbox';
+export { default as GroupRow } from './GroupRow';

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useAcceptance } from '../../hooks/notifications/useNotifications';
+import {
+  useAcceptance,
+  useDeclining,
+} from '../../hooks/notifications/useNotifications';
 import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
 import { formatDayAndTime } from '../../utils/dates';
 import { Button } from '../common';
@@ -10,6 +13,7 @@ export default function Request({ request }) {
   const { t } = useTranslation('notifications');
   const open = useOpenNotification();
   const acceptance = useAcceptance(request);
+  const decline = useDeclining(request);
   const { kind, event, fromName } = request;
   return (
     <View role="group" aria-label={event.title} className="gap-0.5 pb-1">
@@ -21,15 +25,13 @@ export default function Request({ request }) {
         {formatDayAndTime(event.startAt, event.timezone)}
       </Text>
       <View className="flex-row gap-3 pt-2">
-        {kind === 'transfer' && (
-          <Button
-            small
-            look="outlined"
-            className="flex-1"
-            label={t('details')}
-            onPress={() => open(request)}
-          />
-        )}
+        <Button
+          small
+          look="outlined"
+          className="flex-1"
+          label={t(kind === 'transfer' ? 'details' : 'decline')}
+          onPress={kind === 'transfer' ? () => open(request) : decline}
+        />
         <Button
           small
           className="flex-1"

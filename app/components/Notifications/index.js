@@ -1,1 +1,3 @@
-export { default as Inbox } from './Inbox';
+export { default as Message } from './Message';
+export { default as NotificationRow } from './NotificationRow';
+export { default as Request } from './Request';

@@ -2,8 +2,11 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { draftSchema } from '../../../rules/chat';
 import { check } from '../../../rules/fields';
-import { draftKept, selectDrafts } from '../../redux/chatSlice';
-import { selectUser } from '../../redux/sessionSlice';
+import {
+  draftKept,
+  outlivesSession,
+  selectDrafts,
+} from '../../redux/chatSlice';
 import { useStableCallback } from '../common/useStableCallback';
 
 // Each save rewrites all that the phone has stored, so it waits for a pause.
@@ -16,9 +19,11 @@ export function useChatDraft(groupId, onSend) {
     () => selectDrafts(store.getState())[groupId] ?? '',
   );
   const keep = useStableCallback((kept = text) => {
+    const { user, ended } = store.getState().session;
     // Signing out closes the screen too, and leaves nothing for the next user.
-    if (!selectUser(store.getState())) return;
-    store.dispatch(draftKept({ groupId, text: kept }));
+    if (!user && !outlivesSession(ended?.reason)) return;
+    const ownerId = user?.id ?? ended.userId;
+    store.dispatch(draftKept({ groupId, text: kept, ownerId }));
   });
   useEffect(() => keep, [keep]);
   useEffect(() => {

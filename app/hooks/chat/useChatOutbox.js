@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -13,45 +13,67 @@ import {
   sendOnSocket,
 } from '../../services/api/socket';
 import { newId } from '../../utils/ids';
+import { useUser } from '../account/useSession';
 import { useConfirm } from '../common/useConfirm';
 import { useSocketOpen } from '../common/useSocketOpen';
 
-const RECEIPT_MS = 15_000;
+const RECEIPT_MS = 10_000;
+const RETRY_MS = 5000;
+// Refusals that pass by themselves. The message keeps its place meanwhile.
+const PASSING = ['rate_limited', 'unavailable', 'storage_full'];
 
-/** While signed in: sends the outbox in order, one message at a time. */
+/** While signed in: sends the outbox in order, each message until it arrives. */
 export function useChatCourier() {
   const dispatch = useDispatch();
   const isOpen = useSocketOpen();
   const next = useSelector(selectOutbox).find(entry => !entry.failure);
+  const [attempt, setAttempt] = useState(0);
   useEffect(() => {
     if (!next || !isOpen) return undefined;
     const { id } = next;
-    const fail = (word, message) =>
-      dispatch(messageFailed({ id, failure: { word, message } }));
+    // A socket can look open long after its network has gone.
+    let timer = setTimeout(reopenSocket, RECEIPT_MS);
+    const sendAgain = () => setAttempt(attempt + 1);
+    function refused(word, message) {
+      clearTimeout(timer);
+      if (PASSING.includes(word)) timer = setTimeout(sendAgain, RETRY_MS);
+      else dispatch(messageFailed({ id, failure: { word, message } }));
+    }
     const ifOurs = listener => answer => answer.id === id && listener(answer);
     const stopHearing = onSocketTypes({
       message: ifOurs(() => dispatch(messageSettled(id))),
-      muted: ifOurs(() => fail('muted')),
-      error: ifOurs(({ error, message }) => fail(error, message)),
+      muted: ifOurs(() => refused('muted')),
+      error: ifOurs(({ error, message }) => refused(error, message)),
+      open: sendAgain,
     });
-    // A socket can look open long after its network has gone.
-    const timer = setTimeout(() => {
-      reopenSocket();
-      fail('timeout');
-    }, RECEIPT_MS);
     sendOnSocket({ type: 'message', ...next });
     return () => {
       clearTimeout(timer);
       stopHearing();
     };
-  }, [dispatch, isOpen, next]);
+  }, [attempt, dispatch, isOpen, next]);
+}
+
+/** What can be done with an entry of the outbox that has failed. */
+export function useUnsentActions() {
+  const { t } = useTranslation('chat');
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const ownerId = useUser()?.id;
+  return {
+    retry: entry => dispatch(messageQueued({ ...entry, ownerId })),
+    async discard({ id, body }) {
+      const title = t('outbox.discardTitle');
+      if (await confirm({ title, body, action: t('outbox.discard') })) {
+        dispatch(messageSettled(id));
+      }
+    },
+  };
 }
 
 /** The group's `unsent` messages: those of the outbox not among `messages`. */
 export function useChatOutbox(groupId, messages) {
-  const { t } = useTranslation('chat');
   const dispatch = useDispatch();
-  const confirm = useConfirm();
   const outbox = useSelector(selectOutbox);
   const { unsent, arrived } = useMemo(() => {
     const own = outbox.filter(entry => entry.groupId === groupId);
@@ -65,16 +87,12 @@ export function useChatOutbox(groupId, messages) {
   useEffect(() => {
     if (arrived) dispatch(messageSettled(arrived.id));
   }, [arrived, dispatch]);
+  return unsent;
+}
 
-  return {
-    unsent,
-    send: body => dispatch(messageQueued({ id: newId(), groupId, body })),
-    retry: entry => dispatch(messageQueued(entry)),
-    async discard({ id, body }) {
-      const title = t('outbox.discardTitle');
-      if (await confirm({ title, body, action: t('outbox.discard') })) {
-        dispatch(messageSettled(id));
-      }
-    },
-  };
+export function useSendMessage(groupId) {
+  const dispatch = useDispatch();
+  const ownerId = useUser()?.id;
+  return body =>
+    dispatch(messageQueued({ id: newId(), groupId, body, ownerId }));
 }

@@ -10,6 +10,7 @@ import {
 import { toastSuccess } from '../../utils/toast';
 import { useConfirm } from '../common/useConfirm';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { GROUPS } from './useInbox';
 
 /** The query of a `group`, which is withheld once the server has refused it. */
 export function useGroup(groupId) {
@@ -34,25 +35,26 @@ export function useChatNames() {
   };
 }
 
-export function useLeaveGroup({ id, kind }) {
-  const { t } = useTranslation('chat', { keyPrefix: `options.${kind}` });
+export function useLeaveGroup({ id }, onLeft) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { mutate } = useMutation({
+  return useMutation({
     mutationFn: () => leaveGroup(id),
-    onSuccess: () => navigation.goBack(),
+    meta: { changes: [GROUPS] },
+    onSuccess() {
+      onLeft();
+      navigation.goBack();
+    },
   });
-  return async () => {
-    const question = { title: t('leaveTitle'), body: t('leaveBody') };
-    if (await confirm({ ...question, action: t('leave') })) mutate();
-  };
 }
+
+const mutedKey = groupId => ['mutedMembers', groupId];
 
 export function useMuting(groupId) {
   const { t } = useTranslation('chat', { keyPrefix: 'options' });
   const confirm = useConfirm();
   const { mutate } = useMutation({
     mutationFn: ({ userId, muted }) => setMuted(groupId, userId, muted),
+    meta: { changes: [mutedKey(groupId)] },
   });
   return {
     async mute(userId, name) {
@@ -67,7 +69,7 @@ export function useMuting(groupId) {
 
 export const useMutedMembers = groupId =>
   usePagedQuery({
-    queryKey: ['mutedMembers', groupId],
+    queryKey: mutedKey(groupId),
     listName: 'members',
     fetchPage: cursor => fetchMutedMembers(groupId, cursor),
   });

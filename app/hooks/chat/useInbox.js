@@ -1,5 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectOutbox } from '../../redux/chatSlice';
 import { fetchGroups } from '../../services/api/chat';
 import {
   queryClient,
@@ -11,7 +13,7 @@ import { usePagedQuery } from '../common/usePagedQuery';
 import { useUser } from '../account/useSession';
 import { useSocketOpen } from '../common/useSocketOpen';
 
-const GROUPS = ['groups', 'list'];
+export const GROUPS = ['groups', 'list'];
 // By group id, the `lastMessage` and `readSeq` known here. They are laid over
 // the fetched list, so that a busy group causes no requests.
 const HEARD = ['heardInGroups'];
@@ -39,7 +41,16 @@ function withNews(group, { lastMessage, readSeq = 0 } = NOTHING) {
   return { ...group, ...latest, unread: Math.max(0, unread) };
 }
 
-/** A `usePagedQuery` of my conversations, each with its `unread` count. */
+/** The entry of the outbox that a conversation's row shows: a failure first. */
+function unsentIn({ id }, outbox) {
+  const entries = outbox.filter(entry => entry.groupId === id);
+  return entries.find(entry => entry.failure) ?? entries.at(-1);
+}
+
+/**
+ * A `usePagedQuery` of my conversations, each with its `unread` count and any
+ * `unsent` message. `strays` failed in conversations that are no longer listed.
+ */
 export function useInbox() {
   const query = usePagedQuery({
     queryKey: GROUPS,
@@ -50,19 +61,30 @@ export function useInbox() {
     queryKey: HEARD,
     queryFn: skipToken,
   });
+  const outbox = useSelector(selectOutbox);
   const items = useMemo(
     () =>
       query.items
-        .map(group => withNews(group, heard[group.id]))
+        .map(group => ({
+          ...withNews(group, heard[group.id]),
+          unsent: unsentIn(group, outbox),
+        }))
         .sort((a, b) => Date.parse(b.activeAt) - Date.parse(a.activeAt)),
-    [heard, query.items],
+    [heard, outbox, query.items],
   );
-  return { ...query, items };
+  const strays = outbox.filter(
+    ({ failure, groupId }) =>
+      failure && query.data && !items.some(({ id }) => id === groupId),
+  );
+  return { ...query, items, strays };
 }
 
-/** How many conversations hold unread messages, or undefined for none. */
-export const useUnreadBadge = () =>
-  useInbox().items.filter(group => group.unread > 0).length || undefined;
+/** How many conversations hold unread or failed messages; undefined for none. */
+export function useUnreadBadge() {
+  const { items, strays } = useInbox();
+  const calling = items.filter(it => it.unread > 0 || it.unsent?.failure);
+  return calling.length + Math.min(strays.length, 1) || undefined;
+}
 
 const refresh = () => refetchAfresh(['groups']);
 
@@ -92,6 +114,7 @@ export function useInboxKeeper() {
       message: hear,
       'inbox.changed': refresh,
       muted: refresh,
+      erased: refresh,
       error: ({ groupId }) => groupId && refresh(),
     });
   }, [userId]);

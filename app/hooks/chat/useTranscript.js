@@ -14,12 +14,12 @@ const ONCE = { staleTime: 'static', gcTime: 0 };
  * A group's `messages`, oldest first and with none missing between them.
  * `history` is the query that pages backwards.
  */
-export function useTranscript({ id: groupId, lastSeq }) {
+export function useTranscript({ id: groupId, lastSeq, erasures }) {
   const isOpen = useSocketOpen();
   const [later, setLater] = useState([]);
   const [seqAtJoin, setSeqAtJoin] = useState(0);
   const history = usePagedQuery({
-    queryKey: ['messages', groupId],
+    queryKey: ['messages', groupId, erasures],
     listName: 'messages',
     fetchPage: before => fetchMessages(groupId, { before }),
     getNextPageParam: page => (page.more ? page.messages[0].seq : null),
@@ -47,7 +47,7 @@ export function useTranscript({ id: groupId, lastSeq }) {
   const after = messages.at(-1)?.seq ?? 0;
   const newest = Math.max(lastSeq, seqAtJoin, later.at(-1)?.seq ?? 0);
   const { data: missed } = useQuery({
-    queryKey: ['missedMessages', groupId, after],
+    queryKey: ['missedMessages', groupId, erasures, after],
     queryFn: () =>
       fetchMessages(groupId, { after, limit: MAX_MESSAGES_PER_PAGE }),
     enabled: isLoaded && isOpen && newest > after,

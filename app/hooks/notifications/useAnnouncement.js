@@ -7,9 +7,10 @@ import { postNews } from '../../services/api/events';
 import { newId } from '../../utils/ids';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useStepForm } from '../common/useStepForm';
+import { newsKey } from '../events/useEventPage';
 
 /** The same words go under the same id, so a retry reaches nobody twice. */
-function useSendOnce(send) {
+function useSendOnce(send, changes) {
   const ids = useRef(new Map());
   return useMutation({
     mutationFn(values) {
@@ -17,14 +18,15 @@ function useSendOnce(send) {
       if (!ids.current.has(words)) ids.current.set(words, newId());
       return send({ ...values, id: ids.current.get(words) });
     },
+    meta: { changes },
     // The form shows the error; this keeps it out of a toast as well.
     onError() {},
   });
 }
 
 /** Gives the `form`, and in `sent` the server's answer once there is one. */
-function useAnnouncement({ schema, initialValues, send }) {
-  const { mutateAsync, data: sent } = useSendOnce(send);
+function useAnnouncement({ schema, initialValues, send, changes }) {
+  const { mutateAsync, data: sent } = useSendOnce(send, changes);
   const form = useStepForm({
     schema: schema.omit(['id']),
     initialValues,
@@ -38,7 +40,8 @@ function useAnnouncement({ schema, initialValues, send }) {
 export const useBroadcast = eventId =>
   useAnnouncement({
     schema: broadcastSchema,
-    initialValues: { title: '', body: '' },
+    initialValues: { title: '', body: '', audience: 'all' },
+    changes: [],
     send: broadcast => sendBroadcast(eventId, broadcast),
   });
 
@@ -46,5 +49,6 @@ export const useNewsPost = eventId =>
   useAnnouncement({
     schema: newsSchema,
     initialValues: { body: '' },
+    changes: [newsKey(eventId)],
     send: post => postNews(eventId, post),
   });

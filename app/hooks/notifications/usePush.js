@@ -3,10 +3,12 @@ import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { selectTickets } from '../../redux/ticketsSlice';
 import { pushGateway } from '../../services/api/pushGateway';
-import { queryClient } from '../../services/api/queryClient';
-import { onSocketTypes } from '../../services/api/socket';
+import { refetchAfresh } from '../../services/api/queryClient';
+import { onSocket } from '../../services/api/socket';
 import * as tray from '../../services/device/tray';
 import { hidePushToast, toastPush } from '../../utils/toast';
+import { MY_DOORS } from '../staff/useMyDoors';
+import { useChanged } from '../common/useChanged';
 import { useOpenNotification } from './useOpenNotification';
 import { usePreference } from '../common/usePreference';
 import { syncReminders, useReminders } from './useReminders';
@@ -41,18 +43,19 @@ function usePermissionPrompt(routeName) {
 }
 
 function useCatchingUp() {
+  // A failure is mended when the socket next opens.
   useEffect(
-    () =>
-      onSocketTypes({
-        open() {
-          // A failure is mended when the socket next opens.
-          pushGateway.register().catch(() => {});
-          refreshNotifications();
-        },
-        'notifications.missed': refreshNotifications,
-      }),
+    () => onSocket('open', () => pushGateway.register().catch(() => {})),
     [],
   );
+  // With no id it is after a gap, and so for every notification that was missed.
+  useChanged('transfer', refreshNotifications);
+  useChanged('event', ({ id }) => id && refreshNotifications());
+  useChanged('invitation', ({ id }) => {
+    if (!id) return;
+    refreshNotifications();
+    refetchAfresh(MY_DOORS);
+  });
 }
 
 /** While signed in: shows each push, and opens the one that is tapped. */
@@ -74,7 +77,6 @@ export function usePush() {
     if (!isAtDoor) toastPush(notification, () => open(notification));
   });
   const receive = useStableCallback(async notification => {
-    queryClient.invalidateQueries();
     refreshNotifications();
     const { title, body, eventTitle, ...data } = notification;
     if (data.read || isShownByPhone(notification)) return;

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
@@ -31,12 +32,12 @@ async function reschedule(store) {
   }
 }
 
-let turn = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Makes the phone's schedule match its tickets, one run at a time. */
 export function syncReminders(store) {
   // After a failure the server's reminder still comes, and the next run mends it.
-  turn = turn.then(() => reschedule(store)).catch(() => {});
+  inTurn(reschedule, store).catch(() => {});
 }
 
 /**

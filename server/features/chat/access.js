@@ -1,19 +1,27 @@
 // Access is read from tickets and roles each time it is used. So it ends the
 // moment they do, and no ticket's commit has to tell the chat.
 import { sql } from 'kysely';
+import { may } from '../../../rules/roles.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { Refusal, notFound } from '../../platform/errors.js';
+import { findRow } from '../../platform/database/rows.js';
+import { Refusal, conflict, notFound } from '../../platform/errors.js';
 import { ownsTicket } from '../tickets/owners.js';
 
 // `limit 1` keeps the look-up on its index for one user.
-const isStaff = sql`(select 1 from "staffRoles" as role
-  where role."userId" = users.id and role."eventId" = events.id
-  and role.status = 'active' limit 1) is not null`;
+export const roleOfUser = sql`case
+  when users.id = events."organizerId" then 'organizer'
+  else (select staff.role from "staffRoles" as staff
+    where staff."userId" = users.id and staff."eventId" = events.id
+    and staff.status = 'active' limit 1) end`;
+
+const MANAGING = ['organizer', 'manager', 'staff'].filter(role =>
+  may(role, 'manage'),
+);
 
 const isEntitled = sql`case
-  when users.id = events."organizerId" then true
   when "groups"."guestId" is not null then "groups"."guestId" = users.id
-  when ${isStaff} then true
+    or coalesce(${roleOfUser}, '') in (${sql.join(MANAGING.map(role => sql.lit(role)))})
+  when ${roleOfUser} is not null then true
   when events.status = 'cancelled' then false
   else ${ownsTicket} end`;
 
@@ -49,10 +57,28 @@ export const findStanding = (db, groupId, userId) =>
         .onRef('groupMembers.groupId', '=', 'groups.id')
         .onRef('groupMembers.userId', '=', 'users.id'),
     )
-    .select(['groups.id', 'guestId', 'lastSeq', 'organizerId', 'isIn', 'muted'])
-    .select(isEntitled.as('isEntitled'))
+    .select(['groups.id', 'groups.eventId', 'guestId', 'lastSeq'])
+    .select(['organizerId', 'isIn', 'muted'])
+    .select([isEntitled.as('isEntitled'), roleOfUser.as('role')])
     .where('groups.id', '=', groupId)
     .executeTakeFirst();
+
+/** The managers of these events, as `{ eventId, userId }`. */
+export const managersOf = (db, eventIds) =>
+  db
+    .selectFrom('staffRoles')
+    .select(['eventId', 'userId'])
+    .where(isAnyOf(db, 'eventId', eventIds))
+    .where('status', '=', 'active')
+    .where('role', 'in', MANAGING)
+    .execute();
+
+/** A thread takes no message that its organizer could never read. */
+export async function requireOrganizerStands(db, { organizerId }) {
+  const organizer = await findRow(db, 'users', organizerId);
+  if (!organizer.deletionRequestedAt) return;
+  throw conflict('organizer_gone', 'The organizer has deleted their account.');
+}
 
 export const notRegistered = () =>
   new Refusal(

@@ -190,3 +190,56 @@ test('no answer holds an e-mail address', async t => {
     assert.doesNotMatch(json, /@/);
   }
 });
+
+test('a manager reads and answers threads and mutes, until they are only staff', async t => {
+  const chat = await seedChat(t, server);
+  const { organizer, groupId } = chat;
+  const [ada, mia] = [await chat.holder(), await server.newUser()];
+  const { id } = await seedStaff(server.services, groupId, mia.user);
+  await organizer.patch(`/staff/${id}`, { role: 'manager' });
+  const { body: thread } = await ada.post(`/events/${groupId}/thread`);
+  const asking = await chat.connect(ada, { id: thread.id });
+  await asking.say('Is there parking?');
+  const [listed] = (await mia.get('/me/groups')).body.groups;
+  assert.deepEqual(
+    [
+      listed.id,
+      listed.peer.displayName,
+      listed.lastSeq - listed.readSeq,
+      listed.mayMute,
+    ],
+    [thread.id, 'Ada', 1, true],
+  );
+  await (await chat.connect(mia, { id: thread.id })).say('Yes');
+  assert.equal((await asking.next('message')).body, 'Yes');
+
+  for (const person of [ada, mia])
+    await person.post(`/events/${groupId}/group`);
+  const mute = (by, { user }) =>
+    by.put(`/groups/${groupId}/members/${user.id}`, { muted: true });
+  assert.equal((await mute(mia, ada)).status, 200);
+  assertRefused(await mute(mia, organizer), 409, 'own_mute');
+
+  await organizer.patch(`/staff/${id}`, { role: 'staff' });
+  assertRefused(
+    await mia.get(`/groups/${thread.id}/messages`),
+    404,
+    'not_found',
+  );
+  assertRefused(await mute(mia, ada), 403, 'forbidden');
+});
+
+test('a thread to a deleted organizer is closed, and says so', async t => {
+  const chat = await seedChat(t, server);
+  const ada = await chat.holder();
+  const open = () => ada.post(`/events/${chat.groupId}/thread`);
+  const { id } = (await open()).body;
+  const line = await chat.connect(ada, { id });
+  await chat.edit('users', chat.organizer.user, {
+    deletionRequestedAt: new Date().toJSON(),
+  });
+  assert.equal((await line.say('Hello?')).error, 'organizer_gone');
+  assert.equal((await ada.get(`/groups/${id}`)).body.isClosed, true);
+  assertRefused(await open(), 409, 'organizer_gone');
+  assert.deepEqual(await chat.bodies(id), []);
+});

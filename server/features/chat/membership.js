@@ -1,7 +1,16 @@
 import { v7 as newId } from 'uuid';
-import { conflict, forbidden, notFound } from '../../platform/errors.js';
+import { may } from '../../../rules/roles.js';
+import { conflict, notFound } from '../../platform/errors.js';
+import { requireLiveUser } from '../accounts/users.js';
 import { findEvent } from '../events/queries.js';
-import { findStanding, requireEntitled, requireMember } from './access.js';
+import { requireVerb } from '../staff/access.js';
+import { roleAt } from '../staff/roles.js';
+import {
+  findStanding,
+  requireEntitled,
+  requireMember,
+  requireOrganizerStands,
+} from './access.js';
 
 /** Both carry `{ groupId, userId }`. */
 export const MEMBER_CHANGED = 'chat.member';
@@ -50,6 +59,7 @@ export async function joinGroup({ db, bus }, userId, groupId) {
 
   const event = known ? null : await findPublicEvent(db, groupId, 'group');
   const standing = await db.transaction().execute(async trx => {
+    await requireLiveUser(trx, userId);
     if (event) await ensureGroup(trx, event, { id: groupId });
     const found = requireEntitled(await findStanding(trx, groupId, userId));
     // What was said before joining can be read, but is not marked unread.
@@ -71,10 +81,12 @@ export async function joinGroup({ db, bus }, userId, groupId) {
 export async function openThread(services, userId, eventId) {
   const { db } = services;
   const event = await findPublicEvent(db, eventId, 'event');
-  if (event.organizerId === userId) {
-    throw conflict('own_thread', 'You are the organizer of this event.');
+  if (may(await roleAt(db, event, userId), 'manage')) {
+    throw conflict('own_thread', 'You organize this event.');
   }
+  await requireOrganizerStands(db, event);
   const { id } = await db.transaction().execute(async trx => {
+    await requireLiveUser(trx, userId);
     await ensureGroup(trx, event, { id: newId(), guestId: userId });
     return trx
       .selectFrom('groups')
@@ -102,11 +114,10 @@ export async function markRead(db, userId, groupId, seq) {
 
 export async function setMuted({ db, bus }, user, { groupId, userId, muted }) {
   const group = requireEntitled(await findStanding(db, groupId, user.id));
-  if (group.organizerId !== user.id) {
-    throw forbidden('Only the organizer of this event may mute a member.');
-  }
-  if (userId === user.id) {
-    throw conflict('own_mute', 'The organizer cannot be muted.');
+  requireVerb(group.role, 'manage');
+  const target = await findStanding(db, groupId, userId);
+  if (muted && may(target?.role, 'manage')) {
+    throw conflict('own_mute', 'The organizer and managers cannot be muted.');
   }
   const member = await updateMember(db, groupId, userId)
     .set({ muted })

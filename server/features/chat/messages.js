@@ -1,7 +1,7 @@
 import { v7 as newId } from 'uuid';
 import { MESSAGES_PER_MINUTE } from '../../../rules/chat.js';
 import { Refusal, conflict } from '../../platform/errors.js';
-import { requireMember } from './access.js';
+import { managersOf, requireMember, requireOrganizerStands } from './access.js';
 import { MEMBER_CHANGED, updateMember } from './membership.js';
 
 /** Published with `{ groupId }`. */
@@ -74,14 +74,23 @@ async function append(trx, message) {
     .execute();
 }
 
-const bringBack = (trx, groupId) =>
-  trx
+/** Puts a thread in the list of all who may read it, and gives the newcomers. */
+async function gather(trx, { id: groupId, eventId, lastSeq }) {
+  for (const { userId } of await managersOf(trx, [eventId])) {
+    await trx
+      .insertInto('groupMembers')
+      .values({ groupId, userId, isIn: false, muted: false, readSeq: lastSeq })
+      .onConflict(taken => taken.doNothing())
+      .execute();
+  }
+  return trx
     .updateTable('groupMembers')
     .set({ isIn: true })
     .where('groupId', '=', groupId)
     .where('isIn', '=', false)
     .returning(['groupId', 'userId'])
     .execute();
+}
 
 /** Stores a message. Gives the stored one instead if this is a resend. */
 export async function postMessage({ config, db, bus }, senderId, sent) {
@@ -90,7 +99,8 @@ export async function postMessage({ config, db, bus }, senderId, sent) {
   const outcome = await db.transaction().execute(async trx => {
     // Holding the member's row makes a resend, a mute or an erasure wait.
     await updateMember(trx, groupId, senderId).set({ groupId }).execute();
-    const { guestId, muted } = await requireMember(trx, groupId, senderId);
+    const group = await requireMember(trx, groupId, senderId);
+    const { guestId, muted } = group;
     const earlier = await selectMessages(trx)
       .where('messages.id', '=', id)
       .executeTakeFirst();
@@ -98,10 +108,10 @@ export async function postMessage({ config, db, bus }, senderId, sent) {
       return { earlier };
     }
     if (muted) throw new Refusal(403, 'muted', 'The organizer has muted you.');
+    if (guestId) await requireOrganizerStands(trx, group);
     if (config.rateLimits) await refuseFlood(trx, senderId);
     await append(trx, { id, groupId, senderId, body });
-    // A direct thread returns to the list of someone who had left it.
-    return { returned: guestId ? await bringBack(trx, groupId) : [] };
+    return { returned: guestId ? await gather(trx, group) : [] };
   });
   if (outcome.earlier) return outcome.earlier;
   outcome.returned.forEach(member => bus.publish(MEMBER_CHANGED, member));

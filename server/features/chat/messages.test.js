@@ -7,7 +7,7 @@ import { seedChat } from '../../testing/chat.js';
 import { startServer } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
 import { assertRefused } from '../../testing/tickets.js';
-import { eraseMessagesOf } from './erase.js';
+import { eraseFromChat } from './erase.js';
 import { postMessage } from './messages.js';
 
 const server = await startServer({ RATE_LIMITS: 'on' });
@@ -173,7 +173,10 @@ test('erasure blanks group messages and removes direct threads', async t => {
   await post(ada, thread.id, 'My number is 555');
   await post(organizer, thread.id, 'Thanks, Ada');
 
-  await eraseMessagesOf(server.db, ada.user.id);
+  const line = await chat.connect(organizer);
+  await eraseFromChat(server.services, ada.user.id);
+  assert.deepEqual(await line.next('erased'), { type: 'erased', groupId });
+  assert.equal((await organizer.get(`/groups/${groupId}`)).body.erasures, 1);
   const { body } = await organizer.get(`/groups/${groupId}/messages`);
   assert.deepEqual(
     body.messages.map(it => [it.seq, it.senderName, it.body]),

@@ -6,6 +6,7 @@ import { MAX_MESSAGES_PER_PAGE } from '../../../rules/chat.js';
 import { BUS_GAP } from '../../platform/database/bus.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { membersAmong, notRegistered } from './access.js';
+import { MESSAGES_ERASED } from './erase.js';
 import { MESSAGE_POSTED, pageOfMessages } from './messages.js';
 
 // Messages that come faster than this share a push, and its access check.
@@ -108,6 +109,12 @@ export function createRooms({ db, bus, log }) {
   }
 
   bus.subscribe(MESSAGE_POSTED, wake);
+  bus.subscribe(MESSAGES_ERASED, groupIds => {
+    for (const groupId of groupIds) {
+      const frame = JSON.stringify({ type: 'erased', groupId });
+      rooms.get(groupId)?.clients.forEach(client => client.send(frame));
+    }
+  });
   bus.subscribe(BUS_GAP, wakeThoseBehind);
   return { enter, leave };
 }

@@ -6,9 +6,10 @@ import {
   readSchema,
 } from '../../../rules/chat.js';
 import { pageQuery } from '../../../rules/fields.js';
-import { forbidden } from '../../platform/errors.js';
 import { aboutOne } from '../../platform/http.js';
+import { requireVerb } from '../staff/access.js';
 import { requireMember } from './access.js';
+import * as answers from './answers.js';
 import {
   joinGroup,
   leaveGroup,
@@ -31,13 +32,15 @@ export function addChatRoutes(app, services) {
 
   app.post(
     '/events/:id/group',
-    aboutOne("Join an event's group"),
+    aboutOne("Join an event's group", { answer: answers.group }),
     entering(joinGroup),
   );
 
   app.post(
     '/events/:id/thread',
-    aboutOne("Open my direct thread with an event's organizer"),
+    aboutOne("Open my direct thread with an event's organizer", {
+      answer: answers.group,
+    }),
     entering(openThread),
   );
 
@@ -47,6 +50,7 @@ export function addChatRoutes(app, services) {
       schema: {
         summary: 'List my groups and direct threads',
         querystring: pageQuery,
+        answer: answers.groups,
       },
     },
     ({ user, query }) => listGroups(db, user.id, query),
@@ -54,7 +58,7 @@ export function addChatRoutes(app, services) {
 
   app.get(
     '/groups/:id',
-    aboutOne('Read a group or a direct thread'),
+    aboutOne('Read a group or a direct thread', { answer: answers.group }),
     async ({ user, params }) => {
       await requireMember(db, params.id, user.id);
       return groupView(db, user.id, params.id);
@@ -65,6 +69,7 @@ export function addChatRoutes(app, services) {
     '/groups/:id/messages',
     aboutOne("List a group's messages, after or before a sequence number", {
       querystring: messagesQuery,
+      answer: answers.messages,
     }),
     async ({ user, params, query }) => {
       await requireMember(db, params.id, user.id);
@@ -94,12 +99,13 @@ export function addChatRoutes(app, services) {
 
   app.get(
     '/groups/:id/members',
-    aboutOne("List a group's members", { querystring: membersQuery }),
+    aboutOne("List a group's members", {
+      querystring: membersQuery,
+      answer: answers.members,
+    }),
     async ({ user, params, query }) => {
-      const { organizerId } = await requireMember(db, params.id, user.id);
-      if (query.muted !== undefined && organizerId !== user.id) {
-        throw forbidden('Only the organizer may see who is muted.');
-      }
+      const { role } = await requireMember(db, params.id, user.id);
+      if (query.muted !== undefined) requireVerb(role, 'manage');
       return listMembers(db, params.id, query);
     },
   );
@@ -109,6 +115,7 @@ export function addChatRoutes(app, services) {
     aboutOne('Mute or unmute a member', {
       params: memberParams,
       body: muteSchema,
+      answer: answers.member,
     }),
     ({ user, params: { id: groupId, userId }, body: { muted } }) =>
       setMuted(services, user, { groupId, userId, muted }),

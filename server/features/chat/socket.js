@@ -98,7 +98,7 @@ export function serveChat(services) {
       if (!group.isIn) {
         groupIds.delete(group.id);
         rooms.leave(client, group.id);
-      } else if (watchesInbox) listen(client, group);
+      } else if (watchesInbox && group.isEntitled) listen(client, group);
       if (watchesInbox) client.send({ type: 'inbox.changed' });
     }),
   );

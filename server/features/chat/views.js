@@ -1,6 +1,8 @@
+import { may } from '../../../rules/roles.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { fetchPage } from '../../platform/database/paging.js';
-import { selectMembers } from './access.js';
+import { lookUp, pluck } from '../../platform/database/rows.js';
+import { managersOf, roleOfUser, selectMembers } from './access.js';
 import { selectMessages } from './messages.js';
 
 const MEMBER_IDS_SHOWN = 100;
@@ -9,16 +11,21 @@ const selectGroupsOf = (db, userId) =>
   selectMembers(db)
     .where('groupMembers.userId', '=', userId)
     .select(['groups.id', 'groups.eventId', 'guestId', 'lastSeq', 'activeAt'])
-    .select(['readSeq', 'muted', 'organizerId', 'events.title as eventTitle']);
+    .select(['readSeq', 'muted', 'organizerId', 'events.title as eventTitle'])
+    .select(['erasures', roleOfUser.as('role')]);
 
 async function viewsOf(db, userId, groups) {
   const peerIdOf = ({ guestId, organizerId }) =>
     guestId === userId ? organizerId : guestId;
-  const peers = await db
-    .selectFrom('users')
-    .select(['id', 'displayName'])
-    .where(isAnyOf(db, 'id', groups.map(peerIdOf).filter(Boolean)))
-    .execute();
+  const threads = groups.filter(group => group.guestId);
+  const users = await lookUp(db, 'users', [
+    ...pluck(threads, 'guestId'),
+    ...pluck(threads, 'organizerId'),
+  ]);
+  const peerOf = group => {
+    const { id, displayName } = users.get(peerIdOf(group));
+    return { id, displayName };
+  };
   const lastIds = db
     .selectFrom('groups')
     .select(is =>
@@ -29,22 +36,19 @@ async function viewsOf(db, userId, groups) {
         .whereRef('seq', '=', 'groups.lastSeq')
         .as('id'),
     )
-    .where(
-      isAnyOf(
-        db,
-        'groups.id',
-        groups.map(group => group.id),
-      ),
-    );
+    .where(isAnyOf(db, 'groups.id', pluck(groups, 'id')));
   const lastMessages = await selectMessages(db)
     .where('messages.id', 'in', lastIds)
     .execute();
-  return groups.map(({ guestId, ...group }) => ({
+  return groups.map(({ guestId, role, ...group }) => ({
     ...group,
     conversationId: group.id,
     kind: guestId ? 'direct' : 'event',
-    peer:
-      peers.find(({ id }) => id === peerIdOf({ guestId, ...group })) ?? null,
+    peer: guestId && peerOf({ guestId, ...group }),
+    mayMute: may(role, 'manage'),
+    isClosed: Boolean(
+      guestId && users.get(group.organizerId).deletionRequestedAt,
+    ),
     lastMessage: lastMessages.find(last => last.groupId === group.id) ?? null,
   }));
 }
@@ -85,5 +89,10 @@ export async function groupView(db, userId, groupId) {
   const { members } = await listMembers(db, groupId, {
     limit: MEMBER_IDS_SHOWN,
   });
-  return { ...group, memberIds: members.map(member => member.id) };
+  const managers = await managersOf(db, [group.eventId]);
+  return {
+    ...group,
+    memberIds: pluck(members, 'id'),
+    managerIds: pluck(managers, 'userId'),
+  };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { inCommit } from '../../platform/database/inCommit.js';
 import { startServer } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
 import { assertRefused, openSale } from '../../testing/tickets.js';
@@ -9,12 +10,15 @@ import { eraseNotifications } from './queries.js';
 const server = await startServer();
 after(server.close);
 
+const ABOUT = { kind: 'news', targetType: 'event', targetId: randomUUID() };
 const push = (title, ...people) =>
-  server.services.push.send(
-    people.map(({ user }) => user.id),
-    title,
-    'Body',
-    { kind: 'news', targetType: 'event', targetId: randomUUID() },
+  inCommit(server.services, commit =>
+    server.services.push.send(
+      people.map(({ user }) => user.id),
+      title,
+      'Body',
+      { commit, about: people.map(() => ABOUT) },
+    ),
   );
 const pageOf = async (person, query = '') =>
   (await person.get(`/me/notifications${query}`)).body;
@@ -66,6 +70,62 @@ test('the list pages from the newest', async () => {
     [['3', '2'], ['1']],
   );
   assert.equal(last.cursor, null);
+});
+
+test("they follow the reader's language, and one that 0.1.0 stored still opens", async () => {
+  const { buyer, organizer, event, buy } = await openSale(server);
+  await push('As it was stored', buyer);
+  await buy();
+  const times = {
+    startAt: '2099-07-01T18:00:00Z',
+    endAt: '2099-07-01T20:00:00Z',
+  };
+  await organizer.put(`/events/${event.id}`, times);
+  await server.services.fanOuts.idle();
+  await buyer.patch('/me', { locale: 'es' });
+  const list = await listOf(buyer);
+  assert.deepEqual(
+    list.map(it => it.title),
+    [
+      'Harbour Lights cambia de fecha u hora',
+      'Inscripción confirmada',
+      'As it was stored',
+    ],
+  );
+  assert.match(
+    list[0].body,
+    /^Ahora: miércoles, 1 de julio de 2099.* 20:00 – 22:00/,
+  );
+});
+
+test('an offer and an invitation say what became of them, to their recipient', async () => {
+  const { buyer, organizer, event, buy } = await openSale(server);
+  const ada = await server.newUser();
+  const { email } = ada.user;
+  const [ticket] = await buy();
+  const role = await organizer.post(`/events/${event.id}/staff`, { email });
+  const offer = await buyer.post(`/tickets/${ticket.id}/transfer`, {
+    toEmail: email,
+  });
+  const statusesOf = async person =>
+    (await listOf(person)).map(it => it.requestStatus);
+  assert.deepEqual(await statusesOf(ada), ['pending', 'invited']);
+  await ada.post(`/transfers/${offer.body.id}/cancel`);
+  await organizer.delete(`/staff/${role.body.id}`);
+  assert.deepEqual(await statusesOf(ada), ['cancelled', 'removed']);
+  assert.deepEqual(await statusesOf(buyer), [null, null]);
+});
+
+test('a notice that names a holder goes with the account that they make later', async () => {
+  const { buyer, organizer, buy } = await openSale(server);
+  const [ticket] = await buy([{ name: 'Noa' }]);
+  await organizer.post(`/tickets/${ticket.id}/cancel`);
+  const namesNoa = async () =>
+    JSON.stringify(await listOf(buyer)).includes('Noa');
+  assert.equal(await namesNoa(), true);
+  const noa = await server.newUser({ email: ticket.holderEmail });
+  await eraseNotifications(server.db, noa.user.id);
+  assert.equal(await namesNoa(), false);
 });
 
 test('only its user marks a notification read, one or all', async () => {

@@ -1,8 +1,17 @@
+import { sql } from 'kysely';
 import { fetchPage } from '../../platform/database/paging.js';
 import { worded } from './wording.js';
 
 /** The bell shows "99+" from here on, so counting stops. */
 const MAX_UNREAD_COUNTED = 100;
+
+// What has become of an offer or an invitation that was made to the reader.
+const requestStatus = sql`case n."targetType"
+  when 'transfer' then (select transfers.status from transfers
+    join users on users.id = n."userId"
+    where transfers.id = n."targetId" and transfers."toEmail" = users.email)
+  when 'staff_role' then coalesce((select status from "staffRoles"
+    where "staffRoles".id = n."targetId"), 'removed') end`;
 
 export const selectNotifications = db =>
   db
@@ -12,7 +21,8 @@ export const selectNotifications = db =>
     .select(['n.id', 'n.userId', 'n.kind', 'n.targetType', 'n.targetId'])
     .select(['n.title', 'n.read', 'n.createdAt', 'n.wording'])
     .select(({ fn }) => fn.coalesce('n.body', 'fanOuts.body').as('body'))
-    .select(['events.title as eventTitle', 'fanOuts.startAt']);
+    .select(['events.title as eventTitle', 'fanOuts.startAt'])
+    .select(requestStatus.as('requestStatus'));
 
 /** In its reader's present language, if it was stored with its wording. */
 export function notificationView({ wording, ...stored }, { locale }) {

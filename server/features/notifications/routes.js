@@ -1,5 +1,6 @@
 import { idParams, pageQuery } from '../../../rules/fields.js';
 import { notFound } from '../../platform/errors.js';
+import * as answers from './answers.js';
 import { deliverChanges } from './changes.js';
 import { deliverOverSockets } from './delivery.js';
 import { countUnread, listNotifications, markingRead } from './queries.js';
@@ -12,7 +13,12 @@ export function addNotificationRoutes(app, services) {
 
   app.post(
     '/me/push-token',
-    { schema: { summary: 'Register for push, and get my token' } },
+    {
+      schema: {
+        summary: 'Register for push, and get my token',
+        answer: answers.token,
+      },
+    },
     async ({ user }) => ({ token: await push.register(user.id) }),
   );
 
@@ -22,6 +28,7 @@ export function addNotificationRoutes(app, services) {
       schema: {
         summary: 'List my notifications, newest first',
         querystring: pageQuery,
+        answer: answers.notifications,
       },
     },
     ({ user, query }) => listNotifications(db, user, query),
@@ -29,13 +36,23 @@ export function addNotificationRoutes(app, services) {
 
   app.get(
     '/me/notifications/unread',
-    { schema: { summary: 'Count my unread notifications, up to 100' } },
+    {
+      schema: {
+        summary: 'Count my unread notifications, up to 100',
+        answer: answers.unread,
+      },
+    },
     ({ user }) => unreadOf(user),
   );
 
   app.post(
     '/me/notifications/read',
-    { schema: { summary: 'Mark all my notifications read' } },
+    {
+      schema: {
+        summary: 'Mark all my notifications read',
+        answer: answers.unread,
+      },
+    },
     async ({ user }) => {
       await markingRead(db, user.id).where('read', '=', false).execute();
       return unreadOf(user);
@@ -44,7 +61,13 @@ export function addNotificationRoutes(app, services) {
 
   app.post(
     '/notifications/:id/read',
-    { schema: { summary: 'Mark a notification read', params: idParams } },
+    {
+      schema: {
+        summary: 'Mark a notification read',
+        params: idParams,
+        answer: answers.unread,
+      },
+    },
     async ({ user, params }) => {
       const { numUpdatedRows } = await markingRead(db, user.id)
         .where('id', '=', params.id)

@@ -2,7 +2,7 @@ import { members, owner, sends, signedIn, statuses } from './callers.js';
 
 export const ROWS = [
   ['POST /events/:id/group', members()],
-  ['POST /events/:id/thread', statuses(200, { owner: 409 })],
+  ['POST /events/:id/thread', statuses(200, { owner: 409, manager: 409 })],
   ['GET /me/groups', signedIn()],
   ['GET /groups/:id', members()],
   ['GET /groups/:id/messages', members()],

@@ -1,14 +1,15 @@
 import { v7 as newId } from 'uuid';
 import { insertNew } from '../../../platform/database/dialect.js';
+import { inCommit } from '../../../platform/database/inCommit.js';
 import { fetchPage } from '../../../platform/database/paging.js';
 import { conflict } from '../../../platform/errors.js';
-import { findOwnEvent, findVisibleEvent } from '../queries.js';
+import { requireLiveUser } from '../../accounts/users.js';
+import { showEventEdit } from '../../notifications/changes.js';
 
 const postsOf = (db, eventId) =>
   db.selectFrom('newsPosts').selectAll().where('eventId', '=', eventId);
 
-export async function listNews(db, userId, eventId, page) {
-  await findVisibleEvent(db, eventId, userId);
+export async function pageOfNews(db, eventId, page) {
   const { rows, cursor } = await fetchPage(postsOf(db, eventId), {
     ...page,
     by: ['createdAt', 'id'],
@@ -18,10 +19,12 @@ export async function listNews(db, userId, eventId, page) {
 }
 
 /** The post and the duty to tell its event's holders are stored together. */
-export async function postNews({ db, fanOuts }, userId, eventId, given) {
-  await findOwnEvent(db, eventId, userId);
+export async function postNews(services, userId, eventId, given) {
+  const { fanOuts } = services;
   const { id = newId(), body } = given;
-  const post = await db.transaction().execute(async trx => {
+  return inCommit(services, async commit => {
+    const { trx } = commit;
+    await requireLiveUser(trx, userId);
     const createdAt = new Date().toISOString();
     await insertNew(trx, 'newsPosts', [{ id, eventId, body, createdAt }]);
     const stored = await postsOf(trx, eventId)
@@ -31,9 +34,14 @@ export async function postNews({ db, fanOuts }, userId, eventId, given) {
     if (stored?.body !== body) {
       throw conflict('id_taken', 'This id was used for another post.');
     }
-    await fanOuts.add(trx, [{ id, eventId, kind: 'news', body }]);
+    await fanOuts.add(trx, [
+      { id, eventId, kind: 'news', body, sentBy: userId },
+    ]);
+    commit.afterCommit(() => fanOuts.start(id));
+    showEventEdit(services, commit, eventId);
     return stored;
   });
-  fanOuts.start(id);
-  return post;
 }
+
+export const listNews = (db, userId, eventId, page) =>
+  pageOfNews(db, eventId, page);

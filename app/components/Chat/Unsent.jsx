@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { useUnsentActions } from '../../hooks/chat/useChatOutbox';
 import { errorText } from '../../utils/toast';
 import { Button } from '../common';
 
-export default function Unsent({ entry, outbox }) {
+export default function Unsent({ entry }) {
   const { t } = useTranslation('chat');
+  const { discard, retry } = useUnsentActions();
   const { body, failure } = entry;
   return (
     <View className="items-end pt-1">
@@ -30,13 +32,13 @@ export default function Unsent({ entry, outbox }) {
             small
             look="plain"
             label={t('outbox.discard')}
-            onPress={() => outbox.discard(entry)}
+            onPress={() => discard(entry)}
           />
           <Button
             small
             look="plain"
             label={t('common:retry')}
-            onPress={() => outbox.retry(entry)}
+            onPress={() => retry(entry)}
           />
         </View>
       )}
