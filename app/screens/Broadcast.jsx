@@ -7,10 +7,10 @@ import {
   Finished,
   FormField,
   OwnEvent,
+  Reach,
   Screen,
   StepButton,
 } from '../components/common';
-import Reach from '../components/common/Reach';
 
 function BroadcastForm({ event }) {
   const { t } = useTranslation('broadcast');

@@ -5,10 +5,10 @@ import {
   Finished,
   FormField,
   OwnEvent,
+  Reach,
   Screen,
   StepButton,
 } from '../components/common';
-import Reach from '../components/common/Reach';
 
 function NewsForm({ event }) {
   const { t } = useTranslation('broadcast');

@@ -89,7 +89,7 @@ export const dropMailCausedBy = (trx, userId) =>
  * `compose(row)` words a mail as it leaves, and `onHeld(commit, user, cap)`
  * tells an account that its new mail waits.
  */
-export function createMailQueue(services, { compose, onHeld } = {}) {
+export function createMailQueue(services, { compose, onHeld }) {
   const { db, mail, jobs } = services;
   const sender = createMailSender(services, compose);
   const admissions = pLimit(1);
