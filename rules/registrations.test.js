@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { check } from './fields.js';
-import { attendeesSchema, placesLeft } from './registrations.js';
+import { attendeesSchema, orderFault, placesLeft } from './registrations.js';
 
 const form = attendeesSchema({
   maxPerOrder: 2,
@@ -29,4 +29,17 @@ test('the places left are the fewer of the level and the event', () => {
   ];
   const left = levels.map(level => placesLeft({ capacity: 12, levels }, level));
   assert.deepEqual(left, [1, 3]);
+});
+
+test('an event can be ordered while any of its levels can', () => {
+  const [past, future] = ['2001', '2999'].map(year => `${year}-01-01T00:00Z`);
+  const faultOf = (...levels) =>
+    orderFault({ status: 'published', endAt: future, levels });
+  const [open, full] = [{ remaining: 1 }, { remaining: 0 }];
+  const [ended, coming] = [{ salesEndAt: past }, { salesStartAt: future }];
+  assert.equal(faultOf(full, open), null);
+  assert.equal(faultOf(full, coming), 'sales_not_started');
+  assert.equal(faultOf(ended, full), 'sold_out');
+  assert.equal(faultOf(ended), 'sales_ended');
+  assert.equal(faultOf(), 'no_levels');
 });

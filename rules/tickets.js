@@ -1,5 +1,14 @@
-import { email, object, pageQuery, wholeNumber } from './fields.js';
-import { uncheckedAnswers } from './registrations.js';
+import {
+  boolean,
+  email,
+  id,
+  object,
+  pageQuery,
+  problem,
+  text,
+  wholeNumber,
+} from './fields.js';
+import { MAX_NAME_LENGTH, uncheckedAnswers } from './registrations.js';
 
 export const OFFER_HOURS = 72;
 export const OFFER_MS = OFFER_HOURS * 3_600_000;
@@ -7,11 +16,25 @@ const TICKETS_PER_PAGE = 1000;
 
 export const myTicketsQuery = pageQuery.shape({
   limit: wholeNumber(1, TICKETS_PER_PAGE).default(TICKETS_PER_PAGE),
+  chosen: boolean(),
 });
 
 export const transferSchema = object({ toEmail: email().required() });
 
 export const acceptanceSchema = object({ answers: uncheckedAnswers() });
+
+/** What is left out stays. An empty address or answer removes it. */
+export const ticketEditSchema = object({
+  holderName: text(MAX_NAME_LENGTH).min(1, problem('required')),
+  holderEmail: email().nullable(),
+  levelId: id().min(1, problem('required')),
+  answers: uncheckedAnswers(),
+});
+
+export const buyerParams = object({
+  id: id().required(),
+  buyerId: id().required(),
+});
 
 /** A cancelled event cancels its tickets, even before their rows say so. */
 export const ticketStatus = ({ event, ticket }) =>
@@ -32,11 +55,11 @@ export function transferFault({ event, ticket }, now = Date.now()) {
   );
 }
 
-/** Why its attendee cannot cancel this ticket, or null. */
-export function cancelFault({ event, ticket, itemsGiven }, now = Date.now()) {
+/** Why its attendee can no longer cancel it or mend its answers, or null. */
+export function changeFault({ event, ticket }, now = Date.now()) {
   return (
     statusFault({ event, ticket }) ??
-    (itemsGiven ? 'items_given' : null) ??
+    (ticket.itemsGiven ? 'items_given' : null) ??
     (Date.parse(event.endAt) <= now ? 'event_over' : null)
   );
 }

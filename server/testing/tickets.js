@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { hashTicketCode } from '../../rules/ticketCode.js';
 import { updateMany } from '../platform/database/dialect.js';
-import { inHours, seedEvent } from './seed.js';
+import { action } from './door.js';
+import { seedEvent, seedStaff } from './seed.js';
 
 /** Asserts an answer's status and error word. */
 export const assertRefused = ({ status, body }, ...expected) =>
@@ -46,26 +48,25 @@ export async function openSale(server, eventFields) {
       assert.equal(status, 201, body.message);
       return body.tickets;
     },
-    /** Stores a handout as the door leaves it. */
-    giveItem: (ticket, item, fields) =>
-      db
-        .insertInto('doorActions')
-        .values({
-          id: randomUUID(),
-          eventId: event.id,
-          ticketId: ticket.id,
-          kind: 'handout',
-          codeHash: '',
-          at: inHours(0),
-          promoItemId: item.id,
-          count: 1,
-          byUserId: organizer.user.id,
-          deviceId: randomUUID(),
-          receivedAt: inHours(0),
-          undone: false,
-          handled: false,
-          ...fields,
-        })
-        .execute(),
+    /** Does something at the door as the organizer, and gives its result. */
+    async atDoor(kind, ticket, fields) {
+      const codeHash = ticket.codeHash ?? hashTicketCode(ticket.code);
+      const { body } = await organizer.post('/checkins', {
+        eventId: event.id,
+        deviceId: randomUUID(),
+        actions: [action(kind, { codeHash }, fields)],
+      });
+      return body.results[0];
+    },
+    async verdictOf(codeHash) {
+      const route = `/events/${event.id}/codes/${codeHash}`;
+      return (await organizer.get(route)).body.verdict;
+    },
+    async newManager() {
+      const manager = await server.newUser();
+      const { id } = await seedStaff(server, event.id, manager.user);
+      await updateMany(db, 'staffRoles', [{ id, role: 'manager' }]);
+      return manager;
+    },
   };
 }

@@ -1,22 +1,26 @@
-import { cancelFault, ticketStatus } from '../../../rules/tickets.js';
+import { changeFault, ticketStatus } from '../../../rules/tickets.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
-import { notFound } from '../../platform/errors.js';
-import { cancelOffers, changeTicket } from './change.js';
-import { belongsTo, ownersOf } from './owners.js';
-import { itemsGivenOn } from './queries.js';
+import { cancelOffers, changeAsParty, viewInCommit } from './change.js';
+import { createNotices } from './notices.js';
 import { refuseOn } from './refusals.js';
-import { attendeeView, loadOwnViews, loadSettings } from './views.js';
+
+export const standingOf = (event, tickets) =>
+  tickets.filter(ticket => ticketStatus({ event, ticket }) !== 'cancelled');
 
 /**
  * Cancels standing tickets with their offers and unsent mail, and frees their
  * places. Gives the `{ buyerId }` of each order that has no ticket left.
  */
-export async function cancelTickets({ mailQueue }, commit, tickets) {
+export async function cancelTickets(services, commit, tickets) {
   const { trx } = commit;
   const ids = pluck(tickets, 'id');
   await commit.updateTickets(ids.map(id => ({ id, status: 'cancelled' })));
-  await mailQueue.withdraw(trx, [...ids, ...(await cancelOffers(trx, ids))]);
+  await services.mailQueue.withdraw(trx, ids);
+  await createNotices(services).offersEnded(
+    commit,
+    await cancelOffers(trx, ids),
+  );
   for (const levelId of new Set(pluck(tickets, 'levelId'))) {
     const freed = tickets.filter(ticket => ticket.levelId === levelId).length;
     await trx
@@ -41,30 +45,28 @@ export async function cancelTickets({ mailQueue }, commit, tickets) {
     .execute();
 }
 
-/** Cancelling again changes nothing. The organizer may cancel any ticket. */
-export async function cancelTicket(services, notices, { user, ticketId }) {
-  async function cancel(commit, { ticket, event }) {
-    const { trx } = commit;
-    const isOwner = belongsTo(ticket, user);
-    const isOrganizer = event.organizerId === user.id;
-    if (!isOwner && !isOrganizer) throw notFound('ticket');
-    if (ticketStatus({ event, ticket }) === 'cancelled') return ticket;
-    if (!isOrganizer) {
-      const itemsGiven = (await itemsGivenOn(trx, [ticketId])).size > 0;
-      refuseOn(cancelFault({ event, ticket, itemsGiven }));
-    }
-
-    await cancelTickets(services, commit, [ticket]);
-    if (!isOwner) {
-      const users = await ownersOf(trx, [ticket]);
-      await notices.cancelledByOrganizer(commit, { event, ticket, users });
-    }
-    return { ...ticket, status: 'cancelled' };
-  }
-
-  const { db } = services;
-  const ticket = await changeTicket(services, ticketId, cancel);
-  if (belongsTo(ticket, user)) return (await loadOwnViews(db, [ticket]))[0];
-  const settingOf = await loadSettings(db, [ticket]);
-  return attendeeView(ticket, settingOf(ticket));
+/**
+ * Cancels those of the tickets that stand, and tells their holders and buyers,
+ * except for the user `by` whom it was done. Gives how many it cancelled.
+ */
+export async function cancelAndTell(services, commit, { event, tickets, by }) {
+  const standing = standingOf(event, tickets);
+  if (standing.length === 0) return 0;
+  await cancelTickets(services, commit, standing);
+  await createNotices(services).cancelled(commit, {
+    event,
+    tickets: standing,
+    by,
+  });
+  return standing.length;
 }
+
+/** Cancelling again changes nothing. A manager may cancel any ticket. */
+export const cancelTicket = (services, user, ticketId) =>
+  changeAsParty(services, user, ticketId, async (commit, subject) => {
+    const { event, ticket, manages } = subject;
+    const tickets = standingOf(event, [ticket]);
+    if (tickets.length > 0 && !manages) refuseOn(changeFault(subject));
+    await cancelAndTell(services, commit, { event, tickets, by: user });
+    return viewInCommit(services, commit, user, ticket);
+  });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { pluck } from '../../platform/database/rows.js';
 import { inHours, seedStaff } from '../../testing/seed.js';
@@ -36,31 +37,37 @@ test('a registration is cancelled with its last ticket', async () => {
 });
 
 test('after check-in only the organizer cancels, and sees no code', async () => {
-  const { buy, buyer, edit, organizer, rows } = await openSale(server);
+  const { atDoor, buy, buyer, organizer } = await openSale(server);
   const [ticket] = await buy();
-  await edit('tickets', ticket, { status: 'checked_in' });
+  await atDoor('checkin', ticket);
 
   assertRefused(await cancel(buyer, ticket), 409, 'checked_in');
   const { body } = await cancel(organizer, ticket);
   assert.deepEqual([body.status, body.code], ['cancelled', undefined]);
-  const notices = await rows('notifications', { userId: buyer.user.id });
-  assert.equal(notices.at(-1).title, 'Ticket cancelled');
+  const { notifications } = (await buyer.get('/me/notifications')).body;
+  assert.equal(notifications[0].title, 'Ticket cancelled');
+});
+
+test('a manager cancels like the organizer', async () => {
+  const { buy, newManager } = await openSale(server);
+  const [ticket] = await buy();
+  const { body } = await cancel(await newManager(), ticket);
+  assert.equal(body.status, 'cancelled');
 });
 
 test('only a handout that stands keeps an attendee from cancelling', async () => {
-  const { buy, buyer, event, giveItem } = await openSale(server);
-  for (const [handout, error] of [
-    [{}, 'items_given'],
-    [{ void: 'replaced' }, 'items_given'],
-    [{ void: 'staff_removed' }, undefined],
-    [{ undone: true }, undefined],
-  ]) {
-    const [ticket] = await buy([{}], event.vip);
-    await giveItem(ticket, event.shirt, handout);
-    const { body } = await buyer.get(`/tickets/${ticket.id}`);
-    assert.equal(body.canCancel, !error);
-    assert.equal((await cancel(buyer, ticket)).body.error, error);
-  }
+  const { atDoor, buy, buyer, event } = await openSale(server);
+  const [ticket] = await buy([{}], event.vip);
+  const canCancel = async () =>
+    (await buyer.get(`/tickets/${ticket.id}`)).body.canCancel;
+  const shirt = { id: randomUUID(), promoItemId: event.shirt.id, count: 1 };
+  await atDoor('handout', ticket, shirt);
+  assert.equal(await canCancel(), false);
+  assertRefused(await cancel(buyer, ticket), 409, 'items_given');
+
+  await atDoor('undo', ticket, { undoes: shirt.id });
+  assert.equal(await canCancel(), true);
+  assert.equal((await cancel(buyer, ticket)).body.status, 'cancelled');
 });
 
 test('an attendee cannot cancel once the event is over', async () => {

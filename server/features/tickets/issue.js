@@ -1,7 +1,7 @@
 // The one place where tickets are made: for orders, guests and walk-ups.
 import { v7 as newId } from 'uuid';
 import { newReference } from '../../../rules/references.js';
-import { placesLeft } from '../../../rules/registrations.js';
+import { placesLeft, priceOf } from '../../../rules/registrations.js';
 import {
   insertMany,
   isAnyOf,
@@ -84,7 +84,7 @@ function draft(event, order, reference, accountIds) {
     status: 'active',
     createdAt: new Date().toISOString(),
     reference,
-    priceText: level?.free ? '' : level?.priceText,
+    priceText: level && priceOf(level).priceText,
   };
   const rows = order.attendees.map(attendee =>
     newTicket(registration, {

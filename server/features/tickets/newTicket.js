@@ -1,6 +1,7 @@
 import { v7 as newId } from 'uuid';
 import { searchKey } from '../../../rules/search.js';
 import { hashTicketCode, newTicketCode } from '../../../rules/ticketCode.js';
+import { MAX_FORMER_CODES } from './refusals.js';
 
 export function freshCode() {
   const code = newTicketCode();
@@ -15,6 +16,9 @@ export const replacedCode = ({ formerCodeHashes, codeHash, barcodeHash }) => ({
     Boolean,
   ),
 });
+
+export const codesFault = ({ formerCodeHashes }) =>
+  formerCodeHashes.length >= MAX_FORMER_CODES ? 'too_many_codes' : null;
 
 /** No address is stored as '', which no account has. */
 export const heldBy = ({ name, email, userId = null }) => ({

@@ -11,12 +11,19 @@ export const belongsTo = (ticket, user) =>
 
 const neverTransferred = sql`not tickets.transferred`;
 
+/** Anyone can make a ticket out to an address; these the user bought or accepted. */
+export const isChosenBy = (ticket, user) =>
+  (ticket.transferred ? ticket.holderUserId : ticket.buyerId) === user.id;
+
 /** The tickets that `belongsTo` this user. Each half has an index. */
-export function selectTicketsOf(db, user) {
+export function selectTicketsOf(db, user, { chosen = false } = {}) {
   const held = db
     .selectFrom('tickets')
     .select('id')
-    .where('holderEmail', '=', user.email);
+    .where('holderEmail', '=', user.email)
+    .$if(chosen, all =>
+      all.where(sql`transferred`).where('holderUserId', '=', user.id),
+    );
   const bought = db
     .selectFrom('registrations')
     .innerJoin('tickets', 'tickets.registrationId', 'registrations.id')

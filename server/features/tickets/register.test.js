@@ -41,7 +41,8 @@ test('a free level is waived', async () => {
 });
 
 test('500 buyers at once for 100 places get exactly 100', async () => {
-  const { buyer, edit, event, rows, stored } = await openSale(server);
+  const sale = await openSale(server, { maxPerAccount: null });
+  const { buyer, edit, event, rows, stored } = sale;
   await edit('levels', event.plain, { quantity: 100 });
   const answers = await Promise.all(
     Array.from({ length: 500 }, () => register(buyer, orderOf(event.plain))),
@@ -60,6 +61,7 @@ test('the capacity binds across levels, and an order is all or nothing', async (
   await buy([{}, {}]);
   const tooMany = await register(buyer, orderOf(event.vip, [{}, {}]));
   assertRefused(tooMany, 409, 'sold_out');
+  assert.match(tooMany.body.message, /has 1 left/);
   assert.equal((await stored('levels', event.vip)).sold, 0);
   assert.equal((await buy([{}], event.vip)).length, 1);
 });
@@ -189,12 +191,12 @@ test('a malformed body is refused with the name of its field', async () => {
 });
 
 test('the buyer and each holder with an account are notified once', async () => {
-  const { buy, buyer, rows } = await openSale(server);
-  const { user: friend } = await server.newUser({ locale: 'es' });
-  const emails = [friend.email, friend.email, buyer.user.email];
+  const { buy, buyer } = await openSale(server);
+  const friend = await server.newUser({ locale: 'es' });
+  const emails = [friend, friend, buyer].map(({ user }) => user.email);
   const tickets = await buy(emails.map(email => ({ email })));
-  const noticesOf = async ({ id }) =>
-    (await rows('notifications', { userId: id })).map(row => [
+  const noticesOf = async user =>
+    (await user.get('/me/notifications')).body.notifications.map(row => [
       row.kind,
       row.targetId,
       row.title,
@@ -203,7 +205,7 @@ test('the buyer and each holder with an account are notified once', async () => 
   assert.deepEqual(await noticesOf(friend), [
     ['registration', tickets[0].id, 'Una entrada a tu nombre'],
   ]);
-  assert.deepEqual(await noticesOf(buyer.user), [
+  assert.deepEqual(await noticesOf(buyer), [
     ['registration', tickets[2].id, 'You are registered'],
   ]);
 });
@@ -214,7 +216,7 @@ test('a ticket shows to its buyer and to its address, and to nobody else', async
   const holder = await server.newUser({ email: first.holderEmail });
 
   assert.deepEqual((await holder.get('/me/tickets')).body, {
-    tickets: [first],
+    tickets: [{ ...first, holderUserId: holder.user.id, chosen: false }],
     cursor: null,
   });
   const { body: page } = await buyer.get('/me/tickets?limit=1');
@@ -227,4 +229,86 @@ test('a ticket shows to its buyer and to its address, and to nobody else', async
       'not_found',
     );
   }
+});
+
+test('an order keeps the price that its buyer confirmed', async () => {
+  const { buy, buyer, edit, event } = await openSale(server);
+  await edit('levels', event.plain, { free: true });
+  await buy();
+  await edit('levels', event.plain, { free: false, priceText: '€40' });
+  await buy();
+  await edit('levels', event.plain, { priceText: '€60' });
+
+  const { tickets } = (await buyer.get('/me/tickets')).body;
+  assert.deepEqual(
+    tickets.map(each => [each.paymentStatus, each.priceText]),
+    [
+      ['pending', '€40'],
+      ['waived', ''],
+    ],
+  );
+});
+
+test('a price other than the one that was seen issues nothing', async () => {
+  const { buyer, edit, event } = await openSale(server);
+  const at = seen => register(buyer, { ...orderOf(event.plain), ...seen });
+  assertRefused(await at({ priceText: '€15' }), 409, 'price_changed');
+  await edit('levels', event.plain, { priceText: '' });
+  assertRefused(await at({ priceText: '', free: true }), 409, 'price_changed');
+  assert.equal((await at({ priceText: '', free: false })).status, 201);
+});
+
+test('a hidden level needs its secret, and sale dates bind', async () => {
+  const { buyer, edit, event } = await openSale(server);
+  const withSecret = secret =>
+    register(buyer, { ...orderOf(event.vip), secret });
+  await edit('levels', event.vip, { hidden: true, secret: 'open-sesame' });
+  for (const secret of [undefined, null, '', 'open']) {
+    assertRefused(await withSecret(secret), 404, 'not_found');
+  }
+  assert.equal((await withSecret('open-sesame')).status, 201);
+
+  for (const [salesStartAt, salesEndAt, word] of [
+    [inHours(1), null, 'sales_not_started'],
+    [null, inHours(-1), 'sales_ended'],
+    [inHours(-1), inHours(1), undefined],
+  ]) {
+    await edit('levels', event.vip, { salesStartAt, salesEndAt });
+    assert.equal((await withSecret('open-sesame')).body.error, word);
+  }
+});
+
+test('a required tick box must be ticked', async () => {
+  const { buyer, edit, event } = await openSale(server);
+  const { id } = event.diet;
+  await edit('questions', { id }, { kind: 'tickBox', required: true });
+  const answering = async answer =>
+    (
+      await register(
+        buyer,
+        orderOf(event.plain, [{ answers: { [id]: answer } }]),
+      )
+    ).body;
+  const path = `attendees[0].answers.${id}`;
+  for (const answer of [undefined, false, 'No']) {
+    assert.equal((await answering(answer)).fields[path].problem, 'required');
+  }
+  assert.equal((await answering('maybe')).fields[path].problem, 'not_option');
+  for (const answer of [true, 'yes', ' Sí']) {
+    assert.deepEqual((await answering(answer)).tickets[0].answers, {
+      [id]: 'yes',
+    });
+  }
+});
+
+test('staff-only and removed questions are not asked, and take no answer', async () => {
+  const { buy, edit, event, stored } = await openSale(server);
+  const { size, diet } = event;
+  await edit('questions', size, { staffOnly: true, required: true });
+  await edit('questions', diet, { removed: true, required: true });
+  const tickets = await buy([
+    {},
+    { answers: { [size.id]: 'M', [diet.id]: 'Vegan' } },
+  ]);
+  assert.deepEqual((await stored('tickets', tickets[1])).answers, {});
 });

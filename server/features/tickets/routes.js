@@ -1,23 +1,29 @@
 import { idParams } from '../../../rules/fields.js';
 import { registrationSchema } from '../../../rules/registrations.js';
-import { myTicketsQuery } from '../../../rules/tickets.js';
+import { myTicketsQuery, ticketEditSchema } from '../../../rules/tickets.js';
 import { fetchPage } from '../../platform/database/paging.js';
 import { notFound } from '../../platform/errors.js';
+import { addBuyerRoutes } from './buyerRoutes.js';
 import { cancelTicket } from './cancel.js';
-import { createNotices } from './notices.js';
+import { editTicket, giveNewCode, resendTicket } from './edit.js';
 import { belongsTo, selectTicketsOf } from './owners.js';
 import { findTicket } from './queries.js';
 import { createRegister } from './register.js';
+import { ORDER, SENT, TICKET, TICKET_PAGE } from './shapes.js';
 import { addTransferRoutes } from './transferRoutes.js';
-import { loadOwnViews } from './views.js';
+import { loadViews } from './views.js';
 
 // Each order mails addresses that its buyer typed. A box office stays below it.
 const ORDERS_PER_HOUR = 2000;
 
 export function addTicketRoutes(app, services) {
   const { db } = services;
-  const notices = createNotices(services);
-  const register = createRegister(services, notices);
+  const register = createRegister(services);
+
+  async function ownViews(tickets, user) {
+    const viewOf = await loadViews(services, db, tickets);
+    return tickets.map(ticket => viewOf.owner(ticket, user));
+  }
 
   app.post(
     '/registrations',
@@ -25,6 +31,7 @@ export function addTicketRoutes(app, services) {
       schema: {
         summary: 'Register for an event; the same id gives the same tickets',
         body: registrationSchema,
+        answer: ORDER,
       },
       config: { rateLimit: { max: ORDERS_PER_HOUR, timeWindow: '1 hour' } },
     },
@@ -39,41 +46,74 @@ export function addTicketRoutes(app, services) {
     '/me/tickets',
     {
       schema: {
-        summary: 'List my tickets, newest first',
+        summary:
+          'List my tickets, newest first; with chosen, those I bought or accepted',
         querystring: myTicketsQuery,
+        answer: TICKET_PAGE,
       },
     },
-    async ({ user, query }) => {
-      const { rows, cursor } = await fetchPage(selectTicketsOf(db, user), {
-        ...query,
+    async ({ user, query: { chosen, ...page } }) => {
+      const mine = selectTicketsOf(db, user, { chosen });
+      const { rows, cursor } = await fetchPage(mine, {
+        ...page,
         by: ['tickets.id'],
         order: 'desc',
+        view: tickets => ownViews(tickets, user),
       });
-      return { tickets: await loadOwnViews(db, rows), cursor };
+      return { tickets: rows, cursor };
     },
   );
 
   app.get(
     '/tickets/:id',
-    { schema: { summary: 'Read one of my tickets', params: idParams } },
+    {
+      schema: {
+        summary: 'Read one of my tickets',
+        params: idParams,
+        answer: TICKET,
+      },
+    },
     async ({ user, params }) => {
       const ticket = await findTicket(db, params.id);
       if (!ticket || !belongsTo(ticket, user)) throw notFound('ticket');
-      return (await loadOwnViews(db, [ticket]))[0];
+      return (await ownViews([ticket], user))[0];
     },
   );
 
-  app.post(
-    '/tickets/:id/cancel',
+  app.patch(
+    '/tickets/:id',
     {
       schema: {
-        summary: 'Cancel a ticket, as its attendee or the organizer',
+        summary:
+          'Mend a ticket as a manager, or my own answers as its attendee',
         params: idParams,
+        body: ticketEditSchema,
+        answer: TICKET,
       },
     },
-    ({ user, params }) =>
-      cancelTicket(services, notices, { user, ticketId: params.id }),
+    ({ user, params, body }) => editTicket(services, user, params.id, body),
   );
 
-  addTransferRoutes(app, services, notices);
+  const addAction = (name, summary, answer, act) =>
+    app.post(
+      `/tickets/:id/${name}`,
+      { schema: { summary, params: idParams, answer } },
+      ({ user, params }) => act(services, user, params.id),
+    );
+  addAction(
+    'cancel',
+    'Cancel a ticket, as its attendee or a manager',
+    TICKET,
+    cancelTicket,
+  );
+  addAction('resend', 'Mail a ticket again, as a manager', SENT, resendTicket);
+  addAction(
+    'new-code',
+    "Replace a ticket's code, as a manager",
+    TICKET,
+    giveNewCode,
+  );
+
+  addTransferRoutes(app, services);
+  addBuyerRoutes(app, services);
 }

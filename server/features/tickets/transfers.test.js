@@ -17,6 +17,10 @@ const accept = (user, { id }, body) =>
 const takeBack = (user, { id }) => user.post(`/transfers/${id}/cancel`);
 const offersTo = async user => (await user.get('/me/transfers')).body.transfers;
 const ticketsOf = async user => (await user.get('/me/tickets')).body.tickets;
+const transferNoticesOf = async user =>
+  (await user.get('/me/notifications')).body.notifications
+    .filter(({ kind }) => kind === 'transfer')
+    .map(({ title, targetId }) => [title, targetId]);
 
 async function openOffer() {
   const sale = await openSale(server);
@@ -31,8 +35,7 @@ async function openOffer() {
 }
 
 test('accepting gives the recipient the ticket under a new code', async () => {
-  const { event, organizer, recipient, stored, ticket, transfer } =
-    await openOffer();
+  const { recipient, ticket, transfer, verdictOf } = await openOffer();
   assert.equal((await accept(recipient, transfer)).body.status, 'accepted');
 
   const [held] = await ticketsOf(recipient);
@@ -40,13 +43,8 @@ test('accepting gives the recipient the ticket under a new code', async () => {
     [held.id, held.holderName, held.transferred, held.answers],
     [ticket.id, 'Rui Peña', true, {}],
   );
-  assert.match((await stored('tickets', ticket)).searchKey, /^rui pena /);
-  const verdictOf = async ({ code }) => {
-    const route = `/events/${event.id}/codes/${hashTicketCode(code)}`;
-    return (await organizer.get(route)).body.verdict;
-  };
-  assert.equal(await verdictOf(ticket), 'replaced');
-  assert.equal(await verdictOf(held), 'valid');
+  assert.equal(await verdictOf(hashTicketCode(ticket.code)), 'replaced');
+  assert.equal(await verdictOf(hashTicketCode(held.code)), 'valid');
 });
 
 test('the buyer and the former holder lose every way to the ticket', async () => {
@@ -71,21 +69,60 @@ test('the buyer and the former holder lose every way to the ticket', async () =>
 });
 
 test('a sender is told once of a declined offer, and not of one taken back', async () => {
-  const { buyer, recipient, rows, ticket, transfer } = await openOffer();
+  const { buyer, recipient, ticket, transfer } = await openOffer();
   await takeBack(buyer, transfer);
   const { body: second } = await offer(buyer, ticket, recipient.user.email);
   await takeBack(recipient, second);
   await takeBack(recipient, second);
 
-  const mine = { userId: buyer.user.id, kind: 'transfer' };
-  assert.deepEqual(
-    (await rows('notifications', mine)).map(it => [
-      it.title,
-      it.targetId,
-      it.namedUserId,
-    ]),
-    [['Offer declined', second.id, recipient.user.id]],
-  );
+  assert.deepEqual(await transferNoticesOf(buyer), [
+    ['Offer declined', second.id],
+  ]);
+});
+
+test('the recipient must answer what is required, and keeps what staff filled in', async () => {
+  const { edit, event, recipient, stored, ticket, transfer } =
+    await openOffer();
+  const { size, diet } = event;
+  await edit('questions', diet, { required: true });
+  await edit('questions', size, { staffOnly: true });
+  const { body: offered } = await recipient.get(`/transfers/${transfer.id}`);
+  assert.deepEqual(pluck(offered.questions, 'label'), ['Diet']);
+  assert.deepEqual((await accept(recipient, transfer)).body.fields, {
+    [`answers.${diet.id}`]: { problem: 'required' },
+  });
+
+  await accept(recipient, transfer, {
+    answers: { [diet.id]: 'None', [size.id]: 'L' },
+  });
+  assert.deepEqual((await stored('tickets', ticket)).answers, {
+    [diet.id]: 'None',
+    [size.id]: 'S',
+  });
+});
+
+test('an offer of an unpaid ticket shows the price that was confirmed', async () => {
+  const { edit, event, recipient } = await openOffer();
+  await edit('levels', event.plain, { priceText: '€60' });
+  const [{ paymentStatus, priceText }] = await offersTo(recipient);
+  assert.deepEqual([paymentStatus, priceText], ['pending', '€20']);
+});
+
+test("no answer tells a buyer the account behind their guest's address", async () => {
+  const { buy, buyer } = await openSale(server);
+  const guest = await server.newUser({ displayName: 'Nightowl' });
+  const [ticket] = await buy([{ email: guest.user.email }]);
+  const { body: transfer } = await offer(guest, ticket, 'else@example.com');
+  const seen = JSON.stringify([
+    ticket,
+    await ticketsOf(buyer),
+    (await offer(buyer, ticket, 'else@example.com')).body,
+    (await buyer.get(`/transfers/${transfer.id}`)).body,
+  ]);
+
+  assert.ok(seen.includes(transfer.id));
+  assert.doesNotMatch(seen, new RegExp(`${guest.user.id}|Nightowl`));
+  assert.equal((await ticketsOf(guest))[0].holderUserId, guest.user.id);
 });
 
 test('the recipient may give answers of their own', async () => {
@@ -101,16 +138,14 @@ test('the recipient may give answers of their own', async () => {
 });
 
 test('each end is notified of what the other did', async () => {
-  const { buyer, recipient, rows, transfer } = await openOffer();
+  const { buyer, recipient, transfer } = await openOffer();
   await accept(recipient, transfer);
-  const notices = await rows('notifications', { targetId: transfer.id });
-  assert.deepEqual(
-    notices.map(({ userId, kind, title }) => [userId, kind, title]),
-    [
-      [recipient.user.id, 'transfer', 'A ticket is offered to you'],
-      [buyer.user.id, 'transfer', 'Ticket transferred'],
-    ],
-  );
+  assert.deepEqual(await transferNoticesOf(recipient), [
+    ['A ticket is offered to you', transfer.id],
+  ]);
+  assert.deepEqual(await transferNoticesOf(buyer), [
+    ['Ticket transferred', transfer.id],
+  ]);
 });
 
 test('an offer waits for an account that does not exist yet', async () => {
@@ -184,15 +219,16 @@ test('an offer expires after 72 hours, and can be made afresh', async () => {
 });
 
 test('the rules hold on offering, and again on accepting', async () => {
-  for (const [table, fields, word] of [
-    ['events', { transferAllowed: false }, 'transfer_not_allowed'],
-    ['events', { startAt: inHours(-1) }, 'event_started'],
-    ['events', { status: 'cancelled' }, 'ticket_cancelled'],
-    ['tickets', { status: 'checked_in' }, 'checked_in'],
+  const edited = fields => sale => sale.edit('events', sale.event, fields);
+  for (const [happen, word] of [
+    [edited({ transferAllowed: false }), 'transfer_not_allowed'],
+    [edited({ startAt: inHours(-1) }), 'event_started'],
+    [edited({ status: 'cancelled' }), 'ticket_cancelled'],
+    [sale => sale.atDoor('checkin', sale.ticket), 'checked_in'],
   ]) {
-    const { buyer, edit, event, recipient, stored, ticket, transfer } =
-      await openOffer();
-    await edit(table, table === 'events' ? event : ticket, fields);
+    const sale = await openOffer();
+    const { buyer, recipient, stored, ticket, transfer } = sale;
+    await happen(sale);
     assertRefused(await accept(recipient, transfer), 409, word);
     await takeBack(buyer, transfer);
     assertRefused(await offer(buyer, ticket, transfer.toEmail), 409, word);

@@ -1,13 +1,18 @@
-// What a ticket and a transfer look like to each person who may see them.
+// What a ticket and a transfer look like to each person who may see them. No
+// view names the account behind another person's address.
+import { askedOf } from '../../../rules/events.js';
+import { admits, gives, stationsOf } from '../../../rules/stations.js';
 import {
-  cancelFault,
+  changeFault,
   offerExpiry,
   ticketStatus,
   transferFault,
   transferStatus,
 } from '../../../rules/tickets.js';
+import { isAnyOf } from '../../platform/database/dialect.js';
 import { keyedBy, lookUp, pluck } from '../../platform/database/rows.js';
-import { itemsGivenOn, offersOn } from './queries.js';
+import { isChosenBy } from './owners.js';
+import { offersOn } from './queries.js';
 
 export const eventSummary = event => ({
   id: event.id,
@@ -24,8 +29,9 @@ export const eventSummary = event => ({
   paymentInstructions: event.paymentInstructions,
 });
 
-export const transferView = transfer => ({
+export const transferView = (transfer, user) => ({
   ...transfer,
+  fromUserId: transfer.fromUserId === user.id ? user.id : null,
   status: transferStatus(transfer),
   expiresAt: offerExpiry(transfer),
 });
@@ -61,15 +67,55 @@ export const attendeeView = (ticket, { event, level }) => ({
   checkedInBy: ticket.checkedInBy ?? null,
 });
 
-/** The view of someone whom the ticket `belongsTo`. */
-export const ownView = (ticket, { event, level, offer, itemsGiven }) => ({
-  code: ticket.code,
-  ...attendeeView(ticket, { event, level }),
-  event: eventSummary(event),
-  transfer: offer ? transferView(offer) : null,
-  canTransfer: !offer && !transferFault({ event, ticket }),
-  canCancel: !cancelFault({ event, ticket, itemsGiven }),
+/** Where the ticket enters or collects. An event with one entrance lists none. */
+function stationsView(event, { levelId, items }) {
+  if (event.stations.length === 0) return [];
+  return stationsOf(event)
+    .filter(station => admits(station, levelId))
+    .map(station => ({
+      id: station.id,
+      name: station.name,
+      entry: station.entry,
+      opensAt: station.opensAt,
+      closesAt: station.closesAt,
+      itemIds: pluck(items, 'id').filter(id => gives(station, id)),
+    }))
+    .filter(({ entry, itemIds }) => entry !== 'none' || itemIds.length > 0);
+}
+
+const itemView = (item, { variants }) => ({
+  id: item.id,
+  name: item.name,
+  limit: item.limit,
+  perDay: item.perDay ?? null,
+  left: item.owedInAll,
+  variantName: variants.find(({ id }) => id === item.variantId)?.name ?? null,
 });
+
+/** The view of someone whom the ticket `belongsTo`. */
+function ownerView(ticket, user, { event, level, offer, questions, items }) {
+  const canChange = !changeFault({ event, ticket });
+  const staffOnly = pluck(
+    questions.filter(it => it.staffOnly),
+    'id',
+  );
+  return {
+    code: ticket.code,
+    ...attendeeView(ticket, { event, level }),
+    holderUserId: ticket.holderEmail === user.email ? user.id : null,
+    answers: Object.fromEntries(
+      Object.entries(ticket.answers).filter(([id]) => !staffOnly.includes(id)),
+    ),
+    event: eventSummary(event),
+    stations: stationsView(event, ticket),
+    items: ticket.items.map(item => itemView(item, items.get(item.id))),
+    transfer: offer ? transferView(offer, user) : null,
+    chosen: isChosenBy(ticket, user),
+    canTransfer: !offer && !transferFault({ event, ticket }),
+    canCancel: canChange,
+    canEditAnswers: canChange && askedOf(questions).length > 0,
+  };
+}
 
 /** Gives a function from one of these tickets to its `{ event, level }`. */
 export async function loadSettings(db, tickets) {
@@ -81,16 +127,35 @@ export async function loadSettings(db, tickets) {
   });
 }
 
-export async function loadOwnViews(db, tickets) {
-  const ids = pluck(tickets, 'id');
+async function questionsByEvent(db, eventIds) {
+  const byEvent = new Map(eventIds.map(id => [id, []]));
+  const questions = await db
+    .selectFrom('questions')
+    .select(['id', 'eventId', 'staffOnly', 'removed'])
+    .where(isAnyOf(db, 'eventId', [...byEvent.keys()]))
+    .execute();
+  for (const question of questions)
+    byEvent.get(question.eventId).push(question);
+  return byEvent;
+}
+
+/** Gives `{ owner(ticket, user), manager(ticket) }` for any of these tickets. */
+export async function loadViews({ doorRecord }, db, tickets) {
+  const recorded = await doorRecord.of(db, tickets);
+  const byId = keyedBy('id', recorded);
   const settingOf = await loadSettings(db, tickets);
-  const offers = keyedBy('ticketId', await offersOn(db, ids));
-  const given = await itemsGivenOn(db, ids);
-  return tickets.map(ticket =>
-    ownView(ticket, {
-      ...settingOf(ticket),
-      offer: offers.get(ticket.id),
-      itemsGiven: given.has(ticket.id),
-    }),
-  );
+  const offers = keyedBy('ticketId', await offersOn(db, pluck(tickets, 'id')));
+  const questions = await questionsByEvent(db, pluck(tickets, 'eventId'));
+  const itemIds = pluck(pluck(recorded, 'items').flat(), 'id');
+  const items = await lookUp(db, 'promoItems', itemIds);
+  return {
+    manager: ticket => attendeeView(byId.get(ticket.id), settingOf(ticket)),
+    owner: (ticket, user) =>
+      ownerView(byId.get(ticket.id), user, {
+        items,
+        offer: offers.get(ticket.id),
+        questions: questions.get(ticket.eventId),
+        ...settingOf(ticket),
+      }),
+  };
 }

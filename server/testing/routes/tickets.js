@@ -3,6 +3,7 @@ import {
   attendee,
   body,
   newAddress,
+  owner,
   sends,
   signedIn,
   statuses,
@@ -13,14 +14,28 @@ const order = body(({ event }) =>
 );
 const offer = body(() => ({ toEmail: newAddress() }));
 
+const managersOnly = (ok = 200) =>
+  statuses(404, { attendee: 403, owner: ok, manager: ok });
+const parties = statuses(404, { attendee: 200, owner: 200, manager: 200 });
+const mending = body(({ event }) => ({ answers: { [event.size.id]: 'L' } }));
+const buyer = ({ people }) => {
+  const { id } = people.attendee.user;
+  return { params: { buyers: id, 'blocked-buyers': id } };
+};
+
 export const ROWS = [
   ['POST /registrations', signedIn(201), order],
   ['GET /me/tickets', signedIn()],
   ['GET /tickets/:id', attendee()],
-  [
-    'POST /tickets/:id/cancel',
-    statuses(404, { attendee: 200, owner: 200, manager: 200 }),
-  ],
+  ['PATCH /tickets/:id', parties, mending],
+  ['POST /tickets/:id/cancel', parties],
+  ['POST /tickets/:id/new-code', managersOnly()],
+  // The rig's server sends no mail.
+  ['POST /tickets/:id/resend', managersOnly(409)],
+  ['POST /events/:id/buyers/:buyerId/cancel', owner(), buyer],
+  ['PUT /events/:id/blocked-buyers/:buyerId', owner(), buyer],
+  ['DELETE /events/:id/blocked-buyers/:buyerId', owner(), buyer],
+  ['GET /events/:id/blocked-buyers', owner()],
   ['POST /tickets/:id/transfer', attendee(201), offer],
   ['GET /me/transfers', signedIn()],
   ['GET /transfers/:id', attendee()],
