@@ -20,7 +20,7 @@ import {
   removeFavorite,
 } from './favorites.js';
 import { listEvents } from './list.js';
-import { listNews, postNews } from './news.js';
+import { pageOfNews, postNews } from './news.js';
 import { listPins } from './pins.js';
 
 const NEWS_PER_HOUR = 60;
@@ -114,7 +114,7 @@ export function addDiscoveryRoutes(app, services) {
         querystring: pageQuery,
       }),
     },
-    ({ event, query }) => listNews(db, event.organizerId, event.id, query),
+    ({ event, query }) => pageOfNews(db, event.id, query),
   );
 
   app.post(
