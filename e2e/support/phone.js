@@ -42,20 +42,20 @@ export async function launchWithProfile(folder, options) {
   return context;
 }
 
+/** What localStorage holds for a `server.newUser()` who is signed in. */
+export const storedSession = ({ token, user }) => ({
+  'foyer.token': token,
+  'persist:foyer': JSON.stringify({ session: JSON.stringify({ user }) }),
+});
+
 /** Starts a context signed in as a `server.newUser()`, skipping Sign-in. */
-export const signInAs = (context, { token, user }) =>
-  context.addInitScript(
-    stored => {
-      // A new tab's blank page has no storage.
-      if (window.location.protocol === 'about:') return;
-      if (localStorage.getItem('persist:foyer')) return;
-      Object.entries(stored).forEach(entry => localStorage.setItem(...entry));
-    },
-    {
-      'foyer.token': token,
-      'persist:foyer': JSON.stringify({ session: JSON.stringify({ user }) }),
-    },
-  );
+export const signInAs = (context, as) =>
+  context.addInitScript(stored => {
+    // A new tab's blank page has no storage.
+    if (window.location.protocol === 'about:') return;
+    if (localStorage.getItem('persist:foyer')) return;
+    Object.entries(stored).forEach(entry => localStorage.setItem(...entry));
+  }, storedSession(as));
 
 /**
  * A page in a phone-sized context of its own, closed when the test `t` ends.
