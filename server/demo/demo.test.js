@@ -47,7 +47,7 @@ test('whoever signs in runs the sample door, where each sample is what it says',
   const { events } = (await newcomer.get('/me/doors')).body;
   assert.deepEqual(
     events.map(({ role }) => role),
-    ['staff'],
+    ['staff', 'staff'],
   );
 
   const page = (await apiClient(url).get('/demo/tickets')).body;
@@ -63,7 +63,24 @@ test('whoever signs in runs the sample door, where each sample is what it says',
     'valid, paid',
     'cancelled',
     'other_event',
+    'other_event',
   ]);
+
+  const { stations, promoItems } = (
+    await newcomer.get(`/events/${events[1].id}/door`)
+  ).body;
+  assert.deepEqual(
+    stations.map(it => it.entry),
+    ['daily', 'none', 'in_out'],
+  );
+  assert.deepEqual(
+    promoItems[0].variants.map(it => [it.name, it.owed]),
+    [
+      ['S', 0],
+      ['M', 1],
+      ['L', 0],
+    ],
+  );
 });
 
 test('the sample organizer has events in four cities', async () => {
