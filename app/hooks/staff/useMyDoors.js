@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { fetchMyDoors } from '../../services/api/myDoors';
 import { refetchUnlessFetching } from '../../services/api/queryClient';
-import { onSocket } from '../../services/api/socket';
+import { onChanged } from '../../services/api/changes';
 import { useDoors } from '../door/useDoors';
 import { usePagedQuery } from '../common/usePagedQuery';
 
@@ -47,7 +47,7 @@ export function useMyDoors() {
   useFocusEffect(
     useCallback(() => {
       refresh();
-      return onSocket('open', refresh);
+      return onChanged('invitation', refresh);
     }, []),
   );
 

@@ -1,8 +1,8 @@
 import { v7 as newId } from 'uuid';
 import { invitationPath } from '../../../rules/staff.js';
 import { inCommit } from '../../platform/database/inCommit.js';
-import { findRow } from '../../platform/database/rows.js';
 import { conflict, forbidden } from '../../platform/errors.js';
+import { requireLiveUser } from '../accounts/users.js';
 import { findEvent } from '../events/queries.js';
 import { showChange } from '../notifications/changes.js';
 import { personAt, tell } from '../notifications/tell.js';
@@ -30,51 +30,44 @@ const openRole = (trx, eventId, { email, role = 'staff', stationId = null }) =>
     .returningAll()
     .executeTakeFirst();
 
-async function tellInvited(services, commit, { role, event, organizer }) {
-  await tell(services, commit, [
-    {
-      to: await personAt(commit.trx, role.email, organizer.locale),
-      text: 'staff:invitation',
-      values: {
-        event: event.title,
-        organizer: organizer.displayName || organizer.email,
-      },
-      kind: 'staff_invite',
-      targetType: 'staff_role',
-      targetId: role.id,
-      namedUserId: organizer.id,
-      mail: {
-        by: organizer,
-        aboutId: role.id,
-        eventId: event.id,
-        path: invitationPath(role),
-        action: 'staff:invitation.howToAccept',
-      },
-    },
-  ]);
-  await showChange(services, commit, 'invitation', [role]);
-}
+const noticeOf = (role, { event, sender, to }) => ({
+  to,
+  text: role.role === 'manager' ? 'staff:managing' : 'staff:invitation',
+  values: { event: event.title, organizer: sender.displayName || sender.email },
+  kind: 'staff_invite',
+  targetType: 'staff_role',
+  targetId: role.id,
+  namedUserId: sender.id,
+  mail: {
+    by: sender,
+    eventId: event.id,
+    aboutId: role.id,
+    path: invitationPath(role),
+    action: 'staff:invitation.howToAccept',
+  },
+});
 
 /** Gives `{ role, isNew }`. Inviting someone twice tells them once. */
-export async function invite(services, organizer, event, invitation) {
+export async function invite(services, sender, event, invitation) {
   const { db } = services;
   const { email, stationId } = invitation;
-  const eventId = event.id;
   requireOpenEvent(event);
-  await requireStation(db, eventId, stationId);
-  const user = await findRow(db, 'users', email, 'email');
-  if (user?.id === event.organizerId) throw ownEvent();
-
+  requireStation(event, stationId);
   const opened = await inCommit(services, async commit => {
-    const role = await openRole(commit.trx, eventId, invitation);
-    if (role) await tellInvited(services, commit, { role, event, organizer });
+    await requireLiveUser(commit.trx, sender.id);
+    const to = await personAt(commit.trx, email, sender.locale);
+    if (to.id === event.organizerId) throw ownEvent();
+    const role = await openRole(commit.trx, event.id, invitation);
+    if (!role) return null;
+    await tell(services, commit, [noticeOf(role, { event, sender, to })]);
+    await showChange(services, commit, 'invitation', [role]);
     return role;
   });
   if (opened) return { role: opened, isNew: true };
   const standing = await db
     .selectFrom('staffRoles')
     .selectAll()
-    .where('eventId', '=', eventId)
+    .where('eventId', '=', event.id)
     .where('email', '=', email)
     .executeTakeFirstOrThrow();
   return { role: standing, isNew: false };

@@ -1,6 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import { Refusal } from '../../platform/errors.js';
+import { requireLiveUser } from '../accounts/users.js';
 import { ownEvent } from './invitations.js';
 import { findJoinCode } from './joinCodes.js';
 import { wasRemoved } from './members.js';
@@ -76,6 +77,7 @@ export async function join({ bus, db, sessions }, signedIn, body) {
       .where('id', '=', joinCode.id)
       .execute();
     await findJoinCode(trx, body.code);
+    if (signedIn) await requireLiveUser(trx, signedIn.id);
     const asker = signedIn ?? (await volunteerOf(trx, secret, body.name));
     return { user: asker, role: await askToJoin(trx, joinCode, asker) };
   });

@@ -32,7 +32,7 @@ export async function listJoinCodes({ config, db }, eventId) {
 export async function makeJoinCode(services, event, stationId = null) {
   const { config, db } = services;
   requireOpenEvent(event);
-  await requireStation(db, event.id, stationId);
+  requireStation(event, stationId);
   if ((await listJoinCodes(services, event.id)).length >= MAX_JOIN_CODES) {
     const message = `An event has ${MAX_JOIN_CODES} join codes at most. Withdraw one.`;
     throw conflict('too_many_join_codes', message);

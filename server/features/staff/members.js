@@ -1,8 +1,9 @@
 // What the organizer and managers do to someone who is on the staff list.
+import { stationsOf } from '../../../rules/stations.js';
 import { inCommit } from '../../platform/database/inCommit.js';
 import { findRow } from '../../platform/database/rows.js';
 import { conflict, malformed, notFound } from '../../platform/errors.js';
-import { readEvent } from '../events/store.js';
+import { requireLiveUser } from '../accounts/users.js';
 import { showChange } from '../notifications/changes.js';
 import { checkAccess, requireVerb } from './access.js';
 import { STAFF_CHANGED } from './roles.js';
@@ -13,37 +14,40 @@ export async function findRole(db, id) {
   return role;
 }
 
-export async function requireStation(db, eventId, stationId) {
-  if (!stationId || stationId === eventId) return;
-  const { stations } = await readEvent(db, eventId);
-  if (stations.some(station => station.id === stationId)) return;
+export function requireStation(event, stationId) {
+  if (!stationId || stationsOf(event).some(({ id }) => id === stationId))
+    return;
   throw malformed({ stationId: { problem: 'invalid' } });
 }
 
 async function findManaged(db, user, roleId, changes = {}) {
   const member = await findRole(db, roleId);
-  const { role } = await checkAccess(db, member.eventId, user, 'manage');
+  const { event, role } = await checkAccess(db, member.eventId, user, 'manage');
   if ([member.role, changes.role].includes('manager')) {
     requireVerb(role, 'appointManagers');
   }
+  requireStation(event, changes.stationId);
   return member;
 }
 
 /** Gives the changed row, or nothing if its status is no longer one of `from`. */
 export async function updateRole(services, id, from, changes) {
-  const role = await inCommit(services, async commit => {
-    const changed = await commit.trx
+  const changed = await inCommit(services, async commit => {
+    if (changes.userId) await requireLiveUser(commit.trx, changes.userId);
+    const role = await commit.trx
       .updateTable('staffRoles')
       .set(changes)
       .where('id', '=', id)
       .where('status', 'in', from)
       .returningAll()
       .executeTakeFirst();
-    if (changed) await showChange(services, commit, 'invitation', [changed]);
-    return changed;
+    // Also the cue for a removed person's phone to erase its list.
+    if (role) await showChange(services, commit, 'invitation', [role]);
+    return role;
   });
-  if (role) services.bus.publish(STAFF_CHANGED, { eventId: role.eventId });
-  return role;
+  if (changed)
+    services.bus.publish(STAFF_CHANGED, { eventId: changed.eventId });
+  return changed;
 }
 
 export const wasRemoved = () =>
@@ -58,7 +62,6 @@ export async function changeMember(services, user, roleId, changes) {
       'A manager needs an account with an address.',
     );
   }
-  await requireStation(services.db, member.eventId, changes.stationId);
   const role = await updateRole(
     services,
     roleId,
