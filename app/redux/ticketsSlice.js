@@ -1,14 +1,13 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
+import { ticketsToStore } from '../utils/storedTickets';
 import { selectUser, sessionEnded } from './sessionSlice';
 
-// Android cannot read back a stored value of over 2 MB.
-const MAX_STORED_TICKETS = 1000;
-const EMPTY = { ownerId: null, tickets: [], events: {} };
+const MAX_OPENED = 200;
+const EMPTY = { ownerId: null, tickets: [], events: {}, openedIds: [] };
 
-// Each event is kept once, and no screen shows a ticket's answers.
-const packed = (ownerId, tickets) => ({
-  ownerId,
+// Each event is kept once. Answers can be long, and are read when edited.
+const packed = tickets => ({
   tickets: tickets.map(({ event, answers, ...ticket }) => ticket),
   events: Object.fromEntries(tickets.map(({ event }) => [event.id, event])),
 });
@@ -16,43 +15,72 @@ const packed = (ownerId, tickets) => ({
 const unpacked = ({ tickets, events }) =>
   tickets.map(ticket => ({ ...ticket, event: events[ticket.eventId] }));
 
+function merged(older, newer) {
+  const byId = new Map([...older, ...newer].map(ticket => [ticket.id, ticket]));
+  return packed([...byId.values()]);
+}
+
+const holds = (state, ticket) => {
+  const kept = state.tickets.filter(({ id }) => id === ticket.id);
+  const events = { [ticket.eventId]: state.events[ticket.eventId] };
+  return (
+    JSON.stringify({ tickets: kept, events }) ===
+    JSON.stringify(packed([ticket]))
+  );
+};
+
 /** The signed-in user's tickets, kept for when there is no network. */
 const slice = createSlice({
   name: 'tickets',
   initialState: EMPTY,
   reducers: {
-    ticketsLoaded: (state, { payload }) =>
-      packed(payload.ownerId, payload.tickets),
+    /** A list that `isCut` may lack a ticket that was opened, which then stays. */
+    ticketsLoaded(state, { payload: { ownerId, tickets, isCut } }) {
+      const before = ownerId === state.ownerId ? state : EMPTY;
+      const { openedIds } = before;
+      const opened = isCut
+        ? unpacked(before).filter(({ id }) => openedIds.includes(id))
+        : [];
+      return { ownerId, openedIds, ...merged(opened, tickets) };
+    },
     ticketsChanged(state, { payload: { ownerId, tickets } }) {
-      if (ownerId !== state.ownerId) return state;
-      const changed = new Set(tickets.map(({ id }) => id));
-      const others = unpacked(state).filter(({ id }) => !changed.has(id));
-      return packed(ownerId, [...others, ...tickets]);
+      // An open ticket is fetched every few seconds, and is mostly the same.
+      if (ownerId !== state.ownerId || tickets.every(it => holds(state, it))) {
+        return state;
+      }
+      return { ...state, ...merged(unpacked(state), tickets) };
+    },
+    ticketGone(state, { payload: ticketId }) {
+      return {
+        ...state,
+        ...packed(unpacked(state).filter(({ id }) => id !== ticketId)),
+      };
+    },
+    ticketOpened(state, { payload: ticketId }) {
+      const openedIds = [...new Set([ticketId, ...state.openedIds])];
+      return { ...state, openedIds: openedIds.slice(0, MAX_OPENED) };
     },
   },
   extraReducers: on => on.addCase(sessionEnded, () => EMPTY),
 });
 
-/** Of too many tickets, those whose events end last outlive a restart. */
 export const storedTicketsLimit = createTransform(
-  state =>
-    packed(
-      state.ownerId,
-      unpacked(state)
-        .sort((a, b) => Date.parse(b.event.endAt) - Date.parse(a.event.endAt))
-        .slice(0, MAX_STORED_TICKETS),
-    ),
+  state => ({
+    ...state,
+    ...packed(ticketsToStore(unpacked(state), state.openedIds)),
+  }),
   null,
   { whitelist: [slice.name] },
 );
 
-export const { ticketsLoaded, ticketsChanged } = slice.actions;
+export const { ticketsLoaded, ticketsChanged, ticketGone, ticketOpened } =
+  slice.actions;
 
 /** False until this user's tickets have been fetched once. */
 export const selectKnowsTickets = state =>
   state.tickets.ownerId === selectUser(state)?.id;
 
-/** Each ticket as `GET /me/tickets` gives it, with its `event`. */
+/** Each ticket as `GET /me/tickets` gives it, without its `answers`. */
 export const selectTickets = createSelector(
   state => (selectKnowsTickets(state) ? state.tickets : EMPTY),
   unpacked,

@@ -1,11 +1,9 @@
 import { MissingTicket, Screen } from '../components/common';
 import { Details, Pass } from '../components/Ticket';
 import { useTicket } from '../hooks/tickets/useTicket';
-import { useTicketWatch } from '../hooks/tickets/useTicketWatch';
 
 export default function Ticket({ route }) {
   const { ticket, query } = useTicket(route.params.ticketId);
-  useTicketWatch(ticket);
   if (!ticket) return <MissingTicket query={query} />;
   return (
     <Screen>

@@ -4,10 +4,9 @@ import { useUser } from '../hooks/account/useSession';
 import { useTransfer } from '../hooks/tickets/useTransferOffer';
 
 export default function TransferOffer({ route }) {
-  const query = useTransfer(route.params.transferId);
+  const { query, transfer } = useTransfer(route.params.transferId);
   const email = useUser()?.email;
-  const transfer = query.data;
-  if (!transfer && query.error?.word !== 'not_found') {
+  if (transfer === undefined) {
     return (
       <Screen>
         <Pending query={query} />

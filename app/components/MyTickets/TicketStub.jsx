@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { Text, View } from 'react-native';
-import {
-  formatDayAndTime,
-  formatDayOfMonth,
-  formatMonth,
-} from '../../utils/dates';
+import { formatDayOfMonth, formatMonth, formatWhen } from '../../utils/dates';
 import { Icon, TicketBadges, Tappable } from '../common';
 
 export default function TicketStub({ ticket }) {
   const navigation = useNavigation();
-  const { title, startAt, timezone } = ticket.event;
+  const { title, city, startAt, timezone } = ticket.event;
   return (
     <Tappable
       role="button"
+      meaning={ticket.id}
       onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
       className="flex-row overflow-hidden rounded-xl bg-card active:opacity-60"
     >
@@ -32,7 +29,7 @@ export default function TicketStub({ ticket }) {
           {title}
         </Text>
         <Text className="text-sm text-muted">
-          {formatDayAndTime(startAt, timezone)}
+          {[formatWhen(ticket.event), city].filter(Boolean).join(' · ')}
         </Text>
         <Text numberOfLines={2} className="text-sm text-ink">
           {`${ticket.holderName} · ${ticket.levelName}`}

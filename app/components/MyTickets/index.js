@@ -1,1 +1,2 @@
-export { default as TicketList } from './TicketList';
+export { default as Confirmation } from './Confirmation';
+export { default as TicketStub } from './TicketStub';

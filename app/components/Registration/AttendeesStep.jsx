@@ -1,24 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Answers, FormField, Section } from '../common';
+import { askedOf } from '../../../rules/events';
+import { heldInName } from '../../utils/ticketWords';
+import { Answers, Banner, Section } from '../common';
+import { RevealedField } from '../common/FormScreen';
 
 export default function AttendeesStep({ event, registration }) {
   const { t } = useTranslation('tickets');
-  const { form, order } = registration;
-  return Array.from({ length: order.quantity }, (_, at) => {
+  const { form, choice, held } = registration;
+  return Array.from({ length: choice.quantity }, (_, at) => {
     const path = `attendees[${at}]`;
     const title = t('register.ticket', { number: at + 1 });
+    const twin = heldInName(held, form.values.attendees[at].name);
     return (
       <View key={path} role="group" aria-label={title}>
         <Section icon="person-outline" title={title}>
-          <FormField
+          <RevealedField
             form={form}
             name={`${path}.name`}
             label={t('register.name')}
             autoCapitalize="words"
             autoCorrect={false}
           />
-          <FormField
+          {twin && (
+            <Banner text={t('register.twin', { names: twin.holderName })} />
+          )}
+          <RevealedField
             form={form}
             name={`${path}.email`}
             label={t('register.email')}
@@ -30,7 +37,7 @@ export default function AttendeesStep({ event, registration }) {
           <Answers
             form={form}
             name={`${path}.answers`}
-            questions={event.questions}
+            questions={askedOf(event.questions)}
           />
         </Section>
       </View>

@@ -1,26 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { errorText } from '../../utils/toast';
-import { Banner, Button } from '../common';
+import { priceOf } from '../../../rules/registrations';
+import { isRefusal } from '../../hooks/tickets/useRegistration';
+import { Button } from '../common';
+import Quantity from './Quantity';
+import Warnings from './Warnings';
 
-function troubleWith({ step, form, error }, t) {
-  if (step === 'attendees' && form.submitCount > 0 && !form.isValid) {
-    return t('common:errors.malformed');
-  }
-  if (!error) return null;
-  // The form had passed the same checks, against the event as it was.
-  const isOutdated = ['malformed', 'not_found'].includes(error.word);
-  return isOutdated ? t('register.changed') : errorText(error);
+function labelOf({ step, error }) {
+  if (step !== 'summary') return 'register.continue';
+  return error && !isRefusal(error) ? 'common:retry' : 'register.confirm';
 }
 
-export default function StepButtons({ registration }) {
+export default function StepButtons({ event, registration }) {
   const { t } = useTranslation('tickets');
-  const { step, choice, error, isSending } = registration;
-  const trouble = troubleWith(registration, t);
-  const lastLabel = error ? 'common:retry' : 'register.confirm';
+  const { step, choice, isSending, isShort } = registration;
+  const { level, fault, limit } = choice;
+  const label = t(labelOf(registration));
+  const canOrder = Boolean(level) && !fault && limit.most > 0;
+  const isHeldUp = { level: !canOrder, summary: isShort }[step];
   return (
     <>
-      {trouble && <Banner tone="bad" text={trouble} />}
+      <Warnings event={event} registration={registration} />
+      {step === 'level' && canOrder && <Quantity choice={choice} />}
       <View className="flex-row gap-3">
         {step !== 'level' && (
           <Button
@@ -32,9 +33,13 @@ export default function StepButtons({ registration }) {
         )}
         <Button
           className="flex-1"
-          label={t(step === 'summary' ? lastLabel : 'register.continue')}
+          label={label}
+          // A price that has only just changed was not seen.
+          meaning={
+            step === 'summary' ? JSON.stringify([label, priceOf(level)]) : label
+          }
           busy={isSending}
-          disabled={step === 'level' && !choice.level}
+          disabled={isHeldUp}
           onPress={registration.next}
         />
       </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useStayAwake } from '../../hooks/common/useStayAwake';
+import { useFullBrightness } from '../../hooks/tickets/useFullBrightness';
 
 const MAX_SIDE = 340;
 const PAGE_MARGINS = 48;
@@ -13,6 +14,7 @@ export default function Code({ code }) {
   const { t } = useTranslation('tickets');
   const side = Math.min(MAX_SIDE, useWindowDimensions().width - PAGE_MARGINS);
   useStayAwake();
+  useFullBrightness();
   return (
     <View
       accessible

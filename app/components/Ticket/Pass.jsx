@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatDayAndTime, formatWhen } from '../../utils/dates';
+import { placeOf } from '../../utils/ticketWords';
 import { Empty, TicketBadges } from '../common';
 import Code from './Code';
 
@@ -19,8 +20,9 @@ export default function Pass({ ticket }) {
         >
           {event.title}
         </Text>
-        <Text className="text-base text-haze">
-          {formatDayAndTime(event.startAt, event.timezone)}
+        <Text className="text-base text-haze">{formatWhen(event)}</Text>
+        <Text numberOfLines={1} className="text-base text-haze">
+          {placeOf(event)}
         </Text>
       </View>
       <View className="p-3">

@@ -11,10 +11,10 @@ import {
   EventLine,
   HeroCard,
   PaymentNote,
-  Screen,
   Section,
   StepButton,
 } from '../common';
+import FormScreen from '../common/FormScreen';
 
 /** An open offer, as its recipient sees it. */
 export default function Decision({ transfer }) {
@@ -39,7 +39,7 @@ export default function Decision({ transfer }) {
     </>
   );
   return (
-    <Screen footer={footer}>
+    <FormScreen form={form} footer={footer}>
       <HeroCard
         lead={t('offer.from', { name: transfer.fromName })}
         title={transfer.levelName}
@@ -54,15 +54,16 @@ export default function Decision({ transfer }) {
         event={event}
         onPress={() => navigation.navigate('Event', { eventId: event.id })}
       />
+      <PaymentNote
+        status={transfer.paymentStatus}
+        price={transfer.priceText}
+        instructions={event.paymentInstructions}
+      />
       {questions.length > 0 && (
         <Section icon="help-circle-outline" title={t('offer.questions')}>
           <Answers form={form} name="answers" questions={questions} />
         </Section>
       )}
-      <PaymentNote
-        status={transfer.paymentStatus}
-        instructions={event.paymentInstructions}
-      />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,37 +1,42 @@
 import { useEffect, useMemo, useState } from 'react';
 import { EVENT_LIMITS } from '../../../rules/events';
 import { attendeesSchema } from '../../../rules/registrations';
-import { useForm } from '../common/useForm';
 import { useUser } from '../account/useSession';
+import { useForm } from '../common/useForm';
 
-const sheetsFor = user => ({
-  attendees: Array.from({ length: EVENT_LIMITS.maxPerOrder }, (_, at) => ({
-    name: at === 0 ? user.displayName : '',
-    email: at === 0 ? user.email : '',
-    answers: {},
-  })),
+const { maxPerOrder } = EVENT_LIMITS;
+
+const blankAttendee = () => ({ name: '', email: '', answers: {} });
+
+const valuesFor = ({ displayName, email }) => ({
+  attendees: [
+    { ...blankAttendee(), name: displayName, email },
+    ...Array.from({ length: maxPerOrder - 1 }, blankAttendee),
+  ],
 });
 
 /**
  * The details of `quantity` attendees, the first being the user. The form holds
  * a full order's worth, so that lowering the quantity loses nothing typed.
  */
-export function useAttendeesForm(event, quantity, submit) {
+export function useAttendeesForm({ questions }, quantity, submit) {
   const user = useUser();
-  const [initialValues] = useState(() => sheetsFor(user));
+  const [initialValues] = useState(() => valuesFor(user));
   const schema = useMemo(
     () =>
-      attendeesSchema(event).transform(({ attendees }) => ({
-        attendees: attendees.slice(0, quantity),
-      })),
-    [event, quantity],
+      attendeesSchema({ questions, maxPerOrder }).transform(
+        ({ attendees }) => ({
+          attendees: attendees.slice(0, quantity),
+        }),
+      ),
+    [questions, quantity],
   );
   const form = useForm({
     schema,
     initialValues,
     submit: ({ attendees }) => submit(attendees),
   });
-  const { validateForm } = form;
+  const { validateForm, values } = form;
   // The organizer may change the questions while they are being answered.
   useEffect(() => {
     validateForm();
@@ -40,5 +45,11 @@ export function useAttendeesForm(event, quantity, submit) {
     ...form,
     hideErrors: () =>
       form.setFormikState(state => ({ ...state, touched: {}, submitCount: 0 })),
+    /** Puts an attendee just past the quantity, from where one more brings them back. */
+    moveToEnd(at) {
+      const attendees = [...values.attendees];
+      attendees.splice(quantity - 1, 0, ...attendees.splice(at, 1));
+      form.setFieldValue('attendees', attendees, false);
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { fetchMyOffers } from '../../services/api/tickets';
 import { TICKETS, refreshTickets, useTickets } from './useTickets';
 
@@ -26,7 +26,15 @@ function ticketsOf(period, tickets) {
 /** One period's tickets as a `PagedList` query, and the offers made to me. */
 export function useMyTickets() {
   const navigation = useNavigation();
-  const period = useRoute().params?.period === 'past' ? 'past' : 'upcoming';
+  const { params = {} } = useRoute();
+  const period = params.period === 'past' ? 'past' : 'upcoming';
+  useEffect(
+    () =>
+      navigation.addListener('blur', () =>
+        navigation.setParams({ orderId: undefined }),
+      ),
+    [navigation],
+  );
   const { query, tickets, isKnown } = useTickets();
   const { data: offers = [] } = useQuery({
     queryKey: [TICKETS, 'offers'],
@@ -38,6 +46,9 @@ export function useMyTickets() {
     setPeriod: next => navigation.setParams({ period: next }),
     list: { ...(!isKnown && query), items, refetch: refreshTickets },
     isStale: isKnown && query.isError,
+    isCut: Boolean(query.data?.isCut),
+    /** A ticket of the order that was just placed. */
+    ordered: items.find(each => each.registrationId === params.orderId),
     offers: offers.filter(offer => !offer.fault),
   };
 }

@@ -1,91 +1,130 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { isIssuedAs } from '../../../rules/registrations';
+import { isIssuedAs, priceOf } from '../../../rules/registrations';
 import { register } from '../../services/api/tickets';
 import { newId } from '../../utils/ids';
-import { toastSuccess } from '../../utils/toast';
-import { useAttendeesForm } from './useAttendeesForm';
 import { useLeaveGuard } from '../common/useLeaveGuard';
+import { eventKey } from '../events/useEvent';
+import { useAttendeesForm } from './useAttendeesForm';
 import { useLevelChoice } from './useLevelChoice';
 import { useKeepTickets, useShowMyTickets, useTickets } from './useTickets';
 
 export const STEPS = ['level', 'attendees', 'summary'];
 
-/** The step at which a refused order can be put right, if any. */
-function stepToMend({ word, fields }) {
-  if (word === 'malformed') return fields?.attendees ? 'level' : 'attendees';
-  return ['sold_out', 'not_found'].includes(word) ? 'level' : null;
+/** After any other failure, the order may have been registered unseen. */
+export const isRefusal = error => error?.status < 500;
+
+function leftForAccount({ maxPerAccount }, held) {
+  const bought = held.filter(
+    ({ chosen, transferred }) => chosen && !transferred,
+  );
+  return Math.max(0, (maxPerAccount ?? Infinity) - bought.length);
 }
 
 /** One order for `event`, from the choice of a level to its tickets. */
-export function useRegistration(event, reloadEvent) {
-  const { t } = useTranslation('tickets');
+export function useRegistration(event, { secret, reloadEvent }) {
   const { tickets } = useTickets();
   const keepTickets = useKeepTickets();
   const showMyTickets = useShowMyTickets();
   // Every try has this id, whatever was changed: only one can be registered.
   const [id] = useState(newId);
-  const [step, setStep] = useState(STEPS[0]);
-  const [order, setOrder] = useState({ level: null, quantity: 1 });
-  const choice = useLevelChoice(event);
+  const [reached, setReached] = useState(STEPS[0]);
+  const [attendees, setAttendees] = useState([]);
+  // The server also counts tickets that were passed on, which the phone lacks.
+  const [allowed, setAllowed] = useState(Infinity);
+  const held = tickets.filter(
+    each => each.eventId === event.id && each.status !== 'cancelled',
+  );
+  const choice = useLevelChoice(event, {
+    secret,
+    accountLeft: Math.min(allowed, leftForAccount(event, held)),
+  });
 
   const sending = useMutation({
-    async mutationFn() {
-      const { level, attendees } = order;
-      const body = { id, eventId: event.id, levelId: level.id, attendees };
+    meta: { changes: [eventKey(event.id)] },
+    async mutationFn(level) {
+      const body = {
+        id,
+        eventId: event.id,
+        levelId: level.id,
+        secret: level.secret,
+        ...priceOf(level),
+        attendees,
+      };
       const { tickets: issued } = await register(body);
       keepTickets(issued.filter(ticket => !ticket.transferred));
       return { isAsAsked: isIssuedAs(body, issued) };
     },
     async onError(error) {
-      if (!stepToMend(error)) return;
+      if (!isRefusal(error)) return;
+      const { word, fields = {} } = error;
       await reloadEvent();
-      setStep(stepToMend(error));
+      if (word === 'account_limit') setAllowed(fields.attendees.limit);
+      if (word === 'malformed' && !fields.attendees) setReached('attendees');
     },
   });
 
-  function goTo(next, changes) {
+  function goTo(next) {
     sending.reset();
-    setOrder(before => ({ ...before, ...changes }));
-    setStep(next);
+    setReached(next);
   }
-  const form = useAttendeesForm(event, order.quantity, attendees =>
-    goTo('summary', { attendees }),
-  );
+  const form = useAttendeesForm(event, choice.quantity, checked => {
+    setAttendees(checked);
+    goTo('summary');
+  });
 
   const isDone = Boolean(sending.data?.isAsAsked);
+  const isSending = sending.isPending || isDone;
   const hasTickets =
     sending.isSuccess ||
     (!sending.isPending && tickets.some(each => each.registrationId === id));
-  useLeaveGuard(form.dirty && !hasTickets);
+  // The last places may have gone to this very order.
+  const mayBeRegistered =
+    isSending || (sending.isError && !isRefusal(sending.error));
+  const step = choice.fault && !mayBeRegistered ? STEPS[0] : reached;
+
+  function previous() {
+    if (!isSending) goTo(STEPS[STEPS.indexOf(step) - 1]);
+  }
+  useLeaveGuard(form.dirty && !hasTickets, {
+    onBack: step !== STEPS[0] && !hasTickets ? previous : undefined,
+  });
   useEffect(() => {
-    if (!isDone) return;
-    toastSuccess(t('register.done'));
-    showMyTickets();
-  }, [isDone, showMyTickets, t]);
+    if (isDone) showMyTickets({ orderId: id });
+  }, [id, isDone, showMyTickets]);
 
   const forward = {
     level() {
       form.hideErrors();
-      goTo('attendees', { level: choice.level, quantity: choice.quantity });
+      goTo('attendees');
     },
     attendees: form.submitForm,
-    summary: sending.mutate,
+    summary: () => sending.mutate(choice.level),
   };
   return {
     step,
     choice,
     form,
-    order,
+    attendees,
+    held,
     error: sending.error,
-    isSending: sending.isPending || isDone,
+    isSending,
+    /** More tickets than can be had: the buyer chooses who stays. */
+    isShort: choice.quantity > choice.limit.most && !mayBeRegistered,
     /** A try whose reply was lost turns out to have been registered. */
     wentThroughUnseen: hasTickets && !isDone,
-    ticketsHeld: tickets.filter(
-      each => each.eventId === event.id && each.status !== 'cancelled',
-    ).length,
+    showOrder: () => showMyTickets({ orderId: id }),
     next: forward[step],
-    previous: () => goTo(STEPS[STEPS.indexOf(step) - 1]),
+    previous,
+    chooseLevel(level) {
+      choice.choose(level);
+      goTo(STEPS[0]);
+    },
+    removeAttendee(at) {
+      sending.reset();
+      form.moveToEnd(at);
+      choice.setQuantity(choice.quantity - 1);
+      setAttendees(attendees.filter((_, index) => index !== at));
+    },
   };
 }

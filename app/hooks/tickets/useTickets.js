@@ -16,6 +16,7 @@ import {
 import { onSocketTypes } from '../../services/api/socket';
 import { fetchMyTickets } from '../../services/api/tickets';
 import { useUser } from '../account/useSession';
+import { useChanged } from '../common/useChanged';
 
 /** The key of every query about my tickets and transfers starts with this. */
 export const TICKETS = 'tickets';
@@ -30,9 +31,9 @@ function useTicketsQuery() {
     enabled: Boolean(ownerId),
     // Signing out aborts the call, so no late answer is stored.
     async queryFn({ signal }) {
-      const tickets = await fetchMyTickets(signal);
-      dispatch(ticketsLoaded({ ownerId, tickets }));
-      return tickets.length;
+      const { tickets, isCut } = await fetchMyTickets(signal);
+      dispatch(ticketsLoaded({ ownerId, tickets, isCut }));
+      return { isCut };
     },
   });
 }
@@ -40,9 +41,11 @@ function useTicketsQuery() {
 /** While signed in: keeps the phone's copy of my tickets up to date. */
 export function useTicketKeeper() {
   useTicketsQuery();
+  useChanged('ticket', refreshTickets);
+  useChanged('transfer', refreshTickets);
+  useChanged('event', refreshTickets);
   useEffect(() => {
     const stopHearing = onSocketTypes({
-      open: refreshTickets,
       notification: refreshTickets,
       'notifications.missed': refreshTickets,
     });
@@ -78,13 +81,14 @@ export function useKeepTickets() {
   };
 }
 
+/** With an `orderId`, My tickets opens with that order's confirmation. */
 export function useShowMyTickets() {
   const navigation = useNavigation();
   return useCallback(
-    () =>
+    ({ orderId } = {}) =>
       navigation.popTo('Tabs', {
         screen: 'MyTickets',
-        params: { period: 'upcoming' },
+        params: { period: 'upcoming', orderId },
       }),
     [navigation],
   );

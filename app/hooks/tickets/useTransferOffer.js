@@ -3,23 +3,47 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { object } from '../../../rules/fields';
 import { answersSchema } from '../../../rules/registrations';
+import { offerDeadline, transferStatus } from '../../../rules/tickets';
 import {
   acceptTransfer,
   cancelTransfer,
   fetchTransfer,
 } from '../../services/api/tickets';
 import { toastSuccess } from '../../utils/toast';
+import { useWatchEvent } from '../common/useChanged';
 import { useConfirm } from '../common/useConfirm';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useStepForm } from '../common/useStepForm';
+import { useTick } from '../common/useTick';
 import { reportAndRefresh } from './useTicket';
 import { TICKETS, refreshTickets } from './useTickets';
 
-export const useTransfer = transferId =>
-  useQuery({
+// An offer that is open on screen also ends by the clock.
+function asOfNow(transfer) {
+  const status = transferStatus(transfer);
+  const isLate = offerDeadline(transfer, transfer.event) <= Date.now();
+  const lateFault = status === 'expired' ? 'transfer_expired' : 'event_started';
+  return {
+    ...transfer,
+    status,
+    fault: transfer.fault ?? (isLate ? lateFault : null),
+  };
+}
+
+/** The `transfer` is undefined while it loads, and null if it is not mine to see. */
+export function useTransfer(transferId) {
+  useTick();
+  const query = useQuery({
     queryKey: [TICKETS, 'transfer', transferId],
     queryFn: () => fetchTransfer(transferId),
   });
+  useWatchEvent(query.data?.event.id);
+  const isUnknown = ['not_found', 'malformed'].includes(query.error?.word);
+  return {
+    query,
+    transfer: isUnknown ? null : query.data && asOfNow(query.data),
+  };
+}
 
 /** The recipient's choice: `form` accepts the offer with their own answers. */
 export function useOfferAnswer(transfer) {
@@ -40,6 +64,7 @@ export function useOfferAnswer(transfer) {
   useLeaveGuard(form.dirty && !form.isSubmitting);
 
   const declining = useMutation({
+    meta: { changes: [[TICKETS]] },
     mutationFn: () => cancelTransfer(transfer.id),
     onError: reportAndRefresh,
   });

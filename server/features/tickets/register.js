@@ -163,7 +163,9 @@ export function createRegister(services) {
   }
 
   return async (buyer, body) => {
-    const { registration, tickets, viewOf } = await submit({ buyer, ...body });
+    const order = await submit({ buyer, ...body });
+    const { tickets, viewOf } = order;
+    const { paymentMark, ...registration } = order.registration;
     return {
       registration,
       tickets: tickets.map(ticket =>

@@ -1,0 +1,3 @@
+// A page cannot change the screen's brightness.
+export const brightenScreen = () => {};
+export const restoreBrightness = () => {};
