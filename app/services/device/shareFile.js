@@ -6,6 +6,7 @@ const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 const TYPES = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
+  ics: { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' },
 };
 
 // A refusal arrives as bytes too, and its cause is in them.
