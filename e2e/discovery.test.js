@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { loadGazetteer } from '../server/platform/places/gazetteer.js';
-import { seedEvent } from '../server/testing/seed.js';
+import { inHours, seedEvent } from '../server/testing/seed.js';
 import { startServer } from '../server/testing/server.js';
 import { launchBrowser, newPhone } from './support/phone.js';
 
@@ -75,6 +75,36 @@ test('the map loads when asked for; a cluster splits; a pin leads to a link to s
   await page.getByText('The link is copied.').waitFor();
   await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
   await page.getByRole('heading', { name: /Night Run|Cava Day/ }).waitFor();
+});
+
+test('with no tiles, the map names towns, and shows a scale and where I am', async t => {
+  const page = await openDiscover(t, {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 41.45, longitude: 2.1 },
+  });
+  await button(page, 'Near me').click();
+  await page.getByRole('radio', { name: 'Map' }).click();
+  const map = page.getByRole('group', { name: 'Map' });
+  await map.getByText('Sabadell', { exact: true }).waitFor();
+  await map.getByRole('img', { name: 'You are here' }).waitFor();
+  await page.getByText('20 km', { exact: true }).waitFor();
+});
+
+test('the map frames every match, not only the first page', async t => {
+  const crowded = await startServer();
+  t.after(crowded.close);
+  const { user } = await crowded.newUser();
+  const soon = Array.from({ length: 35 }, () => ({ startAt: inHours(1) }));
+  for (const event of [...soon, EVENTS[2]]) {
+    await seedEvent(crowded.services, user.id, event);
+  }
+  const page = await openDiscover(t, {}, crowded);
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await page.getByText('Madrid', { exact: true }).waitFor();
+  for (const pin of ['35 events', '1 event']) {
+    const { x } = await button(page, pin).boundingBox();
+    assert.ok(x > 0 && x < 390 - 44, pin);
+  }
 });
 
 test('an empty server says so, on its MAP_TILES_URL and on the Feed', async t => {

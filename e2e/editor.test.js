@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { loadGazetteer } from '../server/platform/places/gazetteer.js';
+import { seedEvent } from '../server/testing/seed.js';
 import { startServer } from '../server/testing/server.js';
 import { plainPicture } from '../server/testing/uploads.js';
 import { createEvent, fill, named, tap, wallTimeIn } from './support/editor.js';
@@ -26,6 +27,12 @@ async function openNewEvent(t) {
     return (await olga.get(`/events/${events[0].id}`)).body;
   }
   return { page, stored };
+}
+
+async function loseSaveAnswer(route) {
+  if (route.request().method() === 'GET') return route.continue();
+  await route.fetch();
+  return route.abort();
 }
 
 const assertHas = (actual, expected) =>
@@ -227,6 +234,22 @@ test('a door with days, an area and sizes is set up, and opens again unchanged',
   assert.deepEqual(saved, { ...event, updatedAt: saved.updatedAt });
 });
 
+test('a save whose answer was lost is not taken for a change made elsewhere', async t => {
+  const olga = await server.newUser({ isOrganizer: true });
+  const { id } = await seedEvent(server.services, olga.user.id);
+  const page = await newPhone(t, browser, { as: olga });
+  await page.goto(`${server.url}/app/editor/${id}`);
+  await fill(page, { Title: 'First try' });
+  await page.route(`${server.url}/events/${id}`, loseSaveAnswer);
+  await tap(page, 'Save');
+  await page.getByText(/No connection/).waitFor();
+  await page.unrouteAll({ behavior: 'wait' });
+  await fill(page, { Title: 'Second try' });
+  await tap(page, 'Save');
+  await page.getByText('Changes saved').waitFor();
+  assert.equal((await olga.get(`/events/${id}`)).body.title, 'Second try');
+});
+
 test('a wrong field comes into view, leaving asks, and a retry makes one event', async t => {
   const { page, stored } = await openNewEvent(t);
   await fill(page, { Title: 'No', Starts: '2031-05-17T20:00', Places: '2' });
@@ -247,11 +270,7 @@ test('a wrong field comes into view, leaving asks, and a retry makes one event',
   await page.goBack();
   await tap(page, 'Go back');
 
-  const loseAnswer = async route => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route(`${server.url}/events`, loseAnswer, { times: 1 });
+  await page.route(`${server.url}/events`, loseSaveAnswer, { times: 1 });
   await fill(page, { Title: 'First try' });
   await tap(page, 'Save draft');
   await page.getByText(/No connection/).waitFor();

@@ -38,7 +38,7 @@ function* unknown(rows, field, known, word) {
 
 function* inDates({ startAt, endAt, schedule }, stored) {
   if (endAt <= startAt) yield ['endAt', 'ends_before_start'];
-  const areNew = startAt !== stored?.startAt || endAt !== stored.endAt;
+  const areNew = startAt !== stored?.startAt || endAt !== stored?.endAt;
   const days = (Date.parse(endAt) - Date.parse(startAt)) / DAY_MS;
   if (areNew && days > EVENT_LIMITS.days) yield ['endAt', 'over_a_year'];
   // A session may be a single moment.

@@ -12,6 +12,7 @@ import {
   setOnline,
   type,
 } from '../testing';
+import { newId } from '../utils/ids';
 
 async function pickOnIos(label, picked) {
   await press(label);
@@ -33,9 +34,9 @@ async function pickOnAndroid(label, picked) {
 
 const pick = Platform.select({ ios: pickOnIos, android: pickOnAndroid });
 
-async function openStored() {
+async function openStored(fields) {
   const olga = await newUser({ isOrganizer: true });
-  const event = await seedEvent(olga.user.id);
+  const event = await seedEvent(olga.user.id, fields);
   await renderApp({ as: olga, path: `editor/${event.id}` });
   await screen.findByLabelText('Title');
   const stored = async () => (await olga.get(`/events/${event.id}`)).body;
@@ -131,4 +132,77 @@ test("another organizer's event opens no form", async () => {
     'Only its organizer and managers can edit this event.',
   );
   expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
+test('a move says how many are told, and takes the schedule along', async () => {
+  const olga = await newUser({ isOrganizer: true });
+  const times = day => [
+    `2031-05-${day}T18:00:00.000Z`,
+    `2031-05-${day}T20:00:00.000Z`,
+  ];
+  const [startAt, endAt] = times(17);
+  const event = await seedEvent(olga.user.id, { startAt, endAt });
+  const path = `/events/${event.id}`;
+  await olga.put(path, {
+    schedule: [{ id: newId(), title: 'Set', startsAt: startAt, endsAt: endAt }],
+  });
+  const { id: userId, email } = (await newUser()).user;
+  await seedTickets(event.plain, [{ name: 'Ana', userId, email }]);
+  await renderApp({ as: olga, path: `editor/${event.id}` });
+  await pick('Starts', new Date('2031-05-24T20:00Z'));
+  await press('Save');
+  await screen.findByText(/told the old and new[^]*1 person/);
+  await press('Go back');
+  expect((await olga.get(path)).body.startAt).toBe(startAt);
+
+  await press('Save');
+  await press('Yes, save it');
+  await screen.findByText('Changes saved');
+  const [{ startsAt, endsAt }] = (await olga.get(path)).body.schedule;
+  expect([startsAt, endsAt]).toEqual(times(24));
+});
+
+test('a live event goes into the past only after a question', async () => {
+  await openStored();
+  await pick('Starts', new Date('2020-05-24T20:00Z'));
+  await press('Save');
+  expect(await screen.findByText('This date has passed')).toBeVisible();
+});
+
+test('a corrected start loses its error, and so does its end', async () => {
+  await renderApp({ as: await newUser({ isOrganizer: true }), path: 'editor' });
+  await type('Title', 'Night Market');
+  await type('Places', '40');
+  await press('Save draft');
+  await screen.findByText('Not saved. Check: Starts, Ends.');
+  await pick('Starts', new Date('2031-05-17T20:00Z'));
+  expect(screen.queryByText(/Fill this in|Not saved/)).toBeNull();
+});
+
+test('a slip in City that is taken back moves nothing', async () => {
+  await loadGazetteer();
+  const { stored } = await openStored({
+    city: 'Valencia',
+    lat: 39.47,
+    lng: -0.38,
+  });
+  const before = await stored();
+  for (const text of ['Valencia ', 'Valencia', 'Valenci'])
+    await type('City', text);
+  await screen.findAllByRole('radio', { name: /Venezuela/ });
+  await type('City', 'Valencia');
+  await press('Save');
+  await screen.findByText('Changes saved');
+  const { lat, timezone, startAt } = before;
+  expect(await stored()).toMatchObject({ lat, timezone, startAt });
+});
+
+test('a draft is deleted, not cancelled', async () => {
+  const { stored } = await openStored({ status: 'draft' });
+  expect(screen.queryByText('Cancel the event')).toBeNull();
+  await type('Title', 'Typed here');
+  await press('Delete the draft');
+  await press('Yes, delete it');
+  await screen.findByText('No published events');
+  expect((await stored()).error).toBe('not_found');
 });

@@ -54,3 +54,23 @@ test('Favorites lists my hearts; one that cannot be saved comes back', async () 
   await screen.findByText('No favorites yet');
   expect((await ada.get('/me/favorites')).body.events).toEqual([]);
 });
+
+test('it comes back with the network, and a card names zone, city and last day', async () => {
+  const ada = await newUser();
+  const title = `Congress ${ada.user.id}`;
+  await seedEvent((await newUser()).user.id, {
+    title,
+    featured: true,
+    startAt: '2020-05-15T07:00:00.000Z',
+    endAt: '2040-05-17T16:00:00.000Z',
+  });
+  setOnline(false);
+  await renderApp({ as: ada });
+  await screen.findByText(/No connection/);
+  setOnline(true);
+  expect(
+    await screen.findByRole('link', { name: new RegExp(title) }),
+  ).toHaveTextContent(
+    /May 15, 2020 · 9:00 AM GMT\+2 – Thu, May 17, 2040.*Barcelona/,
+  );
+});

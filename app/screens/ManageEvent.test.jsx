@@ -90,3 +90,17 @@ test('news is posted, and leaving afterwards asks nothing', async () => {
   await screen.findByText('2 of 40 places taken');
   expect(await read('news')).toMatchObject([{ body: 'Doors open at six.' }]);
 });
+
+test('the unpaid are counted, and the count opens them', async () => {
+  await openFromHub(/^2 Unpaid/);
+  expect(await screen.findByText('2 tickets')).toBeOnTheScreen();
+});
+
+test('a duplicate opens as a draft, a week later', async () => {
+  const { organizer, event } = await openFromHub(/^Duplicate event/);
+  await press('Make the draft');
+  await screen.findByText('Delete the draft');
+  const [copy] = (await organizer.get('/me/events?status=draft')).body.events;
+  const days = (Date.parse(copy.startAt) - Date.parse(event.startAt)) / 864e5;
+  expect([copy.title, Math.round(days)]).toEqual([event.title, 7]);
+});

@@ -1,9 +1,21 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen } from '../components/common';
-import { MyEventList } from '../components/MyEvents';
+import {
+  Button,
+  Choices,
+  Empty,
+  PagedList,
+  Screen,
+} from '../components/common';
+import { MyEventRow } from '../components/MyEvents';
+import { useMyEvents } from '../hooks/events/useMyEvents';
+
+const STATUSES = ['published', 'draft', 'cancelled'];
 
 export default function MyEvents({ navigation }) {
   const { t } = useTranslation('editor');
+  const [status, setStatus] = useState(STATUSES[0]);
+  const open = eventId => navigation.navigate('ManageEvent', { eventId });
   return (
     <Screen
       scroll={false}
@@ -15,8 +27,29 @@ export default function MyEvents({ navigation }) {
         />
       }
     >
-      <MyEventList
-        onOpen={eventId => navigation.navigate('ManageEvent', { eventId })}
+      <PagedList
+        query={useMyEvents(status)}
+        header={
+          <Choices
+            label={t('mine.status')}
+            options={STATUSES.map(value => ({
+              value,
+              label: t(`mine.${value}.label`),
+            }))}
+            value={status}
+            onChange={setStatus}
+          />
+        }
+        empty={
+          <Empty
+            icon="calendar-outline"
+            title={t(`mine.${status}.empty`)}
+            hint={t(`mine.${status}.hint`)}
+          />
+        }
+        renderItem={({ item }) => (
+          <MyEventRow event={item} onPress={() => open(item.id)} />
+        )}
       />
     </Screen>
   );

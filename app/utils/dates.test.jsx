@@ -1,4 +1,4 @@
-import { formatDayAndTime } from './dates';
+import { formatDayAndTime, formatWhen } from './dates';
 
 const START = '2030-05-17T18:00:00.000Z';
 
@@ -11,5 +11,15 @@ test("a time is shown in its event's zone", () => {
 test('in a zone that the phone does not know, it is shown in UTC and says so', () => {
   expect(formatDayAndTime(START, 'Europe/Atlantis')).toBe(
     'Fri, May 17, 2030 · 6:00 PM UTC',
+  );
+});
+
+test.each([
+  ['a night past midnight', '2030-05-18T04:00Z', ''],
+  ['two days', '2030-05-18T16:00Z', ' – Sat, May 18, 2030'],
+  ['two days, to midnight', '2030-05-18T22:00Z', ' – Sat, May 18, 2030'],
+])('%s names its zone, and any last day', (_, endAt, lastDay) => {
+  expect(formatWhen({ startAt: START, endAt, timezone: 'Europe/Madrid' })).toBe(
+    `Fri, May 17, 2030 · 8:00 PM GMT+2${lastDay}`,
   );
 });

@@ -7,9 +7,12 @@ const MARGIN = 1.2;
 /** To the nearest 100 metres. */
 export const kmBetween = (from, to) => getDistance(from, to, 100) / 1000;
 
-/** `{ center, radiusKm }` around those of the events that have a place. */
-export function circleAround(events) {
-  const points = events.filter(({ lat }) => lat !== null);
+/** `{ center, radiusKm }` around every event that these pins stand for. */
+export function circleAround(pins) {
+  const points = pins.flatMap(({ box }) => [
+    { lat: box.south, lng: box.west },
+    { lat: box.north, lng: box.east },
+  ]);
   if (points.length === 0) return {};
   const { latitude: lat, longitude: lng } = getCenter(points);
   const reaches = points.map(point => kmBetween({ lat, lng }, point) * MARGIN);

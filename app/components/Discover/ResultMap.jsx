@@ -2,15 +2,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePins } from '../../hooks/events/useEvents';
+import { circleAround } from '../../utils/distance';
 import { errorText } from '../../utils/toast';
 import { Banner, Button } from '../common';
 import { EventMap } from '../Map';
 import PinSheet from './PinSheet';
 
-export default function ResultMap({ filters, origin, circle }) {
+const WORLD = { west: -180, south: -90, east: 180, north: 90 };
+
+export default function ResultMap({ filters, near }) {
   const { t } = useTranslation('discover');
   const [box, setBox] = useState(null);
   const [pin, setPin] = useState(null);
+  const { origin, radius, position } = near;
+  const everywhere = usePins(filters, origin ? null : WORLD);
+  const circle = origin
+    ? { center: origin, radiusKm: radius }
+    : circleAround(everywhere.data ?? []);
   const pins = usePins(filters, box);
   return (
     <View className="flex-1 p-3">
@@ -18,6 +26,7 @@ export default function ResultMap({ filters, origin, circle }) {
         {...circle}
         className="flex-1"
         pins={pins.data}
+        position={position}
         onViewChange={setBox}
         onPinPress={setPin}
       />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { LevelFacts, Section } from '../common';
 
 export default function Levels({
@@ -7,11 +7,9 @@ export default function Levels({
   isOpen,
 }) {
   const { t } = useTranslation('discover');
+  if (levels.length === 0) return null;
   return (
     <Section icon="ticket-outline" title={t('event.levels')}>
-      {levels.length === 0 && (
-        <Text className="text-base text-muted">{t('event.noLevels')}</Text>
-      )}
       {levels.map((level, at) => (
         <View
           key={level.id}

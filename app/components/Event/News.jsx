@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import { useNews } from '../../hooks/events/useEventPage';
 import { formatDayAndTime } from '../../utils/dates';
 import { NextPage, Section } from '../common';
+import LinkedText from './LinkedText';
 
 export default function News({ event }) {
   const { t } = useTranslation('discover');
@@ -15,9 +16,7 @@ export default function News({ event }) {
           <Text className="text-sm text-muted">
             {formatDayAndTime(createdAt, event.timezone)}
           </Text>
-          <Text selectable className="text-base text-ink">
-            {body}
-          </Text>
+          <LinkedText text={body} />
         </View>
       ))}
       <NextPage query={news} label={t('event.olderNews')} />

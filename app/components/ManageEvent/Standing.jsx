@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { sumOf } from '../../../rules/events';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatWhen } from '../../utils/dates';
 import { Badge, HeroCard, Meter } from '../common';
 
 const TONE = { draft: 'neutral', published: 'good', cancelled: 'bad' };
 
 export default function Standing({ event }) {
   const { t } = useTranslation('organizer');
-  const { title, status, startAt, timezone, levels, capacity } = event;
+  const { title, status, levels, places } = event;
   const sold = sumOf(levels, 'sold');
-  const places = Math.min(capacity, sumOf(levels, 'quantity'));
+  const isUnlisted = status === 'published' && event.unlisted;
   return (
-    <HeroCard lead={formatDayAndTime(startAt, timezone)} title={title}>
-      <Badge tone={TONE[status]} label={t(`hub.status.${status}`)} />
+    <HeroCard lead={formatWhen(event)} title={title}>
+      <Badge
+        tone={TONE[status]}
+        label={t(`hub.status.${isUnlisted ? 'unlisted' : status}`)}
+      />
       {status === 'published' && (
         <Meter part={sold} whole={places} track="bg-raised" />
       )}

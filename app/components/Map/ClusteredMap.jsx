@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useServerConfig } from '../../hooks/common/useServer';
 import { useStableCallback } from '../../hooks/common/useStableCallback';
+import { useTowns } from '../../hooks/events/useEvents';
 import { IconButton } from '../common';
 import { clusterPins } from './clusters';
 import { MAX_ZOOM, boxInView, clamp } from './mercator';
+import Scale from './Scale';
 import { Surface, hasOwnStreets } from './Surface';
+import { legibleTowns } from './towns';
 import { useCamera } from './useCamera';
 
 const NO_PINS = [];
@@ -22,6 +25,7 @@ export default function ClusteredMap({
   pins = NO_PINS,
   center,
   radiusKm,
+  position,
   width,
   height,
   still = false,
@@ -31,17 +35,32 @@ export default function ClusteredMap({
 }) {
   const { t } = useTranslation('discover');
   const { mapTilesUrl, mapTilesCredit } = useServerConfig();
+  const hasStreets = hasOwnStreets || Boolean(mapTilesUrl);
   const { target, camera, onMove, zoomBy, split } = useCamera({
     center,
     radiusKm,
     pixels: Math.min(width, height),
-    hasStreets: hasOwnStreets || Boolean(mapTilesUrl),
+    hasStreets,
   });
 
-  const reportView = useStableCallback(box => onViewChange?.(box));
+  const box = useMemo(
+    () => boxInView(camera, width, height),
+    [camera, width, height],
+  );
+  const reportView = useStableCallback(() => onViewChange?.(box));
   useEffect(() => {
-    reportView(boxInView(camera, width, height));
-  }, [camera, width, height, reportView]);
+    reportView();
+  }, [box, reportView]);
+
+  const nearby = useTowns(hasStreets ? null : box);
+  const towns = useMemo(
+    () => (nearby && !hasStreets ? legibleTowns(nearby, camera) : []),
+    [nearby, hasStreets, camera],
+  );
+  const here = useMemo(
+    () => position && { ...position, label: t('map.here') },
+    [position, t],
+  );
 
   const zoom = clamp(Math.round(camera.zoom), 0, MAX_ZOOM);
   const markers = useMemo(
@@ -60,11 +79,14 @@ export default function ClusteredMap({
       <View className="flex-1" pointerEvents={still ? 'none' : 'auto'}>
         <Surface
           {...{ target, camera, markers, width, height, still, onMove, onPick }}
+          towns={towns}
+          here={here}
           label={t('map.label')}
           tilesUrl={mapTilesUrl}
           onMarkerPress={marker => split(marker) || onPinPress?.(marker)}
         />
       </View>
+      <Scale camera={camera} />
       {!hasOwnStreets && mapTilesUrl && mapTilesCredit && (
         <Text className="absolute bottom-0 right-0 rounded-tl-lg bg-card px-2 py-0.5 text-xs text-muted">
           {mapTilesCredit}

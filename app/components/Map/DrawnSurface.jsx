@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
@@ -13,7 +13,8 @@ import { Tappable } from '../common';
 import Ground from './Ground';
 import { MAX_ZOOM, clamp, offsetOf, pointAt } from './mercator';
 import Pin from './Pin';
-import { PIN_SIZE } from './pinLook';
+import { HERE_CLASSES, HERE_SIZE, PIN_SIZE } from './pinLook';
+import { TOWN_CLASSES, TOWN_SIZE } from './towns';
 
 const AT_REST = { translationX: 0, translationY: 0, scale: 1 };
 const MAX_LATITUDE = 80;
@@ -23,6 +24,8 @@ export default function DrawnSurface({
   target,
   camera,
   markers,
+  towns,
+  here,
   width,
   height,
   label,
@@ -70,30 +73,54 @@ export default function DrawnSurface({
     };
   });
 
+  /** The style that centres a box on a point. */
+  const at = (point, boxWidth, boxHeight = boxWidth) => {
+    const { right, down } = offsetOf(camera, point);
+    return {
+      position: 'absolute',
+      width: boxWidth,
+      left: (width - boxWidth) / 2 + right,
+      top: (height - boxHeight) / 2 + down,
+    };
+  };
+
   return (
     <GestureHandlerRootView>
       <GestureDetector gesture={gestures}>
         <View aria-label={label} collapsable={false} style={{ flex: 1 }}>
           <Animated.View style={[{ flex: 1 }, following]}>
             <Ground {...{ tilesUrl, camera, width, height }} />
-            {markers.map(marker => {
-              const { right, down } = offsetOf(camera, marker);
-              return (
-                <Tappable
-                  key={marker.key}
-                  role="button"
-                  aria-label={marker.label}
-                  onPress={() => onMarkerPress(marker)}
-                  className="absolute active:opacity-60"
-                  style={{
-                    left: (width - PIN_SIZE) / 2 + right,
-                    top: (height - PIN_SIZE) / 2 + down,
-                  }}
-                >
-                  <Pin marker={marker} />
-                </Tappable>
-              );
-            })}
+            {towns.map(town => (
+              <Text
+                key={`${town.lat} ${town.lng}`}
+                numberOfLines={1}
+                allowFontScaling={false}
+                className={TOWN_CLASSES}
+                style={at(town, TOWN_SIZE.width, TOWN_SIZE.height)}
+              >
+                {town.name}
+              </Text>
+            ))}
+            {markers.map(marker => (
+              <Tappable
+                key={marker.key}
+                role="button"
+                aria-label={marker.label}
+                onPress={() => onMarkerPress(marker)}
+                className="active:opacity-60"
+                style={at(marker, PIN_SIZE)}
+              >
+                <Pin marker={marker} />
+              </Tappable>
+            ))}
+            {here && (
+              <View
+                accessible
+                aria-label={here.label}
+                className={HERE_CLASSES}
+                style={{ ...at(here, HERE_SIZE), pointerEvents: 'none' }}
+              />
+            )}
           </Animated.View>
         </View>
       </GestureDetector>

@@ -10,7 +10,8 @@ const UNMEASURED = { width: 360, height: 240 };
  * A map of `pins` (`{ lat, lng, title?, count?, box? }`) that shows `radiusKm`
  * around `center`. `onPick` hears the `{ lat, lng }` of a tap, `onPinPress` a
  * pin or a cluster that no zoom would split, and `onViewChange` the box in
- * view. A `still` map takes no gestures. `className` gives it its height.
+ * view. `position` is the user's. A `still` map takes no gestures. `className`
+ * gives it its height.
  */
 export default function EventMap({ className = 'h-60', ...map }) {
   const [size, setSize] = useState(UNMEASURED);

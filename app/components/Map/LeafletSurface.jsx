@@ -5,7 +5,8 @@ import { useColors } from '../../hooks/common/useColors';
 import { useStableCallback } from '../../hooks/common/useStableCallback';
 import { MAX_ZOOM, wrapLongitude } from './mercator';
 import { countryRings } from './outline';
-import { PIN_SIZE, pinClasses } from './pinLook';
+import { HERE_CLASSES, HERE_SIZE, PIN_SIZE, pinClasses } from './pinLook';
+import { TOWN_CLASSES, TOWN_SIZE } from './towns';
 
 const WORLD_COPIES = [-360, 0, 360];
 
@@ -42,6 +43,34 @@ function iconOf(marker) {
   });
 }
 
+/** A point on the copy of the world that the map shows. */
+function inView(map, { lat, lng }) {
+  const middle = map.getCenter().lng;
+  return [lat, middle + wrapLongitude(lng - middle)];
+}
+
+/** Something on the map that takes no taps, at a `depth` from the pins. */
+const decoration = (place, html, iconSize, depth) =>
+  L.marker(place, {
+    icon: L.divIcon({ html, iconSize, className: '' }),
+    interactive: false,
+    keyboard: false,
+    zIndexOffset: depth * 10_000,
+  });
+
+function townName(map, town) {
+  const html = L.DomUtil.create('div', `truncate ${TOWN_CLASSES}`);
+  html.textContent = town.name;
+  const size = [TOWN_SIZE.width, TOWN_SIZE.height];
+  return decoration(inView(map, town), html, size, -1);
+}
+
+function hereDot(map, here) {
+  const html = L.DomUtil.create('div', HERE_CLASSES);
+  Object.assign(html, { role: 'img', ariaLabel: here.label });
+  return decoration(inView(map, here), html, [HERE_SIZE, HERE_SIZE], 1);
+}
+
 function show(map, layer) {
   layer.addTo(map);
   return () => {
@@ -53,6 +82,8 @@ export default function LeafletSurface({
   target,
   camera,
   markers,
+  towns,
+  here,
   width,
   height,
   still,
@@ -103,9 +134,8 @@ export default function LeafletSurface({
 
   useEffect(() => {
     if (!map) return undefined;
-    const middle = map.getCenter().lng;
     const pins = markers.map(marker =>
-      L.marker([marker.lat, middle + wrapLongitude(marker.lng - middle)], {
+      L.marker(inView(map, marker), {
         icon: iconOf(marker),
         title: marker.label,
         keyboard: !still,
@@ -117,6 +147,15 @@ export default function LeafletSurface({
     );
     return show(map, L.layerGroup(pins));
   }, [map, markers, camera.lng, pressed, still]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const names = towns.map(town => townName(map, town));
+    return show(
+      map,
+      L.layerGroup(here ? [...names, hereDot(map, here)] : names),
+    );
+  }, [map, towns, here]);
 
   return (
     <div

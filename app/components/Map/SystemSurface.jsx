@@ -1,7 +1,9 @@
 import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { TILE, boxInView, worldWidth, wrapLongitude } from './mercator';
 import Pin from './Pin';
+import { HERE_CLASSES } from './pinLook';
 
 const MIDDLE = { x: 0.5, y: 0.5 };
 // Neither system takes a region that reaches round the world or past a pole.
@@ -31,6 +33,7 @@ const cameraOf = ({ latitude, longitude, longitudeDelta }, width) => ({
 export default function SystemSurface({
   target,
   markers,
+  here,
   width,
   height,
   label,
@@ -61,6 +64,15 @@ export default function SystemSurface({
         onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
       }}
     >
+      {here && (
+        <Marker
+          accessibilityLabel={here.label}
+          coordinate={{ latitude: here.lat, longitude: here.lng }}
+          anchor={MIDDLE}
+        >
+          <View className={HERE_CLASSES} />
+        </Marker>
+      )}
       {markers.map(marker => (
         <Marker
           key={marker.key}

@@ -58,3 +58,13 @@ export function zoomToShow(center, radiusKm, pixels) {
   const zoom = Math.log2((parallelKm * pixels) / (2 * radiusKm * TILE));
   return clamp(Math.floor(zoom), 0, MAX_ZOOM);
 }
+
+/** The longest round distance that `maxPixels` hold at the map's middle. */
+export function scaleAt(camera, maxPixels) {
+  const parallelMetres = EQUATOR_KM * 1000 * Math.cos(camera.lat * RADIAN);
+  const perPixel = parallelMetres / worldWidth(camera.zoom);
+  const most = perPixel * maxPixels;
+  const unit = 10 ** Math.floor(Math.log10(most));
+  const metres = unit * [5, 2, 1].find(step => step * unit <= most);
+  return { metres, pixels: metres / perPixel };
+}

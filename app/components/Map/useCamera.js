@@ -4,8 +4,8 @@ import { MAX_ZOOM, clamp, zoomToShow } from './mercator';
 
 const WORLD = { lat: 25, lng: 0, zoom: 1 };
 const STREET_ZOOM = 15;
-// An outline shows nothing but coasts and borders.
-const OUTLINE_ZOOM = 5;
+// Closer than this, an outline has few towns to name.
+const OUTLINE_ZOOM = 9;
 const ONE_SPOT_METRES = 50;
 
 /**

@@ -1,1 +1,1 @@
-export { default as MyEventList } from './MyEventList';
+export { default as MyEventRow } from './MyEventRow';

@@ -10,6 +10,7 @@ const MIN_CITY_LETTERS = 2;
 /** `origin` is `{ lat, lng }`, with a `name` when it is a city that was typed. */
 function useNearMe() {
   const [origin, setOrigin] = useState(null);
+  const [position, setPosition] = useState(null);
   const [radius, setRadius] = useState(DEFAULT_RADIUS_KM);
   const [step, setStep] = useState(null);
   function startFrom(point) {
@@ -18,12 +19,14 @@ function useNearMe() {
   }
   async function locate() {
     setStep('locating');
-    const position = await findPosition();
-    if (position) startFrom(position);
+    const found = await findPosition();
+    setPosition(found);
+    if (found) startFrom(found);
     else setStep('asking');
   }
   return {
     origin,
+    position,
     radius,
     setRadius,
     locate,

@@ -7,6 +7,7 @@ import { shareLink } from '../../services/device/shareLink';
 import { toastError, toastSuccess } from '../../utils/toast';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useServerUrl } from '../common/useServer';
+import { eventKey } from './useEvent';
 
 const NEWS_AT_ONCE = 5;
 
@@ -19,25 +20,26 @@ export const useNews = eventId =>
     fetchPage: cursor => fetchNews(eventId, { cursor, limit: NEWS_AT_ONCE }),
   });
 
-export const directionsKey = eventId => ['directions', eventId];
-
 /** Opens the way to the venue; undefined until there is a link. */
 export function useDirections(eventId) {
   // Fetched ahead, since a browser opens a window only straight after a tap.
   const { data } = useQuery({
-    queryKey: directionsKey(eventId),
+    queryKey: [...eventKey(eventId), 'directions'],
     queryFn: () => fetchDirections(eventId),
   });
   const url = data?.links?.[deviceKind];
   return url && (() => Linking.openURL(url).catch(toastError));
 }
 
-export function useShareEvent({ id, title }) {
+/** An event's `url`, and how to `share` it. `secret` is a hidden level's. */
+export function useEventLink({ id, title }, secret) {
   const { t } = useTranslation('discover');
   const [serverUrl] = useServerUrl();
-  return () =>
-    shareLink(title, `${serverUrl}/app/events/${id}`).then(
+  const url = `${serverUrl}/app/events/${id}${secret ? `?secret=${secret}` : ''}`;
+  const share = () =>
+    shareLink(title, url).then(
       isCopied => isCopied && toastSuccess(t('event.copied')),
       toastError,
     );
+  return { url, share };
 }

@@ -10,3 +10,5 @@ export const deleteDraft = id => api.delete(`/events/${id}`);
 
 export const duplicateEvent = (id, copy) =>
   api.post(`/events/${id}/duplicate`, copy);
+
+export const fetchSales = id => api.get(`/events/${id}/sales`);

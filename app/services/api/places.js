@@ -7,3 +7,6 @@ export const fetchPlaces = query => search({ query });
 
 /** The city nearest to `{ lat, lng }`, with that point's time zone. */
 export const fetchPlaceAt = async point => (await search(point))[0];
+
+export const fetchTowns = async box =>
+  (await api.get('/places/towns', { params: box })).towns;

@@ -1,10 +1,13 @@
 // What follows a start that moves. All of these are wall times.
 import {
   DAY_MS,
+  fromWallTime,
   isWallTime,
   shiftWall,
+  toWallTime,
   wallAsUtc,
 } from '../../../rules/wallTime';
+import { zoneToShow } from './values';
 
 // Before this hour it is still the night before.
 const NIGHT_MS = 4 * 3_600_000;
@@ -44,4 +47,22 @@ export function rowsAfterMove(values, from, to) {
       values[list].map(row => shifted(row, keys)),
     ]),
   );
+}
+
+const WEEK_MS = 7 * DAY_MS;
+
+/** The event's weekday and hour, in the first week after it that is yet to come. */
+export function nextWeekly(event, now = Date.now()) {
+  const weeks = Math.floor((now - Date.parse(event.startAt)) / WEEK_MS);
+  return shiftWall(
+    toWallTime(event.startAt, zoneToShow(event)),
+    (Math.max(weeks, 0) + 1) * WEEK_MS,
+  );
+}
+
+/** A wall time at this event as `{ startAt }`, or the `{ problem }` with it. */
+export function readStart(wall, event) {
+  if (!isWallTime(wall)) return { problem: 'required' };
+  const startAt = fromWallTime(wall, zoneToShow(event));
+  return startAt ? { startAt } : { problem: 'skipped_time' };
 }

@@ -33,17 +33,20 @@ const itemValues = ({ id, name, variants, ...item }, levels) => ({
     .map(level => level.id),
 });
 
+/** An old phone lacks new zones. It shows such an event's times in UTC. */
+export const zoneToShow = event =>
+  check(zoneSchema, event).fields ? 'UTC' : event.timezone;
+
 export function valuesOf(event) {
   const { levels, timezone } = event;
-  const unknownZone = check(zoneSchema, event).fields ? timezone : null;
-  const wall = time =>
-    time ? toWallTime(time, unknownZone ? 'UTC' : timezone) : '';
+  const zone = zoneToShow(event);
+  const wall = time => (time ? toWallTime(time, zone) : '');
   return {
     ...pick(event, AS_STORED),
     // False while the pin or the zone has yet to follow a change of place.
     isPlaced: true,
-    // An old phone lacks new zones. While this one stays, times are in UTC.
-    unknownZone,
+    // While the event stays in this zone, times are in UTC.
+    unknownZone: zone === timezone ? null : timezone,
     startAt: wall(event.startAt),
     endAt: wall(event.endAt),
     capacity: event.hasOwnCapacity ? countText(event.capacity) : '',
