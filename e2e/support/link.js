@@ -14,7 +14,8 @@ export async function openLink(t, serverUrl) {
   let meddle = () => {};
 
   const proxy = createServer(async (request, response) => {
-    const fate = isUp ? await meddle(request) : 'lose request';
+    const fate = isUp ? await meddle(request, response) : 'lose request';
+    if (response.headersSent) return undefined;
     const hangUp = () => request.socket.destroy();
     if (fate === 'lose request') return hangUp();
     const { method, url: path, headers } = request;
@@ -64,7 +65,7 @@ export async function openLink(t, serverUrl) {
       carriesPushes = false;
       dropPushes();
     },
-    /** `decide(request)` may wait, and give `lose request` or `lose reply`. */
+    /** `decide(request, response)` may wait, answer, or give `lose request` or `lose reply`. */
     meddle(decide) {
       meddle = decide;
     },
