@@ -31,6 +31,7 @@ export const eventRow = (organizerId, fields) => ({
   transferAllowed: true,
   paymentInstructions: '',
   maxPerOrder: 10,
+  maxPerAccount: null,
   tags: [],
   searchKey: searchKey(
     fields?.title ?? 'Harbour Lights',
