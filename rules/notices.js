@@ -3,6 +3,9 @@ export const MAILS_PER_ADDRESS = 20;
 /** The same to all who did not register themselves, until it is trusted. */
 export const UNASKED_MAILS = 500;
 
+/** With this many waiting past those caps, it can send no broadcast or news. */
+export const MAX_WAITING_MAILS = 100_000;
+
 /** Venue, address and city on one line, with none of them said twice. */
 export function placeOf({ venueName, address, city }) {
   const parts = [venueName, address].filter(Boolean);

@@ -1,15 +1,22 @@
 // Keeps one account from filling other people's inboxes. A mail is "asked" when
 // its recipient registered themselves, or accepted the ticket or invitation.
 import { mailboxOf } from '../../rules/addresses.js';
-import { MAILS_PER_ADDRESS, UNASKED_MAILS } from '../../rules/notices.js';
+import {
+  MAILS_PER_ADDRESS,
+  MAX_WAITING_MAILS,
+  UNASKED_MAILS,
+} from '../../rules/notices.js';
 import { insertMany, isAnyOf } from './database/dialect.js';
 import { pluck } from './database/rows.js';
+import { conflict } from './errors.js';
 
 const HOUR_MS = 3_600_000;
 const MAILS_PER_STEP = 250;
 /** How long a mail to a full address waits before it is looked at again. */
 export const LOOK_AGAIN_MS = HOUR_MS;
 export const CAP_MS = 24 * HOUR_MS;
+
+export const CAPPED_STAGES = ['asked', 'unasked'];
 
 export const timeIn = ms => new Date(Date.now() + ms).toISOString();
 
@@ -60,6 +67,23 @@ const dueAt = (db, stage, senderId) =>
     .where('stage', '=', stage)
     .where('causedBy', '=', senderId)
     .where('dueAt', '<=', timeIn(0));
+
+/** Waiting mail never expires, so an account must not pile it up without end. */
+export async function requireRoomForMail(db, sender) {
+  const last = await db
+    .selectFrom('queuedMails')
+    .select('stage')
+    .where('stage', 'in', CAPPED_STAGES)
+    .where('causedBy', '=', sender.id)
+    .limit(1)
+    .offset(MAX_WAITING_MAILS - 1)
+    .executeTakeFirst();
+  if (!last) return;
+  throw conflict(
+    'too_much_mail',
+    'Too much of your mail is waiting. Ask whoever runs this server to trust your account.',
+  );
+}
 
 /** The stage at which a `{ to, isAsked, passesCaps }` mail is queued. */
 export function firstStage({ to, isAsked, passesCaps }, sender) {

@@ -9,6 +9,7 @@ import { inCommit } from './database/inCommit.js';
 import { pluck } from './database/rows.js';
 import { breathe } from './jobs.js';
 import {
+  CAPPED_STAGES,
   CAP_MS,
   LOOK_AGAIN_MS,
   admitSome,
@@ -23,7 +24,6 @@ const EVERY_MS = 15_000;
 const REMEMBER_MS = 7 * CAP_MS;
 const ROWS_PER_STEP = 1000;
 const FEW_MAILS = 10;
-const CAPPED_STAGES = ['asked', 'unasked'];
 
 /** Leaves out the mails whose `sourceId` has mailed that address before. */
 async function withoutRepeats(trx, mails) {

@@ -5,6 +5,7 @@ import { partsOf } from '../features/events/queries.js';
 import { findRow } from '../platform/database/rows.js';
 import { conflict, notFound } from '../platform/errors.js';
 import { aboutOne } from '../platform/http.js';
+import { requireRoomForMail } from '../platform/mailCaps.js';
 import { countAudience } from './audience.js';
 
 export const BROADCASTS_PER_HOUR = 30;
@@ -30,6 +31,7 @@ async function countFor(services, { event, user }, fanOut) {
 async function store(services, request, broadcast) {
   const { db, fanOuts } = services;
   const sentBy = request.user.id;
+  await requireRoomForMail(db, request.user);
   const { people: recipients } = await countFor(services, request, broadcast);
   await db.transaction().execute(async trx => {
     await requireLiveUser(trx, sentBy);

@@ -10,19 +10,15 @@ import {
   unsubscribePath,
 } from '../features/notifications/subscriptions.js';
 import { noteMailed } from '../features/tickets/mailedCodes.js';
-import { selectTickets } from '../features/tickets/queries.js';
-import { isAnyOf } from '../platform/database/dialect.js';
+import { findTickets } from '../features/tickets/queries.js';
 import { findRow, lookUp, pluck } from '../platform/database/rows.js';
 import { translate } from '../platform/texts.js';
 import { timeSpan } from '../platform/timeSpan.js';
 import { calendarEntry, stillAttends } from './calendar.js';
 import { isOverdue } from './reminders.js';
 
-const findTickets = (db, ids) =>
-  selectTickets(db)
-    .where(isAnyOf(db, 'tickets.id', ids))
-    .orderBy('tickets.id')
-    .execute();
+const findInOrder = async (db, ids) =>
+  (await findTickets(db, ids)).sort((a, b) => (a.id < b.id ? -1 : 1));
 
 function orderLines(ticket, buyer, say) {
   const { reference, priceText, quantity: count, paymentStatus } = ticket;
@@ -63,7 +59,7 @@ async function ticketBlocks(db, { event, tickets, say }) {
 
 async function ticketsPart({ db }, { to, details, event, say }) {
   if (!details.ticketIds) return {};
-  const tickets = (await findTickets(db, details.ticketIds)).filter(
+  const tickets = (await findInOrder(db, details.ticketIds)).filter(
     it => it.holderEmail === to && it.status !== 'cancelled' && it.code,
   );
   if (tickets.length === 0 || event.status === 'cancelled') return null;
@@ -74,7 +70,7 @@ async function ticketsPart({ db }, { to, details, event, say }) {
 
 async function cancelledPart({ db }, { to, details, event }) {
   if (!details.cancelledIds) return {};
-  const tickets = await findTickets(db, details.cancelledIds);
+  const tickets = await findInOrder(db, details.cancelledIds);
   const isOff =
     tickets.some(it => it.holderEmail === to) &&
     !(await stillAttends(db, event, to));

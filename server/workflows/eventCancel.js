@@ -1,8 +1,8 @@
 import { showChange } from '../features/notifications/changes.js';
 import { tell } from '../features/notifications/tell.js';
 import { cancelTickets } from '../features/tickets/cancel.js';
-import { selectTickets } from '../features/tickets/queries.js';
-import { insertNew, isAnyOf } from '../platform/database/dialect.js';
+import { findTickets } from '../features/tickets/queries.js';
+import { insertNew } from '../platform/database/dialect.js';
 import { findRow, pluck } from '../platform/database/rows.js';
 import { peopleOf } from './audience.js';
 import { noticesOf } from './fanOutNotices.js';
@@ -20,9 +20,7 @@ export async function cancelTicketsOf(services, commit, event, some) {
   if (some.length === 0) return;
   const { trx } = commit;
   const ids = pluck(some, 'id');
-  const tickets = await selectTickets(trx)
-    .where(isAnyOf(trx, 'tickets.id', ids))
-    .execute();
+  const tickets = await findTickets(trx, ids);
   await cancelTickets(services, commit, tickets);
   await insertNew(
     trx,

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { MAILS_PER_ADDRESS, UNASKED_MAILS } from '../../rules/notices.js';
+import { sql } from 'kysely';
+import {
+  MAILS_PER_ADDRESS,
+  MAX_WAITING_MAILS,
+  UNASKED_MAILS,
+} from '../../rules/notices.js';
 import { createNotices } from '../features/tickets/notices.js';
 import { insertMany } from '../platform/database/dialect.js';
 import { dropMailCausedBy } from '../platform/mailQueue.js';
@@ -13,7 +18,7 @@ import {
   startMailingServer,
 } from '../testing/mail.js';
 import { inHours, seedTickets } from '../testing/seed.js';
-import { openSale } from '../testing/tickets.js';
+import { assertRefused, openSale } from '../testing/tickets.js';
 
 const server = await startMailingServer();
 const { db, services, smtp } = server;
@@ -191,4 +196,21 @@ test("a banned account's waiting mail can be dropped", async () => {
   await dropMailCausedBy(db, pest.user.id);
   await passDays(pest, 1);
   assert.equal(countTo(list), 0);
+});
+
+test('with 100,000 mails waiting, an account sends no broadcast or news', async () => {
+  const { organizer, event } = await openSale(server);
+  const dueAt = inHours(0.5);
+  await sql`insert into "queuedMails"
+    (id, "to", subject, text, attempts, "dueAt", "createdAt", stage, "causedBy")
+    with recursive counted(n) as (
+      select 1 union all select n + 1 from counted where n < ${MAX_WAITING_MAILS})
+    select cast(n as text), '', '', '', 0, ${dueAt}, '', 'unasked', ${organizer.user.id}
+    from counted`.execute(db);
+  const words = { id: randomUUID(), title: 'Gate B', body: 'B' };
+  const send = kind => organizer.post(`/events/${event.id}/${kind}`, words);
+  assertRefused(await send('broadcasts'), 409, 'too_much_mail');
+  assertRefused(await send('news'), 409, 'too_much_mail');
+  await db.deleteFrom('queuedMails').where('id', '=', '1').execute();
+  assert.equal((await send('broadcasts')).status, 201);
 });

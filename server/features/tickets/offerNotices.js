@@ -1,10 +1,9 @@
 import { OFFER_HOURS, offerExpiry } from '../../../rules/tickets.js';
-import { isAnyOf } from '../../platform/database/dialect.js';
 import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
 import { showChange } from '../notifications/changes.js';
 import { personAt, tell } from '../notifications/tell.js';
 import { findMailed } from './mailedCodes.js';
-import { selectTickets } from './queries.js';
+import { findTickets } from './queries.js';
 import { recipientsOf } from './recipients.js';
 import { showTickets } from './ticketMails.js';
 
@@ -110,9 +109,7 @@ export function createOfferNotices(services, mailTickets) {
       const transfers = [
         ...(await lookUp(trx, 'transfers', transferIds)).values(),
       ];
-      const tickets = await selectTickets(trx)
-        .where(isAnyOf(trx, 'tickets.id', pluck(transfers, 'ticketId')))
-        .execute();
+      const tickets = await findTickets(trx, pluck(transfers, 'ticketId'));
       await showOffers(commit, transfers, tickets);
     },
   };

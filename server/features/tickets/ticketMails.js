@@ -54,8 +54,8 @@ export const showTickets = (services, commit, tickets) =>
     services,
     commit,
     'ticket',
-    tickets.flatMap(({ id, holderEmail, buyerId }) => [
+    tickets.flatMap(({ id, holderEmail, buyerId, transferred }) => [
       { id, email: holderEmail },
-      { id, userId: buyerId },
+      { id, userId: transferred ? null : buyerId },
     ]),
   );

@@ -3,6 +3,7 @@ import { insertNew } from '../../../platform/database/dialect.js';
 import { inCommit } from '../../../platform/database/inCommit.js';
 import { fetchPage } from '../../../platform/database/paging.js';
 import { conflict } from '../../../platform/errors.js';
+import { requireRoomForMail } from '../../../platform/mailCaps.js';
 import { requireLiveUser } from '../../accounts/users.js';
 import { showEventEdit } from '../../notifications/changes.js';
 
@@ -25,6 +26,7 @@ export async function postNews(services, userId, eventId, given) {
   return inCommit(services, async commit => {
     const { trx } = commit;
     await requireLiveUser(trx, userId);
+    await requireRoomForMail(trx, { id: userId });
     const createdAt = new Date().toISOString();
     await insertNew(trx, 'newsPosts', [{ id, eventId, body, createdAt }]);
     const stored = await postsOf(trx, eventId)
