@@ -1,6 +1,7 @@
 import { Readable, compose } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify';
+import { sendDownload } from './download.js';
 
 async function* lines(header, pages) {
   yield header;
@@ -20,8 +21,6 @@ export function sendCsv(reply, fileName, header, pages) {
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
   });
-  return reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(compose(Readable.from(lines(header, pages)), csv));
+  const body = compose(Readable.from(lines(header, pages)), csv);
+  return sendDownload(reply, fileName, 'text/csv; charset=utf-8', body);
 }

@@ -1,36 +1,47 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Badge, Icon, IconButton, STATUS_TONES, Tappable } from '../common';
-import Details from './Details';
+import {
+  answerOf,
+  nameOf,
+  owesPayment,
+  paymentOf,
+  priceOf,
+  statusOf,
+} from '../../utils/attendeeWords';
+import { Badge, Icon, STATUS_TONES, Tappable } from '../common';
+import Tick from './Tick';
 
+/** A ticket's card on a phone. `children` are its details, while it is open. */
 export default function Attendee({
   event,
   attendee,
   isSelected,
   onSelect,
-  isOpen,
   onOpen,
+  children,
 }) {
   const { t } = useTranslation('guests');
-  const { holderEmail, levelName, status, paymentStatus, answers } = attendee;
-  const name = attendee.holderName || t('attendees.erased');
-  const answered = event.questions.map(({ id }) => answers[id]).filter(Boolean);
-  const isUnpaid = paymentStatus === 'pending' && status !== 'cancelled';
+  const { id, holderEmail, levelName, reference, status } = attendee;
+  const name = nameOf(attendee, t);
+  const answered = event.questions
+    .map(question => answerOf(attendee, question, t))
+    .filter(Boolean);
+  const isOpen = Boolean(children);
   const lines = isOpen ? undefined : 1;
   return (
     <View className="rounded-xl bg-card">
       <View className="flex-row items-start">
-        <IconButton
-          role="checkbox"
-          aria-checked={isSelected}
-          icon={isSelected ? 'checkbox' : 'square-outline'}
-          color={isSelected ? 'accent' : 'muted'}
-          label={t('payments.select', { name })}
-          onPress={onSelect}
+        <Tick
+          className="h-12"
+          label={t('selection.one', { name })}
+          meaning={id}
+          value={isSelected}
+          onChange={onSelect}
         />
         <Tappable
           role="button"
           aria-expanded={isOpen}
+          meaning={id}
           onPress={onOpen}
           className="flex-1 flex-row gap-2 py-3 pr-3 active:opacity-60"
         >
@@ -42,7 +53,7 @@ export default function Attendee({
               {name}
             </Text>
             <Text numberOfLines={lines} className="text-sm text-muted">
-              {[levelName, holderEmail].filter(Boolean).join(' · ')}
+              {[levelName, reference, holderEmail].filter(Boolean).join(' · ')}
             </Text>
             {!isOpen && answered.length > 0 && (
               <Text numberOfLines={1} className="text-sm text-ink">
@@ -52,15 +63,14 @@ export default function Attendee({
             <View className="flex-row flex-wrap items-center gap-2 pt-1">
               <Badge
                 tone={STATUS_TONES[status]}
-                label={t(`attendees.status.${status}`)}
+                label={statusOf(attendee, t)}
               />
-              {isUnpaid ? (
-                <Badge tone="caution" label={t('payments.pending.label')} />
-              ) : (
-                <Text className="text-sm text-muted">
-                  {t(`payments.${paymentStatus}.label`)}
-                </Text>
+              {owesPayment(attendee) && (
+                <Badge tone="caution" label={paymentOf(attendee, t)} />
               )}
+              <Text numberOfLines={1} className="shrink text-sm text-muted">
+                {(owesPayment(attendee) ? priceOf : paymentOf)(attendee, t)}
+              </Text>
             </View>
           </View>
           <Icon
@@ -70,7 +80,7 @@ export default function Attendee({
           />
         </Tappable>
       </View>
-      {isOpen && <Details event={event} attendee={attendee} />}
+      {children}
     </View>
   );
 }

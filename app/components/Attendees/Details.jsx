@@ -1,69 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useCancellation, usePayments } from '../../hooks/guests/useAttendees';
-import { formatDayAndTime } from '../../utils/dates';
+import { useServerConfig } from '../../hooks/common/useServer';
+import {
+  useNewCode,
+  useTicketActions,
+} from '../../hooks/guests/useTicketActions';
 import { Button } from '../common';
-import PaymentButtons from './PaymentButtons';
+import CodeSheet from './CodeSheet';
+import Facts from './Facts';
 
-// The likeliest choice stands last, under the thumb.
 const PAYMENT_CHOICES = ['pending', 'waived', 'paid'];
 
-function Fact({ label, text }) {
+const Action = props => (
+  <Button small look="outlined" className="grow basis-2/5" {...props} />
+);
+
+function Actions({ event, attendee, onShowBuyer }) {
+  const { t } = useTranslation('guests');
+  const { navigate } = useNavigation();
+  const { mail } = useServerConfig();
+  const { run, running } = useTicketActions(event.id);
+  const newCode = useNewCode(event.id, attendee);
+  const [showsCode, setShowsCode] = useState(false);
+  const { id, buyer, holderName, paymentStatus, quantity } = attendee;
+  const acting = action => ({
+    busy: running === action,
+    disabled: Boolean(running),
+    onPress: () => run(action, [id], holderName),
+  });
+  // Only an undo at the door takes back money that was paid there.
+  const payments = attendee.paidAtDoor
+    ? []
+    : PAYMENT_CHOICES.filter(each => each !== paymentStatus);
+  const toBuyer = buyer && (
+    <Action label={t('buyer.show')} onPress={() => onShowBuyer(buyer)} />
+  );
+  if (attendee.status === 'cancelled') return toBuyer;
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-      <Text className="shrink text-sm text-muted">{label}</Text>
-      <Text selectable className="shrink text-base text-ink">
-        {text}
-      </Text>
-    </View>
+    <>
+      {payments.map(status => (
+        <Action
+          key={status}
+          look={status === 'paid' ? 'filled' : 'outlined'}
+          label={t(`payments.${status}.action`)}
+          {...acting(status)}
+        />
+      ))}
+      {payments.length > 0 && quantity > 1 && (
+        <Text className="w-full text-sm text-muted">
+          {t('payments.wholeOrder')}
+        </Text>
+      )}
+      <Action
+        label={t('edit.action')}
+        onPress={() =>
+          navigate('EditGuest', { eventId: event.id, ticketId: id })
+        }
+      />
+      <Action label={t('code.action')} onPress={() => setShowsCode(true)} />
+      {mail && Boolean(attendee.holderEmail) && (
+        <Action label={t('resend.action')} {...acting('resend')} />
+      )}
+      <Action
+        label={t('newCode.action')}
+        busy={newCode.isPending}
+        onPress={newCode.ask}
+      />
+      {toBuyer}
+      <Action
+        look="danger"
+        label={t('cancel.action', { count: 1 })}
+        {...acting('cancel')}
+      />
+      {showsCode && (
+        <CodeSheet
+          event={event}
+          ticket={attendee}
+          onClose={() => setShowsCode(false)}
+        />
+      )}
+    </>
   );
 }
 
-export default function Details({ event, attendee }) {
-  const { t } = useTranslation('guests');
-  const payments = usePayments(event.id, [attendee.registrationId]);
-  const cancellation = useCancellation(attendee);
-  const { answers, items, paymentStatus, status } = attendee;
+export default function Details({ isWide, ...props }) {
   return (
-    <View className="gap-3 border-t border-line p-3">
-      {event.questions.map(({ id, label }) => (
-        <Fact
-          key={id}
-          label={label}
-          text={answers[id] ?? t('attendees.noAnswer')}
-        />
-      ))}
-      {items.map(({ id, name, given, owed }) => (
-        <Fact
-          key={id}
-          label={name}
-          text={t('attendees.item', { given, owed })}
-        />
-      ))}
-      {['registeredAt', 'checkedInAt']
-        .filter(field => attendee[field])
-        .map(field => (
-          <Fact
-            key={field}
-            label={t(`attendees.${field}`)}
-            text={formatDayAndTime(attendee[field], event.timezone)}
-          />
-        ))}
-      <Text className="text-sm text-muted">{t('payments.wholeOrder')}</Text>
-      <PaymentButtons
-        small
-        payments={payments}
-        statuses={PAYMENT_CHOICES.filter(each => each !== paymentStatus)}
-      />
-      {status !== 'cancelled' && (
-        <Button
-          small
-          look="danger"
-          label={t('attendees.cancel')}
-          busy={cancellation.isPending}
-          onPress={cancellation.ask}
-        />
-      )}
+    <View
+      className={`border-t border-line p-3 ${isWide ? 'flex-row items-start gap-12 pl-12' : 'gap-3'}`}
+    >
+      <View className={`gap-2 ${isWide ? 'flex-1' : ''}`}>
+        <Facts {...props} />
+      </View>
+      <View className={`flex-row flex-wrap gap-2 ${isWide ? 'flex-1' : ''}`}>
+        <Actions {...props} />
+      </View>
     </View>
   );
 }

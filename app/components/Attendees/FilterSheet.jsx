@@ -1,41 +1,66 @@
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { PRESENCES } from '../../../rules/guests';
 import {
   PAYMENT_STATUSES,
   TICKET_STATUSES,
 } from '../../../rules/registrations';
-import { Button, Choices, Sheet, Toggle } from '../common';
+import { stationsOf } from '../../../rules/stations';
+import { useEventDays } from '../../hooks/guests/useAttendees';
+import { dayName, stationName } from '../../utils/attendeeWords';
+import { Button, Sheet, Toggle } from '../common';
+import LabelledChoices from '../Guest/LabelledChoices';
+
+/** For each filter, its options. An event with one plain entrance has no presence. */
+export function filterOptions(event, { presence, day }, days, t) {
+  const worded = (values, keyOf) =>
+    values.map(value => ({ value, label: t(keyOf(value)) }));
+  const entrances = stationsOf(event).filter(({ entry }) => entry !== 'none');
+  const areas = entrances.filter(({ entry }) => entry === 'in_out');
+  const isPlain = entrances.length < 2 && entrances[0]?.entry === 'once';
+  const isInside = presence === 'inside';
+  const places = isInside ? areas : entrances;
+  const presences = PRESENCES.filter(it => it !== 'inside' || areas.length > 0);
+  return {
+    status: worded(TICKET_STATUSES, value => `attendees.status.${value}`),
+    paymentStatus: worded(PAYMENT_STATUSES, value => `payments.${value}.label`),
+    levelId: event.levels.map(({ id, name }) => ({ value: id, label: name })),
+    presence:
+      isPlain && !presence
+        ? []
+        : worded(presences, value => `filters.presences.${value}`),
+    stationId: (presence ? places : []).map(station => ({
+      value: station.id,
+      label: stationName(station, t),
+    })),
+    day: [...new Set(presence && !isInside ? days.concat(day ?? []) : [])].map(
+      value => ({ value, label: dayName(value) }),
+    ),
+  };
+}
 
 export default function FilterSheet({ event, list, onClose }) {
   const { t } = useTranslation('guests');
   const { filters, setFilters } = list;
+  const days = useEventDays(event.id);
   const change = name => value =>
-    setFilters({ ...filters, [name]: value || undefined });
-  // A ticket that is still valid is one whose holder has not arrived.
-  const choices = {
-    status: TICKET_STATUSES.map(value => ({
-      value,
-      label: t(`attendees.status.${value}`),
-    })),
-    paymentStatus: PAYMENT_STATUSES.map(value => ({
-      value,
-      label: t(`payments.${value}.label`),
-    })),
-    levelId: event.levels.map(({ id, name }) => ({ value: id, label: name })),
-  };
+    setFilters({
+      ...filters,
+      ...(name === 'presence' && { stationId: undefined, day: undefined }),
+      [name]: value || undefined,
+    });
+  const groups = Object.entries(filterOptions(event, filters, days, t)).filter(
+    ([name, options]) => options.length > 1 || filters[name],
+  );
   return (
     <Sheet title={t('filters.title')} onClose={onClose}>
-      {Object.entries(choices).map(([name, options]) => (
-        <View key={name} className="gap-1">
-          <Text className="text-base text-muted">{t(`filters.${name}`)}</Text>
-          <Choices
-            wrap
-            label={t(`filters.${name}`)}
-            options={[{ label: t('filters.any') }, ...options]}
-            value={filters[name]}
-            onChange={change(name)}
-          />
-        </View>
+      {groups.map(([name, options]) => (
+        <LabelledChoices
+          key={name}
+          label={t(`filters.${name}`)}
+          options={[{ label: t('filters.any') }, ...options]}
+          value={filters[name]}
+          onChange={change(name)}
+        />
       ))}
       {event.promoItems.length > 0 && (
         <Toggle
@@ -45,14 +70,6 @@ export default function FilterSheet({ event, list, onClose }) {
         />
       )}
       <Button label={t('filters.show')} onPress={onClose} />
-      {list.filterCount > 0 && (
-        <Button
-          small
-          look="plain"
-          label={t('filters.clear')}
-          onPress={() => setFilters({})}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,1 +1,10 @@
-export { default as AttendeeList } from './AttendeeList';
+export { default as Attendee } from './Attendee';
+export { default as BuyerBar } from './BuyerBar';
+export { default as CodeSheet } from './CodeSheet';
+export { default as Details } from './Details';
+export { default as Nobody } from './Nobody';
+export { default as SelectionBar } from './SelectionBar';
+export { default as Summary } from './Summary';
+export { TableHead, TableRow, useTable } from './Table';
+export { default as Tick } from './Tick';
+export { AddButtons, default as Toolbar } from './Toolbar';

@@ -1,102 +1,91 @@
-import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_PAYMENTS_AT_ONCE } from '../../../rules/registrations';
+import { exportName } from '../../../rules/guests';
+import { isSearchable } from '../../../rules/search/patterns';
 import {
+  fetchAttendee,
   fetchAttendees,
-  markPayments,
   shareAttendees,
 } from '../../services/api/attendees';
-import { cancelTicket } from '../../services/api/tickets';
-import { toastInfo, toastSuccess } from '../../utils/toast';
-import { useConfirm } from '../common/useConfirm';
+import { fetchOverview } from '../../services/api/doorOverview';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useSettled } from '../common/useSettled';
+import { eventKey } from '../events/useEvent';
 
-/** An event's tickets as the search and filters leave them, and their export. */
-export function useAttendees(eventId) {
+// A laptop shows half of this at once.
+const PAGE_SIZE = 50;
+
+export const attendeesKey = eventId => ['attendees', eventId];
+
+/** The `meta` of a mutation that changes an event's tickets. */
+export const changesTickets = eventId => ({
+  changes: [attendeesKey(eventId), eventKey(eventId)],
+});
+
+/** An event's tickets as the search and filters leave them. */
+export function useAttendees(eventId, firstFilters = {}) {
   const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState({});
-  const params = { ...filters, query: useSettled(search.trim()) || undefined };
+  const [filters, setFilters] = useState(firstFilters);
+  const typed = useSettled(search.trim());
+  const params = { ...filters, query: isSearchable(typed) ? typed : undefined };
   const query = usePagedQuery({
-    queryKey: ['attendees', eventId, params],
+    queryKey: [...attendeesKey(eventId), 'list', params],
     listName: 'attendees',
-    fetchPage: cursor => fetchAttendees(eventId, { ...params, cursor }),
+    fetchPage: async cursor => ({
+      ...(await fetchAttendees(eventId, {
+        ...params,
+        cursor,
+        limit: PAGE_SIZE,
+      })),
+      question: JSON.stringify(params),
+    }),
     placeholderData: keepPreviousData,
   });
+  const { total, isSimilar, question } = query.data?.pages[0] ?? {};
   return {
     query,
-    total: query.data?.pages[0].total,
+    params,
+    total,
+    isSimilar,
+    // What the rows on screen answer. The list starts at the top when it changes.
+    question,
     search,
     setSearch,
     filters,
     setFilters,
-    filterCount: Object.values(filters).filter(Boolean).length,
     isNarrowed: Object.values(params).some(Boolean),
     showAll() {
       setSearch('');
       setFilters({});
     },
-    download: useMutation({
-      mutationFn: format => shareAttendees(eventId, format, params),
-    }),
   };
 }
 
-/**
- * The ticked registrations: a payment is for a whole order. They stay ticked
- * through other searches, so a bank statement can be worked name by name.
- */
-export function useOrderSelection() {
-  const { t } = useTranslation('guests');
-  const [ids, setIds] = useState([]);
-  function add(attendees) {
-    const added = attendees.map(attendee => attendee.registrationId);
-    const all = [...new Set([...ids, ...added])];
-    if (all.length > MAX_PAYMENTS_AT_ONCE) {
-      toastInfo(t('payments.tooMany', { limit: MAX_PAYMENTS_AT_ONCE }));
-    }
-    setIds(all.slice(0, MAX_PAYMENTS_AT_ONCE));
-  }
-  const has = attendee => ids.includes(attendee.registrationId);
-  return {
-    ids,
-    has,
-    add,
-    toggle: attendee =>
-      has(attendee)
-        ? setIds(ids.filter(id => id !== attendee.registrationId))
-        : add([attendee]),
-    clear: () => setIds([]),
-  };
-}
+export const useAttendee = (eventId, ticketId) =>
+  useQuery({
+    queryKey: [...attendeesKey(eventId), 'one', ticketId],
+    queryFn: () => fetchAttendee(eventId, ticketId),
+    // A form starts from it, and must not start from an old copy.
+    gcTime: 0,
+  });
 
-/** A mutation that takes the new `paymentStatus` of these registrations. */
-export function usePayments(eventId, registrationIds, onMarked) {
+/** The dates of the event's days that have begun. */
+export const useEventDays = eventId =>
+  useQuery({
+    queryKey: ['eventDays', eventId],
+    queryFn: () => fetchOverview(eventId),
+    select: ({ days }) => days.map(day => day.date),
+  }).data ?? [];
+
+/** A mutation that takes the format. */
+export function useExport(event, params) {
   const { t } = useTranslation('guests');
   return useMutation({
-    mutationFn: paymentStatus =>
-      markPayments(eventId, { registrationIds, paymentStatus }),
-    onSuccess({ registrations }, paymentStatus) {
-      const count = registrations.length;
-      toastSuccess(t(`payments.${paymentStatus}.done`, { count }));
-      onMarked?.();
+    mutationFn(format) {
+      const fileName = exportName(event, t('export.fileName'), format);
+      return shareAttendees(event.id, format, fileName, params);
     },
+    meta: { changes: [] },
   });
-}
-
-export function useCancellation({ id, holderName: name }) {
-  const { t } = useTranslation('guests');
-  const confirm = useConfirm();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => cancelTicket(id),
-    onSuccess: () => toastSuccess(t('attendees.cancelled')),
-  });
-  return {
-    isPending,
-    async ask() {
-      const question = t('attendees.cancelling', { returnObjects: true, name });
-      if (await confirm(question)) mutate();
-    },
-  };
 }

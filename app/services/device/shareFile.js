@@ -4,6 +4,11 @@ import { handOverFile } from './handOverFile';
 const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 
 const TYPES = {
+  xlsx: {
+    mimeType:
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    UTI: 'org.openxmlformats.spreadsheetml.sheet',
+  },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
   ics: { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' },

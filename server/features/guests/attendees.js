@@ -1,17 +1,22 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { limitsByLevel, stillOwed } from '../../../rules/fold.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { fetchPage, readCursor } from '../../platform/database/paging.js';
-import { keyedBy, pluck } from '../../platform/database/rows.js';
+import {
+  countWithin,
+  fetchPage,
+  readCursor,
+} from '../../platform/database/paging.js';
+import { keyedBy } from '../../platform/database/rows.js';
+import { notFound } from '../../platform/errors.js';
 import { partsOf } from '../events/queries.js';
 import { readHead } from '../tickets/marks.js';
-import { itemsGivenOn, selectTickets } from '../tickets/queries.js';
-import { attendeeView } from '../tickets/views.js';
+import { selectTickets } from '../tickets/queries.js';
+import { findAttendees } from './filters.js';
+import { viewAttendees } from './views.js';
 
 // Small enough that a scan never waits long behind a page.
-const EXPORTED_PER_PAGE = 500;
+const EXPORTED_PER_PAGE = 200;
 
-/** An event with its `levels`, `promoItems` and `questions`. */
+/** An event with its `levels`, `promoItems` and `questions`, removed ones too. */
 export const withParts = async (db, event) => ({
   ...event,
   levels: await partsOf(db, 'levels', event.id),
@@ -20,74 +25,94 @@ export const withParts = async (db, event) => ({
 });
 
 const selectAttendees = db =>
-  selectTickets(db).select('registrations.createdAt');
+  selectTickets(db).select([
+    'registrations.createdAt',
+    'registrations.paymentMark',
+  ]);
 
-const selectListed = (db, ids) =>
-  selectAttendees(db).where(isAnyOf(db, 'tickets.id', ids));
-
-async function viewsOf(db, event, rows) {
-  const levels = keyedBy('id', event.levels);
-  const limitsOf = limitsByLevel(event);
-  const givenOn = await itemsGivenOn(db, pluck(rows, 'id'));
-  return rows.map(row => {
-    const view = attendeeView(row, { event, level: levels.get(row.levelId) });
-    const given = givenOn.get(row.id) ?? {};
-    const limits = view.status === 'cancelled' ? {} : limitsOf.get(row.levelId);
-    const items = event.promoItems
-      .filter(({ id }) => given[id] || limits[id])
-      .map(({ id, name }) => ({
-        id,
-        name,
-        given: given[id] ?? 0,
-        owed: stillOwed({ given }, limits, id),
-      }));
-    return { registeredAt: row.createdAt, items, ...view };
-  });
+async function readAttendees(services, event, ids) {
+  const { db } = services;
+  const rows = keyedBy(
+    'id',
+    await selectAttendees(db)
+      .where(isAnyOf(db, 'tickets.id', ids))
+      .execute(),
+  );
+  const inOrder = ids.flatMap(id => rows.get(id) ?? []);
+  return viewAttendees(services, event, inOrder);
 }
 
-const findIds = async ({ rosterOf }, event, filters) =>
-  (await rosterOf(event)).find(event, filters);
+export async function readAttendee(services, event, ticketId) {
+  const rows = await selectAttendees(services.db)
+    .where('tickets.id', '=', ticketId)
+    .where('tickets.eventId', '=', event.id)
+    .execute();
+  if (rows.length === 0) throw notFound('ticket');
+  return (await viewAttendees(services, event, rows))[0];
+}
 
-async function everyone({ db, log, rosterOf }, event, page) {
+// This needs no index, so a large event's first page does not wait for one.
+async function pageOfEveryone(services, event, page) {
+  const { db, eventIndex, log } = services;
+  const { rows, cursor } = await fetchPage(
+    selectAttendees(db).where('tickets.eventId', '=', event.id),
+    {
+      ...page,
+      by: ['tickets.id'],
+      order: 'desc',
+      view: some => viewAttendees(services, event, some),
+    },
+  );
+  const { total } = await readHead(db, event.id);
   // Whoever opens the list is about to search it.
   if (!page.cursor) {
-    rosterOf(event).catch(err => log.error({ err }, 'Reading a roster failed'));
+    eventIndex.of(event.id).catch(err => log.error({ err }, 'Indexing failed'));
   }
+  return { attendees: rows, cursor, total, isSimilar: false };
+}
+
+/** Where to go on after the ticket `last`, which may no longer pass. */
+function placeAfter(ids, cursor, isRanked) {
+  if (!cursor) return 0;
+  const [last, place] = readCursor(cursor, 2);
+  if (isRanked) return ids.indexOf(last) + 1 || Math.max(0, place - 1 || 0);
+  return ids.findLastIndex(id => id >= last) + 1;
+}
+
+/**
+ * A page of an event's tickets and the `total` that pass: a search's best
+ * matches first, and otherwise the newest.
+ */
+export async function pageOfAttendees(services, event, filters, page) {
+  if (!Object.values(filters).some(Boolean)) {
+    return pageOfEveryone(services, event, page);
+  }
+  const { ids, isSimilar } = await findAttendees(services, event, filters);
+  if (!filters.query) ids.reverse();
+  const start = placeAfter(ids, page.cursor, Boolean(filters.query));
+  const wanted = ids.slice(start, start + page.limit);
+  const views = await readAttendees(services, event, wanted);
+  const attendees = views.slice(0, countWithin(views));
+  const end = start + attendees.length;
+  const key = JSON.stringify([ids[end - 1], String(end)]);
   return {
-    query: selectAttendees(db).where('tickets.eventId', '=', event.id),
-    total: (await readHead(db, event.id)).total,
+    attendees,
+    cursor: end < ids.length ? Buffer.from(key).toString('base64url') : null,
+    total: ids.length,
+    isSimilar,
   };
 }
 
-async function thosePassing(source, event, filters, { cursor, limit }) {
-  const [last] = cursor ? readCursor(cursor, 1) : [];
-  const ids = await findIds(source, event, filters);
-  const end = ids.findLastIndex(id => !last || id < last) + 1;
-  // One more than a page tells whether another follows.
-  const next = ids.slice(Math.max(0, end - limit - 1), end);
-  return { query: selectListed(source.db, next), total: ids.length };
-}
-
-/** A page of an event's tickets, newest first, and the `total` that pass. */
-export async function pageOfAttendees(source, event, filters, page) {
-  const { query, total } = Object.values(filters).some(Boolean)
-    ? await thosePassing(source, event, filters, page)
-    : await everyone(source, event, page);
-  const paging = { ...page, by: ['tickets.id'], order: 'desc' };
-  const { rows, cursor } = await fetchPage(query, paging);
-  return { attendees: await viewsOf(source.db, event, rows), cursor, total };
-}
-
-async function* pagesOf(db, event, ids) {
+async function* pagesOf(services, event, ids) {
   for (let at = 0; at < ids.length; at += EXPORTED_PER_PAGE) {
-    const rows = await selectListed(db, ids.slice(at, at + EXPORTED_PER_PAGE))
-      .orderBy('tickets.id')
-      .execute();
-    yield await viewsOf(db, event, rows);
+    yield readAttendees(services, event, ids.slice(at, at + EXPORTED_PER_PAGE));
     await nextTurn();
   }
 }
 
-/** All tickets that pass, in order of issue, as an async iterable of pages. */
-export const allAttendees = async (source, event, filters) =>
-  pagesOf(source.db, event, await findIds(source, event, filters));
+/** The `total` that pass, and their `pages` in order of issue, read as needed. */
+export async function allAttendees(services, event, filters) {
+  const { ids } = await findAttendees(services, event, filters);
+  if (filters.query) ids.sort();
+  return { total: ids.length, pages: pagesOf(services, event, ids) };
+}

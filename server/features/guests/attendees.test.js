@@ -1,39 +1,15 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { parse } from 'csv-parse/sync';
-import { hashTicketCode } from '../../../rules/ticketCode.js';
 import { pluck } from '../../platform/database/rows.js';
+import { openDesk } from '../../testing/guests.js';
 import { inHours, seedStaff, seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
-import { assertRefused, openSale } from '../../testing/tickets.js';
-import { SLICE_TICKETS } from '../tickets/digests.js';
+import { assertRefused } from '../../testing/tickets.js';
 
 const server = await startServer();
 after(server.close);
 
-async function openDesk() {
-  const sale = await openSale(server);
-  const { organizer } = sale;
-  const route = `/events/${sale.event.id}`;
-  return {
-    ...sale,
-    route,
-    list: async (query = '') =>
-      (await organizer.get(`${route}/attendees?${query}`)).body,
-    async exported(query = '') {
-      const { body } = await organizer.get(`${route}/attendees.csv?${query}`);
-      return parse(body, { columns: true });
-    },
-    pay: (tickets, paymentStatus = 'paid') =>
-      organizer.post(`${route}/payments`, {
-        registrationIds: pluck(tickets, 'registrationId'),
-        paymentStatus,
-      }),
-  };
-}
-
-const desk = await openDesk();
+const desk = await openDesk(server);
 const { vip, shirt, drink, diet } = desk.event;
 const [muller, obrien] = await desk.buy(
   [
@@ -43,31 +19,25 @@ const [muller, obrien] = await desk.buy(
   vip,
 );
 const [gone] = await desk.buy([{ name: 'Gone' }], vip);
-await desk.buy([{ name: 'Plain' }]);
+const [plain] = await desk.buy([{ name: 'Plain' }]);
 await desk.pay([muller]);
 await desk.buyer.post(`/tickets/${gone.id}/cancel`);
 const at = inHours(-1);
-await desk.organizer.post('/checkins', {
-  eventId: desk.event.id,
-  deviceId: randomUUID(),
-  actions: [
-    [muller, { kind: 'checkin' }],
-    [muller, { kind: 'handout', promoItemId: shirt.id, count: 1 }],
-    [muller, { kind: 'handout', promoItemId: drink.id, count: 3 }],
-    [obrien, { kind: 'handout', promoItemId: drink.id, count: 2 }],
-  ].map(([{ code }, action]) => ({
-    id: randomUUID(),
-    codeHash: hashTicketCode(code),
-    at,
-    ...action,
-  })),
-});
+await desk.atDoor(
+  [muller, { at, kind: 'checkin' }],
+  [muller, { at, kind: 'handout', promoItemId: shirt.id, count: 1 }],
+  [muller, { at, kind: 'handout', promoItemId: drink.id, count: 3 }],
+  [obrien, { at, kind: 'handout', promoItemId: drink.id, count: 2 }],
+);
 
 test('the list and the export pass the same filters', async () => {
   for (const [query, expected] of [
     ['query=MULLER jorg', [muller]],
     ['query=obrien', [obrien]],
     ['query=pat@harbour', [obrien]],
+    [`query=${plain.reference.toLowerCase()}`, [plain]],
+    ['paymentStatus=pending', [plain]],
+    ['paymentStatus=pending&status=cancelled', [gone]],
     ['status=checked_in', [muller]],
     ['status=cancelled', [gone]],
     [`levelId=${vip.id}`, [muller, obrien, gone]],
@@ -93,7 +63,8 @@ test('an attendee shows what was given and what is owed', async () => {
 });
 
 test('a line of the export holds answers, payment, check-in and items', async () => {
-  const [{ registeredAt, ...line }, second] = await desk.exported();
+  const [{ registeredAt, answersCheck, ...line }, second] =
+    await desk.exported();
   assert.ok(Date.parse(registeredAt) > Date.parse(at));
   assert.deepEqual(line, {
     ticketId: muller.id,
@@ -111,6 +82,14 @@ test('a line of the export holds answers, payment, check-in and items', async ()
     'owed: T-shirt': '0',
     'given: Drink': '3',
     'owed: Drink': '0',
+    reference: muller.reference,
+    price: '€20',
+    ticketsInOrder: '2',
+    buyerName: 'Bea',
+    buyerEmail: desk.buyer.user.email,
+    walkUp: '',
+    paidAtDoorAt: '',
+    paidAtDoorTo: '',
   });
   assert.equal(second.name, "'=Pat O'Brien");
 });
@@ -124,7 +103,7 @@ test('the text export lists those who pass, one paragraph each', async () => {
     '',
     '1. Jörg Müller',
     `   ${muller.holderEmail}`,
-    '   VIP · Checked in · Paid',
+    `   VIP · Checked in · Paid · ${muller.reference}`,
     '   Diet: No "nuts", please',
     '   T-shirt: given 1, owed 0',
     '   Drink: given 3, owed 0',
@@ -133,7 +112,7 @@ test('the text export lists those who pass, one paragraph each', async () => {
 });
 
 test('a filter follows each change made since it was last asked', async () => {
-  const { buy, event, list, organizer, pay, route } = await openDesk();
+  const { buy, event, list, organizer, pay, route } = await openDesk(server);
   const ids = async query => pluck((await list(query)).attendees, 'id');
   const [first] = await buy([{}]);
   assert.deepEqual(await ids('paymentStatus=pending'), [first.id]);
@@ -177,7 +156,14 @@ test('staff and attendees get neither list, and cannot mark payments', async () 
 });
 
 test('a bad filter, cursor or payment is refused by name', async () => {
-  for (const name of ['status', 'levelId', 'itemsOwed', 'cursor', 'limit']) {
+  for (const name of [
+    'status',
+    'levelId',
+    'itemsOwed',
+    'cursor',
+    'limit',
+    'day',
+  ]) {
     assert.deepEqual(Object.keys((await desk.list(`${name}=x`)).fields), [
       name,
     ]);
@@ -190,33 +176,39 @@ test('a bad filter, cursor or payment is refused by name', async () => {
 });
 
 test('pages of a large event skip and repeat nobody', async () => {
-  const { event, exported, list, pay } = await openDesk();
-  const rare = new Set([0, 499, 500, SLICE_TICKETS, SLICE_TICKETS + 1]);
+  const { event, exported, list, pay } = await openDesk(server);
+  const rare = new Set([0, 199, 200, 1000, 1001]);
   const tickets = await seedTickets(
     server.services,
     event.plain,
-    Array.from({ length: SLICE_TICKETS + 2 }, (_, n) => ({
+    Array.from({ length: 1002 }, (_, n) => ({
       name: rare.has(n) ? 'Rare' : 'Common',
     })),
     { perOrder: 10 },
   );
   // Its versions now put the first order last.
   await pay([tickets[0]], 'waived');
-  const found = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await list(`query=rare&limit=2&cursor=${cursor}`);
-    found.unshift(...pluck(page.attendees, 'id').reverse());
-    ({ cursor } = page);
+  async function paged(query) {
+    const found = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await list(`${query}&cursor=${cursor}`);
+      found.push(...pluck(page.attendees, 'id'));
+      ({ cursor } = page);
+    }
+    return found;
   }
   assert.deepEqual(
-    found,
+    (await paged('query=rare&limit=2')).sort(),
     [...rare].map(n => tickets[n].id),
   );
+  for (const query of ['limit=200', 'limit=200&status=valid']) {
+    assert.deepEqual(await paged(query), pluck(tickets, 'id').reverse());
+  }
   assert.deepEqual(pluck(await exported(), 'ticketId'), pluck(tickets, 'id'));
 });
 
 test("a payment reaches the doors with each of the order's tickets", async () => {
-  const { buy, organizer, pay, route } = await openDesk();
+  const { buy, organizer, pay, route } = await openDesk(server);
   const tickets = await buy([{}, {}]);
   await buy();
   const { cursor } = (await organizer.get(`${route}/codes`)).body;
@@ -228,7 +220,67 @@ test("a payment reaches the doors with each of the order's tickets", async () =>
 });
 
 test('one registration of another event refuses the whole payment', async () => {
-  const { buy, list, pay } = await openDesk();
+  const { buy, list, pay } = await openDesk(server);
   assertRefused(await pay([...(await buy()), gone]), 404, 'not_found');
   assert.equal((await list()).attendees[0].paymentStatus, 'pending');
+});
+
+test('a full address finds its own tickets, and a slip finds similar names', async () => {
+  const { add, list, names } = await openDesk(server);
+  await add(
+    ['ann', 'ann1', 'joann', 'ann.lee'].map(name => ({
+      name: `Guest ${name}`,
+      email: `${name}@example.com`,
+    })),
+  );
+  await add([{ name: 'Margarethe' }]);
+  assert.deepEqual(await names('query=Ann@Example.com'), ['Guest ann']);
+  const { isSimilar, total } = await list('query=margerethe');
+  assert.deepEqual([isSimilar, total], [true, 1]);
+});
+
+test('the buyer of an order is shown, found and filtered by', async () => {
+  const { add, buy, buyer, list, names } = await openDesk(server);
+  await buy([{ name: 'Child' }]);
+  await add([{ name: 'Sponsor' }]);
+  const { id, email } = buyer.user;
+  assert.deepEqual(pluck((await list()).attendees, 'buyer'), [
+    null,
+    { id, displayName: 'Bea', email },
+  ]);
+  for (const query of ['query=bea', `query=${email}`, `buyerId=${id}`]) {
+    assert.deepEqual(await names(query), ['Child'], query);
+  }
+});
+
+test("a removed question's answers stay in the list and the exports", async () => {
+  const { buy, editEvent, event, exported, list, organizer, route } =
+    await openDesk(server);
+  await buy([{ answers: { [event.diet.id]: 'vegan' } }]);
+  await editEvent(edited => edited.questions.pop());
+  assert.equal((await list()).attendees[0].answers[event.diet.id], 'vegan');
+  assert.equal((await exported())[0]['answer: Diet'], 'vegan');
+  const text = await organizer.get(`${route}/attendees.txt`);
+  assert.match(text.body, /Diet: vegan/);
+});
+
+test('marking paid leaves a cancelled order alone, which can be marked unpaid', async () => {
+  const { buy, buyer, list, pay } = await openDesk(server);
+  const [[kept], [dropped], [refunded]] = [
+    await buy(),
+    await buy(),
+    await buy(),
+  ];
+  await pay([refunded]);
+  for (const { id } of [dropped, refunded]) {
+    await buyer.post(`/tickets/${id}/cancel`);
+  }
+  const { registrations } = (await pay([kept, dropped])).body;
+  assert.deepEqual(pluck(registrations, 'id'), [kept.registrationId]);
+  await pay([refunded], 'pending');
+  assert.deepEqual(pluck((await list()).attendees, 'paymentStatus'), [
+    'pending',
+    'pending',
+    'paid',
+  ]);
 });

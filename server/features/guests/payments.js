@@ -1,26 +1,32 @@
-import { isAnyOf, updateMany } from '../../platform/database/dialect.js';
 import { lookUp, pluck } from '../../platform/database/rows.js';
+import { isAnyOf } from '../../platform/database/dialect.js';
 import { notFound } from '../../platform/errors.js';
+import { markPayments } from '../door/payments.js';
+import { createNotices } from '../tickets/notices.js';
+import { findEvent } from '../events/queries.js';
+import { selectTickets } from '../tickets/queries.js';
 
-/** Sets the payment of all of these registrations of the event, or of none. */
-export async function setPayments(commit, { registrationIds, paymentStatus }) {
+/**
+ * Sets the organizer's mark on these orders of the event, and gives them as they
+ * then are. A cancelled order is left out, unless it is being marked unpaid,
+ * as after a refund.
+ */
+export async function setPayments(services, commit, ids, paymentStatus) {
   const { trx, eventId } = commit;
-  const found = await lookUp(trx, 'registrations', registrationIds);
-  if (registrationIds.some(id => found.get(id)?.eventId !== eventId)) {
+  const found = await lookUp(trx, 'registrations', ids);
+  if (ids.some(id => found.get(id)?.eventId !== eventId)) {
     throw notFound('registration');
   }
-  const registrations = [...found.values()];
-  const changes = registrations
-    .filter(registration => registration.paymentStatus !== paymentStatus)
-    .map(({ id }) => ({ id, paymentStatus }));
-  await updateMany(trx, 'registrations', changes);
-  // A door's row carries the payment, so its ticket takes a new version.
-  await commit.updateTickets(
-    await trx
-      .selectFrom('tickets')
-      .select('id')
-      .where(isAnyOf(trx, 'registrationId', pluck(changes, 'id')))
-      .execute(),
+  const event = await findEvent(trx, eventId);
+  const orders = [...found.values()].filter(
+    ({ status }) =>
+      paymentStatus === 'pending' ||
+      ![status, event.status].includes('cancelled'),
   );
-  return registrations.map(each => ({ ...each, paymentStatus }));
+  const marked = await markPayments(commit, orders, paymentStatus);
+  const tickets = await selectTickets(trx)
+    .where(isAnyOf(trx, 'registrationId', pluck(orders, 'id')))
+    .execute();
+  await createNotices(services).changed(commit, tickets);
+  return marked;
 }

@@ -1,91 +1,95 @@
-import { Readable } from 'node:stream';
-import { idParams } from '../../../rules/fields.js';
+import { id, idParams } from '../../../rules/fields.js';
 import {
-  attendeeFilters,
   attendeesQuery,
+  guestsSchema,
   paymentsSchema,
-} from '../../../rules/registrations.js';
-import { sendCsv } from '../../platform/csv.js';
-import { createRosters } from '../tickets/rosters.js';
-import { allAttendees, pageOfAttendees, withParts } from './attendees.js';
-import { csvHeader, csvPages } from './attendeesCsv.js';
-import { textPages } from './attendeesText.js';
+  statementSchema,
+} from '../../../rules/guests.js';
+import { aboutOne } from '../../platform/http.js';
+import { addGuests } from './addGuests.js';
+import {
+  attendeeAnswer,
+  attendeesAnswer,
+  guestsAnswer,
+  matchesAnswer,
+  paymentsAnswer,
+} from './answers.js';
+import { pageOfAttendees, readAttendee, withParts } from './attendees.js';
+import { addExportRoutes } from './export/routes.js';
+import { addImportRoutes } from './import/routes.js';
 import { setPayments } from './payments.js';
+import { addSelectionRoutes } from './selectionRoutes.js';
+import { matchStatement } from './statement.js';
 
-export function addGuestRoutes(app, { db, log, writer }) {
-  const source = { db, log, rosterOf: createRosters(db) };
+const forManagers = (summary, schema) => ({
+  config: { access: 'manage' },
+  ...aboutOne(summary, schema),
+});
 
-  app.post(
-    '/events/:id/payments',
-    {
-      config: { access: 'manage' },
-      schema: {
-        summary: 'Mark registrations paid, waived or pending',
-        params: idParams,
-        body: paymentsSchema,
-      },
-    },
-    async request => {
-      const { event } = request;
-      const registrations = await writer.alone(event.id, commit =>
-        setPayments(commit, request.body),
-      );
-      return { registrations };
-    },
-  );
+export async function addGuestRoutes(app, services) {
+  const { db, writer } = services;
 
   app.get(
     '/events/:id/attendees',
-    {
-      config: { access: 'manage' },
-      schema: {
-        summary: "Search and filter my event's tickets, newest first",
-        params: idParams,
-        querystring: attendeesQuery,
-      },
-    },
+    forManagers("Search and filter my event's tickets", {
+      querystring: attendeesQuery,
+      answer: attendeesAnswer,
+    }),
     async request => {
       const event = await withParts(db, request.event);
       const { cursor, limit, ...filters } = request.query;
-      return pageOfAttendees(source, event, filters, { cursor, limit });
+      return pageOfAttendees(services, event, filters, { cursor, limit });
     },
   );
 
   app.get(
-    '/events/:id/attendees.csv',
-    {
-      config: { access: 'manage' },
-      schema: {
-        summary: "Export my event's tickets as CSV",
-        params: idParams,
-        querystring: attendeeFilters,
-      },
-    },
+    '/events/:id/attendees/:ticketId',
+    forManagers("Read one of my event's tickets", {
+      params: idParams.shape({ ticketId: id().required() }),
+      answer: attendeeAnswer,
+    }),
+    async ({ event, params }) =>
+      readAttendee(services, await withParts(db, event), params.ticketId),
+  );
+
+  app.post(
+    '/events/:id/guests',
+    forManagers('Add guests as one order; the same id gives the same tickets', {
+      body: guestsSchema,
+      answer: guestsAnswer,
+    }),
     async (request, reply) => {
-      const event = await withParts(db, request.event);
-      const attendees = await allAttendees(source, event, request.query);
-      const pages = csvPages(db, event, attendees);
-      return sendCsv(reply, 'attendees.csv', csvHeader(event), pages);
+      const answer = await addGuests(services, request);
+      reply.code(201);
+      return answer;
     },
   );
 
-  app.get(
-    '/events/:id/attendees.txt',
-    {
-      config: { access: 'manage' },
-      schema: {
-        summary: "Export my event's tickets as a list to read",
-        params: idParams,
-        querystring: attendeeFilters,
-      },
-    },
-    async (request, reply) => {
-      const event = await withParts(db, request.event);
-      const attendees = await allAttendees(source, event, request.query);
-      return reply
-        .type('text/plain; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="attendees.txt"')
-        .send(Readable.from(textPages(event, attendees, request.user.locale)));
-    },
+  app.post(
+    '/events/:id/payments',
+    forManagers('Mark registrations paid, waived or pending', {
+      body: paymentsSchema,
+      answer: paymentsAnswer,
+    }),
+    async ({ event, body: { registrationIds, paymentStatus } }) => ({
+      registrations: await writer.alone(event.id, commit =>
+        setPayments(services, commit, registrationIds, paymentStatus),
+      ),
+    }),
   );
+
+  app.post(
+    '/events/:id/payments/match',
+    forManagers("Find orders' references in a bank statement", {
+      body: statementSchema,
+      answer: matchesAnswer,
+    }),
+    async ({ event, body }) => ({
+      matches: await matchStatement(db, event.id, body.text),
+    }),
+  );
+
+  addSelectionRoutes(app, services);
+  addExportRoutes(app, services);
+  await addImportRoutes(app, services);
 }

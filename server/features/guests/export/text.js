@@ -1,8 +1,8 @@
 import {
   PAYMENT_STATUSES,
   TICKET_STATUSES,
-} from '../../../rules/registrations.js';
-import { translate } from '../../platform/texts.js';
+} from '../../../../rules/registrations.js';
+import { translate } from '../../../platform/texts.js';
 
 const WORDS = [
   ...TICKET_STATUSES,
@@ -26,7 +26,7 @@ export async function* textPages(event, pages, locale) {
     const lines = [
       `${number}. ${holderName || words.erased}`,
       holderEmail,
-      `${levelName} · ${words[attendee.status]} · ${words[attendee.paymentStatus]}`,
+      `${levelName} · ${words[attendee.status]} · ${words[attendee.paymentStatus]} · ${attendee.reference}`,
       ...event.questions.map(
         ({ id, label }) => answers[id] && `${label}: ${answers[id]}`,
       ),

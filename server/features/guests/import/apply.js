@@ -1,0 +1,121 @@
+// Carries out a plan in short commits, so that doors keep their turn. Each one
+// looks again at what it changes: the plan is seconds old, and the same file
+// may be on its way in from another tab.
+import { MAX_TICKETS_AT_ONCE } from '../../../../rules/guests.js';
+import { insertMany } from '../../../platform/database/dialect.js';
+import { pluck } from '../../../platform/database/rows.js';
+import { cancelAndTell } from '../../tickets/cancel.js';
+import { issueTickets } from '../../tickets/issue.js';
+import { createNotices } from '../../tickets/notices.js';
+import { findTickets } from '../../tickets/queries.js';
+import { changeList } from '../change.js';
+import {
+  changesAnswers,
+  findImported,
+  findOwnTickets,
+  whyNotUpdated,
+} from './plan.js';
+
+const RACES = { not_found: 'unknown_level' };
+
+function* slicesOf(items, sizeOf) {
+  let slice = [];
+  let size = 0;
+  for (const item of items) {
+    slice.push(item);
+    size += sizeOf(item);
+    if (size >= MAX_TICKETS_AT_ONCE) {
+      yield [slice, size];
+      [slice, size] = [[], 0];
+    }
+  }
+  if (size > 0) yield [slice, size];
+}
+
+/**
+ * Gives `{ added, updated, cancelled, problems }`. The problems are rows whose
+ * place or barcode was taken meanwhile. `onProgress` hears of each slice's size.
+ */
+export async function applyPlan(services, request, plan, options, onProgress) {
+  const notices = createNotices(services);
+  const by = request.user;
+
+  async function cancel(commit, event, ticketIds) {
+    const tickets = await findTickets(commit.trx, ticketIds);
+    return {
+      cancelled: await cancelAndTell(services, commit, { event, tickets, by }),
+    };
+  }
+
+  async function update(commit, event, entries) {
+    const ids = pluck(entries, 'ticketId');
+    const tickets = await findOwnTickets(commit.trx, event.id, ids);
+    const rows = entries.flatMap(entry => {
+      const ticket = tickets.get(entry.ticketId);
+      if (whyNotUpdated(entry, ticket) || !changesAnswers(entry, ticket)) {
+        return [];
+      }
+      return {
+        id: ticket.id,
+        answers: { ...ticket.answers, ...entry.answers },
+      };
+    });
+    await commit.updateTickets(rows);
+    const changed = await findTickets(commit.trx, pluck(rows, 'id'));
+    await notices.changed(commit, changed);
+    return { updated: rows.length };
+  }
+
+  async function add(commit, event, planned) {
+    const hashes = pluck(pluck(planned, 'attendees').flat(), 'rowHash');
+    const imported = await findImported(commit.trx, event.id, hashes);
+    const orders = planned
+      .map(({ levelId, paymentStatus, attendees }) => ({
+        levelId,
+        paymentStatus,
+        attendees: attendees.filter(({ rowHash }) => !imported.has(rowHash)),
+      }))
+      .filter(({ attendees }) => attendees.length > 0);
+    const tickets = [];
+    const rows = [];
+    const problems = [];
+    (await issueTickets(commit, orders)).forEach((outcome, at) => {
+      orders[at].attendees.forEach(({ line, name, rowHash }, place) => {
+        if (outcome instanceof Error) {
+          const error = RACES[outcome.word] ?? outcome.word;
+          const { levelId } = orders[at];
+          const level = request.event.levels.find(({ id }) => id === levelId);
+          problems.push({ line, name, error, value: level.name });
+        } else {
+          const ticket = outcome.tickets[place];
+          tickets.push(ticket);
+          rows.push({ eventId: event.id, rowHash, ticketId: ticket.id });
+        }
+      });
+    });
+    await insertMany(commit.trx, 'importedRows', rows);
+    await notices.added(commit, { event, tickets, by, mail: options.mail });
+    return { added: tickets.length, problems };
+  }
+
+  const done = { added: 0, updated: 0, cancelled: 0, problems: [] };
+  const steps = [
+    [cancel, options.cancelRefunded ? plan.refunded.values() : []],
+    [update, plan.updates],
+    [add, plan.orders],
+  ];
+  for (const [step, items] of steps) {
+    const sizeOf = item => item.attendees?.length ?? 1;
+    for (const [slice, size] of slicesOf(items, sizeOf)) {
+      const { problems = [], ...counts } = await changeList(
+        services,
+        request,
+        (commit, event) => step(commit, event, slice),
+      );
+      done.problems.push(...problems);
+      for (const [key, count] of Object.entries(counts)) done[key] += count;
+      onProgress(size);
+    }
+  }
+  return done;
+}

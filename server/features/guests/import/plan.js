@@ -1,0 +1,162 @@
+// Holds a file's entries against the event's tickets, and says what importing
+// would do. It stores nothing.
+import { MAX_PARTY } from '../../../../rules/guests.js';
+import { placesLeft } from '../../../../rules/registrations.js';
+import { isAnyOf } from '../../../platform/database/dialect.js';
+import { keyedBy, pluck } from '../../../platform/database/rows.js';
+import { findBarcodes } from '../../tickets/queries.js';
+
+/** A Map from each of these hashes that was imported to its ticket's id. */
+export async function findImported(db, eventId, rowHashes) {
+  const rows = await db
+    .selectFrom('importedRows')
+    .select(['rowHash', 'ticketId'])
+    .where('eventId', '=', eventId)
+    .where(isAnyOf(db, 'rowHash', rowHashes))
+    .execute();
+  return new Map(rows.map(row => [row.rowHash, row.ticketId]));
+}
+
+export async function findOwnTickets(db, eventId, ids) {
+  const rows = await db
+    .selectFrom('tickets')
+    .select(['id', 'eventId', 'holderName', 'holderEmail', 'answers'])
+    .select(['status', 'transferred', 'erased'])
+    .where(isAnyOf(db, 'id', ids))
+    .execute();
+  return keyedBy(
+    'id',
+    rows.filter(row => row.eventId === eventId),
+  );
+}
+
+/** Why an exported row must leave its ticket alone, or undefined. */
+export function whyNotUpdated({ name, email }, ticket) {
+  if (ticket.erased) return 'erased';
+  if (ticket.status === 'cancelled') return 'cancelled';
+  // A file that names the present holder was exported after the transfer.
+  const namesHolder = email
+    ? email === ticket.holderEmail
+    : name === ticket.holderName;
+  return ticket.transferred && !namesHolder ? 'transferred' : undefined;
+}
+
+export const changesAnswers = ({ answers }, ticket) =>
+  Object.entries(answers).some(([id, answer]) => ticket.answers[id] !== answer);
+
+const given = (entries, key) => pluck(entries, key).flat().filter(Boolean);
+
+async function lookUpEntries(db, eventId, entries) {
+  const imported = await findImported(db, eventId, given(entries, 'rowHashes'));
+  const ended = entries.filter(({ ending }) => ending);
+  const ticketIds = [
+    ...given(
+      entries.filter(({ problem }) => !problem),
+      'ticketId',
+    ),
+    ...given(ended, 'rowHashes').flatMap(hash => imported.get(hash) ?? []),
+  ];
+  return {
+    imported,
+    barcodes: await findBarcodes(db, eventId, given(entries, 'barcodeHash')),
+    tickets: await findOwnTickets(db, eventId, ticketIds),
+  };
+}
+
+/** Gives the `plan`, and `add(entries)`, to call with the file's entries in order. */
+export function createPlanner(db, event) {
+  const plan = {
+    orders: [],
+    updates: [],
+    // By the hash of each refunded row, the ticket that it once gave.
+    refunded: new Map(),
+    skipped: [],
+    problems: [],
+    unchanged: 0,
+  };
+  const places = { ...event, levels: event.levels.map(it => ({ ...it })) };
+  const levels = keyedBy('id', places.levels);
+  const sellersOrders = new Map();
+  // A seller may list a barcode twice: as refunded, and as sold again.
+  const standingBarcodes = new Set();
+
+  const skip = ({ line, name }, reason) =>
+    plan.skipped.push({ line, reason, name });
+  const refuse = ({ line, name }, problem) =>
+    plan.problems.push({ line, name, ...problem });
+
+  function orderFor({ order, levelId, paymentStatus }, count) {
+    const key = order && `${order} ${levelId} ${paymentStatus}`;
+    const known = sellersOrders.get(key);
+    if (known && known.attendees.length + count <= MAX_PARTY) return known;
+    plan.orders.push({ levelId, paymentStatus, attendees: [] });
+    if (key) sellersOrders.set(key, plan.orders.at(-1));
+    return plan.orders.at(-1);
+  }
+
+  function planUpdate(entry, { tickets }) {
+    const ticket = tickets.get(entry.ticketId);
+    const reason = ticket && whyNotUpdated(entry, ticket);
+    if (entry.problem) refuse(entry, entry.problem);
+    else if (!ticket) refuse(entry, { error: 'unknown_ticket' });
+    else if (reason) skip(entry, reason);
+    else if (changesAnswers(entry, ticket)) plan.updates.push(entry);
+    else plan.unchanged += 1;
+  }
+
+  function planEnded(entry, { imported, tickets }) {
+    skip(entry, entry.ending);
+    for (const hash of entry.rowHashes) {
+      const ticket = tickets.get(imported.get(hash));
+      const stands = ticket && ticket.status !== 'cancelled';
+      if (stands && !standingBarcodes.has(hash)) {
+        plan.refunded.set(hash, ticket.id);
+      }
+    }
+  }
+
+  function planGuest(entry, { imported, barcodes }) {
+    const { line, name, email, answers, rowHashes } = entry;
+    const fresh = rowHashes.filter(hash => !imported.has(hash));
+    for (const hash of entry.barcodeHash ? rowHashes : []) {
+      if (imported.has(hash)) standingBarcodes.add(hash);
+      plan.refunded.delete(hash);
+    }
+    const isRepeat = entry.problem?.error === 'repeated_barcode';
+    if (fresh.length === 0 && !isRepeat) return skip(entry, 'already_imported');
+    if (entry.problem) return refuse(entry, entry.problem);
+    // A barcode admits one. The rest of its row are that ticket's companions.
+    const barcodeHash = fresh[0] === rowHashes[0] ? entry.barcodeHash : null;
+    if (barcodes.has(barcodeHash)) {
+      return refuse(entry, { error: 'barcode_taken' });
+    }
+    const level = levels.get(entry.levelId);
+    if (fresh.length > placesLeft(places, level)) {
+      return refuse(entry, { error: 'sold_out', value: level.name });
+    }
+    level.sold += fresh.length;
+    return orderFor(entry, fresh.length).attendees.push(
+      ...fresh.map((rowHash, at) => ({
+        line,
+        name,
+        email,
+        answers,
+        rowHash,
+        barcodeHash: at === 0 ? barcodeHash : null,
+      })),
+    );
+  }
+
+  return {
+    plan,
+    async add(entries) {
+      const known = await lookUpEntries(db, event.id, entries);
+      for (const entry of entries) {
+        if (entry.ticketId) planUpdate(entry, known);
+        else if (entry.ending) planEnded(entry, known);
+        else if (entry.rowHashes) planGuest(entry, known);
+        else refuse(entry, entry.problem);
+      }
+    },
+  };
+}
