@@ -72,6 +72,7 @@ export function createDoor(ports, eventId) {
     eventId,
     outbox,
     connection,
+    marks,
     writes,
     onChanges,
     isScanning: lookups.isScanning,

@@ -2,14 +2,22 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { WEATHER } from './network.js';
 import * as promises from './promises.js';
-import { createStaff, pick } from './staff.js';
+import { EDITS, TURNS_OF_DAY } from './setups.js';
+import { WISHES, createStaff, pick } from './staff.js';
 import { DOOR_ROUTES } from './venue.js';
 import { openWorld } from './world.js';
 
 const HOUR_MS = 3_600_000;
 // Longer than a request can be late, or wait for its timeout.
 const QUIET_MS = 45_000;
-const WISHES = ['checkIn', 'checkIn', 'checkInAndGiveAll', 'shirt', 'drink'];
+const ALL_WISHES = [
+  'checkIn',
+  'checkIn',
+  'checkIn',
+  'checkIn',
+  ...Object.keys(WISHES),
+];
+const UNDOABLE = ['checkin', 'handout', 'pay', 'register'];
 
 const atDoor = act => step => {
   if (step.tab?.door?.status().ready) act(step);
@@ -19,10 +27,54 @@ const addCode = (staff, ticket) => ticket?.code && staff.codes.push(ticket);
 // Each kind of step: its weight, and what it does.
 const CALM = {
   scan: [
-    24,
-    atDoor(({ staff, tab, a, b }) => staff.scan(tab, a, pick(WISHES, b))),
+    34,
+    // Letting in again overrules the list, and so may rightly raise a flag.
+    atDoor(({ staff, tab, a, b, isCalm }) =>
+      staff.scan(
+        tab,
+        a,
+        pick(isCalm ? ALL_WISHES.slice(0, -1) : ALL_WISHES, b),
+      ),
+    ),
   ],
-  undo: [8, atDoor(({ staff, tab, a }) => staff.undo(tab, a))],
+  // So may undoing an exit, on the entry that followed it.
+  undo: [
+    8,
+    atDoor(({ staff, tab, a, isCalm }) =>
+      staff.undo(tab, a, isCalm ? UNDOABLE : [...UNDOABLE, 'exit']),
+    ),
+  ],
+  addWalkUp: [
+    3,
+    atDoor(({ staff, tab, a, b }) => staff.addWalkUp(tab, a, b % 2 === 0)),
+  ],
+  pickStation: [
+    2,
+    atDoor(({ tab: { door }, a }) =>
+      door.setStation(pick(door.status().stations, a)?.id),
+    ),
+  ],
+  turnAround: [
+    4,
+    atDoor(({ tab: { door } }) =>
+      door.setDirection(door.status().direction === 'in' ? 'out' : 'in'),
+    ),
+  ],
+  markPayment: [
+    1,
+    ({ venue, a, b }) => venue.markPayment(pick(venue.tickets, a), b % 2 === 0),
+  ],
+  // To just before a day turns, so that the next steps fall on both sides.
+  sleep: [
+    2,
+    async ({ time, a, b }) => {
+      await time.pass(promises.LONGEST_ACT_MS);
+      const next = TURNS_OF_DAY.filter(turn => turn > time.now() + 10_000)[
+        a % 2
+      ];
+      if (next) time.leapTo(next - b * 50);
+    },
+  ],
   sell: [
     1,
     async ({ staff, venue }) => addCode(staff, await venue.sell(randomUUID())),
@@ -49,6 +101,19 @@ const FAULTS = {
   fillStore: [
     1,
     ({ phone, a }) => Object.assign(phone, { isFull: a % 3 === 0 }),
+  ],
+  failReads: [
+    1,
+    ({ phone, time, a, b }) => {
+      const prefix = pick(
+        ['lists/', 'blocks/', 'entries/', 'marks/', 'era/', ''],
+        a,
+      );
+      Object.assign(phone, {
+        failsToRead: key => key.startsWith(prefix),
+      }).restart();
+      time.after(b * 50, () => Object.assign(phone, { failsToRead: null }));
+    },
   ],
   secondTab: [
     1,
@@ -78,23 +143,14 @@ const FAULTS = {
   backUp: [1, ({ venue }) => venue.backUp()],
   restore: [
     1,
-    ({ venue }) => {
+    ({ venue }) =>
       // Removed staff get no mark, so they cannot learn of a restore.
-      const actions = [...venue.model().actions.values()];
-      return actions.some(action => action.isFromRemoved) || venue.restore();
-    },
+      venue.model().hasHeld || venue.restore(),
   ],
   removeFromStaff: [1, ({ venue, phone }) => venue.removeFromStaff(phone.user)],
   takeBack: [1, ({ venue, phone }) => venue.takeBack(phone.user)],
   adopt: [1, ({ venue, phone }) => venue.adopt(phone.user)],
-  setLimit: [
-    1,
-    ({ venue, a, b }) =>
-      venue.setLimit(
-        pick([venue.event.shirt, venue.event.drink], a),
-        1 + (b % 4),
-      ),
-  ],
+  edit: [3, ({ venue, a, b }) => venue.edit(setup => pick(EDITS, a)(setup, b))],
 };
 const STEPS = { ...CALM, ...FAULTS };
 
@@ -124,6 +180,8 @@ const historiesOf = (isCalm, kinds, weather) =>
   fc.record({
     isCalm: fc.constant(isCalm),
     seed: fc.noBias(fc.nat()),
+    // Every phone starts at this station. With none, the event has only its entrance.
+    station: fc.constantFrom(null, 0, 1, 2, 2, 3),
     phones: fc.array(phoneSettings(weather), { minLength: 2, maxLength: 3 }),
     steps: stepsOf(kinds),
   });
@@ -154,9 +212,17 @@ async function quieten({ phones, time, venue }, staff, usersOf) {
   }
   await venue.start();
   for (const phone of phones) {
-    Object.assign(phone, { weather: 'good', isFull: false, hasSocket: true });
+    Object.assign(phone, {
+      weather: 'good',
+      isFull: false,
+      hasSocket: true,
+      failsToRead: null,
+    });
   }
-  for (const user of Object.values(venue.people)) await venue.takeBack(user);
+  for (const user of Object.values(venue.people)) {
+    await venue.takeBack(user);
+    if (venue.model().hasHeld) await venue.adopt(user);
+  }
   await finishWork();
   await time.pass(QUIET_MS / 2);
   for (const phone of phones) {
@@ -170,7 +236,7 @@ async function quieten({ phones, time, venue }, staff, usersOf) {
   await time.pass(QUIET_MS / 2);
 }
 
-async function play(world, { isCalm, phones: settings, steps }) {
+async function play(world, { isCalm, station, phones: settings, steps }) {
   const { time, venue } = world;
   const { sam, tia, uma } = venue.people;
   const staff = createStaff(world);
@@ -180,11 +246,13 @@ async function play(world, { isCalm, phones: settings, steps }) {
   const usersOf = new Map(phones.map(phone => [phone, new Set([phone.user])]));
   phones.forEach(phone => phone.openTab());
   await time.pass(1000);
+  const { id } = venue.setup.stations[station ?? 0];
+  phones.forEach(({ tabs: [tab] }) => tab.door.setStation(id));
 
   for (const { kind, who, a, b, thenMs } of steps) {
     const phone = pick(phones, who);
     const tab = pick(phone.tabs, Math.floor(who / 6));
-    await STEPS[kind][1]({ ...world, staff, phone, tab, a, b });
+    await STEPS[kind][1]({ ...world, staff, isCalm, phone, tab, a, b });
     usersOf.get(phone).add(phone.user);
     await time.pass(thenMs);
   }
@@ -193,10 +261,12 @@ async function play(world, { isCalm, phones: settings, steps }) {
   const server = await promises.readServer(venue, staff.codes);
   const clocksHeld = steps.every(({ kind }) => kind !== 'setClock');
   promises.checkStaffsView(staff, server.stored, { clocksHeld });
-  promises.checkFlags(server.stored, venue.model());
+  promises.checkRecord(server, venue.model());
+  const wasRestored = steps.some(({ kind }) => kind === 'restore');
+  await promises.checkWalkUps(server, venue.model(), { phones, wasRestored });
   if (isCalm) promises.checkCalm(staff.attempts, server.stored);
   for (const { door } of phones.flatMap(phone => phone.tabs)) {
-    promises.checkAgreement(door, server);
+    await promises.checkAgreement(door, server);
   }
   // What a phone stored must say the same after a restart with no network.
   const alone = phones.filter(
@@ -209,11 +279,18 @@ async function play(world, { isCalm, phones: settings, steps }) {
     Object.assign(phone, { weather: 'offline' }).restart(),
   );
   await time.pass(1000);
-  restarted.forEach(({ door }) => promises.checkAgreement(door, server));
+  for (const { door } of restarted) await promises.checkAgreement(door, server);
 
+  const countsBy = field =>
+    server.stored.reduce(
+      (counts, { [field]: name }) =>
+        name ? { ...counts, [name]: (counts[name] ?? 0) + 1 } : counts,
+      {},
+    );
   return {
     confirmed: staff.attempts.filter(attempt => attempt.confirmed).length,
-    flagged: server.stored.filter(action => action.flag).length,
+    ...countsBy('kind'),
+    ...countsBy('flag'),
     restores: steps.filter(({ kind }) => kind === 'restore').length,
     crashes: steps.filter(({ kind }) => kind === 'crash').length,
   };
@@ -221,7 +298,11 @@ async function play(world, { isCalm, phones: settings, steps }) {
 
 /** Plays one history, throws if a promise broke, and counts what happened. */
 export async function runHistory(history) {
-  const world = await openWorld({ seed: history.seed, only: DOOR_ROUTES });
+  const world = await openWorld({
+    seed: history.seed,
+    only: DOOR_ROUTES,
+    isFestival: history.station !== null,
+  });
   try {
     return await play(world, history);
   } finally {

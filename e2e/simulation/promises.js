@@ -1,15 +1,20 @@
 // What must be true once all is quiet. None of it uses the fold in rules/.
 import assert from 'node:assert/strict';
 import { hashTicketCode } from '../../rules/ticketCode.js';
+import { expectedCounts, expectedFlags } from './expected.js';
+import { ticketsOf, withId } from './model.js';
 
 // The second of patience, twice for "Check in and give all", and the store.
-const LONGEST_ACT_MS = 2300;
+export const LONGEST_ACT_MS = 2300;
 const LONGEST_TRIP_MS = 30_000;
 
 const idsOf = actions => actions.map(({ id }) => id).sort();
 
 const confirmedBy = ({ confirmed, partly, actions }) =>
-  actions.filter(({ kind }) => confirmed || (partly && kind === 'checkin'));
+  actions.filter(
+    ({ kind }) =>
+      confirmed || (partly && kind === actions[0].kind && kind !== 'handout'),
+  );
 
 export function checkStaffsView({ attempts }, stored, { clocksHeld }) {
   for (const attempt of attempts) {
@@ -31,31 +36,78 @@ export function checkStaffsView({ attempts }, stored, { clocksHeld }) {
   }
 }
 
-/** Every second entry and every extra item is flagged, and nothing else. */
-export function checkFlags(stored, model) {
-  assert.deepEqual(idsOf(stored), [...model.actions.keys()].sort());
-  const voidOf = ({ id }) => model.actions.get(id).void;
-  const undone = new Set(
-    stored.filter(action => !voidOf(action)).map(action => action.undoes),
+const flagsOf = stored =>
+  Object.fromEntries(
+    stored.filter(({ flag }) => flag).map(({ id, flag }) => [id, flag]),
   );
-  const totals = new Map();
-  const inOrder = stored.toSorted((a, b) =>
-    a.at + a.id < b.at + b.id ? -1 : 1,
+
+/** The server holds what the model does, and flags exactly what broke a rule. */
+export function checkRecord({ stored, overview, tickets, levels }, model) {
+  assert.deepEqual(
+    idsOf(stored),
+    [...model.actions.keys()].sort(),
+    'Other actions are stored.',
   );
-  for (const action of inOrder) {
-    const { kind, ticketId, promoItemId } = action;
-    assert.equal(action.void, voidOf(action), `A ${kind} has the wrong void.`);
-    let expected = undone.has(action.id) ? null : voidOf(action);
-    if (kind !== 'undo' && !undone.has(action.id)) {
-      if (!expected || (kind === 'handout' && expected === 'replaced')) {
-        const key = `${ticketId} ${promoItemId}`;
-        totals.set(key, (totals.get(key) ?? 0) + (action.count ?? 1));
-        if (totals.get(key) > (model.limits[promoItemId] ?? 1)) {
-          expected ??= promoItemId ? 'over_limit' : 'duplicate';
-        }
-      }
-    }
-    assert.equal(action.flag, expected, `A ${kind} has the wrong flag.`);
+  for (const { id, kind, void: fault } of stored) {
+    assert.equal(
+      fault,
+      model.actions.get(id).void,
+      `A ${kind} has the wrong void.`,
+    );
+  }
+  assert.deepEqual(flagsOf(stored), expectedFlags(model, stored));
+
+  assert.deepEqual(
+    idsOf(tickets),
+    [...model.tickets.keys()].sort(),
+    'Other tickets exist.',
+  );
+  for (const { id, sold } of levels) {
+    assert.equal(
+      sold,
+      ticketsOf(model, id).length,
+      'A level’s `sold` is wrong.',
+    );
+  }
+  const expected = expectedCounts(model, stored, Date.now(), {
+    withStrays: true,
+  });
+  const { stations, promoItems, tickets: total, checkedIn } = overview;
+  assert.deepEqual({ tickets: total, checkedIn }, expected.headcount);
+  assert.deepEqual(
+    stations.map(({ id, entered, today, inside, given }) => ({
+      id,
+      entered,
+      today,
+      inside,
+      given,
+    })),
+    expected.stations,
+  );
+  const stock = promoItems.flatMap(item => [item, ...item.variants]);
+  assert.deepEqual(
+    Object.fromEntries(stock.map(({ id, given }) => [id, given])),
+    expected.given,
+  );
+}
+
+/** Only a restore can cost a walk-up its name, and no outbox keeps one. */
+export async function checkWalkUps(
+  { tickets },
+  model,
+  { phones, wasRestored },
+) {
+  for (const { id, holderName } of tickets) {
+    if (model.actions.has(id) && !wasRestored)
+      assert.match(holderName, /^Walker/);
+  }
+  for (const { store } of phones) {
+    const entries = await store.read('entries/', { limit: 1_000_000 });
+    assert.doesNotMatch(
+      `${entries}`,
+      /Walker|walker@|"code"/,
+      'An outbox keeps a walk-up’s name.',
+    );
   }
 }
 
@@ -74,41 +126,69 @@ export async function readServer(venue, codes) {
     const url = `/events/${venue.event.id}/${route}`;
     return (await venue.request(venue.people.olga, 'GET', url)).body;
   };
-  const lookups = new Map();
-  for (const codeHash of codes.map(({ code }) => hashTicketCode(code))) {
-    lookups.set(codeHash, await get(`codes/${codeHash}`));
-  }
-  const { tickets, checkedIn } = await get('door');
+  const ofEvent = async table =>
+    (await venue.rowsOf(table)).filter(
+      ({ eventId }) => eventId === venue.event.id,
+    );
   const stored = await venue.storedActions();
-  return { lookups, headcount: { tickets, checkedIn }, stored };
+  const lookups = new Map();
+  return {
+    stored,
+    overview: await get('door'),
+    expected: expectedCounts(venue.model(), stored, Date.now()),
+    tickets: await ofEvent('tickets'),
+    levels: await ofEvent('levels'),
+    /** By code hash, the server's word on each code at a station. */
+    async lookUpAll(stationId) {
+      if (!lookups.has(stationId)) {
+        lookups.set(stationId, new Map());
+        for (const hash of codes.map(({ code }) => hashTicketCode(code))) {
+          lookups
+            .get(stationId)
+            .set(hash, await get(`codes/${hash}?stationId=${stationId}`));
+        }
+      }
+      return lookups.get(stationId);
+    },
+  };
 }
 
 /** A row without what is null, and with its actions in one order. */
 export function comparable(row) {
   if (!row) return null;
   const actions = row.actions.toSorted((a, b) => (a.id < b.id ? -1 : 1));
-  const { ticketVersion, transferred, ...rest } = row;
   return JSON.parse(
-    JSON.stringify({ ...rest, actions }, (key, value) => value ?? undefined),
+    JSON.stringify({ ...row, actions }, (key, value) => value ?? undefined),
   );
 }
 
-export function checkAgreement(door, { lookups, headcount, stored }) {
+export async function checkAgreement(door, { lookUpAll, expected, stored }) {
+  door.setDirection('in');
   const status = door.status();
   assert.equal(status.waiting, 0, 'Actions still wait.');
   assert.ok(status.listComplete, 'A list is incomplete.');
-  assert.deepEqual(status.headcount, headcount, 'The headcounts differ.');
+  assert.deepEqual(status.headcount, expected.headcount);
+  const { station, count, stock } = status;
+  assert.equal(
+    count.value,
+    withId(expected.stations, station.id)[count.kind],
+    'A station’s count differs.',
+  );
+  for (const [id, given] of Object.entries(expected.given)) {
+    assert.equal(stock[id].given, given, 'An item’s count differs.');
+  }
+  const lookups = await lookUpAll(station.id);
   const recent = new Map(door.recent().map(one => [one.action.id, one.flag]));
   for (const [ref, { verdict, ticket }] of lookups) {
     const card = door.card(ref);
-    assert.deepEqual(
-      comparable(card.ticket),
-      comparable(ticket),
-      'A row differs.',
-    );
+    assert.deepEqual(comparable(card.ticket), comparable(ticket));
     if (ticket) {
       assert.equal(card.verdict, verdict, 'A verdict differs.');
-      assert.equal(card.checkin?.at ?? null, ticket.checkedInAt);
+      assert.equal(
+        card.unpaid,
+        !expected.paidOrders.has(ticket.registrationId),
+        'A payment differs.',
+      );
       assert.deepEqual(
         idsOf(card.history.map(entry => entry.action)),
         idsOf(ticket.actions),

@@ -2,7 +2,7 @@ import { syncBuiltinESMExports } from 'node:module';
 import { mock } from 'node:test';
 import timers from 'node:timers/promises';
 
-export const START = Date.parse('2030-05-01T18:00:00Z');
+export const START = Date.parse('2030-10-25T18:00:00Z');
 
 /**
  * One virtual clock for the phones and the server. Each timer runs to its end,
@@ -53,6 +53,11 @@ export function startVirtualTime() {
     after,
     sleep,
     pass,
+    /** Moves on to a later time at once, as if everything had slept till then. */
+    leapTo(time) {
+      for (const timer of due) timer.at += time - now;
+      moveTo(time);
+    },
     /** Lets time pass until the promise settles, and gives its value. */
     async until(promise, limitMs = 60_000) {
       let isSettled = false;

@@ -24,8 +24,9 @@ import {
   seedStaff,
   seedTickets,
 } from '../../server/testing/seed.js';
-import { editEvent } from '../../server/workflows/eventEdit.js';
-import { noteAdoption, noteArrival, noteCode, startModel } from './model.js';
+import { noteArrival, startModel } from './model.js';
+import { createOffice, saveSetup } from './office.js';
+import { festivalSetup, plainSetup } from './setups.js';
 
 // A disk in memory makes the syncs free.
 const SCRATCH = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
@@ -38,19 +39,10 @@ export const DOOR_ROUTES = [
   addOverviewRoutes,
 ];
 
-// By list of guests: what was seeded, and the database file that holds it.
-const templates = new WeakMap();
+// For each kind of venue: what was seeded, and the database file that holds it.
+const templates = new Map();
 
-// The servers of one process share a cache that is keyed by `updatedAt`, and
-// every history starts at the same time. So each edit gets a stamp of its own.
-let lastEdit = Date.parse('2100-01-01');
-function makeNextEditUnique({ db }) {
-  lastEdit += 10;
-  const updatedAt = new Date(lastEdit).toISOString();
-  return db.updateTable('events').set({ updatedAt }).execute();
-}
-
-async function seed(services, guests) {
+async function seed(services, guests, isFestival) {
   async function person(displayName) {
     const email = `${displayName.toLowerCase()}@example.com`;
     const user = await insertUser(services.db, { email, displayName });
@@ -72,15 +64,30 @@ async function seed(services, guests) {
     userId: bea.id,
     answers: { [event.size.id]: 'M', [event.diet.id]: 'vegan' },
   }));
-  const order = { buyerId: bea.id, perOrder: 2 };
-  const tickets = await seedTickets(services, event.vip, attendees, order);
+  const tickets = [];
+  // At a festival the second order is unpaid, and the third is of the plain level.
+  const orders = isFestival
+    ? [
+        [event.vip, 'paid', attendees.slice(0, 2)],
+        [event.vip, 'pending', attendees.slice(2, 4)],
+        [event.plain, 'pending', attendees.slice(4)],
+      ]
+    : [[event.vip, 'paid', attendees]];
+  for (const [level, paymentStatus, holders] of orders) {
+    const order = { buyerId: bea.id, perOrder: 2, paymentStatus };
+    for (const ticket of await seedTickets(services, level, holders, order)) {
+      tickets.push({ ...ticket, isPaid: paymentStatus === 'paid' });
+    }
+  }
+  const setup = (isFestival ? festivalSetup : plainSetup)(event);
+  if (isFestival) await saveSetup(services, olga, event, setup);
   const [foreign] = await seedTickets(services, elsewhere.vip, [
     { name: 'Fay' },
   ]);
-  return { people, event, roles, tickets, foreign };
+  return { people, event, setup, roles, tickets, foreign };
 }
 
-export async function openVenue({ guests, only }) {
+export async function openVenue({ guests, only, isFestival }) {
   const folder = mkdtempSync(path.join(SCRATCH, 'foyer-simulation-'));
   const config = readConfig({ DATA_DIR: folder, RATE_LIMITS: 'off' });
   const backupFile = path.join(folder, 'backup.sqlite');
@@ -149,24 +156,38 @@ export async function openVenue({ guests, only }) {
     await start();
   }
 
-  if (!templates.has(guests)) {
+  const key = JSON.stringify([guests, isFestival]);
+  if (!templates.has(key)) {
     await start();
-    const made = await seed(app.services, guests);
-    templates.set(guests, { made, file: await copyDatabase() });
+    const made = await seed(app.services, guests, isFestival);
+    templates.set(key, { made, file: await copyDatabase() });
   }
-  const template = templates.get(guests);
+  const template = templates.get(key);
   await startFrom(template.file);
   const seeded = structuredClone(template.made);
-  const { people, event, roles } = seeded;
+  const { event } = seeded;
   model = startModel(seeded);
   let backup = { file: template.file, model: structuredClone(model) };
-  const roleOf = user => roles.find(({ userId }) => userId === user.id);
+  const rowsOf = table =>
+    app.services.db.selectFrom(table).selectAll().execute();
+  const shared = {
+    ...seeded,
+    request,
+    model: () => model,
+    rowsOf,
+    storedActions: () => rowsOf('doorActions'),
+    /** Calls `work` with the server's own parts, unless it is down. */
+    async withServices(work) {
+      pages.clear();
+      return app && work(app.services);
+    },
+  };
 
   return {
-    ...seeded,
+    ...shared,
+    ...createOffice(shared),
     start,
     stop,
-    request,
     services: () => app.services,
     async backUp() {
       if (app)
@@ -177,7 +198,6 @@ export async function openVenue({ guests, only }) {
       model = structuredClone(backup.model);
       return startFrom(backup.file);
     },
-    model: () => model,
 
     /** A real socket that watches the door. Gives its `drop`, or null. */
     async watch({ token }, hear) {
@@ -200,92 +220,6 @@ export async function openVenue({ guests, only }) {
       await nextTurn();
       return drop;
     },
-
-    async sell(id) {
-      const answer = await request(people.bea, 'POST', '/registrations', {
-        id,
-        eventId: event.id,
-        levelId: event.vip.id,
-        attendees: [{ name: 'Late Buyer', email: people.bea.email }],
-      });
-      const ticket = answer?.body.tickets?.[0];
-      if (ticket) noteCode(model, ticket);
-      return ticket;
-    },
-    async cancel({ id }) {
-      const answer = await request(
-        people.olga,
-        'POST',
-        `/tickets/${id}/cancel`,
-      );
-      if (answer?.status === 200) model.cancelledTickets.add(id);
-    },
-    async removeFromStaff(user) {
-      const answer = await request(
-        people.olga,
-        'DELETE',
-        `/staff/${roleOf(user).id}`,
-      );
-      if (answer) model.removedStaff.add(user.id);
-    },
-    async takeBack(user) {
-      if (!app || !model.removedStaff.delete(user.id)) return;
-      pages.clear();
-      await app.services.db
-        .updateTable('staffRoles')
-        .set({ status: 'active' })
-        .where('id', '=', roleOf(user).id)
-        .execute();
-    },
-    async adopt(user) {
-      const url = `/events/${event.id}/door/adopt`;
-      const answer = await request(people.olga, 'POST', url, {
-        byUserId: user.id,
-      });
-      if (answer?.status === 200) noteAdoption(model, user);
-    },
-    /** The server may refuse a limit that would raise a flag. */
-    async setLimit(item, perTicket) {
-      if (!app) return;
-      pages.clear();
-      await makeNextEditUnique(app.services);
-      const limits = { ...model.limits, [item.id]: perTicket };
-      const promoItems = [event.shirt, event.drink].map(({ id, name }) => ({
-        id,
-        name,
-        perTicket: limits[id],
-      }));
-      try {
-        await editEvent(app.services, people.olga.id, event.id, { promoItems });
-        model.limits = limits;
-      } catch (error) {
-        if (!error.word) throw error;
-      }
-    },
-    /** Passes a ticket between Bea and Rex, and gives it with its new code. */
-    async transfer({ id }) {
-      const { bea, rex } = people;
-      for (const [from, to] of [
-        [bea, rex],
-        [rex, bea],
-      ]) {
-        const offer = await request(from, 'POST', `/tickets/${id}/transfer`, {
-          toEmail: to.email,
-        });
-        if (offer?.status === 201) {
-          await request(to, 'POST', `/transfers/${offer.body.id}/accept`, {});
-          const { body: ticket } = await request(to, 'GET', `/tickets/${id}`);
-          if (ticket.code) noteCode(model, ticket);
-          return ticket;
-        }
-      }
-      return null;
-    },
-    storedActions: () =>
-      app.services.db.selectFrom('doorActions').selectAll().execute(),
-
-    heldActions: () =>
-      app.services.db.selectFrom('heldActions').selectAll().execute(),
 
     async close() {
       await stop();

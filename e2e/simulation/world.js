@@ -12,9 +12,14 @@ const GUESTS = [
 ];
 
 /** A server and any number of phones, on virtual time. One at a time. */
-export async function openWorld({ seed = 1, guests = GUESTS, only } = {}) {
+export async function openWorld({
+  seed = 1,
+  guests = GUESTS,
+  only,
+  isFestival,
+} = {}) {
   const time = startVirtualTime();
-  const venue = await openVenue({ guests, only });
+  const venue = await openVenue({ guests, only, isFestival });
   const world = {
     time,
     venue,

@@ -3,6 +3,10 @@ import toAscii from 'any-ascii';
 import { v7 as newId } from 'uuid';
 import { realClock } from '../../app/door/realClock.js';
 import { tabs } from '../../app/door/stores/oneTab.js';
+import { openSqliteStore } from '../../app/door/stores/sqliteStore.js';
+import { openDatabaseAsync } from '../../app/testing/expoSqlite.cjs';
+
+export const storeInMemory = () => openSqliteStore(openDatabaseAsync);
 
 /** The door engine's ports in Node, but for `user`, `store` and `network`. */
 export const NODE_PORTS = {

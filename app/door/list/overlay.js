@@ -103,6 +103,7 @@ export function createOverlay({ clock }, { list, outbox, onChange }) {
 
   /** A walk-up is on the list at once. Any row from the server replaces it. */
   function listWalkUp(entry) {
+    if (!list.head.setup.event) return;
     const row = walkUpTicket(list.rules(), entry.action);
     const held = list.withHash(row.codeHash);
     const isVoid = stampsFor(entry, row).void;

@@ -29,7 +29,7 @@ export function createRecorder(
   async function settle(entries, results) {
     const refusals = results.filter(result => result.outcome === 'refused');
     if (refusals.length === 0) return CONFIRMED;
-    const [{ reason }] = refusals;
+    const [{ reason, fields }] = refusals;
     // Its target waits in another user's outbox, or a restore lost it.
     if (entries[0].action.kind === 'undo' && reason === 'unknown') {
       return keepAsDone(entries);
@@ -40,7 +40,11 @@ export function createRecorder(
     await writes.write();
     if (reason === 'staff_removed') onRemoved();
     const partly = refusals.length < results.length;
-    return { ...refused(reason), ...(partly && { partly }) };
+    return {
+      ...refused(reason),
+      ...(partly && { partly }),
+      ...(fields && { fields }),
+    };
   }
 
   function reportLateRefusals(entries, results = []) {

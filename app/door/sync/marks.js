@@ -8,7 +8,7 @@ const MAX_MARKS_PER_REQUEST = 50;
  */
 export function createMarks(ports, { keys, writes }) {
   const held = new Set();
-  return {
+  const marks = {
     async load() {
       for (const { value } of await readAll(ports, keys.marks)) held.add(value);
     },
@@ -26,9 +26,12 @@ export function createMarks(ports, { keys, writes }) {
       if (!held.has(mark)) writes.defer(keys.marks + mark, mark);
       held.add(mark);
     },
+    /** Holds a mark that no server knows, so that the next check sends all again. */
+    doubt: () => marks.take('0.unknown'),
     forget() {
       held.clear();
       writes.deferClear(keys.marks);
     },
   };
+  return marks;
 }

@@ -78,7 +78,7 @@ test('removed staff lose the list, and their outbox still arrives', async t => {
   const { removed, loaded, waiting } = door.status();
   assert.deepEqual([removed, loaded, waiting], [true, 0, 0]);
   assert.deepEqual(await scene.storeOf(phone, 'blocks/'), []);
-  assert.equal((await venue.heldActions()).length, 1);
+  assert.equal((await venue.rowsOf('heldActions')).length, 1);
   assert.equal((await checkIn(ticket)).reason, 'staff_removed');
 });
 
@@ -289,4 +289,130 @@ test('the backlog goes in small batches while staff scan', async t => {
   assert.deepEqual(await batchesOf(door.checkIn, 0), [20, 10]);
   const undo = ref => door.undo(door.card(ref).history[0]);
   assert.deepEqual(await batchesOf(undo, 6000), [30]);
+});
+
+test('someone who was removed stays so after a restart offline, until they are taken back', async t => {
+  const { phone, venue, sam, ticket, turn, doorOf, until } = await oneDoor(t);
+  await venue.removeFromStaff(sam);
+  await turn(phone, 'good');
+  phone.weather = 'offline';
+  const tab = phone.restart();
+  const door = await doorOf(tab);
+  assert.equal(door.status().removed, true);
+  assert.equal(
+    (await until(door.admitUnverified(door.scan(ticket.code)))).confirmed,
+    false,
+  );
+  assert.deepEqual(await until(tab.doors.storedEvents()), []);
+
+  await venue.takeBack(sam);
+  await turn(phone, 'good');
+  assert.deepEqual([door.status().removed, door.status().loaded], [false, 6]);
+});
+
+test('a list that one tab erased is not stored again by the other', async t => {
+  const { phone, tab, doorOf, until, pass, turn, storeOf } = await oneDoor(t);
+  const second = phone.openTab();
+  await doorOf(second);
+  await until(second.doors.eraseLists());
+  // Signing out has ended the session of both.
+  const answered = phone.requests.length;
+  phone.intercept = () =>
+    phone.requests.length > answered + 1
+      ? { status: 401, body: { error: 'signed_out' } }
+      : null;
+  await until(tab.door.sync());
+  await pass(2000);
+  await turn(phone, 'offline');
+  assert.deepEqual(
+    [await storeOf(phone, 'blocks/'), tab.door.status().loaded],
+    [[], 0],
+  );
+});
+
+test('a programming error is logged once, not retried, and the door goes on', async t => {
+  const { phone, door, bugs, venue, tickets, checkIn, pass, stored } =
+    await oneDoor(t, { hasSocket: false });
+  const { body } = await venue.request(
+    venue.people.sam,
+    'GET',
+    `/events/${venue.event.id}/codes`,
+  );
+  phone.intercept = sent =>
+    sent ? null : { status: 200, body: { ...body, tickets: [{}] } };
+  await pass(60_000);
+  assert.deepEqual(
+    bugs.splice(0).map(({ name }) => name),
+    ['TypeError'],
+  );
+
+  phone.intercept = null;
+  assert.equal((await checkIn(tickets[0])).confirmed, true);
+  await venue.cancel(tickets[1]);
+  door.sync();
+  await pass(1000);
+  assert.deepEqual(
+    [(await stored()).length, door.card(tickets[1].codeHash).verdict],
+    [1, 'cancelled'],
+  );
+});
+
+test('the organizer hears at once that the waiting actions have arrived', async t => {
+  const { phone, venue, olga, event, tickets, checkIn, turn, pass } =
+    await oneDoor(t);
+  const waiting = async () =>
+    (await venue.request(olga, 'GET', `/events/${event.id}/door`)).body
+      .devices[0].waiting;
+  phone.intercept = sent =>
+    sent?.actions && { status: 503, body: { error: 'unavailable' } };
+  for (const ticket of tickets) await checkIn(ticket);
+  await pass(3000);
+  assert.equal(await waiting(), 6);
+  phone.intercept = null;
+  await turn(phone, 'good');
+  assert.equal(await waiting(), 0);
+});
+
+test('a ticket with too many actions takes only undos, and a late refusal is shown', async t => {
+  const { phone, door, venue, olga, event, ticket, checkIn, turn, until } =
+    await oneDoor(t);
+  await turn(phone, 'offline');
+  await checkIn(ticket);
+  const { codeHash } = ticket;
+  const handout = {
+    kind: 'handout',
+    codeHash,
+    promoItemId: event.drink.id,
+    at: new Date().toJSON(),
+  };
+  const actions = Array.from({ length: 1000 }, () => ({
+    ...handout,
+    id: crypto.randomUUID(),
+  }));
+  await venue.request(olga, 'POST', '/checkins', {
+    eventId: event.id,
+    deviceId: 'bar',
+    actions,
+  });
+  await turn(phone, 'good');
+  const own = door.recent().find(({ here }) => here);
+  assert.deepEqual(
+    [own.flag, own.pending, door.status().waiting],
+    ['too_many_actions', false, 0],
+  );
+  assert.equal((await checkIn(ticket)).reason, 'too_many_actions');
+  assert.equal((await until(door.undo(door.recent()[0]))).confirmed, true);
+});
+
+test('an action whose reply was lost survives its sender’s removal and a restore', async t => {
+  const { phone, venue, sam, ticket, checkIn, turn, pass, stored } =
+    await oneDoor(t, { hasSocket: false });
+  phone.weather = 'deaf';
+  await checkIn(ticket);
+  await venue.removeFromStaff(sam);
+  await turn(phone, 'good');
+  await pass(20_000);
+  await venue.restore();
+  await pass(20_000);
+  assert.equal((await stored()).length, 1);
 });

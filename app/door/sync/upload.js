@@ -11,7 +11,7 @@ const RETRY_TURNED_AWAY_MS = 30_000;
 /** Sends actions to the server: the backlog in batches, live ones at once. */
 export function createUpload(
   ports,
-  { eventId, outbox, connection, writes, isScanning, onChanges },
+  { eventId, outbox, connection, marks, writes, isScanning, onChanges },
 ) {
   const { network, tabs, user, deviceId } = ports;
   let batchSize = MAX_BATCH;
@@ -22,7 +22,10 @@ export function createUpload(
       ...done.map(entry => entry.action),
       ...live.map(entry => ({ ...entry.action, live: true })),
     ];
-    async function take({ results }) {
+    async function take({ results, mark }) {
+      // Removed staff get no mark, even for an action that counts from before.
+      const counts = ({ reason }) => reason !== 'staff_removed';
+      if (!mark && results.some(counts)) marks.doubt();
       // No retry mends a done action's refusal. It stays, flagged with it.
       outbox.noteStored(
         results.filter(
@@ -36,7 +39,8 @@ export function createUpload(
       await Promise.all([onChanges(changes), writes.write()]);
       return results.slice(done.length);
     }
-    const send = marks => network.send({ eventId, deviceId, actions, marks });
+    const send = sent =>
+      network.send({ eventId, deviceId, actions, marks: sent });
     return connection.call(send, take, {
       checksMarks: live.length === 0,
       isWrite: true,

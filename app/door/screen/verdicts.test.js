@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { openScene } from '../../e2e/simulation/scene.js';
-import { hashTicketCode, newTicketCode } from '../../rules/ticketCode.js';
+import { openScene } from '../../../e2e/simulation/scene.js';
+import { hashTicketCode, newTicketCode } from '../../../rules/ticketCode.js';
 
 async function send({ venue, olga, event, ticket }, fields) {
   const at = new Date().toISOString();
