@@ -50,7 +50,6 @@ test('Facebook joins an account after one code, and needs none again', async t =
   await button(page, 'Send me a code').click();
   await page.getByText('Enter your code').waitFor();
   await page.getByLabel('Code').fill(printedCode(server.printed, user.email));
-  await page.keyboard.press('Enter');
   await button(page, 'Sign out').click();
 
   await answerDialog(page, 'Facebook', person);

@@ -22,7 +22,6 @@ async function signIn(page, email) {
   await button(page, 'Send me a code').click();
   const [code] = /\d{6}/.exec((await smtp.mailTo(email)).text);
   await page.getByLabel('Code').fill(code);
-  await page.keyboard.press('Enter');
 }
 
 async function giveName(page, name) {
@@ -38,6 +37,26 @@ test('a new user signs in by mail, gives a name, and stays signed in', async t =
   await page.getByText('Upcoming events').waitFor();
   await page.reload();
   await page.getByRole('heading', { name: 'Ada Okafor' }).waitFor();
+});
+
+test("a reload keeps the code's step, and the mail's link signs in", async t => {
+  const { email } = (await server.newUser()).user;
+  const page = await newPhone(t, browser);
+  await page.goto(server.url);
+  await page.getByLabel('E-mail').fill(email);
+  await button(page, 'Send me a code').click();
+  await page.getByText('Enter your code').waitFor();
+  await page.waitForFunction(() =>
+    localStorage['persist:foyer'].includes('sentCode'),
+  );
+  await page.reload();
+  await page.getByText(`a link to ${email}`).waitFor();
+
+  const [link] = /http\S+/.exec((await smtp.mailTo(email)).text);
+  await page.goto(link);
+  await button(page, 'Sign in').click();
+  await page.getByText('Upcoming events').waitFor();
+  assert.ok(!page.url().includes('secret'));
 });
 
 test("an invitation's link survives signing in and naming", async t => {

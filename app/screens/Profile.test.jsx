@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { store as doorStore } from '../door/stores/device';
 import { store } from '../redux/store';
+import { api } from '../services/api/client';
 import { readToken } from '../services/device/tokenStore';
 import {
   newUser,
@@ -57,13 +58,27 @@ test('the language follows the device until one is chosen', async () => {
   const ada = await newUser();
   await renderApp({ as: ada, path: 'profile' });
   await screen.findByText('Organizo eventos');
-  await expectStored(ada, { locale: 'es' });
+  await expectStored(ada, { locale: 'es', localeChosen: false });
 
   await press('English', 'radio');
   await expectStored(ada, { locale: 'en' });
   await restartApp();
   await screen.findByText('Hello,');
   useLocales.mockImplementation(asBefore);
+});
+
+test("a chosen language is the account's, also on an English phone", async () => {
+  const ada = await newUser();
+  await renderApp({ as: ada, path: 'profile' });
+  await press('Español', 'radio');
+  await expectStored(ada, { locale: 'es', localeChosen: true });
+  await screen.unmountAsync();
+
+  await renderApp({ as: ada, path: 'profile' });
+  await screen.findByText('Organizo eventos');
+  await expectStored(ada, { locale: 'es' });
+  await press('English', 'radio');
+  await expectStored(ada, { locale: 'en', localeChosen: true });
 });
 
 test('signing out ends the session on the server too', async () => {
@@ -94,26 +109,32 @@ test('a password is set, and changing it asks for the present one', async () => 
   await press('Save');
   await screen.findByText('Password saved.');
 
-  await press('Set a password');
+  await press('Change password');
   await type('Current password', 'a wrong guess');
   await type('New password', 'a second password');
   await press('Save');
   expect(await screen.findByText(/does not match/)).toBeVisible();
 });
 
-test('deleting names the events that it cancels, and empties the phone', async () => {
+/** Opens Profile on a phone that holds a door's list and a ticket. */
+async function openWithData() {
   const ada = await newUser({ isOrganizer: true });
   const event = await seedEvent(ada.user.id, { title: 'Night Market' });
   await seedTickets(event.plain, [{ name: 'Ada', email: ada.user.email }]);
   const traces = async () => {
     const pairs = await doorStore.read('', { limit: 10_000 });
-    return JSON.stringify([pairs, store.getState()]).includes(ada.user.id);
+    const stored = JSON.stringify([pairs, store.getState()]);
+    return stored.includes(ada.user.id) || stored.includes(ada.user.email);
   };
   await renderApp({ as: ada, path: `doors/${event.id}` });
   await screen.findByText('0 of 1 in');
   await screen.unmountAsync();
   await renderApp({ as: ada, path: 'profile' });
+  return { ada, traces };
+}
 
+test('deleting names the events that it cancels, and empties the phone', async () => {
+  const { ada, traces } = await openWithData();
   await press('Delete my data');
   await screen.findByText(/will be cancelled[^]*Night Market/);
   await press('Go back');
@@ -125,5 +146,46 @@ test('deleting names the events that it cancels, and empties the phone', async (
   await screen.findByText('Your data is deleted.');
   expect(screen.getByLabelText('E-mail')).toBeVisible();
   expect((await ada.get('/me')).status).toBe(401);
+  expect(await traces()).toBe(false);
+});
+
+test('a ticket bought for oneself at another address goes only if one says so', async () => {
+  const [ada, olga] = [await newUser(), await newUser()];
+  const event = await seedEvent(olga.user.id);
+  const people = ['office', 'daughter'].map(name => ({
+    name,
+    email: `${name}@example.com`,
+  }));
+  await seedTickets(event.plain, people, { buyerId: ada.user.id });
+  await renderApp({ as: ada, path: 'profile' });
+  await press('Delete my data');
+  await press('office is me', 'switch');
+  await press('Delete everything');
+  await screen.findByText('Your data is deleted.');
+  const { tickets } = (await olga.get(`/events/${event.id}/codes`)).body;
+  expect(tickets.map(it => [it.holderName, it.status]).sort()).toEqual([
+    ['Deleted user', 'cancelled'],
+    ['daughter', 'valid'],
+  ]);
+});
+
+test('when the reply to a deletion is lost, the phone finds out and empties itself', async () => {
+  const { traces } = await openWithData();
+  const overNetwork = api.defaults.adapter;
+  api.defaults.adapter = async config => {
+    if (config.method !== 'post' || config.url !== '/me/deletion')
+      return overNetwork(config);
+    api.defaults.adapter = overNetwork;
+    const sent = overNetwork(config);
+    setOnline(false);
+    await sent;
+    return overNetwork(config);
+  };
+  await press('Delete my data');
+  await press('Delete everything');
+  await screen.findByText(/did not confirm the deletion/);
+
+  setOnline(true);
+  await screen.findByText('Your data is deleted.');
   expect(await traces()).toBe(false);
 });

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import * as steps from '../components/SignIn';
-import { useServerUrl } from '../hooks/common/useServer';
+import { useSignInStep } from '../hooks/account/useSignInStep';
 
 const STEPS = {
   server: steps.ServerStep,
@@ -9,17 +8,11 @@ const STEPS = {
   reset: steps.ProofStep,
   link: steps.ProofStep,
   code: steps.CodeStep,
+  mailLink: steps.MailLinkStep,
 };
 
-/** Each step leads on with `go(name, details)`; the address goes along. */
-export default function SignIn() {
-  const [serverUrl] = useServerUrl();
-  const [step, setStep] = useState({
-    name: serverUrl ? 'address' : 'server',
-    email: '',
-  });
+export default function SignIn({ route }) {
+  const [step, go] = useSignInStep(route.params);
   const Step = STEPS[step.name];
-  const go = (name, details) =>
-    setStep({ email: step.email, ...details, name });
   return <Step step={step} go={go} />;
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { usePasswordState } from '../../hooks/account/usePassword';
 import { Row, Section } from '../common';
 import NameSheet from './NameSheet';
 import PasswordSheet from './PasswordSheet';
@@ -8,6 +9,9 @@ import PasswordSheet from './PasswordSheet';
 export default function Account() {
   const { t } = useTranslation('account');
   const [open, setOpen] = useState(null);
+  const { data } = usePasswordState();
+  const action = data?.isSet ? 'password.change' : 'password.set';
+  const title = t(data ? action : 'password.label');
   const close = () => setOpen(null);
   return (
     <Section icon="person-circle-outline" title={t('profile.account')}>
@@ -19,12 +23,12 @@ export default function Account() {
         />
         <Row
           icon="key-outline"
-          title={t('password.change')}
+          title={title}
           onPress={() => setOpen('password')}
         />
       </View>
       {open === 'name' && <NameSheet onClose={close} />}
-      {open === 'password' && <PasswordSheet onClose={close} />}
+      {open === 'password' && <PasswordSheet title={title} onClose={close} />}
     </Section>
   );
 }

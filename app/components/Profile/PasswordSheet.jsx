@@ -3,11 +3,11 @@ import { Text } from 'react-native';
 import { usePasswordChange } from '../../hooks/account/usePassword';
 import { PasswordField, Pending, Sheet, StepButton } from '../common';
 
-export default function PasswordSheet({ onClose }) {
+export default function PasswordSheet({ title, onClose }) {
   const { t } = useTranslation('account');
   const { query, form } = usePasswordChange(onClose);
   return (
-    <Sheet title={t('password.change')} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       {query.data ? (
         <>
           <Text className="text-base text-ink">{t('password.effect')}</Text>

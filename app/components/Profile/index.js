@@ -3,3 +3,4 @@ export { default as Identity } from './Identity';
 export { default as Language } from './Language';
 export { default as Organizing } from './Organizing';
 export { default as Shortcuts } from './Shortcuts';
+export { default as Deletion } from './Deletion';

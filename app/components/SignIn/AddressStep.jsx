@@ -3,6 +3,7 @@ import { useServerConfig, useServerUrl } from '../../hooks/common/useServer';
 import { useAddressForm, useDemoSignIn } from '../../hooks/account/useSignIn';
 import { canChooseServer } from '../../services/api/serverUrl';
 import { Button, DemoNotice, EmailField, Row } from '../common';
+import EndedNotice from './EndedNotice';
 import ProviderButton from './ProviderButton';
 import Step from './Step';
 
@@ -19,6 +20,7 @@ export default function AddressStep({ step, go }) {
       form={form}
       action={t('address.send')}
     >
+      <EndedNotice />
       {demo && (
         <DemoNotice text={t('demo.signIn')}>
           <Button

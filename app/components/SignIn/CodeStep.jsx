@@ -24,6 +24,7 @@ export default function CodeStep({ step, go }) {
         form={form}
         name="code"
         label={t('code.label')}
+        hint={mailed ? t('code.hint') : undefined}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -4,3 +4,4 @@ export { default as PasswordStep } from './PasswordStep';
 export { default as ProofStep } from './ProofStep';
 export { default as ServerStep } from './ServerStep';
 export { default as Step } from './Step';
+export { default as MailLinkStep } from './MailLinkStep';

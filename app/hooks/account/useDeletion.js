@@ -1,49 +1,50 @@
 import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { selectUser } from '../../redux/sessionSlice';
 import { deleteMyData, fetchDeletionEffects } from '../../services/api/account';
-import { toastSuccess } from '../../utils/toast';
-import { useConfirm } from '../common/useConfirm';
+import { refetchAfresh } from '../../services/api/queryClient';
+import { failure } from '../../utils/failure';
 import { useDoorSignOut } from '../door/useDoorSignOut';
-import { usePreference } from '../common/usePreference';
+import { ME_KEY } from './useProfile';
 import { useSession } from './useSession';
 
-/** Says what "Delete my data" would do, then does it, on this phone too. */
-export function useDeletion() {
-  const { t } = useTranslation('account');
-  const confirm = useConfirm();
-  const { countWaiting, prepareErasure } = useDoorSignOut();
-  const { end } = useSession();
-  const [, setLastDoor] = usePreference('lastDoor');
+/** A mutation whose data is what "Delete my data" would do. */
+export function useDeletionEffects() {
+  const { countWaiting } = useDoorSignOut();
+  return useMutation({
+    meta: { changes: [] },
+    mutationFn: async () => ({
+      ...(await fetchDeletionEffects()),
+      waiting: await countWaiting().catch(() => 0),
+    }),
+  });
+}
 
-  function warnings({ count, titles }, waiting) {
-    const events = titles.map(title => `• ${title}`);
-    if (count > titles.length) events.push('• …');
-    return [
-      t('deletion.body'),
-      count > 0 && [t('deletion.events', { count }), ...events].join('\n'),
-      waiting > 0 && t('deletion.waiting', { count: waiting }),
-    ].filter(Boolean);
+/** Takes the body of `POST /me/deletion`. Sign-in then empties the phone. */
+export function useDeletion() {
+  const { eraseLists } = useDoorSignOut();
+  const { end } = useSession();
+  const store = useStore();
+  // Another call's 401 may end the session before this one is answered.
+  const isSignedIn = () => Boolean(selectUser(store.getState()));
+
+  // With no answer it may still be done, and the next call's refusal says so.
+  async function findOut(error) {
+    if (error.status === 401) return;
+    if (error.status < 500) throw error;
+    await refetchAfresh(ME_KEY);
+    if (isSignedIn()) throw failure('deletion_unconfirmed');
   }
 
   return useMutation({
-    async mutationFn() {
-      const { upcomingEvents } = await fetchDeletionEffects();
-      const waiting = await countWaiting().catch(() => 0);
-      const goesAhead = await confirm({
-        title: t('deletion.title'),
-        body: warnings(upcomingEvents, waiting).join('\n\n'),
-        action: t('deletion.confirm'),
-      });
-      if (!goesAhead) return;
-
-      // Another call's 401 may end the session before this one is answered.
-      const eraseDoors = await prepareErasure();
-      await deleteMyData({ cancelEvents: upcomingEvents.count > 0 });
-      await end();
-      setLastDoor(undefined);
-      await Promise.all([eraseDoors(), Image.clearDiskCache()]);
-      toastSuccess(t('deletion.done'));
+    meta: { changes: [] },
+    async mutationFn(body) {
+      // First, so that a lost reply leaves no guest list on the phone.
+      await eraseLists().catch(() => {});
+      await deleteMyData(body).then(
+        () => isSignedIn() && end('erased'),
+        findOut,
+      );
     },
   });
 }

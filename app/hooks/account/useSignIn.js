@@ -1,9 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   codeRequestSchema,
+  isLinkSecret,
+  isWholeCode,
   passwordResetSchema,
   passwordSignInSchema,
+  readSignInCode,
   signInSchema,
 } from '../../../rules/accounts';
 import { DEMO_ORGANIZER_EMAIL } from '../../../rules/demo';
@@ -65,7 +69,15 @@ export function useCodeForm({ email, purpose, link }) {
     initialValues: { email, code: '', newPassword: '' },
     submit: typed => (link ? present(link, typed) : verify(typed)),
   });
+  const code = readSignInCode(form.values.code);
+  const isComplete =
+    purpose !== 'reset' && (isWholeCode(code) || isLinkSecret(code));
+  const { submitForm } = form;
+  useEffect(() => {
+    if (isComplete) submitForm();
+  }, [code, isComplete, submitForm]);
   const resend = useMutation({
+    meta: { changes: [] },
     mutationFn: () => request(email),
     onSuccess() {
       form.resetForm({ values: { ...form.values, code: '' } });
@@ -73,6 +85,18 @@ export function useCodeForm({ email, purpose, link }) {
     },
   });
   return { form, resend };
+}
+
+export function useMailLinkForm({ email, secret }) {
+  const { verify } = useSignInCalls();
+  return useStepForm({
+    schema: object(),
+    initialValues: {},
+    submit: () =>
+      verify({ email, code: secret }).catch(error => {
+        throw error.status === 400 ? failure('wrong_link') : error;
+      }),
+  });
 }
 
 export function usePasswordForm(email) {
@@ -88,6 +112,7 @@ export function useProviderSignIn(provider, onUnproven) {
   const [serverUrl] = useServerUrl();
   const { present } = useSignInCalls();
   return useMutation({
+    meta: { changes: [] },
     async mutationFn() {
       const proof = await askProvider(provider, serverUrl);
       if (!proof) return;
@@ -101,6 +126,7 @@ export function useProviderSignIn(provider, onUnproven) {
 export function useDemoSignIn() {
   const { verify } = useSignInCalls();
   return useMutation({
+    meta: { changes: [] },
     mutationFn: () => verify({ email: DEMO_ORGANIZER_EMAIL, code: 'demo' }),
   });
 }

@@ -28,6 +28,7 @@ export function useSignOut() {
   }
 
   return useMutation({
+    meta: { changes: [] },
     async mutationFn() {
       // A broken store is reported, and keeps nobody signed in.
       if (await mayLeave(await countWaiting().catch(() => 0))) {

@@ -4,6 +4,7 @@ import { getRandomValues } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { nonceOf } from '../../../rules/accounts';
 import { failure } from '../../utils/failure';
+import { appClientFlow } from './googleInApp';
 import { returnAddresses } from './providerReturn';
 
 const DIALOGS = {
@@ -22,22 +23,33 @@ const DIALOGS = {
   },
 };
 
+function webClientFlow(provider, request, serverUrl) {
+  const { redirectUri, returnUrl } = returnAddresses(serverUrl);
+  const { clientId, name } = provider;
+  return {
+    authRequest: new AuthRequest({
+      clientId,
+      redirectUri,
+      usePKCE: false,
+      ...request,
+    }),
+    returnUrl,
+    tokenIn: async params => params[DIALOGS[name].tokenParam],
+  };
+}
+
 /**
  * Opens the dialog of a provider from `GET /config`. Gives `{ token, verifier }`,
  * or null if the person backs out.
  */
 export async function askProvider(provider, serverUrl) {
-  const dialog = DIALOGS[provider.name];
-  const { redirectUri, returnUrl } = returnAddresses(serverUrl);
   const verifier = bytesToHex(getRandomValues(new Uint8Array(32)));
-  const request = new AuthRequest({
-    clientId: provider.clientId,
-    redirectUri,
-    usePKCE: false,
-    ...dialog.request(verifier),
-  });
+  const request = DIALOGS[provider.name].request(verifier);
+  const { authRequest, returnUrl, tokenIn } =
+    appClientFlow(provider, request) ??
+    webClientFlow(provider, request, serverUrl);
   const { url } = await openAuthSessionAsync(
-    await request.makeAuthUrlAsync(provider),
+    await authRequest.makeAuthUrlAsync(provider),
     returnUrl,
   ).catch(error => {
     const isBlocked = error.code === 'ERR_WEB_BROWSER_BLOCKED';
@@ -45,12 +57,11 @@ export async function askProvider(provider, serverUrl) {
   });
   if (!url) return null;
 
-  const { type, params } = request.parseReturnUrl(url);
+  const { type, params } = authRequest.parseReturnUrl(url);
   if (params.error === 'access_denied') return null;
-  const token = params[dialog.tokenParam];
   // iOS matches only the scheme, so the answer could be another server's.
-  if (type !== 'success' || !token || !url.startsWith(returnUrl)) {
-    throw failure('bad_token');
-  }
+  const isOurs = type === 'success' && url.startsWith(returnUrl);
+  const token = isOurs && (await tokenIn(params).catch(() => null));
+  if (!token) throw failure('bad_token');
   return { token, verifier };
 }

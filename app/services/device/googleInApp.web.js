@@ -1,0 +1,2 @@
+/** The web app uses the server's web client. */
+export const appClientFlow = () => null;
