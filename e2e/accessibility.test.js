@@ -56,6 +56,7 @@ const TOUR = {
   Favorites: [null, at => at.stop(TITLE)],
   Event: [theirs.id, at => at.stop(NEWS)],
   Ticket: [ticket.id, at => at.stop(ME)],
+  TicketAnswers: [ticket.id, at => at.stop('tickets:answers.title')],
   Transfer: [ticket.id, at => at.stop('tickets:transfer.how')],
   TransferOffer: [world.offer.id, at => at.stop('tickets:offer.accept')],
   Notifications: [null, at => at.stop(NEWS)],

@@ -32,6 +32,7 @@ export const STACK_ROUTES = [
   route('Event', 'events/:eventId', 'titles.event'),
   route('Registration', 'events/:eventId/register', 'titles.registration'),
   route('Ticket', 'tickets/:ticketId', 'titles.ticket'),
+  route('TicketAnswers', 'tickets/:ticketId/answers', 'tickets:answers.title'),
   route('Transfer', 'tickets/:ticketId/transfer', 'titles.transfer'),
   route('TransferOffer', 'transfers/:transferId', 'titles.transferOffer'),
   route('Notifications', 'notifications', 'titles.notifications'),

@@ -22,5 +22,6 @@ export { default as Registration } from './Registration';
 export { default as SignIn } from './SignIn';
 export { default as Staff } from './Staff';
 export { default as Ticket } from './Ticket';
+export { default as TicketAnswers } from './TicketAnswers';
 export { default as Transfer } from './Transfer';
 export { default as TransferOffer } from './TransferOffer';
