@@ -1,6 +1,14 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { boolean, email, object, problem, string, text } from './fields.js';
+import {
+  boolean,
+  email,
+  listOf,
+  object,
+  problem,
+  string,
+  text,
+} from './fields.js';
 import { uploadUrl } from './uploads.js';
 
 export const LOCALES = ['en', 'es'];
@@ -9,6 +17,7 @@ export const CODE_MINUTES = 10;
 export const LINK_MINUTES = 60;
 export const LINK_SECRET_BYTES = 20;
 export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_BOUGHT_FOR = 50;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_NAME_LENGTH = 80;
 const MAX_TOKEN_LENGTH = 8192;
@@ -95,4 +104,14 @@ export const profileSchema = object({
   pushToken: text(500).nullable(),
 });
 
-export const deletionSchema = object({ cancelEvents: boolean() });
+/** `alsoMe` names those of the people whom I bought for who are myself. */
+export const deletionSchema = object({
+  cancelEvents: boolean(),
+  alsoMe: listOf(
+    object({
+      name: text(200).default(''),
+      email: email().default(''),
+    }).required(),
+    MAX_BOUGHT_FOR,
+  ),
+});

@@ -1,11 +1,10 @@
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { UPLOADS_PATH } from '../../rules/uploads.js';
 import { readConfig } from '../config.js';
 import { dumpDatabase } from '../platform/database/dump.js';
 import { requireDatabase } from '../platform/database/open.js';
-import { fileOf } from '../platform/uploads/store.js';
+import { copyUploads } from '../platform/uploads/store.js';
 
 export async function backup(target) {
   const config = readConfig(process.env);
@@ -20,11 +19,7 @@ export async function backup(target) {
   try {
     await dumpDatabase(config, partial);
     // After the database, so that every picture it names is already there.
-    const uploads = fileOf(config, UPLOADS_PATH);
-    if (existsSync(uploads))
-      await fs.cp(uploads, fileOf({ dataDir: partial }, UPLOADS_PATH), {
-        recursive: true,
-      });
+    await copyUploads(config.dataDir, partial);
     await fs.rename(partial, folder);
   } finally {
     await fs.rm(partial, { recursive: true, force: true });

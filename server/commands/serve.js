@@ -5,6 +5,7 @@ import { buildApp } from '../app.js';
 import { addressAt, listensEverywhere, readConfig } from '../config.js';
 import { buildDemo } from '../demo/demo.js';
 import { claimSqlite } from '../platform/database/inUse.js';
+import { requireNoUnfinishedRestore } from './restore.js';
 
 async function listen(app) {
   const { config, print } = app.services;
@@ -33,6 +34,7 @@ async function listen(app) {
 export async function serve() {
   const config = readConfig(process.env);
   if (!config.databaseUrl) await claimSqlite(config);
+  requireNoUnfinishedRestore(config);
   const app = await buildApp(config);
   await listen(app);
   if (!config.smtpUrl)

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFile, rm } from 'node:fs/promises';
+import { chmod, readFile, readdir, rm, stat } from 'node:fs/promises';
 import https from 'node:https';
 import { connect } from 'node:net';
 import { test } from 'node:test';
 import { v7 as newId } from 'uuid';
 import { hashTicketCode } from '../../rules/ticketCode.js';
+import { freePort } from '../testing/postgres.js';
 import { runCli, spawnServer } from '../testing/process.js';
 import { inHours, seedEvent, seedTickets } from '../testing/seed.js';
 import {
@@ -156,4 +157,29 @@ test('SIGTERM closes the sockets and ends well, with no secret printed', async t
   assert.ok(
     ![user.token, 'wrong-token'].some(secret => output.includes(secret)),
   );
+});
+
+test('a second server on one SQLite file is refused, and its files are private in any folder', async t => {
+  const env = await freshEnv(null);
+  await (await openServer(env)).close();
+  await chmod(env.DATA_DIR, 0o755);
+  await chmod(`${env.DATA_DIR}/foyer.sqlite`, 0o644);
+  const first = await spawnServer(env);
+  t.after(async () => {
+    await first.kill();
+    await rm(env.DATA_DIR, { recursive: true });
+  });
+  await assert.rejects(
+    runCli({ ...env, PORT: String(await freePort()) }, 'serve'),
+    {
+      code: 1,
+      stderr: /^A Foyer server is using /,
+    },
+  );
+  const files = await readdir(env.DATA_DIR);
+  assert.ok(files.includes('foyer.sqlite-wal'));
+  for (const file of files) {
+    const { mode } = await stat(`${env.DATA_DIR}/${file}`);
+    assert.equal(mode.toString(8).slice(-3), '600', file);
+  }
 });

@@ -156,8 +156,8 @@ test('a request whose headers or body stall is timed out', async t => {
 test('a full queue refuses a backlog, and still takes a live scan', async () => {
   const { event, send, sender, staff, ticket, stored } = await seedDoor(server);
   const { writer } = server.services;
-  // The held commit takes SQLite's one connection: have the session cached.
-  await staff.get('/me');
+  // The held commit takes SQLite's one connection: have their rights cached.
+  await send();
   let release;
   await new Promise(started => {
     writer.alone(
@@ -228,4 +228,21 @@ test('a flood of wrong tokens is refused, and locks no one at that address out',
     assertRefusal(await guess(number), 401, 'signed_out');
   assertRefusal(await guess('again'), 429, 'rate_limited');
   assert.equal((await newcomer.get('/me')).status, 200);
+});
+
+test('a minute counted while the clock ran a day fast locks nobody out', async t => {
+  const ada = await server.newUser();
+  const tomorrow = Date.now() + 24 * 3_600_000;
+  const clock = stopTheClock(t);
+  clock.mockImplementation(() => tomorrow);
+  await spend(ada, REQUESTS_PER_MINUTE);
+  clock.restore();
+  assert.equal((await ada.get('/me')).status, 200);
+});
+
+test('no answer of the API may be cached', async () => {
+  for (const route of ['/me', `/events/${door.event.id}/codes`, '/nowhere']) {
+    const { headers } = await door.staff.get(route);
+    assert.equal(headers.get('cache-control'), 'no-store', route);
+  }
 });

@@ -2,11 +2,13 @@ import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import {
+  appendFileSync,
   chownSync,
   existsSync,
   mkdtempSync,
   readdirSync,
   rmSync,
+  writeFileSync,
 } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -77,6 +79,22 @@ export async function startPostgres(parent = tmpdir()) {
         () => true,
         () => false,
       ),
+    /** From now on it takes only TLS. Gives its self-signed certificate's file. */
+    async requireTls() {
+      const flags = `req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -addext subjectAltName=DNS:localhost,IP:127.0.0.1 -out server.crt -keyout server.key`;
+      await promisify(execFile)('openssl', flags.split(' '), {
+        ...user,
+        cwd: data,
+      });
+      appendFileSync(path.join(data, 'postgresql.conf'), 'ssl = on\n');
+      writeFileSync(
+        path.join(data, 'pg_hba.conf'),
+        'hostssl all all all trust\n',
+      );
+      await call(...crashing);
+      await start();
+      return path.join(data, 'server.crt');
+    },
     crash: () => call(...crashing),
     remove() {
       if (isRunning()) execFileSync(...command(...crashing));

@@ -18,6 +18,14 @@ const calls = {
   googleCode: (claims, asked) => providers.googleCode(claims, asked),
   facebookToken: fields => providers.facebookToken(fields),
   linkFor: email => printedLink(server.printed, email),
+  countActions: async eventId =>
+    (
+      await server.db
+        .selectFrom('doorActions')
+        .select('id')
+        .where('eventId', '=', eventId)
+        .execute()
+    ).length,
   codeFor: email => printedCode(server.printed, email),
 };
 const run = ({ name, args }) =>

@@ -1,5 +1,6 @@
 // An account that is being erased has `deletionRequestedAt` and still its
 // `email`. Its row stays afterwards, nameless, for what points at it.
+import { sql } from 'kysely';
 import { eraseAttempts } from './attempts.js';
 import { USER_CHANGED, endSessions } from './sessions.js';
 import { USER_COLUMNS } from './users.js';
@@ -18,7 +19,10 @@ export async function disableAccount({ bus, db }, userId) {
   await db.transaction().execute(async trx => {
     await setUser(trx, userId, {
       deletionRequestedAt: new Date().toISOString(),
+      // Someone who joined by QR has none, and is given one until the last step.
+      email: sql`coalesce(email, ${`${userId}@erased.invalid`})`,
       isOrganizer: false,
+      trusted: false,
       pushToken: null,
     });
     await eraseWaysIn(trx, userId);

@@ -55,7 +55,7 @@ async function store({ db, sessions }, user, hash, keptSessionId) {
       .onConflict(taken => taken.column('userId').doUpdateSet({ hash }))
       .execute();
   });
-  await sessions.endOthers(user.id, keptSessionId);
+  await sessions.endOthers(user.id, keptSessionId, 'password_changed');
 }
 
 /** Sets or changes a signed-in user's password, and ends their other sessions. */

@@ -24,6 +24,7 @@ test('/config needs no session', async () => {
     demo: false,
     providers: [],
     publicUrl: `http://localhost:${server.env.PORT}`,
+    mail: false,
     mapTilesUrl: null,
     mapTilesCredit: null,
   });
@@ -46,7 +47,12 @@ test('a profile change shows at once, and touches only profile fields', async ()
     id: 'mine',
     email: 'other@example.com',
   });
-  assert.deepEqual(body, { ...ada.user, ...changes, displayName: 'Ada' });
+  assert.deepEqual(body, {
+    ...ada.user,
+    ...changes,
+    localeChosen: true,
+    displayName: 'Ada',
+  });
   assert.deepEqual((await ada.get('/me')).body, body);
   assert.deepEqual((await ada.patch('/me', {})).body, body);
 });

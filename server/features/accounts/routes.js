@@ -83,7 +83,10 @@ export function addAccountRoutes(app, services) {
       if (Object.keys(body).length === 0) return user;
       if (body.isOrganizer) requireOrganizer(config, { ...user, ...body });
       await requireOwnUpload(db, user.id, body, 'photoUrl');
-      const changed = await updateUser(db, user.id, body);
+      const changed = await updateUser(db, user.id, {
+        ...(body.locale && { localeChosen: true }),
+        ...body,
+      });
       bus.publish(USER_CHANGED, { userId: user.id });
       return changed;
     },

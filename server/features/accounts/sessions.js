@@ -110,14 +110,14 @@ export function createSessions({ db, bus }) {
       await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
       bus.publish(USER_CHANGED, { userId });
     },
-    async endOthers(userId, keptSessionId = '') {
+    async endOthers(userId, keptSessionId = '', reason = 'expired') {
       const others = [
         ['userId', '=', userId],
         ['id', '!=', keptSessionId],
       ];
       await db
         .transaction()
-        .execute(trx => endSessions(trx, 'password_changed', ...others));
+        .execute(trx => endSessions(trx, reason, ...others));
       bus.publish(USER_CHANGED, { userId });
     },
     async eraseIdle() {

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { freshEnv, openServer } from '../../testing/server.js';
 import { createTable } from './columns.js';
 import { insertMany, isAnyOf, isPostgres, updateMany } from './dialect.js';
-import { fetchPage } from './paging.js';
+import { MAX_PAGE_BYTES, fetchPage } from './paging.js';
 import { prepared } from './prepared.js';
 
 const env = await freshEnv();
@@ -75,4 +75,40 @@ test('a prepared query takes new values each time, beside its fixed ones', async
   );
   assert.deepEqual(await find(db, ['B', 'a', 'c'], false), [{ id: 'c' }]);
   assert.deepEqual(await find(db, ['a'], true), [{ id: 'a' }]);
+});
+
+test('a page ends at its size in bytes, and the cursors still reach every row', async () => {
+  await createTable(db, 'sized', { id: 'text key', size: 'integer' }).execute();
+  const sizeAt = at => (at === 400 ? MAX_PAGE_BYTES * 2 : at * 40);
+  const rows = Array.from({ length: 450 }, (_, at) => ({
+    id: String(1000 + at),
+    size: sizeAt(at),
+  }));
+  await insertMany(db, 'sized', rows);
+  const view = async some =>
+    some.map(({ id, size }) => ({ id, text: 'é'.repeat(size / 2) }));
+  const pages = [];
+  do {
+    const options = {
+      by: ['id'],
+      limit: 1000,
+      cursor: pages.at(-1)?.cursor,
+      view,
+    };
+    pages.push(await fetchPage(db.selectFrom('sized').selectAll(), options));
+  } while (pages.at(-1).cursor);
+
+  assert.deepEqual(
+    pages.flatMap(page => page.rows.map(row => row.id)),
+    rows.map(row => row.id),
+  );
+  const bytes = pages.map(page => Buffer.byteLength(JSON.stringify(page.rows)));
+  const oversize = pages.filter(
+    (page, at) => bytes[at] > MAX_PAGE_BYTES + 1000,
+  );
+  assert.deepEqual(
+    oversize.map(page => page.rows.length),
+    [1],
+  );
+  assert.ok(pages[0].rows.length > 200);
 });

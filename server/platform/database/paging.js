@@ -20,15 +20,18 @@ export function readCursor(cursor, length) {
   throw malformed({ cursor: { problem: 'invalid' } });
 }
 
-/** How many of the first items fit in a page. It is never less than one. */
-export function countWithin(items, maxBytes = MAX_PAGE_BYTES) {
+function countFitting(items, maxBytes) {
   let bytes = 0;
   const over = items.findIndex(item => {
     bytes += bytesOf(item);
     return bytes > maxBytes;
   });
-  return over === -1 ? items.length : Math.max(over, 1);
+  return over === -1 ? items.length : over;
 }
+
+/** How many of the first items fit in a page. It is never less than one. */
+export const countWithin = (items, maxBytes = MAX_PAGE_BYTES) =>
+  countFitting(items, maxBytes) || Math.min(items.length, 1);
 
 function beyond(query, { by, order }, key) {
   if (!key) return query;
@@ -57,10 +60,13 @@ export async function fetchPage(query, options) {
       .limit(wanted + 1)
       .execute();
     const views = await view(rows.slice(0, wanted));
-    const taken = views.slice(0, countWithin(views, bytesLeft));
+    // A page's first row goes out whatever its size.
+    const fitting = countFitting(views, bytesLeft) || Number(page.length === 0);
+    const taken = views.slice(0, fitting);
     page.push(...taken);
     if (taken.length === rows.length) return { rows: page, cursor: null };
-    key = by.map(column => rows[taken.length - 1][column.split('.').at(-1)]);
+    const last = rows[taken.length - 1];
+    if (last) key = by.map(column => last[column.split('.').at(-1)]);
     bytesLeft = taken.length < wanted ? 0 : bytesLeft - bytesOf(taken);
   }
   return {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { UPLOADS_PATH } from '../../../rules/uploads.js';
 import { malformed } from '../errors.js';
@@ -26,6 +26,20 @@ export async function saveUpload({ config, db }, ownerId, webp) {
   await mkdir(fileOf(config, UPLOADS_PATH), { recursive: true, mode: 0o700 });
   await writeFile(fileOf(config, url), webp, { flush: true, mode: 0o600 });
   return url;
+}
+
+/** Copies the pictures of one data folder to another, also while some are erased. */
+export async function copyUploads(fromDir, toDir) {
+  const [from, to] = [fromDir, toDir].map(dir => path.join(dir, UPLOADS_PATH));
+  const unlessGone = error => {
+    if (error.code !== 'ENOENT') throw error;
+    return [];
+  };
+  await mkdir(to, { recursive: true, mode: 0o700 });
+  for (const name of await readdir(from).catch(unlessGone))
+    await copyFile(path.join(from, name), path.join(to, name)).catch(
+      unlessGone,
+    );
 }
 
 /** Refuses `body[field]` if it names a picture that this user did not upload. */

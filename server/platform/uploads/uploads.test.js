@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
@@ -21,10 +22,10 @@ const uploadsOf = ({ user }) =>
     .where('ownerId', '=', user.id)
     .execute();
 
-async function pngThatClaims(side) {
-  const png = await plainPicture().png().toBuffer();
-  png.writeUInt32BE(side, 16);
-  png.writeUInt32BE(side, 20);
+async function pngThatClaims(width, height, picture = plainPicture().png()) {
+  const png = await picture.toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
 }
@@ -61,13 +62,18 @@ test('each format is known by its content, whatever the file is called', async (
 test('what is no picture, or too large, is refused and not stored', async () => {
   const user = await server.newUser();
   const jpeg = await plainPicture(800, 800).jpeg().toBuffer();
+  const interlaced = plainPicture()
+    .toColourspace('rgb16')
+    .png({ progressive: true });
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
   for (const [bytes, ...refusal] of [
     ['', 415, 'not_picture'],
     ['<html></html>', 415, 'not_picture'],
     [svg, 415, 'not_picture'],
     [jpeg.subarray(0, jpeg.length / 2), 415, 'not_picture'],
-    [await pngThatClaims(11_000), 413, 'picture_too_large'],
+    [await pngThatClaims(11_000, 11_000), 413, 'picture_too_large'],
+    [await pngThatClaims(1_000_000, 100), 413, 'picture_too_large'],
+    [await pngThatClaims(12_000, 9000, interlaced), 413, 'picture_too_large'],
     [Buffer.alloc(MAX_UPLOAD_BYTES + 1), 413, 'picture_too_large'],
   ]) {
     const { status, body } = await upload(server, user, bytes);
@@ -77,6 +83,7 @@ test('what is no picture, or too large, is refused and not stored', async () => 
     file: 'required',
   });
   assert.deepEqual(await uploadsOf(user), []);
+  assert.deepEqual(await readdir(`${server.env.DATA_DIR}/incoming`), []);
 });
 
 test('no name leads to another file', async () => {

@@ -1,4 +1,6 @@
+import { eraseHeldWalkUps } from '../../features/door/held.js';
 import { STAFF_CHANGED } from '../../features/staff/roles.js';
+import { pluck } from '../../platform/database/rows.js';
 import { deleteInSteps, inSteps } from './steps.js';
 
 // Phones hold a copy of the name in each row that this user acted on. A new
@@ -8,10 +10,10 @@ function restampTickets(services, eventId, userId) {
   const actionsAfter = last =>
     db
       .selectFrom('doorActions')
-      .select(['id', 'ticketId', 'byUserId'])
+      .select(['version', 'ticketId', 'byUserId'])
       .where('eventId', '=', eventId)
-      .where('id', '>', last?.id ?? '')
-      .orderBy('id');
+      .$if(Boolean(last), query => query.where('version', '>', last.version))
+      .orderBy('version');
   return inSteps(services, actionsAfter, async actions => {
     const theirs = actions.filter(it => it.byUserId === userId && it.ticketId);
     const ids = [...new Set(theirs.map(action => action.ticketId))];
@@ -22,6 +24,17 @@ function restampTickets(services, eventId, userId) {
   });
 }
 
+// Each names who sent it, also when that was a manager of someone else's event.
+async function withdrawInvitationMails({ db, mailQueue }, userId) {
+  const unsent = await db
+    .selectFrom('queuedMails')
+    .innerJoin('staffRoles', 'staffRoles.id', 'queuedMails.aboutId')
+    .select('aboutId')
+    .where('causedBy', '=', userId)
+    .execute();
+  await mailQueue.withdraw(db, pluck(unsent, 'aboutId'));
+}
+
 /** Call it once the user's row has lost its name. */
 export async function eraseFromDoors(services, user) {
   const { bus, db } = services;
@@ -29,6 +42,12 @@ export async function eraseFromDoors(services, user) {
     .selectFrom('staffRoles')
     .select('eventId')
     .where('email', '=', user.email)
+    .union(
+      db
+        .selectFrom('staffRoles')
+        .select('eventId')
+        .where('userId', '=', user.id),
+    )
     .union(
       db
         .selectFrom('events')
@@ -44,6 +63,9 @@ export async function eraseFromDoors(services, user) {
       .where('userId', '=', user.id)
       .execute();
   }
+  await withdrawInvitationMails(services, user.id);
+  await eraseHeldWalkUps(db, user.email);
   await deleteInSteps(services, 'staffRoles', 'email', '=', user.email);
+  await deleteInSteps(services, 'staffRoles', 'userId', '=', user.id);
   doors.forEach(({ eventId }) => bus.publish(STAFF_CHANGED, { eventId }));
 }

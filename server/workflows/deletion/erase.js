@@ -17,18 +17,20 @@ import { eraseFromTickets } from './tickets.js';
 export const ERASURE_JOB = 'erasures';
 const RESUME_EVERY_MS = 15_000;
 
-async function erase(services, userId) {
+/** Erases an account that has been disabled. */
+export async function eraseAccount(services, userId) {
   const { db, mailQueue } = services;
   const user = await selectHalfErased(db)
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!user) return;
   await services.sessions.writesDone(userId);
-  const alias = translate(user.locale, 'accounts:deletedUser');
 
   // Before their events are cancelled, or they would be mailed about that.
-  await eraseFromTickets(services, { ...user, alias });
-  await setUser(db, userId, { displayName: alias });
+  await eraseFromTickets(services, user);
+  await setUser(db, userId, {
+    displayName: translate(user.locale, 'accounts:deletedUser'),
+  });
   await eraseFromEvents(services, user);
   await eraseFromDoors(services, user);
   await db.transaction().execute(trx => eraseMessagesOf(trx, userId));
@@ -57,7 +59,7 @@ export function startErasures(services) {
 
   async function attempt(userId) {
     try {
-      await erase(services, userId);
+      await eraseAccount(services, userId);
       return await purge();
     } catch (err) {
       log.error({ err, userId }, 'An erasure broke off, and will be resumed');

@@ -1,8 +1,9 @@
 // An organizer's published events stay, as their guests' history, without what
-// the organizer wrote about them. Drafts are emptied.
+// the organizer wrote about them. Drafts go; one that has guests is emptied.
 import { updateMany } from '../../platform/database/dialect.js';
-import { pluck } from '../../platform/database/rows.js';
+import { deleteDraft } from '../eventDelete.js';
 import { editEvent } from '../eventEdit.js';
+import { upcomingEventsOf } from '../moderation.js';
 import { deleteInSteps } from './steps.js';
 
 const WRITTEN = { description: '', paymentInstructions: '' };
@@ -11,21 +12,6 @@ const EMPTY_DRAFT = {
   ...{ title: '', tags: [], searchKey: '' },
   ...{ venueName: '', address: '', city: '', lat: null, lng: null },
 };
-const PARTS = ['levels', 'promoItems', 'questions', 'scheduleItems'];
-
-const eventsOf = (db, userId) =>
-  db
-    .selectFrom('events')
-    .select(['id', 'title', 'status'])
-    .where('organizerId', '=', userId);
-
-/** The events that deleting their organizer cancels; running ones too. */
-export const upcomingEventsOf = (db, userId) =>
-  eventsOf(db, userId)
-    .where('status', '=', 'published')
-    .where('endAt', '>', new Date().toISOString())
-    .orderBy('startAt')
-    .execute();
 
 async function eraseAnnouncements(services, eventId) {
   const { db } = services;
@@ -41,24 +27,25 @@ async function eraseAnnouncements(services, eventId) {
   await deleteInSteps(services, 'fanOuts', 'eventId', '=', eventId);
 }
 
+const isDeleted = (services, eventId) =>
+  deleteDraft(services, eventId).then(
+    () => true,
+    error => {
+      if (error.word !== 'draft_has_guests') throw error;
+      return false;
+    },
+  );
+
 async function eraseFromEvent(services, { id: eventId, status }) {
-  const { db, mailQueue } = services;
+  const { db } = services;
   const ofEvent = ['eventId', '=', eventId];
   const isDraft = status === 'draft';
+  if (isDraft && (await isDeleted(services, eventId))) return;
   const blanks = isDraft ? EMPTY_DRAFT : WRITTEN;
   await updateMany(db, 'events', [{ id: eventId, ...blanks }]);
-  for (const table of isDraft ? PARTS : []) {
-    await deleteInSteps(services, table, ...ofEvent);
-  }
   await deleteInSteps(services, 'newsPosts', ...ofEvent);
+  await deleteInSteps(services, 'joinCodes', ...ofEvent);
   await eraseAnnouncements(services, eventId);
-
-  // Each invitation names who sent it.
-  const roles = db
-    .selectFrom('staffRoles')
-    .select('id')
-    .where(...ofEvent);
-  await mailQueue.withdraw(db, pluck(await roles.execute(), 'id'));
 }
 
 export async function eraseFromEvents(services, user) {
@@ -66,7 +53,11 @@ export async function eraseFromEvents(services, user) {
   for (const { id } of await upcomingEventsOf(db, user.id)) {
     await editEvent(services, user.id, id, { status: 'cancelled' });
   }
-  for (const event of await eventsOf(db, user.id).execute()) {
+  const events = db
+    .selectFrom('events')
+    .select(['id', 'status'])
+    .where('organizerId', '=', user.id);
+  for (const event of await events.execute()) {
     await eraseFromEvent(services, event);
   }
 }

@@ -1,13 +1,31 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { deletionSchema } from '../../../rules/accounts.js';
+import {
+  array,
+  boolean,
+  number,
+  object,
+  string,
+} from '../../../rules/fields.js';
 import { disableAccount } from '../../features/accounts/erase.js';
 import { conflict } from '../../platform/errors.js';
+import { upcomingEventsOf } from '../moderation.js';
 import { startErasures } from './erase.js';
-import { upcomingEventsOf } from './events.js';
+import { eraseBoughtAs, peopleBoughtFor } from './tickets.js';
 
 const TITLES_SHOWN = 5;
 // Well inside the app's own patience. A longer erasure goes on unwatched.
 const WAIT_MS = 10_000;
+
+const EFFECTS = object({
+  upcomingEvents: object({
+    count: number().required(),
+    titles: array(string()).required(),
+  }).required(),
+  boughtFor: array(
+    object({ name: string().defined(), email: string().defined() }),
+  ).required(),
+});
 
 export function addDeletionRoutes(app, services) {
   const { db } = services;
@@ -15,21 +33,32 @@ export function addDeletionRoutes(app, services) {
 
   app.get(
     '/me/deletion',
-    { schema: { summary: 'The events that deleting my data would cancel' } },
+    {
+      config: { volunteers: true },
+      schema: {
+        summary:
+          'The events that deleting my data would cancel, and whom I bought for',
+        answer: EFFECTS,
+      },
+    },
     async ({ user }) => {
       const events = await upcomingEventsOf(db, user.id);
       const titles = events.slice(0, TITLES_SHOWN).map(({ title }) => title);
-      return { upcomingEvents: { count: events.length, titles } };
+      return {
+        upcomingEvents: { count: events.length, titles },
+        boughtFor: await peopleBoughtFor(db, user),
+      };
     },
   );
 
   app.post(
     '/me/deletion',
     {
-      config: { erases: true },
+      config: { erases: true, volunteers: true },
       schema: {
         summary: 'Disable my account and erase my data; 202 while that goes on',
         body: deletionSchema,
+        answer: object({ erased: boolean().required() }),
       },
     },
     async ({ user, body }, reply) => {
@@ -40,6 +69,8 @@ export function addDeletionRoutes(app, services) {
           `This cancels your upcoming events (${length}). Send cancelEvents: true to go ahead.`,
         );
       }
+      for (const person of body.alsoMe ?? [])
+        await eraseBoughtAs(services, user, person);
       await disableAccount(services, user.id);
       const erased = await Promise.race([
         finishErasure(user.id),

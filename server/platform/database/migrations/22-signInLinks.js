@@ -1,7 +1,8 @@
 import { createIndex, createTable } from '../columns.js';
+import { insertMany } from '../dialect.js';
 
 export async function up(db) {
-  // Its codes last ten minutes, and have no link.
+  const waiting = await db.selectFrom('signInCodes').selectAll().execute();
   await db.schema.dropTable('signInCodes').execute();
   // One row for each mail. `askedBy` is the hash of the network that asked, and
   // `expiresAt` is the link's end; the code ends sooner.
@@ -16,6 +17,17 @@ export async function up(db) {
     expiresAt: 'text',
   }).execute();
   await createIndex(db, 'signInCodes', 'email', 'id').execute();
+  const unlinked = { askedBy: '', linkHash: '', isSent: false };
+  await insertMany(
+    db,
+    'signInCodes',
+    waiting.map((row, at) => ({
+      id: `0 ${at}`,
+      ...row,
+      ...unlinked,
+      codeExpiresAt: row.expiresAt,
+    })),
+  );
 
   // Whether the user picked their language, or it follows their device.
   await db.schema
