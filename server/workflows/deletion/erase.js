@@ -5,7 +5,7 @@ import {
   selectHalfErased,
   setUser,
 } from '../../features/accounts/erase.js';
-import { eraseMessagesOf } from '../../features/chat/erase.js';
+import { eraseFromChat } from '../../features/chat/erase.js';
 import { eraseNotifications } from '../../features/notifications/queries.js';
 import { purgeOldVersions } from '../../platform/database/purge.js';
 import { translate } from '../../platform/texts.js';
@@ -33,7 +33,7 @@ export async function eraseAccount(services, userId) {
   });
   await eraseFromEvents(services, user);
   await eraseFromDoors(services, user);
-  await db.transaction().execute(trx => eraseMessagesOf(trx, userId));
+  await eraseFromChat(services, userId);
   await eraseUploadsOf(services, userId);
   await db.transaction().execute(async trx => {
     await eraseNotifications(trx, userId);
