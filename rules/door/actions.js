@@ -30,6 +30,9 @@ export const PROTOCOL = 2;
 const MAX_HANDOUT_COUNT = 1000;
 const CODE_HASH = /^[\da-f]{32}$/;
 
+export const isCodeHash = value =>
+  typeof value === 'string' && CODE_HASH.test(value);
+
 const INVALID = { problem: 'invalid' };
 const uuidProblem = value => (isUuid(value) ? null : { problem: 'not_uuid' });
 
@@ -100,8 +103,7 @@ export function checkAction(sent) {
   const takeOptionalId = name => (sent[name] ?? null) !== null && takeId(name);
 
   takeId('id');
-  const isHash = typeof codeHash === 'string' && CODE_HASH.test(codeHash);
-  note('codeHash', !isHash && INVALID);
+  note('codeHash', !isCodeHash(codeHash) && INVALID);
   note('at', !value.at && { problem: 'not_time' });
   if (typeof (live ?? false) !== 'boolean') {
     note('live', { problem: 'wrong_type', limit: 'boolean' });

@@ -223,13 +223,12 @@ export async function openBatch(services, commit, setup, sent) {
       if (record.actions.length > 1) record.state = null;
       for (const action of reflagRecord(rules, record)) altered.add(action);
     }
-    const rows = Array.from(added, ({ byName, ...stored }) => stored);
-    await insertMany(trx, 'doorActions', rows);
+    await insertMany(trx, 'doorActions', [...added], { except: 'byName' });
     await updateActions(
       trx,
       [...altered].filter(action => !added.has(action)),
     );
   }
 
-  return { enter, store, isNew: action => added.has(action) };
+  return { enter, store };
 }

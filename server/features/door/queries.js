@@ -1,5 +1,5 @@
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { prepared } from '../../platform/database/prepared.js';
+import { preparedBulk } from '../../platform/database/prepared.js';
 
 const selectTickets = db =>
   db
@@ -12,13 +12,13 @@ const selectTickets = db =>
     .select(['priceText', 'quantity', 'paymentStatus', 'paymentMark']);
 
 /** The tickets, of any event, that have or had one of these codes. */
-export const ticketsByCodeHash = prepared((db, codeHashes) =>
+export const ticketsByCodeHash = preparedBulk((db, codeHashes) =>
   selectTickets(db)
     .innerJoin('ticketCodes', 'ticketCodes.ticketId', 'tickets.id')
     .where(isAnyOf(db, 'ticketCodes.codeHash', codeHashes)),
 );
 
-export const ticketsById = prepared((db, ids) =>
+export const ticketsById = preparedBulk((db, ids) =>
   selectTickets(db).where(isAnyOf(db, 'tickets.id', ids)),
 );
 
@@ -30,7 +30,7 @@ const between = (query, table, eventId, after, upTo, limit) =>
     .orderBy('version')
     .limit(limit);
 
-export const ticketsBetween = prepared((db, eventId, after, upTo, limit) =>
+export const ticketsBetween = preparedBulk((db, eventId, after, upTo, limit) =>
   between(selectTickets(db), 'tickets', eventId, after, upTo, limit),
 );
 
@@ -39,40 +39,45 @@ const selectActions = db =>
   db
     .selectFrom('doorActions')
     .leftJoin('users', 'users.id', 'doorActions.byUserId')
-    .selectAll('doorActions')
+    .select(['doorActions.id', 'eventId', 'version', 'kind', 'codeHash', 'at'])
+    .select(['ticketId', 'registrationId', 'stationId', 'levelId', 'undoes'])
+    .select(['promoItemId', 'variantId', 'count', 'paid', 'byUserId'])
+    .select(['deviceId', 'void', 'stamp', 'flag', 'undone'])
     .select('users.displayName as byName');
 
-export const actionsBetween = prepared((db, eventId, after, upTo, limit) =>
+export const actionsBetween = preparedBulk((db, eventId, after, upTo, limit) =>
   between(selectActions(db), 'doorActions', eventId, after, upTo, limit),
 );
 
 /** The same actions, with only their `version`, `ticketId` and `flag`. */
-export const outlinesBetween = prepared((db, eventId, after, upTo, limit) => {
-  const outlines = db
-    .selectFrom('doorActions')
-    .select(['version', 'ticketId', 'flag']);
-  return between(outlines, 'doorActions', eventId, after, upTo, limit);
-});
+export const outlinesBetween = preparedBulk(
+  (db, eventId, after, upTo, limit) => {
+    const outlines = db
+      .selectFrom('doorActions')
+      .select(['version', 'ticketId', 'flag']);
+    return between(outlines, 'doorActions', eventId, after, upTo, limit);
+  },
+);
 
-const actionsWithIds = prepared((db, ids) =>
+const actionsWithIds = preparedBulk((db, ids) =>
   selectActions(db).where(isAnyOf(db, 'doorActions.id', ids)),
 );
 
-const actionsOnNoTicket = prepared((db, codeHashes, limit) =>
+const actionsOnNoTicket = preparedBulk((db, codeHashes, limit) =>
   selectActions(db)
     .where('ticketId', 'is', null)
     .where(isAnyOf(db, 'codeHash', codeHashes))
     .limit(limit),
 );
 
-export const actionsOfTickets = prepared((db, ticketIds, limit) =>
+export const actionsOfTickets = preparedBulk((db, ticketIds, limit) =>
   selectActions(db)
     .where(isAnyOf(db, 'ticketId', ticketIds))
     .limit(limit),
 );
 
 /** The orders' `pay` and `register` actions. */
-export const actionsOfOrders = prepared((db, registrationIds, limit) =>
+export const actionsOfOrders = preparedBulk((db, registrationIds, limit) =>
   selectActions(db)
     .where(isAnyOf(db, 'registrationId', registrationIds))
     .limit(limit),

@@ -88,13 +88,11 @@ async function applyRequests(services, commit, requests) {
   await batch.store();
 
   const mark = markOf(commit.mark() ?? (await readHead(trx, eventId)));
-  return turns.map(
-    ({ error, request, entries, isRemoved }) =>
-      error ?? {
-        mark: isRemoved ? undefined : mark,
-        ...resultsOf(request, entries, setup),
-      },
-  );
+  return turns.map(({ error, request, entries, isRemoved }) => {
+    if (error) return error;
+    const { results, actionsInRows } = resultsOf(request, entries, setup);
+    return { results, actionsInRows, mark: isRemoved ? undefined : mark };
+  });
 }
 
 /** Gives `receive(user, body)`, which answers `{ results, mark, serverTime }`. */

@@ -15,6 +15,7 @@ import { saveDevice } from './devices.js';
 import { adoptActions, discardActions, liftStop } from './held.js';
 import { listPage } from './list.js';
 import { createLookups } from './lookups.js';
+import { PLAIN_CHECKINS, PLAIN_LOOKUP, takingPlain } from './plainInput.js';
 import { pushChanges } from './pushes.js';
 import { createReceiver } from './receive.js';
 
@@ -81,6 +82,7 @@ export async function addDoorRoutes(app, services) {
     '/events/:id/codes/:codeHash',
     {
       config: SCANS,
+      validatorCompiler: takingPlain(PLAIN_LOOKUP),
       schema: {
         summary: 'The verdict on one code, at the main station or another',
         params: idParams.shape({ codeHash: codeHashField() }),
@@ -102,6 +104,7 @@ export async function addDoorRoutes(app, services) {
     '/checkins',
     {
       config: SCANS,
+      validatorCompiler: takingPlain(PLAIN_CHECKINS),
       schema: {
         summary:
           'Record entries, exits, handouts, payments, walk-ups and undos',

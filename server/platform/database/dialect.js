@@ -30,28 +30,46 @@ export async function purgeOldVersions(db) {
   }
 }
 
+const MIN_ROWS_TO_SHARE = 20;
+
 const quoted = name => `"${name}"`;
 
-function selectRows(db, table, rows) {
-  const columns = Object.keys(rows[0]);
+function selectRows(db, table, rows, columns = Object.keys(rows[0])) {
   if (isPostgres(db)) {
     const list = sql.raw(columns.map(quoted).join());
     return sql`select ${list} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)})`;
   }
-  const list = columns.map((name, at) => `value ->> ${at} as ${quoted(name)}`);
-  const tuples = rows.map(row => columns.map(name => row[name]));
-  return sql`select ${sql.raw(list.join())} from jsonb_each(${JSON.stringify(tuples)})`;
+  // Picking a value out of JSON costs more than storing it, so a column that is
+  // the same in all rows travels once. A number could turn into text as "1.0".
+  const [first] = rows;
+  const isShared = name =>
+    (first[name] === null ||
+      ['string', 'boolean'].includes(typeof first[name])) &&
+    rows.length >= MIN_ROWS_TO_SHARE &&
+    rows.every(row => row[name] === first[name]);
+  const varying = columns.filter(name => !isShared(name));
+  const list = columns.map(name =>
+    varying.includes(name)
+      ? sql.raw(`value ->> ${varying.indexOf(name)} as ${quoted(name)}`)
+      : sql`${first[name]} as ${sql.raw(quoted(name))}`,
+  );
+  const tuples = rows.map(row => varying.map(name => row[name]));
+  return sql`select ${sql.join(list)} from jsonb_each(${JSON.stringify(tuples)})`;
 }
 
-function inserting(db, table, rows) {
-  const columns = sql.raw(Object.keys(rows[0]).map(quoted).join());
-  return sql`insert into ${sql.id(table)} (${columns}) ${selectRows(db, table, rows)}`;
+function inserting(db, table, rows, except) {
+  const columns = Object.keys(rows[0]).filter(name => name !== except);
+  const list = sql.raw(columns.map(quoted).join());
+  return sql`insert into ${sql.id(table)} (${list}) ${selectRows(db, table, rows, columns)}`;
 }
 
-/** All rows have the first one's keys. A `json` column takes its value as is. */
-export async function insertMany(db, table, rows) {
+/**
+ * All rows have the first one's keys, of which one may be no column (`except`).
+ * A `json` column takes its value as is.
+ */
+export async function insertMany(db, table, rows, { except } = {}) {
   if (rows.length === 0) return;
-  await inserting(db, table, rows).execute(db);
+  await inserting(db, table, rows, except).execute(db);
 }
 
 /** Skips the rows that a unique index refuses, and gives the others' ids. */
