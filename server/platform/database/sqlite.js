@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { PAGES_PER_CHECKPOINT, createCheckpoints } from './checkpoints.js';
+import { PACKED, packRows } from './packedRows.js';
 
 // Each commit walks the whole cache, so a larger one slows the door.
 const CACHE_KIB = 8 * 1024;
@@ -18,6 +19,10 @@ function prepare(database, sql) {
   const statement = database.prepare(sql === 'begin' ? 'begin immediate' : sql);
   if (!statement.reader) {
     return { reader: false, run: values => statement.run(values.map(encode)) };
+  }
+  if (sql.startsWith(PACKED)) {
+    const read = packRows(database, statement);
+    return { reader: true, all: values => read(values.map(encode)) };
   }
   const decoded = statement
     .columns()
