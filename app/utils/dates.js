@@ -24,6 +24,7 @@ export const formatDayOfMonth = inZone('d');
 export const formatDay = inZone('EEE, PP');
 export const formatShortDay = inZone('P');
 export const formatDayAndTime = inZone('EEE, PP · p');
+const formatYear = inZone('y');
 const formatStart = inZone('EEE, PP · p zzz');
 
 // A night that runs past midnight is still one day's event.
@@ -35,7 +36,9 @@ export function formatWhen({ startAt, endAt, timezone: zone }) {
   if (!(Date.parse(endAt) - Date.parse(startAt) > ONE_NIGHT_MS)) return start;
   // An event that ends at midnight does not reach the day that begins then.
   const lastDay = formatDay(Date.parse(endAt) - 1, zone);
-  return lastDay === formatDay(startAt, zone) ? start : `${start} – ${lastDay}`;
+  if (lastDay === formatDay(startAt, zone)) return start;
+  const year = new RegExp(`,? ${formatYear(startAt, zone)}$`);
+  return `${start} – ${lastDay.replace(year, '')}`;
 }
 
 export const formatAgo = (time, now = Date.now()) =>

@@ -16,8 +16,9 @@ test('in a zone that the phone does not know, it is shown in UTC and says so', (
 
 test.each([
   ['a night past midnight', '2030-05-18T04:00Z', ''],
-  ['two days', '2030-05-18T16:00Z', ' – Sat, May 18, 2030'],
-  ['two days, to midnight', '2030-05-18T22:00Z', ' – Sat, May 18, 2030'],
+  ['two days', '2030-05-18T16:00Z', ' – Sat, May 18'],
+  ['the turn of a year', '2031-01-02T16:00Z', ' – Thu, Jan 2, 2031'],
+  ['two days, to midnight', '2030-05-18T22:00Z', ' – Sat, May 18'],
 ])('%s names its zone, and any last day', (_, endAt, lastDay) => {
   expect(formatWhen({ startAt: START, endAt, timezone: 'Europe/Madrid' })).toBe(
     `Fri, May 17, 2030 · 8:00 PM GMT+2${lastDay}`,

@@ -16,7 +16,7 @@ export default function WallTimeInput({
       // Without it, Chromium waits for a year of six digits.
       max="2999-12-31T23:59"
       onChange={event => onChange(event.target.value)}
-      className={`w-full appearance-none text-lg text-ink ${box}`}
+      className={`w-full appearance-none text-base text-ink ${box}`}
       style={{ colorScheme: useColorScheme(), fontFamily: 'system-ui' }}
     />
   );

@@ -52,16 +52,6 @@ export default function ClusteredMap({
     reportView();
   }, [box, reportView]);
 
-  const nearby = useTowns(hasStreets ? null : box);
-  const towns = useMemo(
-    () => (nearby && !hasStreets ? legibleTowns(nearby, camera) : []),
-    [nearby, hasStreets, camera],
-  );
-  const here = useMemo(
-    () => position && { ...position, label: t('map.here') },
-    [position, t],
-  );
-
   const zoom = clamp(Math.round(camera.zoom), 0, MAX_ZOOM);
   const markers = useMemo(
     () =>
@@ -72,6 +62,16 @@ export default function ClusteredMap({
         label: pin.title || t('map.events', { count: pin.count }),
       })),
     [pins, zoom, t],
+  );
+
+  const nearby = useTowns(hasStreets ? null : box);
+  const towns = useMemo(
+    () => (nearby && !hasStreets ? legibleTowns(nearby, camera, markers) : []),
+    [nearby, hasStreets, camera, markers],
+  );
+  const here = useMemo(
+    () => position && { ...position, label: t('map.here') },
+    [position, t],
   );
 
   return (

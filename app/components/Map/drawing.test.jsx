@@ -39,7 +39,15 @@ test('the scale is a round distance, true at the middle of the map', () => {
 test('of two names that would touch, the larger town keeps its own', () => {
   const town = (name, right, down) => ({ name, ...pointAt(FIJI, right, down) });
   const towns = [town('Suva', 0, 0), town('Lami', 20, 5), town('Ba', 20, 60)];
-  expect(legibleTowns(towns, FIJI).map(it => it.name)).toEqual(['Suva', 'Ba']);
+  expect(legibleTowns(towns, FIJI, []).map(it => it.name)).toEqual([
+    'Suva',
+    'Ba',
+  ]);
+});
+
+test('a name that a pin would cover goes below the pin', () => {
+  const [name] = legibleTowns([{ ...FIJI, name: 'Suva' }], FIJI, [FIJI]);
+  expect(offsetOf(FIJI, name).down).toBeCloseTo(21);
 });
 
 test('a tile is asked for in the name of Foyer', () => {

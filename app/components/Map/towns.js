@@ -1,22 +1,41 @@
-import { offsetOf } from './mercator';
+import { offsetOf, pointAt } from './mercator';
+import { PIN_SIZE } from './pinLook';
 
 export const TOWN_SIZE = { width: 140, height: 18 };
 export const TOWN_CLASSES = 'text-center text-xs font-medium text-muted';
 
 const LETTER_PIXELS = 7;
+const DOT_PIXELS = 24;
 const GAP_PIXELS = 14;
 
-/** Of towns that come largest first, those whose names do not run into another's. */
-export function legibleTowns(towns, camera) {
+const touch = (a, b, gap) =>
+  Math.abs(a.right - b.right) < (a.width + b.width) / 2 + gap &&
+  Math.abs(a.down - b.down) < (a.height + b.height) / 2 + gap;
+
+/**
+ * Of towns that come largest first, those whose names run into no other's. A
+ * name that a marker would cover, as one on its town's centre does, goes below it.
+ */
+export function legibleTowns(towns, camera, markers) {
+  const pins = markers.map(marker => {
+    const size = marker.text ? PIN_SIZE : DOT_PIXELS;
+    return { ...offsetOf(camera, marker), width: size, height: size };
+  });
   const shown = [];
-  for (const town of towns) {
-    const place = offsetOf(camera, town);
-    const width = Math.min(town.name.length * LETTER_PIXELS, TOWN_SIZE.width);
-    const touches = other =>
-      Math.abs(other.right - place.right) <
-        (other.width + width) / 2 + GAP_PIXELS &&
-      Math.abs(other.down - place.down) < TOWN_SIZE.height + GAP_PIXELS;
-    if (!shown.some(touches)) shown.push({ ...place, width, town });
+  for (const { name, ...point } of towns) {
+    const box = {
+      ...offsetOf(camera, point),
+      width: Math.min(name.length * LETTER_PIXELS, TOWN_SIZE.width),
+      height: TOWN_SIZE.height,
+    };
+    const pin = pins.find(it => touch(it, box, 0));
+    if (pin) box.down = pin.down + (pin.height + box.height) / 2;
+    if (!shown.some(it => touch(it, box, GAP_PIXELS))) {
+      shown.push({ ...box, name });
+    }
   }
-  return shown.map(({ town }) => town);
+  return shown.map(({ name, right, down }) => ({
+    name,
+    ...pointAt(camera, right, down),
+  }));
 }

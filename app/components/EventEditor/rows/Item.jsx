@@ -20,7 +20,10 @@ function SizeQuestion({ row, path, questions }) {
   );
   const options = [
     { value: NEW_QUESTION, label: t('promoItems.askNew') },
-    ...own.map(({ id, label }) => ({ value: id, label: `“${label.trim()}”` })),
+    ...own.map(({ id, label }) => ({
+      value: id,
+      label: t('promoItems.askBy', { label: label.trim() }),
+    })),
     { value: null, label: t('promoItems.askNobody') },
   ];
   const isListed = options.some(({ value }) => value === row.questionId);
