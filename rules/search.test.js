@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import anyAscii from 'any-ascii';
 import { createSearchIndex, guestKey, searchKey } from './search.js';
 import { guestKey as keyWithoutTable } from './search/keys.js';
 import { createSearchIndex as indexWithoutTable } from './search/searchIndex.js';
@@ -153,4 +154,20 @@ test('a key of 0.1.0 gives the Latin spelling when there is no table', () => {
     [find('иван'), find('ivan')],
     [name, name].map(one => exactly(one)),
   );
+});
+
+test('a key made before the table loaded gains its Latin spelling afterwards', () => {
+  let table = text => text;
+  const toAscii = text => table(text);
+  const find = listOf(['Иван Петров', 'Søren Dahl'], {
+    index: indexWithoutTable(toAscii),
+    key: guest => keyWithoutTable(guest, toAscii),
+  });
+  assert.deepEqual(
+    [find('иван'), find('ivan')],
+    [exactly('Иван Петров'), exactly()],
+  );
+  table = anyAscii;
+  assert.deepEqual(find('ivan петр'), exactly('Иван Петров'));
+  assert.deepEqual(find('soren'), exactly('Søren Dahl'));
 });

@@ -7,7 +7,12 @@ const APOSTROPHES = /['`´’ʼ]/g;
 const WORD = /[a-z0-9\u00c0-\u1fff\u2c00-\u2fff\u3005\u3040-\ufdff]+/g;
 const TWO_LETTER_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
+// Ends a key that was made before the table had loaded.
+const LACKS_LATIN = '?';
+
 const unchanged = text => text;
+
+export const hasTable = toAscii => toAscii?.('я') === 'ya';
 
 /** Lower case without accents, in the text's own script. */
 export const simplify = text =>
@@ -35,7 +40,10 @@ export function spellingsOf(text, toAscii = unchanged) {
  * `terms` are other texts, such as door answers and an order's reference.
  * `oldKey` is a key that 0.1.0 stored, which holds the name in Latin letters.
  */
-export function guestKey({ name, emails = [], terms = [], oldKey }, toAscii) {
+export function guestKey(
+  { name, emails = [], terms = [], oldKey },
+  toAscii = unchanged,
+) {
   const names = spellingsOf(name ?? '', toAscii);
   if (oldKey && BEYOND_ASCII.test(names[0])) names.push(oldKey.trim());
   let key = ` ${names.join(' / ')} |`;
@@ -45,5 +53,14 @@ export function guestKey({ name, emails = [], terms = [], oldKey }, toAscii) {
   for (const email of emails) {
     if (email) key += ` <${simplify(email)}>`;
   }
-  return key;
+  const needsTable = !oldKey && BEYOND_ASCII.test(names[0]);
+  return needsTable && !hasTable(toAscii) ? key + LACKS_LATIN : key;
+}
+
+export const lacksLatin = key => key.endsWith(LACKS_LATIN);
+
+/** Such a key with its name in Latin letters too. */
+export function withLatin(key, toAscii) {
+  const [name] = key.split(/[/|]/, 1);
+  return ` ${wordsOf(toAscii(name))} /${key.slice(0, -1)}`;
 }

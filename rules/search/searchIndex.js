@@ -1,3 +1,4 @@
+import { hasTable, lacksLatin, withLatin } from './keys.js';
 import { attemptsFor } from './patterns.js';
 
 const KEYS_PER_BLOCK = 256;
@@ -23,6 +24,21 @@ export function createSearchIndex(toAscii) {
   // Keys joined into long texts: one search of such a text is many times
   // quicker than one for each key.
   const blocks = [];
+
+  const awaitingTable = new Set();
+
+  function set(place, key) {
+    keys[place] = key;
+    blocks[Math.floor(place / KEYS_PER_BLOCK)] = null;
+    if (key && lacksLatin(key)) awaitingTable.add(place);
+    else awaitingTable.delete(place);
+  }
+
+  function addLatinNames() {
+    if (!hasTable(toAscii)) return;
+    for (const place of awaitingTable)
+      set(place, withLatin(keys[place], toAscii));
+  }
 
   function blockOf(place) {
     const number = Math.floor(place / KEYS_PER_BLOCK);
@@ -84,16 +100,14 @@ export function createSearchIndex(toAscii) {
 
   return {
     /** A null key takes the guest out. */
-    set(place, key) {
-      keys[place] = key;
-      blocks[Math.floor(place / KEYS_PER_BLOCK)] = null;
-    },
+    set,
 
     /**
      * The best `places` first. `isCut` says that more match, and `isSimilar`
      * that none does, so these are names one typing slip away.
      */
     search(text, { limit = DEFAULT_LIMIT, accepts = () => true } = {}) {
+      addLatinNames();
       for (const attempt of attemptsFor(text, toAscii)) {
         const found = new Set();
         for (const ranks of attempt.searches) {

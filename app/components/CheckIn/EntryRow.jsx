@@ -66,9 +66,12 @@ export default function EntryRow({ entry, meaning, busy, onUndo, onOpen }) {
               {t(`overview:flags.reasons.${flag}`)}
             </Text>
           )}
-          <Text className="text-sm text-muted">
-            {[words.when(action.at), station].filter(Boolean).join(' · ')}
-          </Text>
+          <Text className="text-sm text-muted">{words.when(action.at)}</Text>
+          {station && (
+            <Text numberOfLines={1} className="text-sm text-muted">
+              {station}
+            </Text>
+          )}
           <Text className="text-sm text-muted">
             {pending
               ? t('entry.pending')

@@ -16,6 +16,13 @@ export default function Party({ visit, job, controls }) {
   const entering = job === 'in' ? partyToCheckIn(visit) : [];
   const collecting = job === 'out' ? [] : partyToServe(visit);
 
+  // After Give for all, staff still need the sizes to take them off the table.
+  function itemsShown(mate) {
+    const before = visit.served?.find(guest => guest.ref === mate.ref);
+    const isGiven = before && !visit.refusal && itemsOwed(mate).length === 0;
+    return itemsOwed(isGiven ? before : mate);
+  }
+
   const forAll = (name, party) => (
     <Button
       small
@@ -60,7 +67,7 @@ export default function Party({ visit, job, controls }) {
           key={place}
           guest={mate}
           job={job}
-          owed={job === 'out' ? '' : owed(itemsOwed(mate))}
+          owed={job === 'out' ? '' : owed(itemsShown(mate))}
           meaning={`${seen} ${mate.ref} ${mate.verdict}`}
           onOpen={() => !busy && perform('open', mate.ref)}
           trailing={forOne(mate)}

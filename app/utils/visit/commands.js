@@ -50,7 +50,8 @@ const COMMANDS = {
   },
   giveForAll(door, visit) {
     const party = partyToServe(visit);
-    return { answer: door.giveForAll(refsOf(party)), done: GAVE, party };
+    const done = { ...GAVE, served: party };
+    return { answer: door.giveForAll(refsOf(party)), done, party };
   },
   pay: (door, { ref, card }) => ({
     answer: door.pay(ref),

@@ -16,6 +16,7 @@ import { expressCommand, staysUp } from './rules';
  * @property {boolean} [admitted] a check-in was confirmed during this visit
  * @property {boolean} [left] an exit was
  * @property {boolean} [gave] a handout was
+ * @property {object[]} [served] the party as it was before Give for all
  * @property {{ reason: string, subject?: string, partly?: boolean }} [refusal]
  *   the last command's; `partly` if some of it stands
  */

@@ -84,7 +84,7 @@ function mainChoices(visit, setting) {
     return toGive.length > 0 ? ['checkInAndGiveAll', 'checkIn'] : ['checkIn'];
   }
   const mayReturn = job === 'in' && card.canLetInAgain && !visit.admitted;
-  if (isOneItemDesk && toGive[0]?.owed > 1) return ['giveOne'];
+  if (isOneItemDesk && toGive.length > 0) return ['giveOne', 'next'];
   if (toGive.length > 0) return ['giveAll', mayReturn ? 'letInAgain' : 'next'];
   if (mayReturn) return ['next', 'letInAgain'];
   return job === 'in' && card.canAdmitUnverified
