@@ -89,7 +89,11 @@ export default function RootNavigator() {
               name={name}
               navigationKey={audience}
               getComponent={getComponent}
-              options={{ title: title && t(title), headerShown: header }}
+              options={{
+                title: title && t(title),
+                headerShown: header,
+                ...(!header && { headerLeft: undefined }),
+              }}
             />
           ),
         )}
