@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
+import { exportName } from '../rules/guests.js';
 import { action, secondsAgo, seedDoor } from '../server/testing/door.js';
 import { startServer } from '../server/testing/server.js';
 import { launchBrowser, newPhone } from './support/phone.js';
@@ -76,6 +77,20 @@ test('one tap adopts the actions of removed staff', async t => {
   await seen(page, 'heading', '2 of 2 in');
 });
 
+test('the organizer discards what removed staff sent, and no more is taken', async t => {
+  const door = await seedDoor(server, 2);
+  await door.organizer.delete(`/staff/${door.role.id}`);
+  await door.send(action('checkin', door.ticket));
+  const page = await openOverview(t, door);
+
+  await tap(page, 'button', /1 flag to handle/);
+  await tap(page, 'button', 'Discard, and take no more');
+  await tap(page, 'button', /^Discard$/);
+  await page.getByText('Nothing to handle').waitFor();
+  const [later] = await door.send(action('checkin', door.tickets[1]));
+  assert.equal(later.outcome, 'refused');
+});
+
 test('the log downloads as a CSV that Excel reads', async t => {
   const door = await seedDoor(server);
   await door.send(action('checkin', door.ticket));
@@ -86,7 +101,10 @@ test('the log downloads as a CSV that Excel reads', async t => {
     tap(page, 'button', 'Export the log (CSV)'),
   ]);
   const csv = await readFile(await download.path(), 'utf8');
-  assert.equal(download.suggestedFilename(), 'door-log.csv');
+  assert.equal(
+    download.suggestedFilename(),
+    exportName(door.event, 'door-log', 'csv'),
+  );
   assert.equal(csv[0], '\uFEFF');
   const [{ holderName, by }] = parse(csv, { bom: true, columns: true });
   assert.deepEqual([holderName, by], ['Guest 0', 'Sam']);

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { formatDay, formatDayAndTime, formatTime } from '../../utils/dates';
-import { Section } from '../common';
 import BarChart from './BarChart';
 import Disclosure from './Disclosure';
 
@@ -55,7 +54,7 @@ function Chart({ arrivals, timezone }) {
 export default function Arrivals({ arrivals, timezone }) {
   const { t } = useTranslation('overview');
   return (
-    <Section icon="stats-chart-outline" title={t('arrivals.title')}>
+    <>
       {arrivals.bars.length > 0 ? (
         <Chart arrivals={arrivals} timezone={timezone} />
       ) : (
@@ -66,6 +65,6 @@ export default function Arrivals({ arrivals, timezone }) {
           {t('arrivals.outside', { count: arrivals.outside })}
         </Text>
       )}
-    </Section>
+    </>
   );
 }

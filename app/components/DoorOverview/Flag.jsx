@@ -14,16 +14,20 @@ export default function Flag({ event, flag, now }) {
       time,
       event.timezone,
     );
-  const holder = flag.ticketId
-    ? flag.holderName || t('flags.erasedHolder')
-    : t('flags.noTicket');
+  const unnamed = flag.isFormerHolder ? 'formerHolder' : 'erasedHolder';
+  const holder =
+    flag.holderName || t(`flags.${flag.ticketId ? unnamed : 'noTicket'}`);
+  // A second payment breaks the same rule as a second entry, in other words.
+  const cause =
+    kind === 'pay' && reason === 'duplicate' ? 'paid_twice' : reason;
+  const item = [flag.itemName ?? t('flags.unknownItem'), flag.variantName];
   const action = t(handled ? 'flags.reopen' : 'flags.markHandled');
 
   return (
     <View className="gap-2 rounded-xl bg-card p-3">
       <Badge
         tone={handled ? 'neutral' : 'caution'}
-        label={t(`flags.reasons.${reason}`)}
+        label={t(`flags.reasons.${cause}`)}
       />
       <View>
         <Text className="text-lg font-semibold text-ink">{holder}</Text>
@@ -38,11 +42,12 @@ export default function Flag({ event, flag, now }) {
           name: flag.byName || t('someone'),
           time: timeOf(flag.at),
           amount: flag.count,
-          item: flag.itemName ?? t('flags.unknownItem'),
+          item: item.filter(Boolean).join(' '),
         })}
+        {Boolean(flag.stationName) && ` · ${flag.stationName}`}
       </Text>
       <Text className="text-base text-muted">
-        {t(`flags.why.${reason}`, {
+        {t(`flags.why.${cause}`, {
           name: flag.checkedInByName || t('someone'),
           time: checkedInAt ? timeOf(checkedInAt) : '',
         })}

@@ -22,10 +22,9 @@ export default function Flags({ overview }) {
         value={handled}
         onChange={setHandled}
       />
-      {!handled &&
-        removedStaff.map(person => (
-          <Adoption key={person.byUserId} eventId={event.id} person={person} />
-        ))}
+      {removedStaff.map(person => (
+        <Adoption key={person.byUserId} eventId={event.id} person={person} />
+      ))}
     </>
   );
   return (
@@ -33,11 +32,13 @@ export default function Flags({ overview }) {
       query={query}
       header={header}
       empty={
-        <Empty
-          icon="checkmark-done-outline"
-          title={t(handled ? 'flags.noneHandled' : 'flags.noneOpen')}
-          hint={t('flags.noneHint')}
-        />
+        removedStaff.length > 0 ? null : (
+          <Empty
+            icon="checkmark-done-outline"
+            title={t(handled ? 'flags.noneHandled' : 'flags.noneOpen')}
+            hint={t('flags.noneHint')}
+          />
+        )
       }
       // The key keeps a recycled row from showing another flag's spinner.
       renderItem={({ item }) => (

@@ -1,17 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { Section, Share } from '../common';
+import { Badge, Section, Share } from '../common';
 import Disclosure from './Disclosure';
 
-function Handed({ name, counts: { given, owed } }) {
+function Handed({ name, counts: { given, owed, left = null } }) {
   const { t } = useTranslation('overview');
+  const lacking = left === null ? 0 : owed - Math.max(left, 0);
   return (
-    <Share
-      name={name}
-      text={t('items.counts', { given, owed })}
-      part={given}
-      whole={given + owed}
-    />
+    <>
+      <Share
+        name={name}
+        text={t(left === null ? 'items.counts' : 'items.countsAndLeft', {
+          given,
+          owed,
+          left,
+        })}
+        part={given}
+        whole={given + owed}
+      />
+      {lacking > 0 && (
+        <Badge tone="caution" label={t('items.lacking', { count: lacking })} />
+      )}
+    </>
   );
 }
 
@@ -44,9 +54,17 @@ export default function Item({ item }) {
       ) : (
         <Text className="text-base text-muted">{t('items.none')}</Text>
       )}
-      {answered.map(question => (
-        <ByAnswer key={question.id} itemName={item.name} question={question} />
+      {item.variants.map(variant => (
+        <Handed key={variant.id} name={variant.name} counts={variant} />
       ))}
+      {item.variants.length === 0 &&
+        answered.map(question => (
+          <ByAnswer
+            key={question.id}
+            itemName={item.name}
+            question={question}
+          />
+        ))}
     </Section>
   );
 }

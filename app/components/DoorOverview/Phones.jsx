@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAgo } from '../../utils/dates';
 import { Badge, Empty, Row } from '../common';
-import { isSilent } from './phoneTroubles';
+import Columns from './Columns';
+import { isSilent, usesStations } from './phoneTroubles';
 
-function badgesOf(t, device, now) {
+function badgesOf(t, device, now, hasStations) {
   const { role, listComplete, waiting } = device;
   if (role === 'removed') return [['neutral', t('phones.removed')]];
   return [
+    ...(hasStations && device.outdated ? [['bad', t('phones.outdated')]] : []),
     ...(isSilent(device, now) ? [['neutral', t('phones.silent')]] : []),
     listComplete
       ? ['good', t('phones.complete')]
@@ -16,8 +18,11 @@ function badgesOf(t, device, now) {
   ];
 }
 
-function Phone({ device, now }) {
+function Phone({ device, now, stations }) {
   const { t } = useTranslation('overview');
+  const hasStations = usesStations(stations);
+  const station =
+    stations.length > 1 && stations.find(({ id }) => id === device.stationId);
   const ago = formatAgo(device.lastContactAt, now);
   return (
     <Row
@@ -27,10 +32,15 @@ function Phone({ device, now }) {
           : 'phone-portrait-outline'
       }
       title={device.byName || t('someone')}
-      detail={t('phones.lastContact', { ago })}
+      detail={[
+        station && (station.name || t('staff:station.main')),
+        t('phones.lastContact', { ago }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
     >
       <View className="flex-row flex-wrap gap-1.5 pt-1">
-        {badgesOf(t, device, now).map(([tone, label]) => (
+        {badgesOf(t, device, now, hasStations).map(([tone, label]) => (
           <Badge key={label} tone={tone} label={label} />
         ))}
       </View>
@@ -40,7 +50,9 @@ function Phone({ device, now }) {
 
 const keyOf = device => `${device.deviceId} ${device.userId}`;
 
-export default function Phones({ overview: { devices, serverTime } }) {
+export default function Phones({
+  overview: { devices, serverTime, stations },
+}) {
   const { t } = useTranslation('overview');
   if (devices.length === 0) {
     return (
@@ -53,9 +65,18 @@ export default function Phones({ overview: { devices, serverTime } }) {
   }
   // By name, so that rows keep their places from one refresh to the next.
   const orderOf = device => `${device.byName} ${keyOf(device)}`;
-  return [...devices]
-    .sort((a, b) => orderOf(a).localeCompare(orderOf(b)))
-    .map(device => (
-      <Phone key={keyOf(device)} device={device} now={serverTime} />
-    ));
+  return (
+    <Columns>
+      {[...devices]
+        .sort((a, b) => orderOf(a).localeCompare(orderOf(b)))
+        .map(device => (
+          <Phone
+            key={keyOf(device)}
+            device={device}
+            now={serverTime}
+            stations={stations}
+          />
+        ))}
+    </Columns>
+  );
 }

@@ -3,29 +3,40 @@ import { Text } from 'react-native';
 import { useShareDoorLog } from '../../hooks/overview/useDoorOverview';
 import { Badge, Button, HeroCard, Meter, Row, Section, Share } from '../common';
 import Arrivals from './Arrivals';
+import Columns from './Columns';
+import Days from './Days';
 import Item from './Item';
-import { phonesBehind } from './phoneTroubles';
+import { phonesBehind, usesStations } from './phoneTroubles';
+import Station from './Station';
+import Takings from './Takings';
 
-export default function Summary({ overview, isOrganizer, onShow }) {
+export default function Summary({ overview, mayManage, onShow }) {
   const { t } = useTranslation('overview');
   const { event, tickets, checkedIn, flagged, levels, promoItems } = overview;
-  const log = useShareDoorLog(event.id);
+  const { stations, days, takings, walkUps, removedStaff } = overview;
+  const log = useShareDoorLog(event);
+  const toHandle = flagged + removedStaff.length;
+  const isPlain = !usesStations(stations);
   const behind = phonesBehind(overview);
 
   return (
     <>
-      <HeroCard lead={event.title} title={t('inside', { checkedIn, tickets })}>
+      <HeroCard
+        lead={event.title}
+        title={t(isPlain ? 'inside' : 'arrived', { checkedIn, tickets })}
+      >
         <Meter part={checkedIn} whole={tickets} track="bg-raised" />
         <Text className="text-base text-haze">
           {tickets > 0
             ? t('toCome', { count: tickets - checkedIn })
             : t('noTickets')}
+          {walkUps > 0 && ` · ${t('walkUps', { count: walkUps })}`}
         </Text>
       </HeroCard>
-      {isOrganizer && flagged > 0 && (
+      {mayManage && toHandle > 0 && (
         <Row
           icon="flag"
-          title={t('attention.flags', { count: flagged })}
+          title={t('attention.flags', { count: toHandle })}
           onPress={() => onShow('flags')}
         >
           <Badge tone="caution" label={t('attention.needsYou')} />
@@ -39,24 +50,42 @@ export default function Summary({ overview, isOrganizer, onShow }) {
           onPress={() => onShow('phones')}
         />
       )}
-      <Arrivals arrivals={overview.arrivals} timezone={event.timezone} />
-      {levels.length > 0 && (
-        <Section icon="ticket-outline" title={t('levels')}>
-          {levels.map(level => (
-            <Share
-              key={level.id}
-              name={level.name}
-              text={t('levelCount', { replace: level })}
-              part={level.checkedIn}
-              whole={level.tickets}
+      <Columns>
+        {isPlain ? (
+          <Section icon="stats-chart-outline" title={t('arrivals.title')}>
+            <Arrivals arrivals={overview.arrivals} timezone={event.timezone} />
+          </Section>
+        ) : (
+          stations.map(station => (
+            <Station
+              key={station.id}
+              station={station}
+              timezone={event.timezone}
             />
-          ))}
-        </Section>
-      )}
-      {promoItems.map(item => (
-        <Item key={item.id} item={item} />
-      ))}
-      {isOrganizer && (
+          ))
+        )}
+        {!isPlain && days.length > 1 && (
+          <Days days={days} eventId={event.id} mayManage={mayManage} />
+        )}
+        {takings.length > 0 && <Takings takings={takings} />}
+        {levels.length > 0 && (
+          <Section icon="ticket-outline" title={t('levels')}>
+            {levels.map(level => (
+              <Share
+                key={level.id}
+                name={level.name}
+                text={t('levelCount', { replace: level })}
+                part={level.checkedIn}
+                whole={level.tickets}
+              />
+            ))}
+          </Section>
+        )}
+        {promoItems.map(item => (
+          <Item key={item.id} item={item} />
+        ))}
+      </Columns>
+      {mayManage && (
         <Button
           look="outlined"
           icon="share-outline"

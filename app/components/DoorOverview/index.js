@@ -1,1 +1,3 @@
-export { default as Overview } from './Overview';
+export { default as Flags } from './Flags';
+export { default as Phones } from './Phones';
+export { default as Summary } from './Summary';

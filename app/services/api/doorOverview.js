@@ -1,3 +1,4 @@
+import { exportName } from '../../../rules/guests';
 import { api } from './client';
 import { shareDownload } from '../device/shareFile';
 
@@ -14,5 +15,11 @@ export const markFlag = (eventId, { id, handled }) =>
 export const adoptActions = (eventId, byUserId) =>
   api.post(`${doorOf(eventId)}/adopt`, { byUserId });
 
-export const shareDoorLog = eventId =>
-  shareDownload(`${doorOf(eventId)}/log.csv`, 'door-log.csv');
+export const discardActions = (eventId, byUserId) =>
+  api.post(`${doorOf(eventId)}/discard`, { byUserId });
+
+export const shareDoorLog = event =>
+  shareDownload(
+    `${doorOf(event.id)}/log.csv`,
+    exportName(event, 'door-log', 'csv'),
+  );
