@@ -15,8 +15,11 @@ export const CALLERS = [
   'nobody',
   'stranger',
   'attendee',
+  'waiting',
+  'volunteer',
   'staff',
   'rival',
+  'manager',
   'owner',
 ];
 
@@ -53,6 +56,12 @@ export async function stage(server) {
   const { attendee, friend, owner, rival, staff } = people;
   const { email } = attendee.user;
   const event = await seedEvent(server, owner.user.id);
+  // Enough for each caller who may hand one out.
+  await server.db
+    .updateTable('promoItems')
+    .set({ perTicket: 10 })
+    .where('id', '=', event.drink.id)
+    .execute();
   const draft = await seedEvent(server, owner.user.id, {
     status: 'draft',
     title: 'Unannounced',
@@ -85,7 +94,8 @@ export async function stage(server) {
   await post(staff, '/checkins', { ...sender, actions: [flagged] });
   const { notifications } = (await attendee.get('/me/notifications')).body;
   const codeHash = hashTicketCode(ticket.code);
-  for (const member of [attendee, staff]) await post(member, `${route}/group`);
+  for (const member of [attendee, staff, people.manager])
+    await post(member, `${route}/group`);
 
   return {
     people,

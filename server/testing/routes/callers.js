@@ -16,6 +16,7 @@ const each = (callers, status) =>
 
 export const anyone = (ok = 200) => each(CALLERS, ok);
 export const signedIn = (ok = 200) => statuses(ok);
+export const anySession = (ok = 200) => ({ ...anyone(ok), nobody: 401 });
 export const owner = (ok = 200) =>
   statuses(403, each(['owner', 'manager'], ok));
 export const door = (ok = 200) =>

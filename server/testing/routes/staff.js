@@ -1,4 +1,12 @@
-import { address, anyone, body, owner, sends, statuses } from './callers.js';
+import {
+  address,
+  anySession,
+  anyone,
+  body,
+  owner,
+  sends,
+  statuses,
+} from './callers.js';
 
 const waiting = ({ people }) => ({
   params: { staff: people.waiting.staffRole.id },
@@ -20,7 +28,7 @@ export const ROWS = [
   ['POST /staff/:id/approve', owner(), waiting],
   ['PATCH /staff/:id', owner(), sends({ stationId: null })],
   ['DELETE /staff/:id', owner()],
-  ['GET /me/doors', { ...anyone(), nobody: 401 }],
+  ['GET /me/doors', anySession()],
   ['POST /events/:id/join-codes', owner(201), sends({ stationId: null })],
   ['GET /events/:id/join-codes', owner()],
   ['DELETE /join-codes/:id', owner(), spareCode],
