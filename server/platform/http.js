@@ -6,6 +6,7 @@ import { readInput } from './input.js';
 import { callerOf } from './callers.js';
 import { RateCounts } from './rateCounts.js';
 import { dropStalledReaders } from './stalledReaders.js';
+import { takeTurns } from './turns.js';
 
 export const MAX_BODY_BYTES = 1024 * 1024;
 export const MAX_PARAM_LENGTH = 100;
@@ -59,6 +60,20 @@ async function limitRates(app) {
   };
 }
 
+// All callers would count as one, and a stranger could use up their limits.
+function warnOfUntrustedProxy(app) {
+  let isSaid = false;
+  app.addHook('onRequest', ({ headers, log }, reply, done) => {
+    if (!isSaid && headers['x-forwarded-for']) {
+      isSaid = true;
+      log.warn(
+        'A request came through a proxy. If it is yours, set TRUST_PROXY.',
+      );
+    }
+    done();
+  });
+}
+
 export async function setUpHttp(app, { config, db }) {
   // A route's `body`, `params` and `querystring` schemas are yup's, from rules/.
   app.setValidatorCompiler(
@@ -80,6 +95,8 @@ export async function setUpHttp(app, { config, db }) {
     done();
   });
   dropStalledReaders(app);
+  if (config.rateLimits) takeTurns(app);
+  if (!config.trustProxy) warnOfUntrustedProxy(app);
 
   app.get(
     '/health',
