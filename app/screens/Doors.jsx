@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 import { isVolunteer } from '../../rules/staff';
 import { Button, Empty, PagedList, Screen } from '../components/common';
 import { DoorRow, JoinRequest } from '../components/Doors';
+import { Deletion } from '../components/Profile';
 import { useUser } from '../hooks/account/useSession';
 import { useSignOut } from '../hooks/account/useSignOut';
 import { useMyDoors } from '../hooks/staff/useMyDoors';
@@ -23,12 +24,15 @@ export default function Doors() {
       footer={
         // This is a volunteer's home: they have no Profile.
         isVolunteer(user) && (
-          <Button
-            small
-            look="plain"
-            label={t('doors.signOut', { name: user.displayName })}
-            onPress={signOut.mutate}
-          />
+          <>
+            <Button
+              small
+              look="plain"
+              label={t('doors.signOut', { name: user.displayName })}
+              onPress={signOut.mutate}
+            />
+            <Deletion />
+          </>
         )
       }
     >

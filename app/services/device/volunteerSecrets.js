@@ -26,3 +26,7 @@ export async function secretFor(server, typedName) {
   await writeSecret(KEY, JSON.stringify(kept));
   return mine.secret;
 }
+
+/** For when whoever joined last has deleted their data. */
+export const forgetLatestSecret = async () =>
+  writeSecret(KEY, JSON.stringify((await readAll()).slice(1)));

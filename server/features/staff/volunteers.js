@@ -5,7 +5,7 @@
 import { hash } from 'node:crypto';
 import { v4 as uuidOf } from 'uuid';
 import { isAnyOf } from '../../platform/database/dialect.js';
-import { pluck } from '../../platform/database/rows.js';
+import { findRow, pluck } from '../../platform/database/rows.js';
 import { Refusal } from '../../platform/errors.js';
 import { USER_COLUMNS, insertUser } from '../accounts/users.js';
 import { doorsCloseBefore } from './lists.js';
@@ -13,6 +13,13 @@ import { roleView } from './views.js';
 
 const idOf = secret =>
   uuidOf({ random: hash('sha256', secret, 'buffer').subarray(0, 16) });
+
+const accountEnded = () =>
+  new Refusal(
+    404,
+    'account_ended',
+    'This account has ended. Scan the organizer’s QR again.',
+  );
 
 const volunteers = db =>
   db
@@ -37,6 +44,7 @@ export async function volunteerOf(trx, secret, displayName) {
   const known = await findVolunteer(trx, secret);
   if (known?.displayName) return known;
   if (!known) {
+    if (await findRow(trx, 'users', idOf(secret))) throw accountEnded();
     return insertUser(trx, { id: idOf(secret), email: null, displayName });
   }
   await trx
@@ -53,10 +61,7 @@ export async function resume({ db, sessions }, secret) {
   const role =
     user &&
     (await currentRoles(db).where('userId', '=', user.id).executeTakeFirst());
-  if (!role) {
-    const message = 'This account has ended. Scan the organizer’s QR again.';
-    throw new Refusal(404, 'account_ended', message);
-  }
+  if (!role) throw accountEnded();
   return {
     token: await sessions.start(user.id),
     user,
