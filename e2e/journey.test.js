@@ -33,7 +33,6 @@ async function arrive(t, name, email) {
   await person.tap('Send me a code');
   await person.sees('Enter your code');
   await person.fill({ Code: printedCode(server.printed, email) });
-  await page.keyboard.press('Enter');
   await person.fill({ Name: name });
   await person.tap('Continue');
   await person.sees('Upcoming events');
