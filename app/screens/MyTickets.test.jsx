@@ -147,9 +147,7 @@ test('an open ticket follows a move and a transfer', async () => {
     startAt: '2099-07-03T16:00:00Z',
     endAt: '2099-07-05T16:00:00Z',
   });
-  await screen.findByText(
-    /^Fri, Jul 3, 2099 · 6:00 PM \S+ – Sun, Jul 5, 2099$/,
-  );
+  await screen.findByText(/^Fri, Jul 3, 2099 · 6:00 PM \S+ – Sun, Jul 5$/);
 
   await ben.post(`/transfers/${offer.id}/accept`);
   await screen.findByText('This ticket is not in your account');
