@@ -1,4 +1,4 @@
-import { anyone, signedIn } from './callers.js';
+import { anySession, anyone } from './callers.js';
 
 export const ROWS = [
   ['GET /', anyone(302)],
@@ -8,5 +8,5 @@ export const ROWS = [
   ['GET /health', anyone()],
   ['GET /config', anyone()],
   ['GET /openapi.json', anyone()],
-  ['GET /ws', signedIn(101)],
+  ['GET /ws', anySession(101)],
 ];
