@@ -80,7 +80,6 @@ test('offline, 50 check-ins, the browser killed and reopened, a 401 and a new si
   await phone.page
     .getByLabel('Code', { exact: true })
     .fill(printedCode(server.printed, staff.user.email));
-  await phone.tap('Sign in');
 
   await door.counts({ checkedIn: 50, flagged: 0 });
   await (await door.open('Tess')).sees('50 of 50 in');

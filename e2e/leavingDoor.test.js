@@ -69,12 +69,9 @@ test('signing out warns of waiting actions, erases the list and keeps the outbox
   await page.context().setOffline(false);
   await button(page, 'Send me a code').click();
   await page.getByText('Enter your code').waitFor();
-  await page
-    .getByLabel('Code')
-    .fill(printedCode(server.printed, staff.user.email));
   await Promise.all([
     page.waitForResponse('**/checkins'),
-    button(page, 'Sign in').click(),
+    page.getByLabel('Code').fill(printedCode(server.printed, staff.user.email)),
   ]);
   assert.equal(await checkedIn(), 1);
   await button(page, event.title).waitFor();
