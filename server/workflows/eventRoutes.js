@@ -8,6 +8,7 @@ import {
   eventAnswer,
   salesAnswer,
 } from '../features/events/answers.js';
+import { CREATION_RATE } from '../features/events/create.js';
 import { OPEN_PAGE } from '../features/events/openPage.js';
 import { readEvent } from '../features/events/store.js';
 import { eventView } from '../features/events/views.js';
@@ -16,8 +17,6 @@ import { deleteDraft } from './eventDelete.js';
 import { duplicateEvent } from './eventDuplicate.js';
 import { editEvent } from './eventEdit.js';
 import { resumeSweeps } from './eventSweep.js';
-
-const DELETIONS_PER_HOUR = 120;
 
 async function countSales({ eventIndex }, eventId) {
   const counts = { paid: 0, pending: 0, waived: 0 };
@@ -74,7 +73,7 @@ export function addEventWorkflowRoutes(app, services) {
     {
       config: {
         access: 'cancelEvent',
-        rateLimit: { max: DELETIONS_PER_HOUR, timeWindow: '1 hour' },
+        rateLimit: CREATION_RATE,
       },
       ...aboutOne('Delete a draft', { answer: deletedAnswer }),
     },
@@ -87,7 +86,7 @@ export function addEventWorkflowRoutes(app, services) {
   app.post(
     '/events/:id/duplicate',
     {
-      config: { access: 'manage' },
+      config: { access: 'manage', rateLimit: CREATION_RATE },
       ...aboutOne('Copy an event and its staff to a draft that starts anew', {
         body: duplicateSchema,
         answer: eventAnswer,

@@ -58,7 +58,7 @@ export default function Headline({ event }) {
           className="bg-card"
           onPress={share}
         />
-        {isSignedIn && <OwnHeart event={event} />}
+        {isSignedIn && event.status !== 'draft' && <OwnHeart event={event} />}
       </View>
       <View className="gap-3 p-4">
         <View className="gap-1">

@@ -5,6 +5,7 @@ import { useEditing } from '../../hooks/editor/useEventForm';
 import {
   PURPOSES,
   countsDays,
+  splitsNight,
   uncovered,
   withStation,
 } from '../../utils/eventForm/stations';
@@ -77,6 +78,9 @@ export default function Door({ values }) {
           autoCapitalize="none"
           autoCorrect={false}
         />
+      )}
+      {countsDays(values) && splitsNight(values) && (
+        <Banner text={t('stations.splitsNight')} />
       )}
       {values.levels.some(level => !level.free) && (
         <ToggleField

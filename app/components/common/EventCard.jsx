@@ -10,7 +10,6 @@ import Tappable from './Tappable';
 
 function badgeOf({ status, endAt, featured }) {
   if (status === 'cancelled') return ['cancelled', 'bad'];
-  if (status === 'draft') return ['draft', 'neutral'];
   if (Date.parse(endAt) <= Date.now()) return ['ended', 'neutral'];
   return featured ? ['featured', 'accent'] : [];
 }

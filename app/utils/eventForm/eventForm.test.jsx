@@ -1,7 +1,7 @@
 import { newId } from '../ids';
 import { doubtsAbout } from './doubts';
 import { endAfterMove, nextWeekly, rowsAfterMove } from './move';
-import { PURPOSES, uncovered, withStation } from './stations';
+import { PURPOSES, splitsNight, uncovered, withStation } from './stations';
 import { readClockTime } from './typed';
 import {
   blankRow,
@@ -279,4 +279,12 @@ test('an empty form names what it needs', () => {
   expect(Object.keys(errorsOf(readValues(BLANK).fields))).toEqual([
     ...['title', 'startAt', 'endAt', 'levels[0].name', 'levels[0].quantity'],
   ]);
+});
+
+test('a night that outlasts the start of the day is pointed out', () => {
+  const splits = (endAt, dayStartsAt) =>
+    splitsNight({ startAt: '2031-05-17T23:00', endAt, dayStartsAt });
+  expect(splits('2031-05-18T06:00', '4')).toBe(true);
+  expect(splits('2031-05-18T06:00', '08:00')).toBe(false);
+  expect(splits('2031-05-20T06:00', '04:00')).toBe(false);
 });

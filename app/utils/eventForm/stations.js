@@ -1,5 +1,7 @@
 import { admits, gives } from '../../../rules/stations';
+import { DAY_MS, isWallTime, wallAsUtc } from '../../../rules/wallTime';
 import i18next from '../../locales';
+import { readClockTime } from './typed';
 
 const BLANK = {
   name: '',
@@ -52,3 +54,15 @@ export function uncovered({ stations, levels, promoItems }) {
 export const countsDays = ({ stations, promoItems }) =>
   stations.some(({ entry }) => entry === 'daily' || entry === 'in_out') ||
   promoItems.some(item => item.perDay);
+
+/** Whether a new day would start in the middle of an event of under 24 hours. */
+export function splitsNight({ startAt, endAt, dayStartsAt }) {
+  if (!isWallTime(startAt) || !isWallTime(endAt)) return false;
+  const clock = readClockTime(dayStartsAt);
+  return (
+    wallAsUtc(endAt) - wallAsUtc(startAt) < DAY_MS &&
+    [startAt, endAt]
+      .map(wall => `${wall.slice(0, 10)}T${clock}`)
+      .some(turn => isWallTime(turn) && startAt < turn && turn < endAt)
+  );
+}

@@ -6,6 +6,9 @@ import { composeEvent } from './compose.js';
 import { allowPublishing } from './publishing.js';
 import { insertEvent, readEvent } from './store.js';
 
+/** The `rateLimit` of the routes that make an event: drafts fill the disk too. */
+export const CREATION_RATE = { max: 200, timeWindow: '1 hour' };
+
 /**
  * Stores `body` (newEventSchema) and gives the event as `readEvent` does. The
  * same id again stores nothing. `onStored(trx, event)` joins the transaction.

@@ -18,7 +18,7 @@ import {
   placesAnswer,
   townsAnswer,
 } from './answers.js';
-import { createEvent } from './create.js';
+import { CREATION_RATE, createEvent } from './create.js';
 import { listMyEvents } from './mine.js';
 import { eventView } from './views.js';
 
@@ -31,6 +31,7 @@ export function addEventRoutes(app, services) {
   app.post(
     '/events',
     {
+      config: { rateLimit: CREATION_RATE },
       schema: {
         summary: 'Create an event; the same `id` again gives the same event',
         body: newEventSchema,

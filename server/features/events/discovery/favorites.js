@@ -33,9 +33,7 @@ export const isFavorite = async (db, userId, eventId) =>
 export async function listFavorites(db, userId, page) {
   const visible = favoritesOf(db, userId)
     .innerJoin('events', 'events.id', 'eventId')
-    .where(is =>
-      is.or([is('status', '!=', 'draft'), is('organizerId', '=', userId)]),
-    );
+    .where('status', '!=', 'draft');
   const { rows, cursor } = await fetchPage(visible, {
     ...page,
     by: ['createdAt', 'eventId'],
