@@ -168,8 +168,12 @@ export function createDoor(ports, eventId) {
 
   function readReport() {
     if (!download || isRemoved()) return null;
-    const { listComplete, waiting, station } = api.status();
-    return { listComplete, waiting, stationId: station.id };
+    const { list } = current();
+    return {
+      listComplete: list.head.isComplete,
+      waiting: outbox.countWaiting(),
+      stationId: settings.place(list.rules()).stationId,
+    };
   }
 
   /** With no list to poll, any lookup tells of a restore or of being removed. */
