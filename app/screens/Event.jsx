@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { orderFault, registrationFault } from '../../rules/registrations';
 import { may } from '../../rules/roles';
 import { EventChatButtons } from '../components/Chat';
-import { Banner, Button, Empty, Pending, Screen } from '../components/common';
+import { Banner, Empty, Pending, Screen } from '../components/common';
 import {
   About,
   Actions,
@@ -17,7 +17,7 @@ import { useUser } from '../hooks/account/useSession';
 import { useTick } from '../hooks/common/useTick';
 import { useEvent } from '../hooks/events/useEvent';
 
-export default function Event({ route, navigation }) {
+export default function Event({ route }) {
   const { t } = useTranslation('discover');
   const { eventId, secret } = route.params;
   const query = useEvent(eventId, secret);
@@ -26,14 +26,6 @@ export default function Event({ route, navigation }) {
   useTick();
 
   const event = query.data;
-  const signIn = !isSignedIn && (
-    <Button
-      small
-      look="plain"
-      label={t('event.signIn')}
-      onPress={() => navigation.navigate('Tabs')}
-    />
-  );
   if ([400, 404].includes(query.error?.status)) {
     return (
       <Screen>
@@ -41,9 +33,7 @@ export default function Event({ route, navigation }) {
           icon="calendar-clear-outline"
           title={t('event.goneTitle')}
           hint={t('event.goneHint')}
-        >
-          {signIn}
-        </Empty>
+        />
       </Screen>
     );
   }
@@ -80,7 +70,6 @@ export default function Event({ route, navigation }) {
       <Venue event={event} />
       <Levels event={event} isOpen={!registrationFault(event)} />
       <Payment event={event} />
-      {signIn}
     </Screen>
   );
 }
