@@ -31,8 +31,13 @@ const browser = await launchBrowser(['--disable-gpu']);
 after(() => Promise.all([browser.close(), server.close()]));
 const world = await seedFestival(server);
 const { mine, theirs, ticket } = world;
+const { body: joinCode } = await world.me.post(
+  `/events/${mine.id}/join-codes`,
+  {},
+);
+await server.stranger.post('/auth/join', { code: joinCode.code, name: GUEST });
 
-/** For each route: the id in its path, and its stops. */
+/** For each route: the ids in its path, and its stops. */
 const TOUR = {
   SignIn: [null, at => at.stop('account:address.title')],
   Name: [null, at => at.stop('account:name.title')],
@@ -67,15 +72,28 @@ const TOUR = {
     mine.id,
     async at => {
       await at.page.getByRole('button', { name: /^Ada Okafor/ }).click();
-      await at.stop('organizer:attendees.registeredAt');
-      await at.tap('organizer:filters.title');
-      await at.stop('organizer:filters.show', 'filters');
+      await at.stop('guests:attendees.registeredAt');
+      await at.tap('guests:filters.title');
+      await at.stop('guests:filters.show', 'filters');
       await at.tap('common:close');
     },
   ],
-  Staff: [mine.id, at => at.stop(GUEST)],
-  Broadcast: [mine.id, at => at.stop('organizer:broadcast.everyone')],
-  PostNews: [mine.id, at => at.stop('organizer:news.post')],
+  AddGuests: [mine.id, at => at.stop('guests:add.companions')],
+  EditGuest: [[mine.id, world.valid.id], at => at.stop('guests:add.name')],
+  ImportGuests: [mine.id, at => at.stop('guests:import.paste')],
+  MatchPayments: [mine.id, at => at.stop('guests:match.statement')],
+  Staff: [
+    mine.id,
+    async at => {
+      await at.stop('staff:qr.share');
+      await at.tap('staff:inviteByMail');
+      await at.stop('staff:addresses', 'invite');
+      await at.tap('common:close');
+    },
+  ],
+  Join: [joinCode.code, at => at.stop('staff:join.lead')],
+  Broadcast: [mine.id, at => at.stop('broadcast:broadcast.everyone')],
+  PostNews: [mine.id, at => at.stop('broadcast:news.post')],
   Doors: [null, at => at.stop(TITLE)],
   CheckIn: [
     mine.id,

@@ -39,13 +39,13 @@ export function guide(page, route, { locale, faults, folder, whole }) {
           .and(page.locator('input, textarea')),
       ).fill(text),
     // As the browser's Back button would: much quicker than loading the app.
-    go: id =>
+    go: ids =>
       page.evaluate(
         path => {
           window.history.replaceState(null, '', path);
           window.dispatchEvent(new PopStateEvent('popstate'));
         },
-        `/app/${PATHS[route].replace(/:\w+\??/, id)}`,
+        `/app/${[ids].flat().reduce((path, id) => path.replace(/:\w+\??/, id), PATHS[route])}`,
       ),
     async stop(words, state) {
       await visible(page.getByText(say(words))).waitFor();
