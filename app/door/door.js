@@ -115,6 +115,7 @@ export function createDoor(ports, eventId) {
 
   async function onChanges(changes) {
     await current().take(changes);
+    onChange();
     if (marks.areMany()) download?.nudge();
   }
 

@@ -21,8 +21,8 @@ export function createRepeater({ clock, random, log }, step) {
       failures = 0;
       return wait;
     } catch (error) {
-      if (isBug(error)) return logIfBug(log)(error);
       failures += 1;
+      if (isBug(error)) return logIfBug(log)(error);
       const most = Math.min(FIRST_RETRY_MS * 2 ** failures, LAST_RETRY_MS);
       return (most * (1 + random())) / 2;
     }

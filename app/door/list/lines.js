@@ -18,6 +18,7 @@ const FIELDS = [
   'priceText',
   'quantity',
 ];
+const NONE = [];
 
 /** `<hashes> TAB <order> TAB <search key> TAB <the other fields as JSON>` */
 export const ticketLine = row =>
@@ -28,17 +29,25 @@ export const ticketLine = row =>
     JSON.stringify(FIELDS.map(field => row[field])),
   ].join('\t');
 
-export function readTicketLine(line) {
-  const [hashes, registrationId, searchKey, json] = line.split('\t');
-  const [codeHash, barcodeHash, ...formerCodeHashes] = hashes.split(' ');
-  const row = {
-    codeHash,
-    barcodeHash: barcodeHash || null,
-    formerCodeHashes,
-    registrationId,
-    searchKey,
+/** What a ticket is found by. Opening a door reads this much of every line. */
+export function handlesOf(line) {
+  const endOfCode = line.indexOf(' ');
+  const endOfHashes = line.indexOf('\t');
+  const endOfOrder = line.indexOf('\t', endOfHashes + 1);
+  const others = line.slice(endOfCode + 1, endOfHashes);
+  return {
+    codeHash: line.slice(0, endOfCode),
+    otherHashes: others ? others.split(' ') : NONE,
+    registrationId: line.slice(endOfHashes + 1, endOfOrder),
+    searchKey: line.slice(endOfOrder + 1, line.indexOf('\t', endOfOrder + 1)),
   };
-  JSON.parse(json).forEach((value, at) => {
+}
+
+export function readTicketLine(line) {
+  const { otherHashes, ...row } = handlesOf(line);
+  row.barcodeHash = otherHashes[0] || null;
+  row.formerCodeHashes = otherHashes.slice(1);
+  JSON.parse(line.slice(line.lastIndexOf('\t'))).forEach((value, at) => {
     row[FIELDS[at]] = value;
   });
   return row;

@@ -3,7 +3,12 @@ import { foldTicket } from '../../../rules/door/fold.js';
 import { prepare } from '../../../rules/door/setup.js';
 import { guestKey } from '../../../rules/search/keys.js';
 import { createSearchIndex } from '../../../rules/search/searchIndex.js';
-import { createActionLines, readTicketLine, ticketLine } from './lines.js';
+import {
+  createActionLines,
+  handlesOf,
+  readTicketLine,
+  ticketLine,
+} from './lines.js';
 
 /** A ticket keeps its place for good, so a change rewrites one stored block. */
 export const TICKETS_PER_BLOCK = 100;
@@ -46,12 +51,11 @@ export function createList({ toAscii }, head = emptyHead()) {
   }
   const withHash = codeHash => rowAt(placeByHash.get(codeHash));
 
-  function index(place) {
-    const [hashes, order, searchKey] = lines.tickets[place].split('\t', 3);
-    for (const hash of hashes.split(' '))
-      if (hash) placeByHash.set(hash, place);
-    const places = placesByOrder.get(order);
-    if (!places) placesByOrder.set(order, [place]);
+  function index(place, { codeHash, otherHashes, registrationId, searchKey }) {
+    placeByHash.set(codeHash, place);
+    for (const hash of otherHashes) if (hash) placeByHash.set(hash, place);
+    const places = placesByOrder.get(registrationId);
+    if (!places) placesByOrder.set(registrationId, [place]);
     else if (!places.includes(place)) places.push(place);
     searchIndex.set(place, searchKey);
   }
@@ -74,7 +78,7 @@ export function createList({ toAscii }, head = emptyHead()) {
     const isEdited = setLine('tickets', place, ticketLine(row));
     const isActedOn = setLine('actions', place, actionLines.write(row));
     if (!isEdited && !isActedOn) return null;
-    if (isEdited) index(place);
+    if (isEdited) index(place, handlesOf(lines.tickets[place]));
     head.hasBarcodes ||= Boolean(row.barcodeHash);
     if (!held && head.counted === place) head.counted += 1;
     if (place < head.counted) {
@@ -163,7 +167,7 @@ export function createList({ toAscii }, head = emptyHead()) {
     /** Appends a ticket's stored lines. */
     restore(ticket, actions) {
       lines.actions.push(actions);
-      index(lines.tickets.push(ticket) - 1);
+      index(lines.tickets.push(ticket) - 1, handlesOf(ticket));
     },
 
     /** Each step adds one more ticket to the totals. */

@@ -54,7 +54,6 @@ export function createOpenList(
           one => copy === next && overlay.takeAction(one),
         );
         writer.saveSoon();
-        onChange();
       },
     };
     copy.stop?.();

@@ -5,60 +5,50 @@ import { createRepeater } from '../repeater.js';
 const POLL_MS = 3000;
 // Pushes bring the changes; this poll notices a socket that died in silence.
 const POLL_WHILE_PUSHED_MS = 15_000;
-const SETUP = [
-  'event',
-  'levels',
-  'promoItems',
-  'questions',
-  'stations',
-  'days',
-  'features',
-];
+const PROGRESS_MS = 1000;
+
+/** A push leaves the set-up out unless it has changed. */
+function takeSetup({ list, overlay }, page) {
+  const { event, levels, promoItems, questions, stations, days, features } =
+    page;
+  const setup = {
+    event,
+    levels,
+    promoItems,
+    questions,
+    stations,
+    days,
+    features,
+  };
+  const { cursor, setup: before } = list.head;
+  if (!event || JSON.stringify(setup) === JSON.stringify(before)) return null;
+  // An upgraded server has more to say of each row. The old ones serve meanwhile.
+  const isUpgraded = cursor && `${features}` !== `${before.features}`;
+  list.updateHead({ setup, ...(isUpgraded && FROM_THE_START) });
+  return overlay.refreshAll();
+}
 
 /**
  * Takes a page of the changes above position `from`. Gives false when the list
  * has not reached `from`: its rows are good, but its cursor would skip some.
  */
-export async function takePage(
-  { list, overlay, take },
-  page,
-  { from, isPolled },
-) {
-  const { head } = list;
-  const isCurrent = () =>
-    from <= head.position && page.position >= head.position;
-  const setup = Object.fromEntries(SETUP.map(name => [name, page[name]]));
-  let recount = null;
-  // A push leaves the set-up out unless it has changed.
-  if (
-    page.event &&
-    isCurrent() &&
-    JSON.stringify(setup) !== JSON.stringify(head.setup)
-  ) {
-    // An upgraded server has more to say of every row. The old ones serve meanwhile.
-    const isUpgraded =
-      head.cursor && `${page.features}` !== `${head.setup.features}`;
-    list.updateHead({ setup, ...(isUpgraded && FROM_THE_START) });
-    recount = overlay.refreshAll();
-  }
-  await take(page);
+export async function takePage(copy, page, { from, isPolled }) {
+  const { head, updateHead } = copy.list;
+  const { cursor, position, total, more, serverTime: syncedAt } = page;
+  const isNext = from <= head.position && position >= head.position;
+  const recount = isNext && takeSetup(copy, page);
   const followsOn = from <= head.position;
-  const { cursor, position, total, more, role = head.role } = page;
+  await Promise.all([copy.take(page), recount]);
+  if (!followsOn) return false;
+  if (isPolled) updateHead({ role: page.role });
   // A late push says nothing of the rows that have changed since, which a
   // download under way has yet to reach. Only its own last page ends it.
-  if (followsOn && isPolled)
-    list.updateHead({ role, isComplete: head.isComplete || !more });
-  if (isCurrent()) list.updateHead({ cursor, position, total });
-  if (
-    followsOn &&
-    !more &&
-    head.isComplete &&
-    !(page.serverTime < head.syncedAt && !isCurrent())
-  ) {
-    list.updateHead({ syncedAt: page.serverTime });
-  }
-  await recount;
-  return followsOn;
+  if (isPolled && !more && !head.isComplete)
+    updateHead({ isComplete: true, syncedAt });
+  if (position < head.position) return true;
+  updateHead({ cursor, position, total });
+  if (!more && head.isComplete) updateHead({ syncedAt });
+  return true;
 }
 
 /** Keeps an open door's list up to date, by polls and by the socket's pushes. */
@@ -75,7 +65,7 @@ export function startDownload(
     onChange,
   },
 ) {
-  const { network, log } = ports;
+  const { network, clock, log } = ports;
   let isPushed = false;
   let pushMark = null;
   let mustWatchAgain = true;
@@ -92,13 +82,18 @@ export function startDownload(
   async function catchUp(copy, isWanted) {
     let from = copy.list.head.position;
     let page = await fetchPage(copy.list.head.cursor);
+    let shownAt = -Infinity;
     onAdmitted();
     while (page && isWanted()) {
       // The next page downloads while this one is taken in.
       const next = page.more && fetchPage(page.cursor);
       Promise.resolve(next).catch(() => {});
       const followsOn = await takePage(copy, page, { from, isPolled: true });
-      onChange();
+      // Drawing the progress at every page would slow a long download.
+      if (!next || Math.abs(clock.now() - shownAt) > PROGRESS_MS) {
+        shownAt = clock.now();
+        onChange();
+      }
       const saved = copy.save();
       if (!followsOn) return false;
       if (!next) await saved;
@@ -112,8 +107,9 @@ export function startDownload(
     const copy = current();
     mustWatchAgain ||= isRemoved();
     // Cards and counts also change with the hour, network or not.
-    onChange();
-    const isLevel = await catchUp(copy, () => copy === current());
+    const isLevel = await catchUp(copy, () => copy === current()).finally(
+      onChange,
+    );
     // eslint-disable-next-line no-use-before-define -- each calls the other
     if (mustWatchAgain && !polls.isStopped()) watch();
     if (!isLevel || marks.areMany()) return 0;

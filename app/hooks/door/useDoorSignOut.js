@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { storedFor } from '../../door/doors';
-import { useUser } from '../account/useSession';
 import { DEVICE_PORTS, useDoors } from './useDoors';
 
 const storeOf = id => storedFor({ ...DEVICE_PORTS, user: { id } });
@@ -14,13 +13,11 @@ export const countWaitingOf = userId => storeOf(userId).countWaiting();
 /** What signing out needs. The outbox stays, for this user's next sign-in. */
 export function useDoorSignOut() {
   const getDoors = useDoors();
-  const userId = useUser()?.id;
   return useMemo(
     () => ({
       countWaiting: async () => (await getDoors())?.countWaiting() ?? 0,
       eraseLists: async () => (await getDoors())?.eraseLists(),
-      prepareErasure: async () => () => eraseDoorsOf(userId),
     }),
-    [getDoors, userId],
+    [getDoors],
   );
 }
