@@ -2,7 +2,10 @@
 // retries are one more. Lanes take turns, a mail at a time, so neither a large
 // sender nor a heap of deferred mail holds up anyone else.
 import { setMaxListeners } from 'node:events';
-import { setTimeout as pause } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as pause,
+} from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { MAX_CONNECTIONS, isRecipientAtFault, isRelayDown } from './mail.js';
 import { timeIn } from './mailCaps.js';
@@ -62,6 +65,7 @@ const raceTimer = (work, ms) =>
 export function createMailSender({ db, mail, log }, compose) {
   const turns = pLimit(TURNS_AT_ONCE);
   const connections = pLimit(MAX_IN_FLIGHT);
+  const composing = pLimit(1);
   const lanes = new Map();
   const running = new Set();
   const shutdown = new AbortController();
@@ -77,10 +81,14 @@ export function createMailSender({ db, mail, log }, compose) {
     return tracked;
   }
 
+  // Drawing a QR code holds the thread for some 15 ms, so doors go in between.
+  const composeInTurn = row =>
+    composing(() => nextTurn().then(() => compose(row)));
+
   async function deliver(row) {
     try {
       const isLate = row.expiresAt && row.expiresAt <= timeIn(0);
-      const message = !isLate && (await compose(row));
+      const message = !isLate && (await composeInTurn(row));
       if (message) await mail.send({ ...message, signal: shutdown.signal });
     } catch (error) {
       const givenUp =

@@ -8,6 +8,7 @@ import {
   MAX_MESSAGES_PER_BEAT,
   MAX_MESSAGE_BYTES,
   MAX_SOCKETS_PER_ACCOUNT,
+  MAX_UNSENT_BYTES_PER_ACCOUNT,
 } from './sockets.js';
 
 const server = await startServer({ RATE_LIMITS: 'on' });
@@ -116,4 +117,19 @@ test('an account that joined by QR uses the socket for its door only', async t =
     'pong',
     'door.watching',
   ]);
+});
+
+test("an account's sockets that are never read share one bound", async t => {
+  const person = await server.newUser();
+  for (let n = 0; n < 8; n += 1) (await open(t, person)).socket.pause();
+  const clients = server.services.sockets.clientsOf(person.user.id);
+  const frame = JSON.stringify('x'.repeat(256 * 1024));
+  let most = 0;
+  for (let round = 0; round < 60; round += 1) {
+    clients.forEach(client => client.send(frame));
+    const unsent = clients.reduce((sum, it) => sum + it.unsentBytes(), 0);
+    most = Math.max(most, unsent);
+  }
+  const share = most / MAX_UNSENT_BYTES_PER_ACCOUNT;
+  assert.ok(share > 0.9 && share < 1.1, `${most} bytes were held`);
 });

@@ -9,6 +9,7 @@ export const MAX_MESSAGE_BYTES = 16 * 1024;
 export const MAX_MESSAGES_PER_BEAT = 600;
 export const MAX_SOCKETS_PER_ACCOUNT = 200;
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
+export const MAX_UNSENT_BYTES_PER_ACCOUNT = 32 * 1024 * 1024;
 const BEAT_MS = 30_000;
 const TRY_AGAIN_LATER = 1013;
 
@@ -58,6 +59,18 @@ export function createSockets({ config, log }) {
     return clients.size;
   }
 
+  function isTooFarBehind(client) {
+    const unsent = client.unsentBytes();
+    if (unsent === 0) return false;
+    const ofAccount = [...(clientsByUser.get(client.user.id) ?? [])].reduce(
+      (sum, each) => sum + each.unsentBytes(),
+      0,
+    );
+    return (
+      unsent > MAX_UNSENT_BYTES || ofAccount > MAX_UNSENT_BYTES_PER_ACCOUNT
+    );
+  }
+
   function accept(socket, request) {
     const client = {
       user: request.user,
@@ -65,10 +78,12 @@ export function createSockets({ config, log }) {
       /** Takes a message, or its JSON when many clients get the same one. */
       send(message) {
         // A client this far behind catches up over HTTP when it reconnects.
-        if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+        if (isTooFarBehind(client)) socket.terminate();
         else if (typeof message === 'string') socket.send(message);
         else socket.send(JSON.stringify(message));
       },
+      unsentBytes: () =>
+        socket.readyState === socket.OPEN ? socket.bufferedAmount : 0,
       close: () => socket.close(),
       onClose(listener) {
         if (socket.readyState === socket.CLOSED) listener();

@@ -259,7 +259,7 @@ const CHANGES = [
   },
   {
     what: 'a ticket is sent again',
-    act: ({ onTicket }) => onTicket('manager', 'send', 'listed'),
+    act: ({ onTicket }) => onTicket('manager', 'resend', 'listed'),
     told: ['listed'],
     says: /Your ticket for Harbour Lights/,
   },

@@ -1,14 +1,14 @@
 // Who is told what about a ticket. All of it is stored in the ticket's commit.
-import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
+import { findRow, pluck } from '../../platform/database/rows.js';
 import { showChange } from '../notifications/changes.js';
 import { personAt, tell } from '../notifications/tell.js';
 import { findMailed } from './mailedCodes.js';
 import { createOfferNotices } from './offerNotices.js';
-import { recipientsOf } from './recipients.js';
+import { recipientsOf, usersBy } from './recipients.js';
 import { aboutTicket, mailsOf, showTickets } from './ticketMails.js';
 
 const accountsOf = (trx, tickets) =>
-  lookUp(trx, 'users', pluck(tickets, 'holderEmail').filter(Boolean), 'email');
+  usersBy(trx, 'email', pluck(tickets, 'holderEmail'));
 
 /** One notice for each holder with an account, leading to their first ticket. */
 function toHolders(tickets, accounts, { except, text, values }) {

@@ -1,5 +1,16 @@
-import { lookUp, pluck } from '../../platform/database/rows.js';
+import { isAnyOf } from '../../platform/database/dialect.js';
+import { keyedBy, pluck } from '../../platform/database/rows.js';
 import { belongsTo, isChosenBy } from './owners.js';
+
+/** A Map from each of these ids or addresses to its account. */
+export async function usersBy(db, column, values) {
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'email', 'locale', 'deletionRequestedAt'])
+    .where(isAnyOf(db, column, values.filter(Boolean)))
+    .execute();
+  return keyedBy(column, users);
+}
 
 /**
  * The holders and buyers of these tickets, each once, as `{ to, tickets,
@@ -7,9 +18,8 @@ import { belongsTo, isChosenBy } from './owners.js';
  * was transferred counts only `withFormerBuyers`, such as for a refund.
  */
 export async function recipientsOf(db, tickets, { locale, withFormerBuyers }) {
-  const listed = column => pluck(tickets, column).filter(Boolean);
-  const holders = await lookUp(db, 'users', listed('holderEmail'), 'email');
-  const buyers = await lookUp(db, 'users', listed('buyerId'));
+  const holders = await usersBy(db, 'email', pluck(tickets, 'holderEmail'));
+  const buyers = await usersBy(db, 'id', pluck(tickets, 'buyerId'));
   const byAddress = new Map();
 
   function include(to, ticket, isAsked) {
