@@ -28,19 +28,25 @@ async function receive(request, file) {
   throw pictureTooLarge();
 }
 
-/** The picture in a multipart request, cleaned. */
-export async function pictureIn(config, request) {
+/** Runs `work(file)` on the path of a new file, which is then removed. */
+export async function withIncomingFile(config, work) {
   await mkdir(folderOf(config), { recursive: true, mode: 0o700 });
   const file = path.join(folderOf(config), randomUUID());
   try {
-    await receive(request, file);
-    return await inTurn(request.user.id, async () =>
-      cleanPicture(await readFile(file)),
-    );
+    return await work(file);
   } finally {
     await rm(file, { force: true });
   }
 }
+
+/** The picture in a multipart request, cleaned. */
+export const pictureIn = (config, request) =>
+  withIncomingFile(config, async file => {
+    await receive(request, file);
+    return inTurn(request.user.id, async () =>
+      cleanPicture(await readFile(file)),
+    );
+  });
 
 /** Removes what a crash left behind. */
 export async function sweepIncoming(config) {
