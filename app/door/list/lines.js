@@ -1,33 +1,10 @@
 // A ticket is held and stored as two lines of text, which are parsed only when
 // it is looked at. As objects, a large list would fill a phone's memory and
 // take seconds to open.
-
-// Add new fields at the end: a shorter, older line then still reads.
-const FIELDS = [
-  'id',
-  'ticketVersion',
-  'holderName',
-  'holderEmail',
-  'answers',
-  'levelId',
-  'status',
-  'paymentStatus',
-  'paymentMark',
-  'transferred',
-  'reference',
-  'priceText',
-  'quantity',
-];
+//
+//   ticket   <hashes> TAB <order> TAB <search key> TAB <JSON of the rest>
+//   actions  <version>, then for each: SPACE id,time,who,what,hash,undoes
 const NONE = [];
-
-/** `<hashes> TAB <order> TAB <search key> TAB <the other fields as JSON>` */
-export const ticketLine = row =>
-  [
-    [row.codeHash, row.barcodeHash, ...row.formerCodeHashes].join(' '),
-    row.registrationId,
-    row.searchKey,
-    JSON.stringify(FIELDS.map(field => row[field])),
-  ].join('\t');
 
 /** What a ticket is found by. Opening a door reads this much of every line. */
 export function handlesOf(line) {
@@ -43,22 +20,12 @@ export function handlesOf(line) {
   };
 }
 
-export function readTicketLine(line) {
-  const { otherHashes, ...row } = handlesOf(line);
-  row.barcodeHash = otherHashes[0] || null;
-  row.formerCodeHashes = otherHashes.slice(1);
-  JSON.parse(line.slice(line.lastIndexOf('\t'))).forEach((value, at) => {
-    row[FIELDS[at]] = value;
-  });
-  return row;
-}
-
 /**
- * An action line is the row's version, then `id,time,who,what,hash,undoes` for
- * each action. Few people do few kinds of thing, so `who` and `what` are places
- * in `parts`, which the whole list shares.
+ * What many lines have in common, such as a level and price or who acted, is
+ * written as its place in `parts`. A new field goes in a part, or at the end of
+ * the JSON, so that older lines still read.
  */
-export function createActionLines(parts) {
+export function createLineFormat(parts) {
   const places = new Map(parts.map((part, at) => [JSON.stringify(part), at]));
   function placeOf(part) {
     const json = JSON.stringify(part);
@@ -66,53 +33,79 @@ export function createActionLines(parts) {
     return places.get(json);
   }
 
-  function pack(action, row) {
+  function ticketLine(row) {
+    const { levelId, status, paymentStatus, paymentMark } = row;
+    const { transferred, priceText, quantity } = row;
+    const json = JSON.stringify([
+      placeOf({
+        levelId,
+        status,
+        paymentStatus,
+        paymentMark,
+        transferred,
+        priceText,
+        quantity,
+      }),
+      Object.keys(row.answers).map(id => [placeOf(id), row.answers[id]]),
+      ...[
+        row.id,
+        row.ticketVersion,
+        row.holderName,
+        row.holderEmail,
+        row.reference,
+      ],
+    ]);
+    const hashes = [row.codeHash, row.barcodeHash, ...row.formerCodeHashes];
+    return [hashes.join(' '), row.registrationId, row.searchKey, json].join(
+      '\t',
+    );
+  }
+
+  function actionText(action, row) {
     const {
       id,
       at,
       codeHash,
       undoes,
+      ticketId,
+      version,
       byUserId,
       byName,
       deviceId,
-      ticketId,
-      version,
       ...what
     } = action;
-    const who = { byUserId, byName, deviceId };
+    const who = placeOf({ byUserId, byName, deviceId });
     const hash = codeHash === row.codeHash ? '' : codeHash;
-    return [
-      id,
-      Date.parse(at).toString(36),
-      placeOf(who),
-      placeOf(what),
-      hash,
-      undoes,
-    ];
+    return [id, Date.parse(at).toString(36), who, placeOf(what), hash, undoes];
   }
 
-  function unpack(text, row) {
+  function readAction(text, row) {
     const [id, time, who, what, hash, undoes] = text.split(',');
     const at = new Date(parseInt(time, 36)).toISOString();
-    const codeHash = hash || row.codeHash;
-    return {
-      id,
-      at,
-      codeHash,
-      ...parts[who],
-      ...parts[what],
-      ...(undoes && { undoes }),
-    };
+    const own = { id, at, codeHash: hash || row.codeHash };
+    return { ...own, ...parts[who], ...parts[what], ...(undoes && { undoes }) };
   }
 
   return {
-    write: row =>
-      [row.version, ...row.actions.map(one => pack(one, row))].join(' '),
-    read(line, row) {
-      const [version, ...actions] = line.split(' ');
+    ticketLine,
+    actionsLine: row =>
+      [row.version, ...row.actions.map(one => actionText(one, row))].join(' '),
+
+    read(line, actionsLine) {
+      const { otherHashes, ...handles } = handlesOf(line);
+      const json = JSON.parse(line.slice(line.lastIndexOf('\t')));
+      const [part, answers, id, ticketVersion, ...texts] = json;
+      const [holderName, holderEmail, reference] = texts;
+      const [version, ...actions] = actionsLine.split(' ');
       return {
+        ...{ id, ticketVersion, holderName, holderEmail, reference },
+        ...handles,
+        ...parts[part],
+        barcodeHash: otherHashes[0] || null,
+        formerCodeHashes: otherHashes.slice(1),
+        answers: Object.fromEntries(answers.map(([at, it]) => [parts[at], it])),
         version: Number(version),
-        actions: actions.map(text => unpack(text, row)),
+        actions: actions.map(text => readAction(text, handles)),
       };
     },
   };

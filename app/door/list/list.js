@@ -3,19 +3,14 @@ import { foldTicket } from '../../../rules/door/fold.js';
 import { prepare } from '../../../rules/door/setup.js';
 import { guestKey } from '../../../rules/search/keys.js';
 import { createSearchIndex } from '../../../rules/search/searchIndex.js';
-import {
-  createActionLines,
-  handlesOf,
-  readTicketLine,
-  ticketLine,
-} from './lines.js';
+import { createLineFormat, handlesOf } from './lines.js';
 
 /** A ticket keeps its place for good, so a change rewrites one stored block. */
 export const TICKETS_PER_BLOCK = 100;
 
 const emptyHead = () => ({
   ...{ cursor: null, position: 0, isComplete: false, syncedAt: null, total: 0 },
-  ...{ role: null, setup: {}, hasBarcodes: false, actionParts: [] },
+  ...{ role: null, setup: {}, hasBarcodes: false, parts: [] },
   // The sum of the first `counted` tickets' tallies.
   ...{ totals: {}, counted: 0 },
 });
@@ -38,17 +33,16 @@ function merge(held, sent) {
 export function createList({ toAscii }, head = emptyHead()) {
   const lines = { tickets: [], actions: [] };
   const unsaved = { tickets: new Set(), actions: new Set() };
-  const actionLines = createActionLines(head.actionParts);
+  const format = createLineFormat(head.parts);
   const placeByHash = new Map();
   const placesByOrder = new Map();
   const searchIndex = createSearchIndex(toAscii);
   let rules = prepare(head.setup);
 
-  function rowAt(place) {
-    if (!lines.tickets[place]) return null;
-    const row = readTicketLine(lines.tickets[place]);
-    return Object.assign(row, actionLines.read(lines.actions[place], row));
-  }
+  const rowAt = place =>
+    lines.tickets[place]
+      ? format.read(lines.tickets[place], lines.actions[place])
+      : null;
   const withHash = codeHash => rowAt(placeByHash.get(codeHash));
 
   function index(place, { codeHash, otherHashes, registrationId, searchKey }) {
@@ -75,8 +69,8 @@ export function createList({ toAscii }, head = emptyHead()) {
     );
 
   function replace(place, held, row) {
-    const isEdited = setLine('tickets', place, ticketLine(row));
-    const isActedOn = setLine('actions', place, actionLines.write(row));
+    const isEdited = setLine('tickets', place, format.ticketLine(row));
+    const isActedOn = setLine('actions', place, format.actionsLine(row));
     if (!isEdited && !isActedOn) return null;
     if (isEdited) index(place, handlesOf(lines.tickets[place]));
     head.hasBarcodes ||= Boolean(row.barcodeHash);
