@@ -58,7 +58,8 @@ async function openList(t, options) {
       await page.evaluate(() => {
         window.print = () => {};
       });
-      await desk.click(options === LAPTOP ? 'Print' : 'More');
+      if (options !== LAPTOP) await desk.click('More');
+      await desk.click(/^Print/);
       await desk.click(new RegExp(`^${kind}`));
       await page.locator('#paper').waitFor({ state: 'attached' });
       await page.emulateMedia({ media: 'print' });

@@ -10,6 +10,8 @@ const server = await startServer();
 const browser = await launchBrowser();
 after(() => Promise.all([browser.close(), server.close()]));
 
+const RATE_LIMITED = { error: 'rate_limited', message: 'Too many.' };
+
 const tap = (page, name, role = 'button') =>
   page.getByRole(role, { name }).click();
 
@@ -29,20 +31,20 @@ test('the organizer marks an order paid, and exports who still owes', async t =>
   await sale.buy([{ name: 'Zoë Late' }]);
   const page = await openFromHub(t, sale, /^Attendees/);
 
-  await page.getByLabel('Search name or e-mail').fill('MULLER jorg');
+  await page.getByLabel('Search name, e-mail or reference').fill('MULLER jorg');
   await page.getByText('1 ticket', { exact: true }).waitFor();
   await tap(page, /Jörg Müller/, 'checkbox');
   await tap(page, 'Mark paid');
   await page.getByText('1 order marked paid').waitFor();
 
-  await page.getByLabel('Search name or e-mail').clear();
+  await page.getByLabel('Search name, e-mail or reference').clear();
   await page.getByText('3 tickets').waitFor();
   await tap(page, 'Filters');
   await tap(page, 'Unpaid', 'radio');
   await tap(page, 'Show attendees');
   await tap(page, 'Export');
   const download = page.waitForEvent('download');
-  await tap(page, /Spreadsheet/);
+  await tap(page, /^CSV/);
   const csv = await readFile(await (await download).path());
   assert.deepEqual(
     parse(csv, { columns: true, bom: true }).map(line => line.name),
@@ -50,7 +52,7 @@ test('the organizer marks an order paid, and exports who still owes', async t =>
   );
 
   await page.route('**/attendees.txt*', route =>
-    route.fulfill({ status: 429, json: { error: 'rate_limited' } }),
+    route.fulfill({ status: 429, json: RATE_LIMITED }),
   );
   await tap(page, 'Export');
   await tap(page, /numbered list/);
@@ -69,7 +71,7 @@ test('a failure is shown above an open sheet', async t => {
   await tap(page, 'Filters');
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('radio', { name: 'Unpaid' }).waitFor();
-  await (await held).fulfill({ status: 429, json: { error: 'rate_limited' } });
+  await (await held).fulfill({ status: 429, json: RATE_LIMITED });
   await sheet.getByText(/Too many tries/).waitFor();
 });
 

@@ -14,7 +14,7 @@ export default function BuyerBar({ eventId, buyer, onClose }) {
   );
   return (
     <View className="mx-3 mt-2 rounded-xl bg-card">
-      <View className="flex-row items-center pl-3">
+      <View className="flex-row items-center py-1 pl-3">
         <Text numberOfLines={2} className="flex-1 text-base text-ink">
           {t(isBlocked ? 'buyer.blocked' : 'buyer.title', { name })}
         </Text>

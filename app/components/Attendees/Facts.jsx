@@ -73,10 +73,10 @@ export default function Facts({ event, attendee }) {
     <View
       // eslint-disable-next-line react/no-array-index-key -- labels may repeat
       key={at}
-      className="flex-row flex-wrap items-baseline justify-between gap-x-3"
+      className="flex-row items-baseline gap-3"
     >
-      <Text className="shrink text-sm text-muted">{label}</Text>
-      <Text selectable className="shrink text-base text-ink">
+      <Text className="w-[28%] text-sm text-muted">{label}</Text>
+      <Text selectable className="flex-1 text-base text-ink">
         {text}
       </Text>
     </View>

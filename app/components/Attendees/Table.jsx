@@ -33,7 +33,7 @@ function columnsOf(event, questionCount, t) {
   // Bibs and sizes before long answers, which the details have.
   const isShort = it => it.staffOnly || it.showAtDoor || it.options.length > 0;
   return [
-    column('name', { flex: 3 }, nameOf),
+    column('name', { flex: 4 }, nameOf),
     column('email', { flex: 3 }, it => it.holderEmail),
     column('level', { flex: 1.5 }, it => it.levelName),
     ...[...questions.filter(isShort), ...questions.filter(it => !isShort(it))]

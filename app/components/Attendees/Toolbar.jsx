@@ -61,7 +61,12 @@ export default function Toolbar({ event, list, isWide }) {
           detail: t('match.detail'),
           onPress: match,
         },
-        ...printChoices(t, printing.mutate),
+        {
+          icon: 'print-outline',
+          title: t('print.action'),
+          detail: t('print.detail'),
+          onPress: () => setSheet('print'),
+        },
       ],
     },
   };

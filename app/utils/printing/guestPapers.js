@@ -10,6 +10,8 @@ const LIST_CSS = `
   table { width: 100%; border-collapse: collapse; margin-top: 3mm; font-size: 10pt }
   tr { break-inside: avoid }
   th, td { padding: 1.2mm 2mm 1.2mm 0; text-align: start; border-bottom: 0.2mm solid #999 }
+  th, td { max-width: 45mm; overflow-wrap: break-word }
+  .name { width: 35%; max-width: none; overflow-wrap: anywhere }
   .letter { break-after: avoid }
   .letter th { padding-top: 3mm; font-size: 13pt; border-bottom: 0.4mm solid #000 }
   .box { width: 4.5mm; height: 4.5mm; border: 0.3mm solid #000; font: bold 9pt/4mm sans-serif; text-align: center }
@@ -28,8 +30,12 @@ const CARD_CSS = `
   .qr { flex: none; width: 34mm; margin-right: -3mm }
   h2 { line-height: 1.15; margin-bottom: 1mm }`;
 
-const nameSize = (name, largest) =>
-  Math.max(9, Math.min(largest, Math.round((largest * 24) / name.length)));
+/** In points: the whole name fits in a few lines, and each word on one. */
+function nameSize(name, largest) {
+  const longestWord = Math.max(...name.split(/[\s-]/).map(it => it.length));
+  const fitting = Math.min(480 / name.length, 200 / longestWord);
+  return Math.round(Math.max(9, Math.min(largest, fitting)));
+}
 
 const levelOf = ({ levelId }, { levels }) =>
   levels.find(({ id }) => id === levelId)?.name;
@@ -59,7 +65,7 @@ function listBody(event, tickets, { t, language }) {
           <td>
             <div class="box">${ticket.status === 'checked_in' && '✓'}</div>
           </td>
-          <td><bdi>${nameOf(ticket, t)}</bdi></td>
+          <td class="name"><bdi>${nameOf(ticket, t)}</bdi></td>
           <td>${levelOf(ticket, event)}</td>
           ${questions.map(each => html`<td>${answerOf(ticket, each, t)}</td>`)}
           <td class="short">${ticket.reference}</td>

@@ -7,6 +7,7 @@ import { createNotices } from '../tickets/notices.js';
 import { findOrders } from '../tickets/queries.js';
 import { refusal } from '../tickets/refusals.js';
 import { loadViews, transferredView } from '../tickets/views.js';
+import { ADDED_ORDERS, spend } from './allowance.js';
 import { changeList } from './change.js';
 
 /** Issues one order that has no buyer. The same `id` gives the same tickets. */
@@ -25,6 +26,7 @@ export async function addGuests(services, request) {
     barcodeHash: barcode ? hashScanned(barcode) : null,
   }));
 
+  await spend(services, request.user, ADDED_ORDERS);
   const order = await changeList(services, request, async (commit, event) => {
     const earlier = (await findOrders(commit.trx, [id])).get(id);
     if (earlier) {

@@ -24,15 +24,16 @@ const FORMATS = {
   },
   xlsx: {
     summary: "Export my event's tickets as a workbook, with times in its zone",
-    async send(reply, fileName, { event, attendees }) {
-      const bytes = await writeWorkbook(event, exportColumns(event), attendees);
+    async send(reply, fileName, { event, attendees, user }) {
+      const columns = exportColumns(event);
+      const bytes = await writeWorkbook(user, event, columns, attendees);
       return sendDownload(reply, fileName, XLSX, bytes);
     },
   },
   txt: {
     summary: "Export my event's tickets as a list to read",
-    send(reply, fileName, { event, attendees, locale }) {
-      const pages = textPages(event, attendees.pages, locale);
+    send(reply, fileName, { event, attendees, user }) {
+      const pages = textPages(event, attendees.pages, user.locale);
       const body = Readable.from(pages, { objectMode: false });
       return sendDownload(reply, fileName, 'text/plain; charset=utf-8', body);
     },
@@ -48,12 +49,12 @@ export function addExportRoutes(app, services) {
         ...aboutOne(summary, { querystring: attendeeFilters }),
       },
       async (request, reply) => {
-        const { locale } = request.user;
+        const { user } = request;
         const event = await withParts(services.db, request.event);
         const attendees = await allAttendees(services, event, request.query);
-        const what = translate(locale, 'attendees:fileName');
+        const what = translate(user.locale, 'attendees:fileName');
         const fileName = exportName(event, what, extension);
-        return send(reply, fileName, { event, attendees, locale });
+        return send(reply, fileName, { event, attendees, user });
       },
     );
   }

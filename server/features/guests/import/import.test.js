@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { MAX_IMPORT_BYTES } from '../../../../rules/import.js';
 import { pluck } from '../../../platform/database/rows.js';
+import { countAttempt } from '../../accounts/attempts.js';
+import { IMPORTS } from '../allowance.js';
 import { csvOf, openDesk, sendList } from '../../../testing/guests.js';
 import { startServer } from '../../../testing/server.js';
 import { startSmtp } from '../../../testing/smtp.js';
@@ -11,6 +14,7 @@ import { until } from '../../../testing/until.js';
 const smtp = await startSmtp();
 const server = await startServer({
   SMTP_URL: smtp.url,
+  RATE_LIMITS: 'on',
   MAIL_FROM: 'foyer@example.com',
 });
 after(() => server.close().then(smtp.close));
@@ -113,6 +117,7 @@ test("a bad file or option is refused by name, in the organizer's language", asy
     413,
     'file_too_large',
   );
+  assert.deepEqual(await readdir(`${server.env.DATA_DIR}/incoming`), []);
   for (const [options, path] of [
     [{ levelId: event.id }, 'levelId'],
     [{ columns: [{ index: 0, field: 'code' }] }, 'columns[0].field'],
@@ -155,7 +160,9 @@ test('one file sent twice at once adds each guest once, and shows its progress',
   const seen = [];
   server.services.bus.subscribe('import.progress', it => seen.push(it));
   const file = runners(900);
-  const answers = await Promise.all([load(file), load(file)]);
+  // A large file and a small one are read side by side.
+  const padded = runners(900, () => ({ Notes: 'x'.repeat(1200) }));
+  const answers = await Promise.all([load(file), load(padded)]);
   assert.equal(answers[0].added + answers[1].added, 900);
   assert.equal((await list()).total, 900);
   assert.equal((await stored('levels', event.plain)).sold, 900);
@@ -302,4 +309,14 @@ test('an imported guest who signs in finds their ticket, and no other', async ()
   assert.deepEqual(pluck(tickets, 'holderName'), ['Late Comer']);
   await erase(guest);
   assert.deepEqual(await names(), ['Deleted user', 'No Address']);
+});
+
+test("an account's imports have a daily limit, which a preview does not use", async () => {
+  const { load, organizer, send } = await openDesk(server);
+  for (let made = 1; made < IMPORTS.max; made += 1) {
+    await countAttempt(server.db, IMPORTS, organizer.user.id);
+  }
+  await send('Al');
+  await load('Al');
+  assertRefused(await send('Bo', { apply: true }), 429, 'too_many_guests');
 });

@@ -3,6 +3,7 @@ import { pluck } from '../../../platform/database/rows.js';
 import { Refusal, malformed } from '../../../platform/errors.js';
 import { startSubprocess } from '../../../platform/subprocess.js';
 import { translate } from '../../../platform/texts.js';
+import { IMPORTS, LARGE_IMPORTS, spend } from '../allowance.js';
 import { applyPlan } from './apply.js';
 import { createPlanner } from './plan.js';
 import { fileRefusals } from './refusals.js';
@@ -10,6 +11,7 @@ import { describeLines } from './report.js';
 
 const LIST_PROCESS = new URL('listProcess.js', import.meta.url);
 const ENTRIES_PER_TURN = 500;
+const MAX_USUAL_IMPORT = 5000;
 const SAMPLE_SIZE = 3;
 
 function checkOptions({ levels, questions }, { levelId, columns }) {
@@ -46,12 +48,12 @@ async function makePlan(db, input) {
  */
 export async function importList(services, request, upload, onProgress) {
   const { user } = request;
-  const { bytes, options } = upload;
+  const { file, isLarge, options } = upload;
   const questions = request.event.questions.filter(({ removed }) => !removed);
   const event = { ...request.event, questions };
   checkOptions(event, options);
   const { locale } = user;
-  const input = { bytes, event, options, locale };
+  const input = { file, event, options, locale };
   const { layout, plan } = await makePlan(services.db, input);
 
   const guests = plan.orders.flatMap(({ attendees }) => attendees);
@@ -87,6 +89,8 @@ export async function importList(services, request, upload, onProgress) {
 
   const cancelling = options.cancelRefunded ? preview.refunded : 0;
   const total = preview.added + preview.updated + cancelling;
+  const limit = isLarge || total > MAX_USUAL_IMPORT ? LARGE_IMPORTS : IMPORTS;
+  if (total > 0) await spend(services, user, limit);
   let done = 0;
   const { problems, ...counts } = await applyPlan(
     services,
