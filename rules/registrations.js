@@ -6,24 +6,12 @@ import {
   askedOf,
   sumOf,
 } from './events.js';
-import {
-  boolean,
-  email,
-  id,
-  listOf,
-  object,
-  pageQuery,
-  problem,
-  string,
-  text,
-} from './fields.js';
+import { boolean, email, id, listOf, object, problem, text } from './fields.js';
 import { saleFault } from './sales.js';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_ANSWER_LENGTH = 1000;
 const MAX_PRICE_LENGTH = 80;
-export const MAX_PAYMENTS_AT_ONCE = 500;
-export const MAX_SEARCH_LENGTH = 200;
 export const PAYMENT_STATUSES = ['pending', 'paid', 'waived'];
 export const TICKET_STATUSES = ['valid', 'checked_in', 'cancelled'];
 
@@ -163,21 +151,3 @@ export function placesLeft({ capacity, levels }, level) {
   const room = capacity - sumOf(levels, 'sold');
   return Math.max(0, Math.min(level.quantity - level.sold, room));
 }
-
-export const paymentsSchema = object({
-  registrationIds: listOf(id().required(), MAX_PAYMENTS_AT_ONCE)
-    .min(1)
-    .required(),
-  paymentStatus: string().oneOf(PAYMENT_STATUSES).required(),
-});
-
-export const attendeeFilters = object({
-  query: text(MAX_SEARCH_LENGTH),
-  status: string().oneOf(TICKET_STATUSES),
-  levelId: id(),
-  paymentStatus: string().oneOf(PAYMENT_STATUSES),
-  notArrived: boolean(),
-  itemsOwed: boolean(),
-});
-
-export const attendeesQuery = attendeeFilters.concat(pageQuery);

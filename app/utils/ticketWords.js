@@ -14,8 +14,8 @@ export const addressOf = ({ venueName, address, city }) =>
 export const timesPrice = (quantity, priceText) =>
   priceText && quantity > 1 ? `${quantity} × ${priceText}` : priceText;
 
-export const priceOfOrder = ({ quantity, priceText, transferred }) =>
-  timesPrice(transferred ? 1 : quantity, priceText);
+export const priceOfOrder = ({ standingQuantity, priceText, transferred }) =>
+  timesPrice(transferred ? 1 : standingQuantity, priceText);
 
 export const paymentLine = (status, price) =>
   joined([t(`payment.${status}`), status !== 'waived' && price], ' · ');
@@ -37,7 +37,7 @@ function hoursOf({ opensAt, closesAt }, timezone) {
 
 /** How often and when a ticket is valid at a station. */
 export const stationTerms = (station, { timezone }) =>
-  joined([t(`stations.${station.entry}`), hoursOf(station, timezone)], ' · ');
+  joined([t(`stations.${station.entry}`), hoursOf(station, timezone)], '\n');
 
 export const itemName = ({ name, variantName }) =>
   joined([name, variantName], ' · ');

@@ -39,7 +39,17 @@ export default function SummaryStep({ event, registration }) {
   const people = attendees.map((attendee, at) => ({ attendee, at }));
   return (
     <>
-      <EventLine event={event} />
+      {/* While the buyer chooses who stays, the names must be in view. */}
+      {!isShort && (
+        <>
+          <EventLine event={event} />
+          <PaymentNote
+            status={level.free ? 'waived' : 'pending'}
+            price={timesPrice(quantity, priceOf(level).priceText)}
+            instructions={event.paymentInstructions}
+          />
+        </>
+      )}
       <Section icon="ticket-outline" title={`${quantity} × ${level.name}`}>
         {people.map(({ attendee, at }) => (
           <Attendee
@@ -50,11 +60,6 @@ export default function SummaryStep({ event, registration }) {
           />
         ))}
       </Section>
-      <PaymentNote
-        status={level.free ? 'waived' : 'pending'}
-        price={timesPrice(quantity, priceOf(level).priceText)}
-        instructions={event.paymentInstructions}
-      />
     </>
   );
 }

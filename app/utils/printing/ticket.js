@@ -18,7 +18,7 @@ const CSS = `
   h2 { font-size: 16pt }
   section { margin-top: 6mm; white-space: pre-line }`;
 
-const line = (title, detail) => html`<p><b>${title}</b> ${detail}</p>`;
+const line = (title, detail) => html`<p><b>${title}:</b> ${detail}</p>`;
 
 /** One ticket on a page, for `printPage`. */
 export function ticketPaper(ticket) {

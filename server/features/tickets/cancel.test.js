@@ -25,6 +25,14 @@ test('cancelling frees the place once, and doors hear of it', async () => {
   assert.equal((await buy()).length, 1);
 });
 
+test('what is left to pay counts only the tickets that stand', async () => {
+  const { buy, buyer } = await openSale(server);
+  const [cancelled, kept] = await buy([{}, {}, {}]);
+  await cancel(buyer, cancelled);
+  const { body } = await buyer.get(`/tickets/${kept.id}`);
+  assert.deepEqual([body.quantity, body.standingQuantity], [3, 2]);
+});
+
 test('a registration is cancelled with its last ticket', async () => {
   const { buy, buyer, stored } = await openSale(server);
   const statuses = [];

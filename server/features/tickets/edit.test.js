@@ -172,7 +172,7 @@ test("a ticket's codes have a limit", async () => {
       toEmail: newAddress(),
     }),
   ]) {
-    assertRefused(answer, 409, 'too_many_codes');
+    assertRefused(answer, 409, 'code_limit');
   }
 });
 

@@ -52,7 +52,9 @@ async function takenKeys({ trx, eventId }, drafts) {
   const attendees = drafts.flatMap(({ order }) => order.attendees);
   const chosenHashes = drafts.flatMap(({ order, rows }) =>
     rows
-      .filter((_, at) => order.attendees[at].code || !rows[at].code)
+      .filter(
+        (_, at) => order.attendees[at].code || order.attendees[at].codeHash,
+      )
       .map(row => row.codeHash),
   );
   const orderIds = given(pluck(drafts, 'order'), 'id');
@@ -72,7 +74,7 @@ function clashes(rows, column, taken) {
   );
 }
 
-function draft(event, order, reference, accountIds) {
+function draft(event, order, reference) {
   const level = event.levels.find(each => each.id === order.levelId);
   const registration = {
     id: order.id ?? newId(),
@@ -86,12 +88,7 @@ function draft(event, order, reference, accountIds) {
     reference,
     priceText: level && priceOf(level).priceText,
   };
-  const rows = order.attendees.map(attendee =>
-    newTicket(registration, {
-      userId: accountIds.get(attendee.email),
-      ...attendee,
-    }),
-  );
+  const rows = order.attendees.map(each => newTicket(registration, each));
   return { order, level, registration, rows };
 }
 
@@ -116,16 +113,6 @@ function take(event, taken, { order, level, registration, rows }) {
     for (const key of given(rows, column)) taken[column].add(key);
   }
   return { level, registration, rows, oversold };
-}
-
-async function accountIdsOf(trx, orders) {
-  const emails = given(pluck(orders, 'attendees').flat(), 'email');
-  const users = await trx
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where(isAnyOf(trx, 'email', emails))
-    .execute();
-  return new Map(users.map(({ id, email }) => [email, id]));
 }
 
 async function store(commit, accepted) {
@@ -164,10 +151,7 @@ export async function issueTickets(commit, orders) {
   if (orders.length === 0) return [];
   const event = await loadPlaces(commit);
   const references = await unusedReferences(commit, orders.length);
-  const accountIds = await accountIdsOf(commit.trx, orders);
-  const drafts = orders.map((order, at) =>
-    draft(event, order, references[at], accountIds),
-  );
+  const drafts = orders.map((order, at) => draft(event, order, references[at]));
   const taken = await takenKeys(commit, drafts);
   const outcomes = drafts.map(each => take(event, taken, each));
   const isRefused = outcome => outcome instanceof Refusal;

@@ -1,5 +1,4 @@
 import { v7 as newId } from 'uuid';
-import { searchKey } from '../../../rules/search.js';
 import { hashTicketCode, newTicketCode } from '../../../rules/ticketCode.js';
 import { MAX_FORMER_CODES } from './refusals.js';
 
@@ -18,14 +17,16 @@ export const replacedCode = ({ formerCodeHashes, codeHash, barcodeHash }) => ({
 });
 
 export const codesFault = ({ formerCodeHashes }) =>
-  formerCodeHashes.length >= MAX_FORMER_CODES ? 'too_many_codes' : null;
+  formerCodeHashes.length >= MAX_FORMER_CODES ? 'code_limit' : null;
 
-/** No address is stored as '', which no account has. */
+/**
+ * No address is stored as '', which no account has. `userId` is that of an
+ * account that accepted the ticket; all else goes by the address.
+ */
 export const heldBy = ({ name, email, userId = null }) => ({
   holderUserId: userId,
   holderName: name,
   holderEmail: email ?? '',
-  searchKey: searchKey(name, email ?? ''),
 });
 
 // A door makes a walk-up's code. After a restore it may have only the hash.
@@ -39,7 +40,7 @@ export const newTicket = (registration, attendee) => ({
   registrationId: registration.id,
   eventId: registration.eventId,
   levelId: registration.levelId,
-  ...heldBy(attendee),
+  ...heldBy({ name: attendee.name, email: attendee.email }),
   ...codeOf(attendee),
   barcodeHash: attendee.barcodeHash ?? null,
   formerCodeHashes: [],

@@ -1,7 +1,5 @@
 // Whose a ticket is: the one rule, for rows at hand and in SQL.
 import { sql } from 'kysely';
-import { pluck } from '../../platform/database/rows.js';
-import { findUsers } from '../accounts/users.js';
 import { selectTickets } from './queries.js';
 
 /** A ticket is its holder's, and its buyer's until it is first transferred. */
@@ -48,12 +46,3 @@ const boughtTicket = sql`(select 1 from registrations
 
 /** In a query of `users` and `events`: a standing ticket `belongsTo` the user. */
 export const ownsTicket = sql`(${holdsTicket} or ${boughtTicket})`;
-
-/** The accounts that any of these tickets `belongsTo`. */
-export async function ownersOf(db, tickets) {
-  const users = await findUsers(db, {
-    ids: pluck(tickets, 'buyerId'),
-    emails: pluck(tickets, 'holderEmail'),
-  });
-  return users.filter(user => tickets.some(ticket => belongsTo(ticket, user)));
-}

@@ -42,6 +42,18 @@ export async function findOrders(db, ids) {
   return orders;
 }
 
+/** A Map from each of these orders to its tickets that are not cancelled. */
+export async function countStanding(db, registrationIds) {
+  const rows = await db
+    .selectFrom('tickets')
+    .select(({ fn }) => ['registrationId', fn.countAll().as('count')])
+    .where(isAnyOf(db, 'registrationId', [...new Set(registrationIds)]))
+    .where('status', '!=', 'cancelled')
+    .groupBy('registrationId')
+    .execute();
+  return new Map(rows.map(row => [row.registrationId, row.count]));
+}
+
 /** A Map from each hash that is or was a barcode at the event to its ticket's id. */
 export async function findBarcodes(db, eventId, codeHashes) {
   if (codeHashes.length === 0) return new Map();
@@ -52,29 +64,6 @@ export async function findBarcodes(db, eventId, codeHashes) {
     .where(isAnyOf(db, 'codeHash', codeHashes))
     .execute();
   return new Map(rows.map(row => [row.codeHash, row.ticketId]));
-}
-
-/** The handouts that count towards a ticket's limits, as in rules/fold.js. */
-const standingHandouts = db =>
-  db
-    .selectFrom('doorActions')
-    .where('kind', '=', 'handout')
-    .where('undone', '=', false)
-    .where(is => is('void', 'is', null).or('void', '=', 'replaced'));
-
-/** For each ticket that was given anything, `{ [promoItemId]: count }`. */
-export async function itemsGivenOn(db, ticketIds) {
-  const handouts = await standingHandouts(db)
-    .select(['ticketId', 'promoItemId', 'count'])
-    .where(isAnyOf(db, 'ticketId', ticketIds))
-    .execute();
-  const byTicket = new Map();
-  for (const { ticketId, promoItemId, count } of handouts) {
-    const given = byTicket.get(ticketId) ?? {};
-    given[promoItemId] = (given[promoItemId] ?? 0) + count;
-    byTicket.set(ticketId, given);
-  }
-  return byTicket;
 }
 
 /** The transfers that are pending and have not expired. */

@@ -18,7 +18,7 @@ const SENTENCES = {
   ticket_erased: 'The holder of this ticket has deleted their data.',
   no_address: 'This ticket has no address to send it to.',
   no_mail: 'This server sends no mail.',
-  too_many_codes: `This ticket has had ${MAX_FORMER_CODES} codes. Cancel it and issue another.`,
+  code_limit: `This ticket has had ${MAX_FORMER_CODES} codes. Cancel it and issue another.`,
   checked_in: 'This ticket is already checked in.',
   items_given: 'Items were already handed out on this ticket.',
   transfer_not_allowed: 'This event does not allow transfers.',

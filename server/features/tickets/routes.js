@@ -15,6 +15,8 @@ import { loadViews } from './views.js';
 
 // Each order mails addresses that its buyer typed. A box office stays below it.
 const ORDERS_PER_HOUR = 2000;
+// Each takes a commit, and an edit sends the ticket to every door again.
+const MENDING = { rateLimit: { max: 2000, timeWindow: '1 hour' } };
 
 export function addTicketRoutes(app, services) {
   const { db } = services;
@@ -83,6 +85,7 @@ export function addTicketRoutes(app, services) {
   app.patch(
     '/tickets/:id',
     {
+      config: MENDING,
       schema: {
         summary:
           'Mend a ticket as a manager, or my own answers as its attendee',
@@ -94,24 +97,42 @@ export function addTicketRoutes(app, services) {
     ({ user, params, body }) => editTicket(services, user, params.id, body),
   );
 
-  const addAction = (name, summary, answer, act) =>
-    app.post(
-      `/tickets/:id/${name}`,
-      { schema: { summary, params: idParams, answer } },
-      ({ user, params }) => act(services, user, params.id),
-    );
-  addAction(
-    'cancel',
-    'Cancel a ticket, as its attendee or a manager',
-    TICKET,
-    cancelTicket,
+  app.post(
+    '/tickets/:id/cancel',
+    {
+      schema: {
+        summary: 'Cancel a ticket, as its attendee or a manager',
+        params: idParams,
+        answer: TICKET,
+      },
+    },
+    ({ user, params }) => cancelTicket(services, user, params.id),
   );
-  addAction('resend', 'Mail a ticket again, as a manager', SENT, resendTicket);
-  addAction(
-    'new-code',
-    "Replace a ticket's code, as a manager",
-    TICKET,
-    giveNewCode,
+
+  app.post(
+    '/tickets/:id/resend',
+    {
+      config: MENDING,
+      schema: {
+        summary: 'Mail a ticket again, as a manager',
+        params: idParams,
+        answer: SENT,
+      },
+    },
+    ({ user, params }) => resendTicket(services, user, params.id),
+  );
+
+  app.post(
+    '/tickets/:id/new-code',
+    {
+      config: MENDING,
+      schema: {
+        summary: "Replace a ticket's code, as a manager",
+        params: idParams,
+        answer: TICKET,
+      },
+    },
+    ({ user, params }) => giveNewCode(services, user, params.id),
   );
 
   addTransferRoutes(app, services);

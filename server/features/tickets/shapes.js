@@ -61,6 +61,7 @@ export const TICKET = object({
   quantity: count(),
   transferred: boolean().required(),
   code: string(),
+  standingQuantity: number().integer(),
   event: EVENT,
   transfer: TRANSFER.nullable(),
   chosen: boolean(),

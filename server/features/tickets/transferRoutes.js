@@ -13,15 +13,21 @@ import { partsOf } from '../events/queries.js';
 import { findTicket, findTickets, selectOffers } from './queries.js';
 import { OFFER_PAGE, OFFER_WITH_QUESTIONS, TRANSFER } from './shapes.js';
 import { acceptFault, concerns, createTransfers } from './transfers.js';
-import { eventSummary, loadSettings, transferView } from './views.js';
+import {
+  eventSummary,
+  loadSettings,
+  transferView,
+  withDoorRecords,
+} from './views.js';
 
 // An offer can send mail to any address.
 const OFFERS_PER_HOUR = 300;
 
 /** Transfers with what their recipient needs in order to decide. */
-async function describe({ db, doorRecord }, transfers, user) {
+async function describe(services, transfers, user) {
+  const { db } = services;
   const rows = await findTickets(db, pluck(transfers, 'ticketId'));
-  const tickets = keyedBy('id', await doorRecord.of(db, rows));
+  const tickets = keyedBy('id', await withDoorRecords(services, db, rows));
   const senders = await lookUp(db, 'users', pluck(transfers, 'fromUserId'));
   const settingOf = await loadSettings(db, rows);
   return transfers.map(transfer => {

@@ -1,5 +1,6 @@
 // What a ticket and a transfer look like to each person who may see them. No
 // view names the account behind another person's address.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { askedOf } from '../../../rules/events.js';
 import { admits, gives, stationsOf } from '../../../rules/stations.js';
 import {
@@ -12,7 +13,7 @@ import {
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { keyedBy, lookUp, pluck } from '../../platform/database/rows.js';
 import { isChosenBy } from './owners.js';
-import { offersOn } from './queries.js';
+import { countStanding, offersOn } from './queries.js';
 
 export const eventSummary = event => ({
   id: event.id,
@@ -93,7 +94,11 @@ const itemView = (item, { variants }) => ({
 });
 
 /** The view of someone whom the ticket `belongsTo`. */
-function ownerView(ticket, user, { event, level, offer, questions, items }) {
+function ownerView(
+  ticket,
+  user,
+  { event, level, offer, questions, items, standingQuantity },
+) {
   const canChange = !changeFault({ event, ticket });
   const staffOnly = pluck(
     questions.filter(it => it.staffOnly),
@@ -106,6 +111,7 @@ function ownerView(ticket, user, { event, level, offer, questions, items }) {
     answers: Object.fromEntries(
       Object.entries(ticket.answers).filter(([id]) => !staffOnly.includes(id)),
     ),
+    standingQuantity,
     event: eventSummary(event),
     stations: stationsView(event, ticket),
     items: ticket.items.map(item => itemView(item, items.get(item.id))),
@@ -139,13 +145,25 @@ async function questionsByEvent(db, eventIds) {
   return byEvent;
 }
 
+/** An event's rules take milliseconds to prepare, so doors get a turn between two. */
+export async function withDoorRecords({ doorRecord }, db, tickets) {
+  const recorded = [];
+  for (const eventId of new Set(pluck(tickets, 'eventId'))) {
+    if (recorded.length > 0) await nextTurn();
+    const ofEvent = tickets.filter(ticket => ticket.eventId === eventId);
+    recorded.push(...(await doorRecord.of(db, ofEvent)));
+  }
+  return recorded;
+}
+
 /** Gives `{ owner(ticket, user), manager(ticket) }` for any of these tickets. */
-export async function loadViews({ doorRecord }, db, tickets) {
-  const recorded = await doorRecord.of(db, tickets);
+export async function loadViews(services, db, tickets) {
+  const recorded = await withDoorRecords(services, db, tickets);
   const byId = keyedBy('id', recorded);
   const settingOf = await loadSettings(db, tickets);
   const offers = keyedBy('ticketId', await offersOn(db, pluck(tickets, 'id')));
   const questions = await questionsByEvent(db, pluck(tickets, 'eventId'));
+  const standing = await countStanding(db, pluck(tickets, 'registrationId'));
   const itemIds = pluck(pluck(recorded, 'items').flat(), 'id');
   const items = await lookUp(db, 'promoItems', itemIds);
   return {
@@ -153,6 +171,7 @@ export async function loadViews({ doorRecord }, db, tickets) {
     owner: (ticket, user) =>
       ownerView(byId.get(ticket.id), user, {
         items,
+        standingQuantity: standing.get(ticket.registrationId) ?? 0,
         offer: offers.get(ticket.id),
         questions: questions.get(ticket.eventId),
         ...settingOf(ticket),

@@ -42,6 +42,8 @@ export async function up(db) {
     from levels where levels.id = registrations."levelId"
     and not (levels.free and "paymentStatus" = 'waived')`.execute(db);
 
+  // Search keys are now made when a ticket is read.
+  await db.schema.alterTable('tickets').dropColumn('searchKey').execute();
   await addColumn(db, 'tickets', 'barcodeHash', textType(db));
   await addColumn(db, 'tickets', 'transferred', 'boolean', false);
   await addColumn(db, 'tickets', 'erased', 'boolean', false);
