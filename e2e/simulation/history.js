@@ -4,6 +4,7 @@ import { WEATHER } from './network.js';
 import * as promises from './promises.js';
 import { EDITS, TURNS_OF_DAY } from './setups.js';
 import { WISHES, createStaff, pick } from './staff.js';
+import { START } from './time.js';
 import { DOOR_ROUTES } from './venue.js';
 import { openWorld } from './world.js';
 
@@ -260,7 +261,9 @@ async function play(world, { isCalm, station, phones: settings, steps }) {
 
   const server = await promises.readServer(venue, staff.codes);
   const clocksHeld = steps.every(({ kind }) => kind !== 'setClock');
-  promises.checkStaffsView(staff, server.stored, { clocksHeld });
+  // A first answer that a phone slept through cannot tell it the time.
+  const isClockKnown = at => clocksHeld && (isCalm || at < START + HOUR_MS);
+  promises.checkStaffsView(staff, server.stored, { isClockKnown });
   promises.checkRecord(server, venue.model());
   const wasRestored = steps.some(({ kind }) => kind === 'restore');
   await promises.checkWalkUps(server, venue.model(), { phones, wasRestored });
