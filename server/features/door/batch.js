@@ -67,7 +67,7 @@ async function loadRecords({ trx, eventId }, sent, limit) {
   return { records, known };
 }
 
-/** Throws TooManyToRead if the actions' tickets hold too many for one commit. */
+/** Throws TooHeavy if the actions are too much work for one commit. */
 export async function openBatch(services, commit, setup, sent) {
   const { trx, eventId } = commit;
   const { rules } = setup;

@@ -5,10 +5,27 @@ import { prepared } from '../../platform/database/prepared.js';
 const CONTACT_PRECISION_MS = 10_000;
 const recentlyNoted = new LRUCache({ max: 10_000, ttl: CONTACT_PRECISION_MS });
 
+/** Of one person at one event, the latest are kept. */
+export const MAX_DEVICES = 200;
+
+const forgetOldest = prepared((db, eventId, userId) => {
+  const ofPerson = query =>
+    query.where('eventId', '=', eventId).where('userId', '=', userId);
+  const latest = ofPerson(db.selectFrom('doorDevices'))
+    .select('deviceId')
+    .orderBy('lastContactAt', 'desc')
+    .limit(MAX_DEVICES);
+  return ofPerson(db.deleteFrom('doorDevices')).where(
+    'deviceId',
+    'not in',
+    latest,
+  );
+});
+
 /** Records a phone's contact, with its report if it made one. */
-export function saveDevice(db, { eventId, deviceId, userId }, report) {
+export async function saveDevice(db, { eventId, deviceId, userId }, report) {
   const seen = { ...report, lastContactAt: new Date().toISOString() };
-  return db
+  await db
     .insertInto('doorDevices')
     .values({
       eventId,
@@ -22,6 +39,7 @@ export function saveDevice(db, { eventId, deviceId, userId }, report) {
       taken.columns(['eventId', 'deviceId', 'userId']).doUpdateSet(seen),
     )
     .execute();
+  await forgetOldest(db, eventId, userId);
 }
 
 const lowerWaiting = prepared((db, eventId, deviceId, userId, arrived) =>

@@ -10,7 +10,7 @@ import {
 import { findRow, keyedBy, pluck } from '../../platform/database/rows.js';
 import { openBatch } from './batch.js';
 import { actionsById } from './queries.js';
-import { TooManyToRead } from './records.js';
+import { TooHeavy } from './records.js';
 import { loadSetup } from './setup.js';
 
 const PER_COMMIT = 500;
@@ -30,9 +30,20 @@ const dropHeld = (trx, eventId, byUserId, held) =>
     .where(isAnyOf(trx, 'id', pluck(held, 'id')))
     .execute();
 
+const stopOf = (query, eventId, userId) =>
+  query.where(is => is.and({ eventId, userId }));
+
+export const isStopped = (db, eventId, userId) =>
+  stopOf(db.selectFrom('stoppedSenders'), eventId, userId)
+    .select('userId')
+    .executeTakeFirst();
+
 /** Holds the done actions. Gives `enter(action)`, which answers as a batch's. */
 export async function holdActions({ trx, eventId }, sender, sent) {
   const { user, deviceId, receivedAt } = sender;
+  if (await isStopped(trx, eventId, user.id)) {
+    return () => ({ refusal: 'staff_removed' });
+  }
   const stored = keyedBy(
     'id',
     await actionsById(trx, eventId, pluck(sent, 'id')),
@@ -82,7 +93,7 @@ export async function adoptActions(services, eventId, byUserId) {
     services.writer
       .alone(eventId, commit => adoptSome(services, commit, user, limit))
       .catch(error => {
-        if (!(error instanceof TooManyToRead)) throw error;
+        if (!(error instanceof TooHeavy)) throw error;
         return adopt(Math.ceil(limit / 4));
       });
   let total = 0;
@@ -94,14 +105,6 @@ export async function adoptActions(services, eventId, byUserId) {
   }
   return total;
 }
-
-const stopOf = (query, eventId, userId) =>
-  query.where(is => is.and({ eventId, userId }));
-
-export const isStopped = (db, eventId, userId) =>
-  stopOf(db.selectFrom('stoppedSenders'), eventId, userId)
-    .select('userId')
-    .executeTakeFirst();
 
 /** Call for someone who is on the staff again: a later removal starts afresh. */
 export async function liftStop(db, eventId, userId) {

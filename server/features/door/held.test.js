@@ -9,6 +9,8 @@ after(server.close);
 
 async function removedDoor() {
   const door = await seedDoor(server, 2);
+  // The server remembers them as staff for a few seconds.
+  await door.send();
   await door.setStaffStatus('removed');
   const decide = async verb =>
     (

@@ -8,7 +8,7 @@ import { openBatch } from './batch.js';
 import { cursorGone } from './cursors.js';
 import { noteContact } from './devices.js';
 import { holdActions, isStopped, liftStop } from './held.js';
-import { ACTIONS_PER_READ, TooManyToRead } from './records.js';
+import { ACTIONS_PER_READ, TooHeavy } from './records.js';
 import { looseAction, wireRow } from './rows.js';
 import { loadSetup } from './setup.js';
 
@@ -114,14 +114,14 @@ export function createReceiver(services) {
     return 'staff';
   }
 
-  /** Halves a request whose tickets hold too many actions for one commit. */
+  /** Halves a request that is too much work for one commit. */
   async function submit(request, urgent) {
     const { eventId, actions } = request;
     const weight = Math.max(1, actions.length);
     try {
       return await writer.share(eventId, apply, request, { urgent, weight });
     } catch (error) {
-      if (!(error instanceof TooManyToRead)) throw error;
+      if (!(error instanceof TooHeavy)) throw error;
     }
     const half = Math.ceil(actions.length / 2);
     const first = await submit({ ...request, actions: actions.slice(0, half) });

@@ -7,6 +7,7 @@ import { action, outcomes, secondsAgo, seedDoor } from '../../testing/door.js';
 import { seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
 import { freshCode, replacedCode } from '../tickets/newTicket.js';
+import { MAX_DEVICES } from './devices.js';
 import { ACTIONS_PER_READ } from './records.js';
 
 const server = await startServer();
@@ -288,7 +289,7 @@ test('a ticket takes 1,000 actions, and then only undos that take one back', asy
 });
 
 test('tickets too heavy for one read are answered and listed in parts', async () => {
-  const count = ACTIONS_PER_READ / 900 + 1;
+  const count = Math.ceil(ACTIONS_PER_READ / 900) + 1;
   const door = await seedDoor(server, count);
   for (const ticket of door.tickets) await fill(door, ticket, 900);
   const sent = door.tickets.map(({ codeHash }) => shirt(door, { codeHash }));
@@ -358,4 +359,20 @@ test('the overview lowers a phone’s waiting count as its actions arrive', asyn
   );
   await door.send(shirt(door), shirt(door));
   assert.equal((await phone()).waiting, 0);
+});
+
+test('one person’s made-up phones do not pile up', async () => {
+  const door = await seedDoor(server);
+  for (let number = 0; number <= MAX_DEVICES; number += 1) {
+    await door.staff.put(`${door.route}/devices/${number}`, {
+      listComplete: true,
+      waiting: 0,
+    });
+  }
+  const kept = await server.db
+    .selectFrom('doorDevices')
+    .select('deviceId')
+    .where('eventId', '=', door.event.id)
+    .execute();
+  assert.equal(kept.length, MAX_DEVICES);
 });

@@ -10,17 +10,17 @@ import {
   ticketsById,
 } from './queries.js';
 
-/** Reading this many actions holds the thread for about 50 ms. */
-export const ACTIONS_PER_READ = 10_000;
+/** Reading this many actions holds the thread for about 25 ms. */
+export const ACTIONS_PER_READ = 5000;
 export const NO_LIMIT = 2 ** 31 - 1;
 
-/** Thrown by a read that found more actions than its `limit`. Ask for less. */
-export class TooManyToRead extends Error {}
+/** Thrown by work that would hold the thread too long. Ask for less. */
+export class TooHeavy extends Error {}
 
 /** Gives the rows of `read(limit + 1)`, unless they are more than `limit`. */
 export async function within(limit, read) {
   const rows = await read(limit + 1);
-  if (rows.length > limit) throw new TooManyToRead();
+  if (rows.length > limit) throw Object.assign(new TooHeavy(), { rows });
   return rows;
 }
 
@@ -43,9 +43,9 @@ export async function leadingRecordsOf(db, tickets) {
     const limit = tickets.length > 1 ? ACTIONS_PER_READ : NO_LIMIT;
     return await recordsOf(db, tickets, limit);
   } catch (error) {
-    if (!(error instanceof TooManyToRead)) throw error;
-    const quarter = tickets.slice(0, Math.ceil(tickets.length / 4));
-    return leadingRecordsOf(db, quarter);
+    if (!(error instanceof TooHeavy)) throw error;
+    const fitted = new Set(pluck(error.rows, 'ticketId')).size;
+    return leadingRecordsOf(db, tickets.slice(0, Math.ceil(fitted / 2)));
   }
 }
 

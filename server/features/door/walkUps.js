@@ -5,7 +5,10 @@ import { lookUp, pluck } from '../../platform/database/rows.js';
 import { cancelTickets } from '../tickets/cancel.js';
 import { issueTickets, loadPlaces } from '../tickets/issue.js';
 import { createNotices } from '../tickets/notices.js';
+import { TooHeavy } from './records.js';
 
+// A walk-up costs as much as ten other actions.
+const MAX_PER_COMMIT = 125;
 const TAKEN = { problem: 'id_taken' };
 
 /**
@@ -13,6 +16,7 @@ const TAKEN = { problem: 'id_taken' };
  * action, and the tickets are issued and cancelled together at the end.
  */
 export async function openWalkUps(services, commit, setup, registers) {
+  if (registers.length > MAX_PER_COMMIT) throw new TooHeavy();
   const { trx } = commit;
   const ids = pluck(registers, 'id');
   const hasAny = registers.length > 0;

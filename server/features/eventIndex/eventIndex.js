@@ -14,6 +14,8 @@ import { knownMarks, markOf, readHead } from '../tickets/marks.js';
 import { createEntries } from './entries.js';
 
 const MAX_KEPT_EVENTS = 50;
+// About 300 MB. An event that is larger still is kept alone.
+const MAX_KEPT_TICKETS = 600_000;
 const KEEP_MS = 30 * 60_000;
 
 async function buyersOf(db, tickets) {
@@ -30,10 +32,12 @@ async function buyersOf(db, tickets) {
 export function createEventIndex({ db, writer }) {
   const events = new LRUCache({
     max: MAX_KEPT_EVENTS,
+    maxSize: MAX_KEPT_TICKETS,
+    sizeCalculation: ({ tickets }) => Math.min(tickets + 1, MAX_KEPT_TICKETS),
     ttl: KEEP_MS,
     ttlAutopurge: true,
     updateAgeOnGet: true,
-    memoMethod: () => ({ inTurn: pLimit(1) }),
+    memoMethod: () => ({ tickets: 0, kept: { inTurn: pLimit(1) } }),
   });
 
   async function absorb(eventId, kept, setup, upTo) {
@@ -53,6 +57,7 @@ export function createEventIndex({ db, writer }) {
   async function catchUp(eventId, kept) {
     const head = await readHead(db, eventId);
     const setup = await loadSetup(db, eventId);
+    events.set(eventId, { tickets: head.total, kept });
     const signature =
       countedBy(setup.rules) + JSON.stringify(setup.shown.questions);
     // A database restored from a backup lacks commits that were absorbed here.
@@ -75,7 +80,7 @@ export function createEventIndex({ db, writer }) {
   return {
     /** The index (see entries.js), with every write answered before the call. */
     of(eventId) {
-      const kept = events.memo(eventId);
+      const { kept } = events.memo(eventId);
       return kept.inTurn(() =>
         writer.aheadOfBacklogs(eventId, () => catchUp(eventId, kept)),
       );

@@ -8,6 +8,9 @@ import { leadingRecordsOf, stateOf } from '../door/records.js';
 import { loadSetup } from '../door/setup.js';
 import { namedAction, selectActions } from './actions.js';
 
+// After folding more actions than this, the doors have a turn.
+const LONG_RECORD = 100;
+
 export async function countOpenFlags(db, eventId) {
   const { flags } = await db
     .selectFrom('doorActions')
@@ -51,6 +54,7 @@ export async function listFlags(db, eventId, { handled, ...page }) {
     for (const record of records) {
       for (const row of rows.filter(it => it.ticketId === record.ticket.id)) {
         entries.set(row, entryBehind(rules, record, row));
+        if (record.actions.length > LONG_RECORD) await nextTurn();
       }
     }
     tickets.splice(0, records.length);

@@ -26,7 +26,10 @@ export function addOverviewRoutes(app, services) {
         answer: answers.summary,
       },
     },
-    ({ event, user, role }) => summarize(services, event.id, user, role),
+    ({ event, user, role }) =>
+      services.writer.aheadOfBacklogs(event.id, () =>
+        summarize(services, event.id, user, role),
+      ),
   );
 
   app.get(

@@ -11,14 +11,13 @@ import { sumOf } from '../../../rules/events.js';
 import { may } from '../../../rules/roles.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { lookUp, pluck } from '../../platform/database/rows.js';
+import { MAX_DEVICES } from '../door/devices.js';
 import { listHeld } from '../door/held.js';
 import { WHOLE_EVENT, answerKey } from '../eventIndex/tally.js';
 import { rolesAt } from '../staff/roles.js';
 import { chartArrivals } from './arrivals.js';
 import { attendanceByDay } from './days.js';
 import { countOpenFlags } from './flags.js';
-
-const MAX_DEVICES = 200;
 
 async function listDevices(db, event) {
   const devices = await db

@@ -64,6 +64,11 @@ export function createTicketWriter({ db, bus, log }) {
   const isBeingRead = eventId =>
     [...readers].some(it => it.eventId === eventId && it.until > Date.now());
 
+  const isScanBehind = lane =>
+    [...lanes.values()].some(
+      other => other !== lane && other.waiting.some(job => job.urgent),
+    );
+
   async function write(eventId, batch) {
     const requests = batch.map(job => job.request);
     const { commit, results } = await db.transaction().execute(async trx => {
@@ -97,8 +102,12 @@ export function createTicketWriter({ db, bus, log }) {
   async function drain(eventId, lane) {
     while (lane.waiting.length > 0) {
       await gather(lane);
-      const maxWeight = isBeingRead(eventId) ? MAX_LIGHT_WEIGHT : Infinity;
-      const batch = takeBatch(lane, maxWeight);
+      // A backlog's commit holds the thread, and so every event's scans.
+      const givesWay =
+        isBeingRead(eventId) ||
+        (lane.waits < URGENT_STREAK && isScanBehind(lane));
+      const batch = takeBatch(lane, givesWay ? MAX_LIGHT_WEIGHT : Infinity);
+      lane.waits = givesWay ? lane.waits + 1 : 0;
       await (batch.length > 0 ? settle(eventId, batch) : pause(1));
     }
     lanes.delete(eventId);
@@ -111,7 +120,12 @@ export function createTicketWriter({ db, bus, log }) {
    */
   function share(eventId, apply, request, { urgent = false, weight = 1 } = {}) {
     return new Promise((resolve, reject) => {
-      const lane = lanes.get(eventId) ?? { waiting: [], weight: 0, streak: 0 };
+      const lane = lanes.get(eventId) ?? {
+        waiting: [],
+        weight: 0,
+        streak: 0,
+        waits: 0,
+      };
       if (!urgent && lane.weight + weight > MAX_WAITING_WEIGHT) {
         throw new Refusal(429, 'busy', 'This event is busy. Try again.');
       }

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { Kysely, sql } from 'kysely';
 import { PAGES_PER_CHECKPOINT } from './checkpoints.js';
-import { purgeOldVersions } from './dialect.js';
+import { purgeOldVersions } from './purge.js';
 import { sqliteDialect } from './sqlite.js';
 
 const DUE_BYTES = PAGES_PER_CHECKPOINT * 2048;

@@ -1,6 +1,5 @@
 // The SQL that differs between SQLite and PostgreSQL. Sets travel as one
 // parameter, so a statement's text is the same for any number of rows.
-import { setTimeout as pause } from 'node:timers/promises';
 import { PostgresAdapter, sql } from 'kysely';
 
 export const isPostgres = db =>
@@ -18,17 +17,6 @@ export const isAnyOf = (db, column, values, type = 'text') =>
   isPostgres(db)
     ? sql`${sql.ref(column)} = any(array(select unnest(${values}::${sql.raw(type)}[])))`
     : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
-
-/** Empties SQLite's log, which holds rows as they were. PostgreSQL vacuums. */
-export async function purgeOldVersions(db) {
-  if (isPostgres(db)) return;
-  const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
-  // This is the answer while a checkpoint runs in the background.
-  if (rows[0].busy && rows[0].log === -1) {
-    await pause(50);
-    await purgeOldVersions(db);
-  }
-}
 
 const MIN_ROWS_TO_SHARE = 20;
 
