@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useDispatch, useSelector } from 'react-redux';
 import { erasureFinished, selectEnded } from '../../redux/sessionSlice';
+import { forgetLatestSecret } from '../../services/device/volunteerSecrets';
 import { usePreference } from '../common/usePreference';
 import { countWaitingOf, eraseDoorsOf } from '../door/useDoorSignOut';
 
@@ -23,6 +24,7 @@ export function useEndedSession() {
       if (reason !== 'erased') return countWaitingOf(userId);
       setLastDoor(undefined);
       await Promise.all([eraseDoorsOf(userId), Image.clearDiskCache()]);
+      if (!ended.email) await forgetLatestSecret();
       dispatch(erasureFinished());
       return 0;
     },

@@ -3,7 +3,7 @@ import { malformed } from '../errors.js';
 
 export const MAX_PAGE_BYTES = 1024 * 1024;
 // A row may hold 100 KB, so a long page is not read all at once.
-const ROWS_PER_READ = 100;
+const ROWS_PER_READ = 32;
 
 const bytesOf = value => Buffer.byteLength(JSON.stringify(value));
 
