@@ -42,7 +42,9 @@ readdirSync(BUILD, { recursive: true })
   .filter(file => HASHED_NAME.test(file) && /\.(js|css|wasm|ttf)$/.test(file))
   .map(file => path.join(BUILD, file))
   .forEach(file => {
-    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    // The best quality is slow, and worth it for what a first visit waits for.
+    const quality = /index-|icons/.test(file) ? 11 : 9;
+    const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
     writeFileSync(
       `${file}.br`,
       brotliCompressSync(readFileSync(file), { params }),

@@ -1,12 +1,13 @@
 // A route is `{ name, path, getComponent, title, header? }`, where `title` is
 // a translation key and `header: false` leaves the header out. A tab has `icon`.
 import * as screens from '../screens';
+import { organizingScreen } from './organizingScreen';
 
 const route = (name, path, title, rest) => ({
   name,
   path,
   title,
-  getComponent: () => screens[name],
+  getComponent: () => screens[name] ?? organizingScreen(name),
   ...rest,
 });
 const BARE = { header: false };

@@ -14,6 +14,12 @@ export class ApiError extends Error {
   }
 }
 
+/** For a request that got no answer, also one for a part of the app's code. */
+export function throwUnreached({ code, message }) {
+  const word = code === 'ECONNABORTED' ? 'timeout' : 'no_network';
+  throw new ApiError({ error: word, message });
+}
+
 /** Each call gives the answer's body, or throws an ApiError. */
 export const api = axios.create({
   baseURL: defaultServerUrl,
@@ -77,11 +83,8 @@ async function endSession(refusal) {
 
 async function readFailure(error) {
   if (!axios.isAxiosError(error)) throw error;
-  const { code, config, message, response } = error;
-  if (!response) {
-    const word = code === 'ECONNABORTED' ? 'timeout' : 'no_network';
-    throw new ApiError({ error: word, message });
-  }
+  const { config, response } = error;
+  if (!response) throwUnreached(error);
   if (!isRefusal(response.data)) throw notFoyer(response);
   // A late answer to an earlier session must not end the present one.
   const isOurs = session && config.headers.Authorization === bearer();

@@ -22,7 +22,7 @@ export const queryClient = new QueryClient({
     },
     // A mutation names the queries that it changes, as `meta.changes`.
     onSuccess(data, variables, context, { meta }) {
-      for (const queryKey of meta?.changes ?? [[]]) {
+      for (const queryKey of meta.changes) {
         queryClient.invalidateQueries({ queryKey });
       }
     },

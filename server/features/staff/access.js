@@ -2,10 +2,10 @@ import { may } from '../../../rules/roles.js';
 import { isVolunteer } from '../../../rules/staff.js';
 import { forbidden, notFound } from '../../platform/errors.js';
 import { findEvent } from '../events/queries.js';
-import { roleAt } from './roles.js';
+import { notStaff, roleAt } from './roles.js';
 
 const REFUSALS = {
-  workDoor: 'Only the organizer and staff of this event may do that.',
+  workDoor: notStaff().message,
   manage: 'Only the organizer and managers of this event may do that.',
   cancelEvent: 'Only the organizer of this event may do that.',
   appointManagers: 'Only the organizer may appoint or remove managers.',

@@ -1,12 +1,9 @@
-import { may } from '../../../rules/roles.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { prepared } from '../../platform/database/prepared.js';
-import { forbidden, notFound } from '../../platform/errors.js';
+import { forbidden } from '../../platform/errors.js';
 
 /** Publish `{ eventId }` after someone joins or leaves an event's staff. */
 export const STAFF_CHANGED = 'staff.changed';
-
-export const runsDoor = role => may(role, 'workDoor');
 
 const staffAmong = prepared((db, eventId, userIds) =>
   db
@@ -38,11 +35,3 @@ export const roleAt = async (db, event, userId) =>
 
 export const notStaff = () =>
   forbidden('Only the organizer and staff of this event may do that.');
-
-/** The user's role at the event, which must be `organizer` or `staff`. */
-export async function requireStaff(db, event, userId) {
-  if (!event) throw notFound('event');
-  const role = (await rolesAt(db, event, [userId])).get(userId);
-  if (!runsDoor(role)) throw notStaff();
-  return role;
-}

@@ -1,0 +1,3 @@
+import * as screens from '../screens/organizing';
+
+export const organizingScreen = name => screens[name];
