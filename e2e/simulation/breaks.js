@@ -57,7 +57,7 @@ const BREAKS = {
     ],
   ],
   'app/door/sync/download.js': [
-    ['takes a cursor across a gap', 'from <= head.position && page', 'page'],
+    ['takes a cursor across a gap', 'if (!followsOn) return false;', ''],
   ],
   'app/door/sync/serverClock.js': [
     ['trusts the phone’s clock', 'clock.now() + offset', 'clock.now()'],

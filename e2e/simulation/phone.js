@@ -39,6 +39,17 @@ function tabsPort(phone, tab) {
       phone.locks.set(name, Promise.all([before, released]));
       return turn;
     },
+    lead(name, setLeading) {
+      const claim = { setLeading };
+      const elect = claims => {
+        phone.claims = claims;
+        claims.forEach(one => one.setLeading(one === claims.at(-1)));
+      };
+      const resign = () => elect(phone.claims.filter(one => one !== claim));
+      elect([...phone.claims, claim]);
+      tab.death.then(resign);
+      return resign;
+    },
     tell(news) {
       for (const other of phone.tabs.filter(one => one !== tab)) {
         const copy = structuredClone(news);
@@ -110,6 +121,7 @@ export function createPhone(world, settings) {
     requests: [],
     tabs: [],
     locks: new Map(),
+    claims: [],
     ...settings,
     openTab: () => startTab(world, phone),
     restart(user = phone.user) {

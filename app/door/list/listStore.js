@@ -68,20 +68,18 @@ export async function readList(ports, keys) {
  */
 export function createListWriter(
   ports,
-  { keys, writes, read, describe, onErased },
+  { keys, writes, read, isLeading, describe, onErased },
 ) {
-  const { store, clock, tabs } = ports;
+  const { store, clock } = ports;
   const { list } = read;
   let { headText, isExact } = read;
-  let isLeading = false;
   let isStopped = false;
   let cancelDelay = null;
-  let resign;
 
   async function save() {
     // Half a download must not replace a list that is only unread.
     const mayReplace = headText !== undefined || list.head.isComplete;
-    if (!isLeading || !mayReplace || !list.head.setup.event) return undefined;
+    if (!isLeading() || !mayReplace || !list.head.setup.event) return undefined;
     let changes;
     const outcome = await writes.write(() => {
       if (isStopped) return undefined;
@@ -101,15 +99,6 @@ export function createListWriter(
   }
   const saving = createRepeater(ports, save);
 
-  const stopped = new Promise(resolve => {
-    resign = resolve;
-  });
-  tabs.oneAtATime(keys.head, () => {
-    isLeading = true;
-    saving.nudge();
-    return stopped;
-  });
-
   return {
     save: saving.run,
     saveSoon() {
@@ -122,7 +111,6 @@ export function createListWriter(
       isStopped = true;
       cancelDelay?.();
       saving.stop();
-      resign();
     },
   };
 }

@@ -14,7 +14,7 @@ export function createOpenList(
   ports,
   { keys, writes, outbox, marks, serverClock, onReady, onChange },
 ) {
-  const { clock, log } = ports;
+  const { clock, tabs, log } = ports;
   const blank = createList(ports);
   const closed = {
     list: blank,
@@ -25,6 +25,8 @@ export function createOpenList(
   let reading = null;
   let lastSave = null;
   let isUnread = false;
+  let isLeading = false;
+  let resign = null;
 
   function show(read) {
     const { list } = read;
@@ -33,6 +35,7 @@ export function createOpenList(
       keys,
       writes,
       read,
+      isLeading: () => isLeading,
       // With its marks, a list can tell of a restore whichever tab stored it.
       describe: () => ({ clock: serverClock.save(), marks: marks.all() }),
       // eslint-disable-next-line no-use-before-define -- each calls the other
@@ -110,15 +113,25 @@ export function createOpenList(
     isUnread: () => isUnread && !copy.list.head.isComplete,
     erase,
     open(after) {
+      resign ??= tabs.lead(keys.head, leads => {
+        isLeading = leads;
+        copy.saveSoon?.();
+      });
       reading = startReading(after);
     },
-    close() {
+    async close() {
       reading?.stop();
       reading = null;
-      if (copy === closed) return;
-      lastSave = { stop: copy.stop, done: copy.save().then(copy.stop) };
-      copy = closed;
-      onChange();
+      if (copy !== closed) {
+        lastSave = { stop: copy.stop, done: copy.save().then(copy.stop) };
+        copy = closed;
+        onChange();
+      }
+      await lastSave?.done;
+      if (reading) return;
+      resign?.();
+      resign = null;
+      isLeading = false;
     },
   };
 }

@@ -416,3 +416,14 @@ test('an action whose reply was lost survives its sender’s removal and a resto
   await pass(20_000);
   assert.equal((await stored()).length, 1);
 });
+
+test('a new tab stores its list, even if the first is frozen', async t => {
+  const { phone, tab, venue, ticket, doorOf, pass } = await oneDoor(t);
+  tab.isAlive = false;
+  await doorOf(phone.openTab());
+  await venue.cancel(ticket);
+  await pass(2000);
+  phone.weather = 'offline';
+  const door = await doorOf(phone.restart());
+  assert.equal(door.card(ticket.codeHash).verdict, 'cancelled');
+});
