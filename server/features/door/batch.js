@@ -16,6 +16,7 @@ import { actionsById, ticketsById } from './queries.js';
 import {
   ACTIONS_PER_READ,
   NO_LIMIT,
+  TooHeavy,
   recordsOfCodes,
   sceneOf,
   stateOf,
@@ -71,6 +72,8 @@ async function loadRecords({ trx, eventId }, sent, limit) {
 export async function openBatch(services, commit, setup, sent) {
   const { trx, eventId } = commit;
   const { rules } = setup;
+  const codes = new Set(pluck(sent, 'codeHash'));
+  if (codes.size > 2 * setup.perRead) throw new TooHeavy();
   const limit = sent.length > 1 ? ACTIONS_PER_READ : NO_LIMIT;
   const { records, known } = await loadRecords(commit, sent, limit);
   const paying = sent.filter(

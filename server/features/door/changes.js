@@ -11,9 +11,7 @@ import {
   ticketsById,
 } from './queries.js';
 import { leadingRecordsOf } from './records.js';
-
-/** Reading this many changes holds the thread, and so every scan, a few ms. */
-export const CHANGES_PER_READ = 500;
+import { loadSetup } from './setup.js';
 
 const ticketIdOf = change =>
   'ticketId' in change ? change.ticketId : change.id;
@@ -27,7 +25,8 @@ const ticketIdOf = change =>
 export async function readChanges(db, eventId, from, upTo, isWanted) {
   const { position } = from;
   const readUpTo = position === 0 ? upTo : (from.readUpTo ?? 0);
-  const most = CHANGES_PER_READ + 1;
+  const { perRead } = await loadSetup(db, eventId);
+  const most = perRead + 1;
   const changedTickets = await ticketsBetween(
     db,
     eventId,
@@ -45,7 +44,7 @@ export async function readChanges(db, eventId, from, upTo, isWanted) {
   const found = [...changedTickets, ...changedActions].sort(
     (a, b) => a.version - b.version,
   );
-  let changes = found.slice(0, CHANGES_PER_READ);
+  let changes = found.slice(0, perRead);
 
   const bringsRecord = change =>
     !('ticketId' in change) || (change.ticketId && isWanted?.(change));

@@ -3,8 +3,8 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { action, seedDoor } from '../../testing/door.js';
 import { startServer } from '../../testing/server.js';
-import { CHANGES_PER_READ } from './changes.js';
 import { listPage } from './list.js';
+import { CHANGES_PER_READ } from './setup.js';
 
 const server = await startServer();
 after(server.close);

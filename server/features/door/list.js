@@ -12,7 +12,7 @@ const ACTION_BYTES = 350;
 
 const bytesOf = ({ ticket, actions }) =>
   Object.values(ticket.answers).reduce(
-    (bytes, answer) => bytes + answer.length,
+    (bytes, answer) => bytes + Buffer.byteLength(answer),
     actions.length * ACTION_BYTES,
   );
 

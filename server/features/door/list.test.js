@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { action, seedDoor } from '../../testing/door.js';
+import { seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
 import { STAFF_CHANGED } from '../staff/roles.js';
@@ -171,4 +173,28 @@ test('lookups that share their queries each get their own answer', async () => {
     answers.map(({ body }) => body.error ?? body.ticket.id),
     [door.tickets[0].id, 'forbidden', 'cursor_gone', door.tickets[1].id],
   );
+});
+
+test('an event with many long answers is read in short pages, and whole', async () => {
+  const door = await seedDoor(server, 0);
+  const questions = Array.from({ length: 30 }, (_, number) => ({
+    ...{ id: randomUUID(), label: `Essay ${number}`, options: [] },
+    ...{ required: false, showAtDoor: true },
+  }));
+  await door.edit(event => Object.assign(event, { questions }));
+  const answers = Object.fromEntries(
+    questions.map(({ id }) => [id, '字'.repeat(1000)]),
+  );
+  const tickets = await seedTickets(
+    server.services,
+    door.event.vip,
+    Array(120).fill({ name: 'Ada', answers }),
+  );
+  const { body: page } = await codes(door, { form: 'slim' });
+  assert.deepEqual([page.tickets.length, page.more], [50, true]);
+  assert.deepEqual(page.tickets[0].answers, answers);
+  assert.ok(page.tickets[0].searchKey.length < 5000);
+  const actions = tickets.map(ticket => action('checkin', ticket));
+  await door.staff.post('/checkins', { ...door.sender, form: 'slim', actions });
+  assert.equal((await door.overview()).checkedIn, tickets.length);
 });

@@ -7,9 +7,9 @@ import { checkAccess } from '../staff/access.js';
 import { STAFF_CHANGED, rolesAt } from '../staff/roles.js';
 import { markOf, readHead } from '../tickets/marks.js';
 import { TICKETS_CHANGED } from '../tickets/writer.js';
-import { CHANGES_PER_READ } from './changes.js';
 import { cursorAt, readCursor } from './cursors.js';
 import { listPage } from './list.js';
+import { CHANGES_PER_READ } from './setup.js';
 
 // Changes that come faster than this share a push.
 const PUSH_GAP_MS = 50;

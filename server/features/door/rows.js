@@ -3,6 +3,10 @@ import { statusOf } from '../../../rules/door/fold.js';
 import { guestKey } from '../../../rules/search.js';
 import { stateOf, versionOf } from './records.js';
 
+// Spelling text in Latin letters is slow, and staff search for short answers.
+const SEARCHED_ANSWERS = 10;
+const SEARCHED_LENGTH = 60;
+
 const wireAction = action => ({
   id: action.id,
   kind: action.kind,
@@ -36,7 +40,11 @@ export const searchKeyOf = (ticket, { shown }, buyer) =>
     name: ticket.holderName,
     emails: [ticket.holderEmail, buyer?.email],
     terms: [
-      ...shown.questions.map(({ id }) => ticket.answers[id]),
+      ...shown.questions
+        .flatMap(
+          ({ id }) => ticket.answers[id]?.slice(0, SEARCHED_LENGTH) ?? [],
+        )
+        .slice(0, SEARCHED_ANSWERS),
       ticket.reference,
       buyer?.displayName,
     ],

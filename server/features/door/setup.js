@@ -8,6 +8,17 @@ import { listDays } from './days.js';
 
 const FEATURES = ['stations', 'walkUps', 'payments', 'slim'];
 
+/** Reading this many changes holds the thread, and so every scan, a few ms. */
+export const CHANGES_PER_READ = 500;
+// Typed answers are what makes a ticket large, so more of them mean fewer a read.
+const TYPED_ANSWERS_OF_A_SMALL_TICKET = 3;
+
+function changesPerRead({ questions }) {
+  const typed = questions.filter(({ options }) => options.length === 0);
+  const size = Math.ceil(typed.length / TYPED_ANSWERS_OF_A_SMALL_TICKET);
+  return Math.ceil(CHANGES_PER_READ / Math.max(1, size));
+}
+
 const pick = keys => row =>
   Object.fromEntries(keys.split(' ').map(key => [key, row[key]]));
 const ofEvent = pick(
@@ -36,6 +47,7 @@ export function setupOf(event) {
     shown,
     event: shown.event,
     rules: prepare(shown),
+    perRead: changesPerRead(event),
     questions: event.questions.filter(({ id }) => answerIds.includes(id)),
   };
 }

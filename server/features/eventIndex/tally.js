@@ -7,6 +7,8 @@ import { searchKey } from '../../../rules/search.js';
 export const SLOT_MS = 5 * 60_000;
 /** Typed answers beyond this many for one question are counted together. */
 export const MAX_TYPED_ANSWERS = 50;
+// A sentence is nobody else's answer too.
+const MAX_COUNTED_LENGTH = 60;
 export const WHOLE_EVENT = 'all';
 
 export const slotOf = at => Math.floor(Date.parse(at) / SLOT_MS);
@@ -32,6 +34,7 @@ function answerRows({ id, label, options }, place) {
       const answer = ticket.answers[id];
       if (!answer) return blank;
       if (picked.has(answer)) return picked.get(answer);
+      if (answer.length > MAX_COUNTED_LENGTH) return other;
       const key = searchKey(answer) || answer;
       if (!typed.has(key) && typed.size < MAX_TYPED_ANSWERS) {
         typed.set(key, newRow(answer));

@@ -5,6 +5,7 @@ import {
   object,
   pageQuery,
 } from '../../../rules/fields.js';
+import { exportName } from '../../../rules/guests.js';
 import { sendCsv } from '../../platform/csv.js';
 import * as answers from './answers.js';
 import { listFlags, markFlag } from './flags.js';
@@ -68,6 +69,11 @@ export function addOverviewRoutes(app, services) {
       schema: { summary: 'Export every door action as CSV', params: idParams },
     },
     ({ event }, reply) =>
-      sendCsv(reply, 'door-log.csv', LOG_HEADER, logPages(db, event.id)),
+      sendCsv(
+        reply,
+        exportName(event, 'door-log', 'csv'),
+        LOG_HEADER,
+        logPages(db, event.id),
+      ),
   );
 }

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { action, secondsAgo, seedDoor } from '../../testing/door.js';
 import { seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
-import { CHANGES_PER_READ } from '../door/changes.js';
+import { CHANGES_PER_READ } from '../door/setup.js';
 import { MAX_TYPED_ANSWERS } from '../eventIndex/tally.js';
 import { freshCode } from '../tickets/newTicket.js';
 
