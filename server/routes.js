@@ -12,6 +12,7 @@ import { addUploadRoutes } from './platform/uploads/routes.js';
 import { addBroadcastRoutes } from './workflows/broadcasts.js';
 import { addCalendarRoutes } from './workflows/calendar.js';
 import { addDeletionRoutes } from './workflows/deletion/routes.js';
+import { addDoorLogWorkbookRoute } from './workflows/doorLogWorkbook.js';
 import { addEventWorkflowRoutes } from './workflows/eventRoutes.js';
 import { addUnsubscribeRoutes } from './workflows/unsubscribe.js';
 
@@ -25,6 +26,7 @@ export const ROUTES = [
   addTicketRoutes,
   addDoorRoutes,
   addOverviewRoutes,
+  addDoorLogWorkbookRoute,
   addGuestRoutes,
   addChatRoutes,
   addEventWorkflowRoutes,
