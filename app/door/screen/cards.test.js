@@ -254,3 +254,20 @@ test('one payment settles the order offline, and its undo opens it again', async
   await until(door.undo(door.recent()[0]));
   assert.equal(door.card(refs[3]).canPay, true);
 });
+
+test('an order is not paid twice while the other door’s payment is on its way', async t => {
+  const { other, refs, openDoor, uma, tickets, until, pass } = await atFestival(
+    t,
+    'Main',
+  );
+  const { door, phone } = await openDoor({ user: uma, hasSocket: false });
+  phone.intercept = () =>
+    phone.requests.at(-1).url.includes('/codes/')
+      ? null
+      : { status: 503, body: {} };
+  await until(other.door.pay(refs[2]));
+  door.scan(tickets[3].code);
+  await pass(500);
+  assert.deepEqual(door.card(refs[3]).orderMates[0].ticket.actions, []);
+  assert.equal((await until(door.pay(refs[3]))).reason, 'duplicate');
+});

@@ -141,6 +141,14 @@ export function createCommands(
     };
   }
 
+  // A row may say that its order is paid before the payment itself is here.
+  const pay = ref =>
+    inTurn(ref, place =>
+      sceneOf(ref).state.paymentStatus === 'paid' && status().mayTakePayment
+        ? refused('duplicate')
+        : take(ref, place, [{ kind: 'pay' }]),
+    );
+
   const admitUnverified = ref =>
     inTurn(ref, place => {
       const { ticket, canAdmitUnverified, checkin, verdict } = card(ref);
@@ -208,8 +216,8 @@ export function createCommands(
       giveAll,
       addWalkUp,
     },
+    pay,
     exit: takeOne('exit'),
-    pay: takeOne('pay'),
     // The server would refuse it until the exit arrives from the other phone.
     letInAgain: takeOne('checkin', { isLive: false, despite: 'duplicate' }),
     checkInAll: refs => forAll(refs, checkIn),
