@@ -85,15 +85,18 @@ export default function Summary({ overview, mayManage, onShow }) {
           <Item key={item.id} item={item} />
         ))}
       </Columns>
-      {mayManage && (
-        <Button
-          look="outlined"
-          icon="share-outline"
-          label={t('exportLog')}
-          busy={log.isPending}
-          onPress={log.mutate}
-        />
-      )}
+      {mayManage &&
+        ['xlsx', 'csv'].map(format => (
+          <Button
+            key={format}
+            small
+            look="outlined"
+            icon="share-outline"
+            label={t(`exportLog.${format}`)}
+            busy={log.isPending && log.variables === format}
+            onPress={() => log.mutate(format)}
+          />
+        ))}
     </>
   );
 }

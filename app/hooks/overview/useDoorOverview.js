@@ -68,4 +68,7 @@ export function useDiscardActions(eventId) {
 }
 
 export const useShareDoorLog = event =>
-  useMutation({ mutationFn: () => shareDoorLog(event), meta: { changes: [] } });
+  useMutation({
+    mutationFn: format => shareDoorLog(event, format),
+    meta: { changes: [] },
+  });

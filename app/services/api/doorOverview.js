@@ -18,8 +18,8 @@ export const adoptActions = (eventId, byUserId) =>
 export const discardActions = (eventId, byUserId) =>
   api.post(`${doorOf(eventId)}/discard`, { byUserId });
 
-export const shareDoorLog = event =>
+export const shareDoorLog = (event, format) =>
   shareDownload(
-    `${doorOf(event.id)}/log.csv`,
-    exportName(event, 'door-log', 'csv'),
+    `${doorOf(event.id)}/log.${format}`,
+    exportName(event, 'door-log', format),
   );
