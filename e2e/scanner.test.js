@@ -48,7 +48,8 @@ test('typing in the search field stays there, and a code typed into it is scanne
   assert.equal(await field.inputValue(), 'ana ru');
   assert.deepEqual(await phone.sounds(), []);
 
-  await field.pressSequentially(`${tickets[1].code}\n`);
+  // Enter took the focus from the field.
+  await phone.type(tickets[1].code);
   await phone.reads('Valid ticket', tickets[1]);
 
   // These letters could be the start of a code.

@@ -21,6 +21,8 @@ import { useDoor } from '../hooks/door/useDoor';
 import { DoorClock } from '../hooks/door/useDoorWords';
 
 const FILL = { flex: 1 };
+// A scan closes these panels. The others hold work that it must not take away.
+const TAKES_SCANS = ['recent', 'search'];
 
 function OpenDoor({ door, status, eventId, stationId }) {
   const checkIn = useCheckIn(door, status, stationId);
@@ -44,7 +46,7 @@ function OpenDoor({ door, status, eventId, stationId }) {
         )}
         <KeyboardScanner
           onCode={actions.scan}
-          enabled={isFocused && (!panel || panel.name === 'recent')}
+          enabled={isFocused && (!panel || TAKES_SCANS.includes(panel.name))}
         />
         <KeyboardAvoidingView
           behavior="padding"
@@ -56,7 +58,9 @@ function OpenDoor({ door, status, eventId, stationId }) {
             eventId={eventId}
             status={status}
             isBusy={Boolean(visit?.isBusy)}
-            hasLongCard={!panel && visit?.card.items.length > 0}
+            needsRoom={
+              panel ? panel.name === 'walkUp' : visit?.card.items.length > 0
+            }
             onStations={actions.openPanel}
           />
           <View className="w-full max-w-2xl flex-1 justify-end self-center">

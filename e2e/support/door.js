@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
@@ -95,6 +96,14 @@ export function staffAt(page, { link, camera }) {
       await phone.tap('Search by name');
       await page.getByLabel('Name or e-mail').fill(text);
     },
+    /** Types into the open search until it finds this name: its table loads late. */
+    finds: (text, name) =>
+      eventually(async () => {
+        const field = page.getByLabel('Name or e-mail');
+        await field.clear();
+        await field.fill(text);
+        return phone.row(name).count();
+      }, 1),
     async pickStation(name) {
       await phone.sees('Where are you working?');
       await phone.row(`${name}(?!: change)`).tap();
@@ -165,6 +174,13 @@ export async function doorTests() {
         );
         assert.equal(status, 200, JSON.stringify(body));
       },
+      /** Sends actions as done, from another phone. */
+      record: (...actions) =>
+        organizer.post('/checkins', {
+          eventId: event.id,
+          deviceId: randomUUID(),
+          actions,
+        }),
       summary: async () =>
         (await organizer.get(`/events/${event.id}/door`)).body,
       async hire(displayName) {

@@ -106,11 +106,11 @@ const TopRow = memo(props => {
   );
 }, sameProps);
 
-/** On a short screen, the strip gives way to a long card. */
-function DoorHeader({ door, status, hasLongCard, ...row }) {
+/** On a short screen, the strip gives way to a long card or form. */
+function DoorHeader({ door, status, needsRoom, ...row }) {
   const words = useDoorWords();
   const { event, station, stations, mustPickStation } = status;
-  const hidesStrip = useWindowDimensions().height < SHORT_SCREEN && hasLongCard;
+  const hidesStrip = useWindowDimensions().height < SHORT_SCREEN && needsRoom;
   const hasStation = stations.length > 1 && !mustPickStation;
   return (
     <View className="bg-night" style={{ paddingTop: useSafeAreaInsets().top }}>

@@ -1,9 +1,10 @@
-import { memo, useState, useSyncExternalStore } from 'react';
+import { memo, useDeferredValue, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { isSearchable } from '../../../rules/search/patterns';
 import { useDoorWords } from '../../hooks/door/useDoorWords';
 import { codeAtEnd } from '../../utils/codeAtEnd';
+import { sameProps } from '../../utils/sameProps';
 import { offersWalkUps } from '../../utils/visit/setting';
 import { Banner, Button, Empty, SearchInput } from '../common';
 import { isBrief } from './DoorAnswers';
@@ -12,6 +13,8 @@ import ShortList from './ShortList';
 import TicketRow from './TicketRow';
 
 const LONGEST_SEARCH = 200;
+// The rows above a phone's keyboard. The rest are drawn once these are painted.
+const URGENT_ROWS = 4;
 
 const Hit = memo(({ guest, job, levels, questions, onOpen }) => {
   const { answer } = useDoorWords();
@@ -32,13 +35,17 @@ const Hit = memo(({ guest, job, levels, questions, onOpen }) => {
       onOpen={() => onOpen(guest.ref)}
     />
   );
-});
+}, sameProps);
 
 export default function SearchPanel({ door, status, setting, actions }) {
   const { t } = useTranslation('door');
   const [text, setText] = useState('');
   const { hits, more, similar } = useSyncExternalStore(door.subscribe, () =>
     door.search(text),
+  );
+  const lagging = useDeferredValue(hits);
+  const shown = hits.map((hit, place) =>
+    place < URGENT_ROWS ? hit : lagging[place],
   );
   const state = isSearchable(text) ? 'none' : 'start';
   const isFound = hits.length > 0 && !similar;
@@ -94,7 +101,7 @@ export default function SearchPanel({ door, status, setting, actions }) {
     >
       <ShortList
         topic={text}
-        rows={hits.map((guest, place) => (
+        rows={shown.filter(Boolean).map((guest, place) => (
           <Hit
             // eslint-disable-next-line react/no-array-index-key -- new words in a row cost far less than a new row
             key={place}
