@@ -1,7 +1,4 @@
-import { ApiError } from '../../services/api/client';
+import { throwUnreached } from '../../services/api/client';
 
 /** A file of its own, so that a door starts without the map's weight. */
-export const loadMap = () =>
-  import('./ClusteredMap').catch(error => {
-    throw new ApiError(error);
-  });
+export const loadMap = () => import('./ClusteredMap').catch(throwUnreached);
