@@ -1,26 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { may } from '../../rules/roles';
-import { Button, Empty, Pending, Screen } from '../components/common';
-import { EventForm } from '../components/EventEditor';
-import { useProfileChange } from '../hooks/account/useProfile';
+import { Empty, Pending, Screen } from '../components/common';
+import { BecomeOrganizer, EventForm } from '../components/EventEditor';
 import { useUser } from '../hooks/account/useSession';
 import { useEvent } from '../hooks/events/useEvent';
 
 function NewEvent() {
-  const { t } = useTranslation('editor');
-  const change = useProfileChange();
   if (useUser()?.isOrganizer) return <EventForm />;
   return (
     <Screen>
-      <Empty icon="calendar-outline" title={t('closed.notOrganizer')}>
-        <Button
-          small
-          label={t('closed.become')}
-          busy={change.isPending}
-          onPress={() => change.mutate({ isOrganizer: true })}
-        />
-      </Empty>
+      <BecomeOrganizer />
     </Screen>
   );
 }

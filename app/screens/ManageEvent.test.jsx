@@ -6,6 +6,7 @@ import {
   press,
   renderApp,
   seedEvent,
+  seedStaff,
   seedTickets,
   type,
 } from '../testing';
@@ -61,7 +62,7 @@ test('orders are waived together, a ticket is cancelled, and the list is shared'
   await press('Filters');
   await press('Only with items owed', 'switch');
   await press('Show attendees');
-  await screen.findByText('1 ticket');
+  await screen.findByText(/^1 ticket · /);
   await press('Export');
   await press(/numbered list/);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
@@ -93,7 +94,7 @@ test('news is posted, and leaving afterwards asks nothing', async () => {
 
 test('the unpaid are counted, and the count opens them', async () => {
   await openFromHub(/^2 Unpaid/);
-  expect(await screen.findByText('2 tickets')).toBeOnTheScreen();
+  expect(await screen.findByText('2 tickets · Unpaid')).toBeOnTheScreen();
 });
 
 test('a duplicate opens as a draft, a week later', async () => {
@@ -103,4 +104,17 @@ test('a duplicate opens as a draft, a week later', async () => {
   const [copy] = (await organizer.get('/me/events?status=draft')).body.events;
   const days = (Date.parse(copy.startAt) - Date.parse(event.startAt)) / 864e5;
   expect([copy.title, Math.round(days)]).toEqual([event.title, 7]);
+});
+
+test('a manager becomes an organizer to duplicate, and cannot delete a draft', async () => {
+  const [olga, max] = [await newUser(), await newUser()];
+  const event = await seedEvent(olga.user.id, { status: 'draft' });
+  const { id } = await seedStaff(event.id, max.user);
+  await olga.patch(`/staff/${id}`, { role: 'manager' });
+  await renderApp({ as: max, path: `organize/${event.id}` });
+  await press(/^Duplicate event/);
+  expect(screen.queryByText('Delete the draft')).toBeNull();
+  await press('Become an organizer');
+  await press('Make the draft');
+  expect(await screen.findByText('Delete the draft')).toBeOnTheScreen();
 });

@@ -1,1 +1,2 @@
+export { default as BecomeOrganizer } from './BecomeOrganizer';
 export { default as EventForm } from './EventForm';

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import { useUser } from '../../hooks/account/useSession';
 import { useDuplication } from '../../hooks/events/useMyEvents';
 import { nextWeekly, readStart } from '../../utils/eventForm/move';
 import { newId } from '../../utils/ids';
 import { toastSuccess } from '../../utils/toast';
 import { Button, Sheet } from '../common';
+import BecomeOrganizer from '../EventEditor/BecomeOrganizer';
 import DateTimeField from '../EventEditor/DateTimeField';
 
 export default function DuplicateSheet({ event, onClose }) {
@@ -27,6 +29,14 @@ export default function DuplicateSheet({ event, onClose }) {
     setError({ problem });
     if (startAt) duplication.mutate({ id, startAt }, { onSuccess });
   };
+  // The copy is the user's own event, also when they only manage this one.
+  if (!useUser()?.isOrganizer) {
+    return (
+      <Sheet title={t('hub.Copy.title')} onClose={onClose}>
+        <BecomeOrganizer />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('hub.Copy.title')} onClose={onClose}>
       <Text className="text-base text-ink">{t('copy.hint')}</Text>
