@@ -11,7 +11,7 @@ const isFormerCode = (ticket, codeHash) =>
   codeHash !== ticket.codeHash && codeHash !== ticket.barcodeHash;
 
 /** Why a code lets nobody in, or null. `ticket` is the one that has or had it. */
-export function codeFault(rules, ticket, codeHash) {
+function codeFault(rules, ticket, codeHash) {
   if (!ticket) return 'unknown';
   if (isFormerCode(ticket, codeHash)) return 'replaced';
   const isCancelled =

@@ -1,5 +1,5 @@
 /** The name of a walk-up that is made again from its hash alone. */
-export const UNNAMED = 'Walk-up';
+const UNNAMED = 'Walk-up';
 
 /** A `register` action as it may be kept once the server has it. */
 export const withoutPerson = ({ code, name, email, answers, ...action }) =>
