@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,8 @@ import { eventKey } from '../events/useEvent';
 
 // A laptop shows half of this at once.
 const PAGE_SIZE = 50;
+const REFRESH_MS = 15_000;
+const MAX_PAGES_REFRESHED = 4;
 
 export const attendeesKey = eventId => ['attendees', eventId];
 
@@ -27,6 +30,7 @@ export const changesTickets = eventId => ({
 export function useAttendees(eventId, firstFilters = {}) {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState(firstFilters);
+  const isFocused = useIsFocused();
   const typed = useSettled(search.trim());
   const params = { ...filters, query: isSearchable(typed) ? typed : undefined };
   const query = usePagedQuery({
@@ -41,6 +45,11 @@ export function useAttendees(eventId, firstFilters = {}) {
       question: JSON.stringify(params),
     }),
     placeholderData: keepPreviousData,
+    // People arrive and register while it is open. A refresh reads every page.
+    refetchInterval: ({ state }) =>
+      isFocused &&
+      state.data?.pages.length <= MAX_PAGES_REFRESHED &&
+      REFRESH_MS,
   });
   const { total, isSimilar, question } = query.data?.pages[0] ?? {};
   return {

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v7 as newId } from 'uuid';
 import {
   MAX_PARTY,
   guestChangesForm,
@@ -11,6 +10,7 @@ import {
 import { answersSchema } from '../../../rules/registrations';
 import { addGuests, changeGuest } from '../../services/api/attendees';
 import { failure } from '../../utils/failure';
+import { newId } from '../../utils/ids';
 import { toastSuccess } from '../../utils/toast';
 import { useConfirm } from '../common/useConfirm';
 import { useForm } from '../common/useForm';

@@ -1,9 +1,9 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { v7 as newId } from 'uuid';
 import { MAX_IMPORT_BYTES } from '../../../rules/import';
 import { fetchImportProgress, sendList } from '../../services/api/guestImport';
 import { pickFile } from '../../services/device/pickFile';
+import { newId } from '../../utils/ids';
 import { changesTickets } from './useAttendees';
 
 const PROGRESS_EVERY_MS = 500;

@@ -11,10 +11,8 @@ import { partsOf } from '../events/queries.js';
 import { readHead } from '../tickets/marks.js';
 import { selectTickets } from '../tickets/queries.js';
 import { findAttendees } from './filters.js';
+import { sliced } from './slices.js';
 import { viewAttendees } from './views.js';
-
-// Small enough that a scan never waits long behind a page.
-const EXPORTED_PER_PAGE = 200;
 
 /** An event with its `levels`, `promoItems` and `questions`, removed ones too. */
 export const withParts = async (db, event) => ({
@@ -40,6 +38,13 @@ async function readAttendees(services, event, ids) {
   );
   const inOrder = ids.flatMap(id => rows.get(id) ?? []);
   return viewAttendees(services, event, inOrder);
+}
+
+async function* pagesOf(services, event, ids) {
+  for (const some of await sliced(services.db, event.id, ids)) {
+    yield readAttendees(services, event, some);
+    await nextTurn();
+  }
 }
 
 export async function readAttendee(services, event, ticketId) {
@@ -91,7 +96,11 @@ export async function pageOfAttendees(services, event, filters, page) {
   if (!filters.query) ids.reverse();
   const start = placeAfter(ids, page.cursor, Boolean(filters.query));
   const wanted = ids.slice(start, start + page.limit);
-  const views = await readAttendees(services, event, wanted);
+  const views = [];
+  for await (const some of pagesOf(services, event, wanted)) {
+    views.push(...some);
+    if (countWithin(views) < views.length) break;
+  }
   const attendees = views.slice(0, countWithin(views));
   const end = start + attendees.length;
   const key = JSON.stringify([ids[end - 1], String(end)]);
@@ -101,13 +110,6 @@ export async function pageOfAttendees(services, event, filters, page) {
     total: ids.length,
     isSimilar,
   };
-}
-
-async function* pagesOf(services, event, ids) {
-  for (let at = 0; at < ids.length; at += EXPORTED_PER_PAGE) {
-    yield readAttendees(services, event, ids.slice(at, at + EXPORTED_PER_PAGE));
-    await nextTurn();
-  }
 }
 
 /** The `total` that pass, and their `pages` in order of issue, read as needed. */

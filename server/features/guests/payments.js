@@ -1,24 +1,16 @@
-import { lookUp, pluck } from '../../platform/database/rows.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
+import { lookUp, pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
 import { markPayments } from '../door/payments.js';
-import { createNotices } from '../tickets/notices.js';
 import { findEvent } from '../events/queries.js';
+import { createNotices } from '../tickets/notices.js';
 import { selectTickets } from '../tickets/queries.js';
+import { sliced } from './slices.js';
 
-/**
- * Sets the organizer's mark on these orders of the event, and gives them as they
- * then are. A cancelled order is left out, unless it is being marked unpaid,
- * as after a refund.
- */
-export async function setPayments(services, commit, ids, paymentStatus) {
+async function markSome(services, commit, ids, paymentStatus) {
   const { trx, eventId } = commit;
-  const found = await lookUp(trx, 'registrations', ids);
-  if (ids.some(id => found.get(id)?.eventId !== eventId)) {
-    throw notFound('registration');
-  }
   const event = await findEvent(trx, eventId);
-  const orders = [...found.values()].filter(
+  const orders = [...(await lookUp(trx, 'registrations', ids)).values()].filter(
     ({ status }) =>
       paymentStatus === 'pending' ||
       ![status, event.status].includes('cancelled'),
@@ -29,4 +21,24 @@ export async function setPayments(services, commit, ids, paymentStatus) {
     .execute();
   await createNotices(services).changed(commit, tickets);
   return marked;
+}
+
+/**
+ * Sets the organizer's mark on these orders of the event, and gives them as they
+ * then are. A cancelled order is left out, unless it is being marked unpaid,
+ * as after a refund.
+ */
+export async function setPayments(services, eventId, ids, paymentStatus) {
+  const { db, writer } = services;
+  const found = await lookUp(db, 'registrations', ids);
+  if (ids.some(id => found.get(id)?.eventId !== eventId)) {
+    throw notFound('registration');
+  }
+  const registrations = [];
+  const sizeOf = id => found.get(id).quantity;
+  for (const some of await sliced(db, eventId, found.keys(), sizeOf)) {
+    const mark = commit => markSome(services, commit, some, paymentStatus);
+    registrations.push(...(await writer.alone(eventId, mark)));
+  }
+  return { registrations };
 }

@@ -27,7 +27,7 @@ const forManagers = (summary, schema) => ({
 });
 
 export async function addGuestRoutes(app, services) {
-  const { db, writer } = services;
+  const { db } = services;
 
   app.get(
     '/events/:id/attendees',
@@ -71,11 +71,8 @@ export async function addGuestRoutes(app, services) {
       body: paymentsSchema,
       answer: paymentsAnswer,
     }),
-    async ({ event, body: { registrationIds, paymentStatus } }) => ({
-      registrations: await writer.alone(event.id, commit =>
-        setPayments(services, commit, registrationIds, paymentStatus),
-      ),
-    }),
+    ({ event, body: { registrationIds, paymentStatus } }) =>
+      setPayments(services, event.id, registrationIds, paymentStatus),
   );
 
   app.post(

@@ -1,10 +1,12 @@
 // What is done to ticked tickets. The app sends a large selection in parts.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { doorAnswerIds } from '../../../rules/door/setup.js';
 import {
   attendeeFilters,
   selectionPaymentSchema,
   selectionSchema,
 } from '../../../rules/guests.js';
+import { isAnyOf } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
 import { aboutOne } from '../../platform/http.js';
@@ -17,33 +19,63 @@ import { withParts } from './attendees.js';
 import { changeList } from './change.js';
 import { findAttendees } from './filters.js';
 import { setPayments } from './payments.js';
+import { sliced } from './slices.js';
 
 const PRINTED_ANSWER_LENGTH = 60;
 const config = { access: 'manage' };
 
-/** Those of a request's tickets that are not cancelled. */
+/** The ids and orders of a request's tickets that are not cancelled. */
 async function standingTickets(db, { event, body }) {
   const ids = new Set(body.ticketIds);
-  const tickets = await findTickets(db, [...ids]);
+  const tickets = await db
+    .selectFrom('tickets')
+    .select(['id', 'eventId', 'registrationId', 'status'])
+    .where(isAnyOf(db, 'id', [...ids]))
+    .execute();
   const own = tickets.filter(({ eventId }) => eventId === event.id);
   if (own.length < ids.size) throw notFound('ticket');
   return standingOf(event, own);
 }
 
-export function addSelectionRoutes(app, services) {
-  const { db } = services;
+const slicedIds = async (db, request) =>
+  sliced(db, request.event.id, pluck(await standingTickets(db, request), 'id'));
 
-  function addChange(verb, summary, schema, change) {
+const printableOf = (ticket, questionIds) => ({
+  id: ticket.id,
+  holderName: ticket.holderName,
+  levelId: ticket.levelId,
+  reference: ticket.reference,
+  paymentStatus: ticket.paymentStatus,
+  status: ticket.status,
+  answers: Object.fromEntries(
+    questionIds.map(id => [
+      id,
+      ticket.answers[id]?.slice(0, PRINTED_ANSWER_LENGTH),
+    ]),
+  ),
+  code: ticket.code,
+});
+
+export function addSelectionRoutes(app, services) {
+  const { db, doorRecord } = services;
+
+  const addRoute = (verb, summary, schema, handler) =>
     app.post(
       `/events/:id/attendees/${verb}`,
       { config, ...aboutOne(summary, { body: selectionSchema, ...schema }) },
-      request =>
-        changeList(services, request, async (commit, event) => {
-          const tickets = await standingTickets(commit.trx, request);
-          const subject = { event, tickets, by: request.user };
-          return change(commit, subject, request.body);
-        }),
+      handler,
     );
+
+  /** Runs `change` on each slice, and gives the sum of what it counts. */
+  async function changeAll(request, change) {
+    let count = 0;
+    for (const ids of await slicedIds(db, request)) {
+      count += await changeList(services, request, async (commit, event) => {
+        const tickets = await findTickets(commit.trx, ids);
+        return change(services, commit, { event, tickets, by: request.user });
+      });
+    }
+    return count;
   }
 
   app.get(
@@ -58,69 +90,48 @@ export function addSelectionRoutes(app, services) {
     ({ event, query }) => findAttendees(services, event, query),
   );
 
-  addChange(
+  addRoute(
     'pay',
     "Mark these tickets' orders paid, waived or pending",
     { body: selectionPaymentSchema, answer: paymentsAnswer },
-    async (commit, { tickets }, { paymentStatus }) => {
-      const ids = pluck(tickets, 'registrationId');
-      return {
-        registrations: await setPayments(services, commit, ids, paymentStatus),
-      };
+    async request => {
+      const { event, body } = request;
+      const ids = pluck(await standingTickets(db, request), 'registrationId');
+      return setPayments(services, event.id, ids, body.paymentStatus);
     },
   );
 
-  addChange(
+  addRoute(
     'cancel',
     'Cancel these tickets, and tell their holders and buyers',
     { answer: CANCELLED },
-    async (commit, subject) => ({
-      cancelled: await cancelAndTell(services, commit, subject),
-    }),
+    async request => ({ cancelled: await changeAll(request, cancelAndTell) }),
   );
 
-  addChange(
+  addRoute(
     'resend',
     'Mail these tickets again',
     { answer: SENT },
-    async (commit, subject) => ({
-      sent: await sendAgain(services, commit, subject),
-    }),
+    async request => ({ sent: await changeAll(request, sendAgain) }),
   );
 
-  app.post(
-    '/events/:id/attendees/printable',
-    {
-      config,
-      ...aboutOne('What to print of these tickets, with their codes', {
-        body: selectionSchema,
-        answer: printableAnswer,
-      }),
-    },
+  addRoute(
+    'printable',
+    'What to print of these tickets, with their codes',
+    { answer: printableAnswer },
     async request => {
       const { questions, promoItems } = await withParts(db, request.event);
       const shown = doorAnswerIds({
         questions: questions.filter(({ showAtDoor }) => showAtDoor),
         promoItems,
       });
-      const standing = await standingTickets(db, request);
-      const tickets = await services.doorRecord.of(db, standing);
-      const shownOf = ({ answers }) =>
-        shown
-          .filter(id => answers[id])
-          .map(id => [id, answers[id].slice(0, PRINTED_ANSWER_LENGTH)]);
-      return {
-        tickets: tickets.map(ticket => ({
-          id: ticket.id,
-          holderName: ticket.holderName,
-          levelId: ticket.levelId,
-          reference: ticket.reference,
-          paymentStatus: ticket.paymentStatus,
-          status: ticket.status,
-          answers: Object.fromEntries(shownOf(ticket)),
-          code: ticket.code,
-        })),
-      };
+      const tickets = [];
+      for (const ids of await slicedIds(db, request)) {
+        const some = await doorRecord.of(db, await findTickets(db, ids));
+        tickets.push(...some.map(ticket => printableOf(ticket, shown)));
+        await nextTurn();
+      }
+      return { tickets };
     },
   );
 }

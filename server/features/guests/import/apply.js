@@ -1,7 +1,6 @@
 // Carries out a plan in short commits, so that doors keep their turn. Each one
 // looks again at what it changes: the plan is seconds old, and the same file
 // may be on its way in from another tab.
-import { MAX_TICKETS_AT_ONCE } from '../../../../rules/guests.js';
 import { insertMany } from '../../../platform/database/dialect.js';
 import { pluck } from '../../../platform/database/rows.js';
 import { cancelAndTell } from '../../tickets/cancel.js';
@@ -9,6 +8,7 @@ import { issueTickets } from '../../tickets/issue.js';
 import { createNotices } from '../../tickets/notices.js';
 import { findTickets } from '../../tickets/queries.js';
 import { changeList } from '../change.js';
+import { sliced } from '../slices.js';
 import {
   changesAnswers,
   findImported,
@@ -18,19 +18,7 @@ import {
 
 const RACES = { not_found: 'unknown_level' };
 
-function* slicesOf(items, sizeOf) {
-  let slice = [];
-  let size = 0;
-  for (const item of items) {
-    slice.push(item);
-    size += sizeOf(item);
-    if (size >= MAX_TICKETS_AT_ONCE) {
-      yield [slice, size];
-      [slice, size] = [[], 0];
-    }
-  }
-  if (size > 0) yield [slice, size];
-}
+const sizeOf = item => item.attendees?.length ?? 1;
 
 /**
  * Gives `{ added, updated, cancelled, problems }`. The problems are rows whose
@@ -105,8 +93,8 @@ export async function applyPlan(services, request, plan, options, onProgress) {
     [add, plan.orders],
   ];
   for (const [step, items] of steps) {
-    const sizeOf = item => item.attendees?.length ?? 1;
-    for (const [slice, size] of slicesOf(items, sizeOf)) {
+    const { db } = services;
+    for (const slice of await sliced(db, request.event.id, items, sizeOf)) {
       const { problems = [], ...counts } = await changeList(
         services,
         request,
@@ -114,7 +102,7 @@ export async function applyPlan(services, request, plan, options, onProgress) {
       );
       done.problems.push(...problems);
       for (const [key, count] of Object.entries(counts)) done[key] += count;
-      onProgress(size);
+      onProgress(slice.reduce((sum, item) => sum + sizeOf(item), 0));
     }
   }
   return done;

@@ -48,6 +48,9 @@ const DEFUSED = /^'(?=[-=+@\t\r＝＋－＠])/;
 
 const oneLine = text => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
+export const lengthOf = answers =>
+  Object.values(answers).reduce((sum, answer) => sum + answer.length, 0);
+
 /** A column holds few distinct levels or sizes, however long it is. */
 function remembering(read) {
   const seen = new Map();

@@ -1,6 +1,6 @@
-import { IMPORT_LIMITS } from '../../../../rules/import.js';
+import { IMPORT_LIMITS, MAX_IMPORT_BYTES } from '../../../../rules/import.js';
 import { bestHeader, findColumns } from './columns.js';
-import { createEntryReader } from './entries.js';
+import { createEntryReader, lengthOf } from './entries.js';
 import { fileRefusals } from './refusals.js';
 import { TOP_ROWS, readFile } from './sheets.js';
 
@@ -20,11 +20,16 @@ function likeliestSheet(sheets, event) {
 
 function* entriesOf(rows, header, read, refuse) {
   let tickets = 0;
+  let characters = 0;
   for (const row of rows) {
     // Two exports, one pasted under the other, have the header twice.
     const isHeader = header?.cells.every((it, at) => it === row.cells[at]);
     const entry = isHeader ? null : read(row);
-    tickets += entry?.rowHashes?.length ?? 0;
+    const count = entry?.rowHashes?.length ?? 0;
+    tickets += count;
+    // Each companion gets a copy of the row's answers.
+    characters += count && count * lengthOf(entry.answers);
+    if (characters > MAX_IMPORT_BYTES) throw refuse('file_too_large');
     if (tickets > IMPORT_LIMITS.rows) throw refuse('too_many_rows');
     if (entry) yield entry;
   }

@@ -262,6 +262,11 @@ const bomb = zipSync(
   { level: 1 },
 );
 const BAD_FILES = [
+  [
+    'file_too_large',
+    `Name,Bib\n${`Al +199,${'9'.repeat(1000)}\n`.repeat(300)}`,
+    /50 MB/,
+  ],
   ['empty_file', '', /empty/],
   ['empty_file', '\n ,, \n', /empty/],
   ['only_a_header', '\nName,Email\n', /^Line 2 /],

@@ -1,7 +1,10 @@
 // Runs in a subprocess, and hands the server a few entries at a time.
 import { readFile } from 'node:fs/promises';
 import { answerCalls } from '../../../platform/subprocess.js';
+import { lengthOf } from './entries.js';
 import { readList } from './list.js';
+
+const CHARACTERS_PER_CALL = 500_000;
 
 let list;
 
@@ -12,10 +15,12 @@ answerCalls({
   },
   next(limit) {
     const entries = [];
-    while (entries.length < limit) {
+    let characters = 0;
+    while (entries.length < limit && characters < CHARACTERS_PER_CALL) {
       const { done, value } = list.entries.next();
       if (done) break;
       entries.push(value);
+      characters += lengthOf(value.answers ?? {});
     }
     return entries;
   },
