@@ -67,13 +67,13 @@ const CALM = {
   ],
   // To just before a day turns, so that the next steps fall on both sides.
   sleep: [
-    2,
+    3,
     async ({ time, a, b }) => {
       await time.pass(promises.LONGEST_ACT_MS);
-      const next = TURNS_OF_DAY.filter(turn => turn > time.now() + 10_000)[
-        a % 2
-      ];
-      if (next) time.leapTo(next - b * 50);
+      const [next] = TURNS_OF_DAY.filter(
+        turn => turn > time.now() + 10_000,
+      ).slice(a % 3 === 0 ? 1 : 0);
+      if (next) time.leapTo(next - b * 20);
     },
   ],
   sell: [
@@ -182,7 +182,7 @@ const historiesOf = (isCalm, kinds, weather) =>
     isCalm: fc.constant(isCalm),
     seed: fc.noBias(fc.nat()),
     // Every phone starts at this station. With none, the event has only its entrance.
-    station: fc.constantFrom(null, 0, 1, 2, 2, 3),
+    station: fc.constantFrom(null, 0, 1, 1, 2, 2, 3),
     phones: fc.array(phoneSettings(weather), { minLength: 2, maxLength: 3 }),
     steps: stepsOf(kinds),
   });

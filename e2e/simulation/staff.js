@@ -49,6 +49,9 @@ export function createStaff({ venue, time }) {
   const { tickets, foreign } = venue;
   const codes = [...tickets, foreign, { id: 'fake', code: newTicketCode() }];
   const attempts = [];
+  // Rules are about what happens twice, so a few tickets get half of the scans.
+  const regulars = [tickets[0], tickets[2], tickets[2], tickets[4]];
+  const codeFor = number => pick(number < 60 ? regulars : codes, number);
 
   // An attempt's actions are those that its tab first stores on its code. A
   // walk-up's code is not known beforehand, so its attempt goes by its name.
@@ -88,7 +91,7 @@ export function createStaff({ venue, time }) {
 
     scan(tab, number, wish) {
       const { door } = tab;
-      const ticket = pick(codes, number);
+      const ticket = codeFor(number);
       const ref = door.scan(ticket.code);
       const card = door.card(ref);
       if (tickets.includes(ticket)) {
@@ -126,7 +129,7 @@ export function createStaff({ venue, time }) {
     },
 
     undo(tab, number, kinds) {
-      const ref = tab.door.scan(pick(codes, number).code);
+      const ref = tab.door.scan(codeFor(number).code);
       const standing = tab.door
         .card(ref)
         .history.filter(

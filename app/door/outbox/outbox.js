@@ -119,7 +119,9 @@ export function createOutbox(ports, { eventId, keys, writes, marks, onEntry }) {
         writes.defer(keyOf(entry), entry);
         onEntry(entry);
       }
-      if (entries.length > 0) tell({ entries });
+      if (entries.length === 0) return;
+      writes.write();
+      tell({ entries });
     },
 
     /** Forgets an entry that was never confirmed. */

@@ -144,3 +144,16 @@ test('a walk-up by removed staff makes no ticket until it is adopted', async t =
   await venue.adopt(sam);
   assert.equal(await holderOf(id), 'Wanda Núñez');
 });
+
+test('a tab that does not store the list still takes a delivered name out of the outbox', async t => {
+  const { phone, add, doorOf, pass, outbox } = await atTheDoor(t);
+  await doorOf(phone.openTab());
+  phone.weather = 'deaf';
+  await add();
+  await pass(2000);
+  // Only the first tab's poll brings the news.
+  phone.tabs[1].isAlive = false;
+  Object.assign(phone, { weather: 'good', writeFailure: { status: 503 } });
+  await pass(20_000);
+  assert.doesNotMatch(await outbox(), /Wanda/);
+});
