@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { updateMany } from '../server/platform/database/dialect.js';
 import { action } from '../server/testing/door.js';
 import { inHours } from '../server/testing/seed.js';
-import { GREEN, RED, doorTests, staffAt } from './support/door.js';
+import { edit, newHolder, open, qrOn } from './support/attendee.js';
+import { GREEN, RED, doorTests, eventually, staffAt } from './support/door.js';
+import { FIXTURES } from './support/fixtures.js';
 import { openLink } from './support/link.js';
 import {
   BROWSER,
@@ -15,27 +16,12 @@ import {
   signInAs,
   launchWithProfile,
 } from './support/phone.js';
+import { qrTextsIn } from './support/qrPicture.js';
 
 const newDoor = await doorTests();
 
-const qrOn = ({ page }) => page.getByRole('img', { name: 'Ticket QR code' });
 const stubsOn = ({ page }) =>
   page.getByRole('button', { name: /^Harbour Lights/ });
-const edit = (door, table, { id }, fields) =>
-  updateMany(door.server.db, table, [{ id, ...fields }]);
-
-async function open(door, as, address, options) {
-  const phone = await door.phoneOf(as, { ownCamera: true, ...options });
-  await phone.page.goto(`${phone.link.url}/app/${address}`);
-  return phone;
-}
-
-async function newHolder(door, name = 'Ada Okafor') {
-  const holder = await door.server.newUser({ displayName: name });
-  const { id: userId, email } = holder.user;
-  const [ticket] = await door.sell('plain', [{ name, email, userId }]);
-  return { ...holder, ticket };
-}
 
 test('acceptance check 3: a blank required question blocks; filled, the ticket is under Upcoming with its QR', async t => {
   const door = await newDoor(t, { paymentInstructions: 'Cash at the bar.' });
@@ -53,8 +39,11 @@ test('acceptance check 3: a blank required question blocks; filled, the ticket i
 
   await diet.fill('Vegan');
   await phone.tap('Back');
+  await phone.sees('Choose your tickets');
+  await phone.tap('Back');
   await phone.sees('Leave without finishing?');
   await phone.tap('Go back');
+  await phone.tap('Continue');
   await phone.tap('Continue');
   await phone.sees('Cash at the bar.');
   await phone.tap('Confirm');
@@ -209,4 +198,97 @@ test('a ticket that was never opened scans after a restart with no network', asy
   const staff = await door.open();
   await staff.camera.showPicture(await qrOn(inQueue).screenshot());
   await staff.reads('Valid ticket', ada.ticket);
+});
+
+test('on a small phone, the quantity and the first wrong field are in view', async t => {
+  const door = await newDoor(t);
+  const levels = ['Student', 'Senior', 'Family', 'Press'].map(name => ({
+    id: randomUUID(),
+    name,
+    quantity: 5,
+  }));
+  await door.edit({ levels: [door.event.plain, door.event.vip, ...levels] });
+  const ada = await door.server.newUser();
+  const phone = await open(door, ada, `events/${door.event.id}/register`, {
+    viewport: { width: 360, height: 640 },
+  });
+  const { page } = phone;
+  const isUncovered = control =>
+    control.evaluate(element => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return element.contains(
+        document.elementFromPoint(x + width / 2, y + height / 2),
+      );
+    });
+
+  await page.getByRole('radio', { name: /General/ }).tap();
+  assert.equal(await isUncovered(phone.button('One ticket more')), true);
+  await phone.tap('One ticket more');
+  await phone.tap('Continue');
+  const secondName = page.getByLabel('Full name').nth(1);
+  assert.equal(await isUncovered(secondName), false);
+  await phone.tap('Continue');
+  await eventually(() => isUncovered(secondName), true);
+});
+
+test("the browser's own Back goes a step back", async t => {
+  const door = await newDoor(t);
+  const phone = await open(
+    door,
+    await door.server.newUser(),
+    `events/${door.event.id}`,
+  );
+  await phone.tap('Register');
+  await phone.page.getByRole('radio', { name: /General/ }).tap();
+  await phone.tap('Continue');
+  await phone.tap('Continue');
+  await phone.sees('Check and confirm');
+
+  for (const step of ['Who is coming?', 'Choose your tickets']) {
+    await phone.page.evaluate(() => window.history.back());
+    await phone.sees(step);
+  }
+});
+
+test('a printed ticket scans, and the calendar entry downloads', async t => {
+  const door = await newDoor(t);
+  const ada = await newHolder(door, '<b>Ada</b>');
+  const phone = await open(door, ada, `tickets/${ada.ticket.id}`);
+  const { page } = phone;
+
+  const downloaded = page.waitForEvent('download');
+  await phone.tap('Add to calendar');
+  const entry = await readFile(await (await downloaded).path(), 'utf8');
+  assert.match(entry, /^SUMMARY:Harbour Lights/m);
+
+  await phone.tap('Save or print');
+  await page.emulateMedia({ media: 'print' });
+  const paper = page.locator('#paper');
+  await paper.getByRole('heading', { name: '<b>Ada</b>' }).waitFor();
+  await paper.getByText(ada.ticket.reference).waitFor();
+  assert.deepEqual(await qrTextsIn(await page.screenshot()), [ada.ticket.code]);
+});
+
+test('a ticket that 0.1.0 saved opens with no network', async t => {
+  const door = await newDoor(t);
+  const file = path.join(FIXTURES, '0.1.0', 'browser.json');
+  const { localStorage: saved } = JSON.parse(await readFile(file));
+  const state = JSON.parse(
+    saved.find(({ name }) => name === 'persist:foyer').value,
+  );
+  const [ticket] = JSON.parse(state.tickets).tickets;
+  const phone = await door.phoneOf();
+  await phone.page.addInitScript(
+    items =>
+      items.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    saved,
+  );
+  phone.link.stopPushes();
+  phone.link.meddle(({ url }) => !url.startsWith('/app/') && 'lose request');
+  await phone.page.goto(`${phone.link.url}/app/tickets/${ticket.id}`);
+
+  assert.deepEqual(await qrTextsIn(await qrOn(phone).screenshot()), [
+    ticket.code,
+  ]);
+  await phone.sees('To pay');
 });

@@ -148,7 +148,6 @@ export const giveNewCode = (services, user, ticketId) =>
 export const resendTicket = (services, user, ticketId) =>
   manageTicket(services, user, ticketId, async (commit, { ticket, event }) => {
     if (!ticket.holderEmail) throw refusal('no_address');
-    if (!services.mail.enabled) throw refusal('no_mail');
     const tickets = [ticket];
     return {
       sent: await sendAgain(services, commit, { event, tickets, by: user }),

@@ -17,7 +17,6 @@ const SENTENCES = {
   ticket_cancelled: 'This ticket was cancelled.',
   ticket_erased: 'The holder of this ticket has deleted their data.',
   no_address: 'This ticket has no address to send it to.',
-  no_mail: 'This server sends no mail.',
   code_limit: `This ticket has had ${MAX_FORMER_CODES} codes. Cancel it and issue another.`,
   checked_in: 'This ticket is already checked in.',
   items_given: 'Items were already handed out on this ticket.',
