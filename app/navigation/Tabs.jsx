@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/common';
+import { Icon, Tappable } from '../components/common';
 import { useColors } from '../hooks/common/useColors';
 import { useDoorKeeper } from '../hooks/door/useDoorKeeper';
 import { useUnreadBadge } from '../hooks/chat/useInbox';
@@ -22,6 +22,11 @@ const tabIcon = name =>
     );
   };
 
+// The second tap of a double tap on a screen's main button would land here.
+const tabButton = ({ href, hoverEffect, pressOpacity, ...button }) => (
+  <Tappable {...button} />
+);
+
 export default function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
@@ -35,6 +40,7 @@ export default function Tabs() {
       screenLayout={hasShown ? guarded : () => null}
       screenOptions={{
         headerShown: false,
+        tabBarButton: tabButton,
         tabBarActiveTintColor: colors.ink,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: {
