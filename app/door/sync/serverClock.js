@@ -17,9 +17,10 @@ export function createServerClock(clock) {
     },
     /**
      * The server read its clock between `sentAt` and now. The offset moves only
-     * as far as that demands, so a slow answer does not spoil a good one.
+     * as far as that demands, so a slow answer does not spoil a good one. A
+     * push has no `sentAt`; if it is the first news, it is taken as prompt.
      */
-    observe(serverTime, sentAt = -Infinity) {
+    observe(serverTime, sentAt = floor === 0 ? clock.now() : -Infinity) {
       const time = Date.parse(serverTime);
       offset = Math.max(Math.min(offset, time - sentAt), time - clock.now());
       if (time > floor || floor - time > SET_BACK_MS) floor = time;
