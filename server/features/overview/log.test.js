@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
+import { readSheet } from 'read-excel-file/node';
 import { action, secondsAgo, seedDoor } from '../../testing/door.js';
 import { seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
@@ -72,4 +73,21 @@ test('a name stays text in a spreadsheet', async () => {
   ]);
   await door.send(action('checkin', ticket));
   assert.equal((await logOf(door))[0].holderName, `'=1+1,"Zoë"`);
+});
+
+test('the workbook has the same lines, with times on the event’s clock', async () => {
+  const door = await seedDoor(server);
+  await door.send(
+    action('checkin', door.ticket, { at: '2020-07-01T22:00:00.000Z' }),
+  );
+  const response = await fetch(`${server.url}${door.route}/door/log.xlsx`, {
+    headers: { authorization: `Bearer ${door.organizer.token}` },
+  });
+  const [header, line] = await readSheet(
+    Buffer.from(await response.arrayBuffer()),
+  );
+  assert.deepEqual(
+    ['kind', 'holderName', 'at'].map(name => line[header.indexOf(name)]),
+    ['checkin', 'Guest 0', new Date('2020-07-02T00:00:00.000Z')],
+  );
 });

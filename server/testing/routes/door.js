@@ -24,4 +24,5 @@ export const ROWS = [
   ['GET /events/:id/door/flags', owner()],
   ['PUT /events/:id/door/flags/:actionId', owner(), sends({ handled: true })],
   ['GET /events/:id/door/log.csv', owner()],
+  ['GET /events/:id/door/log.xlsx', owner()],
 ];
