@@ -3,21 +3,25 @@ import { UPLOAD_LIMITS } from '../../../rules/uploads.js';
 import { Refusal } from '../errors.js';
 
 const LONGEST_SIDE = 1600;
-// Even a picture that is read row by row holds some hundreds of its rows.
 const MAX_SIDE = 25_000;
+// Shrinking a PNG that is read row by row still holds this many of its rows.
+const PNG_ROWS_HELD = 3000;
 const MAX_DECODED_BYTES = 320 * 1024 * 1024;
 const MAX_SECONDS = 30;
 
 // The memory that a pixel takes while its picture is decoded, by sharp's name
-// for the format. Plain JPEG and PNG are read row by row; the rest whole.
+// for the format, as bench/overload/uploads.js measures it. Plain JPEG and PNG
+// are read row by row; the rest whole.
 const BYTES_PER_PIXEL = {
   jpeg({ isProgressive, channels, chromaSubsampling }) {
     if (!isProgressive) return 0;
     // Two bytes a sample. sharp reports any subsampling as this, the strongest.
     return chromaSubsampling === '4:2:0' ? 2 * (channels - 1) : 2 * channels;
   },
-  png: ({ isProgressive, channels, depth }) =>
-    isProgressive ? channels * (depth === 'ushort' ? 2 : 1) : 0,
+  png({ isProgressive, channels, depth, height }) {
+    const shareHeld = isProgressive ? 1 : Math.min(1, PNG_ROWS_HELD / height);
+    return 1.25 * channels * (depth === 'ushort' ? 2 : 1) * shareHeld;
+  },
   webp: () => 6,
   gif: () => 12,
   heif: () => 24,
