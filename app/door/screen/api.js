@@ -3,7 +3,7 @@ import { createCards } from './cards.js';
 import { createCommands } from './commands.js';
 import { eventStatus } from './status.js';
 
-/** The `door` that screens use. docs/sync.md lists what it has. */
+/** The `door` that screens use: snapshots to read, and commands. */
 export function createApi(
   ports,
   {

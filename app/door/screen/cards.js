@@ -1,4 +1,4 @@
-// What screens read. docs/sync.md describes a Card. Nothing here changes anything.
+// What screens read. Nothing here changes anything.
 import { isByFormerHolder } from '../../../rules/door/arrival.js';
 import { presenceAt, statusOf } from '../../../rules/door/fold.js';
 import { stationOf } from '../../../rules/door/setup.js';
@@ -7,6 +7,23 @@ import {
   stationsFor,
   verdictAt,
 } from '../../../rules/door/verdict.js';
+
+/**
+ * A code as this phone's station sees it. Search hits and companions are
+ * summaries, which end at `items`.
+ * @typedef {object} Card
+ * @property {string} ref the code's hash, which commands take
+ * @property {?object} ticket its Row, with the outbox counted in
+ * @property {string} verdict the server's words, or `unchecked` while the list
+ *   is incomplete
+ * @property {object[]} items this station's checklist, with stock and sizes
+ * @property {?object} checkin the entry here that makes the card amber
+ * @property {?object} formerCodeUse an entry on a code that this one replaced
+ * @property {?{count: number, price: string}} due while the order is unpaid
+ * @property {object[]} rightStations where to send someone who is turned away
+ * @property {boolean} busy a command on it has no answer yet
+ * @property {object[]} history its actions, newest first
+ */
 
 const MAX_RECENT = 100;
 const STRAYS = ['other_event', 'unknown'];
