@@ -102,7 +102,7 @@ async function endSessionWhileTyping() {
 async function signIn({ user }) {
   await type('E-mail', user.email);
   await press('Send me a code');
-  await screen.findByText(/We sent/);
+  await screen.findByText('Enter your code');
   await type('Code', await codeFor(user.email));
   await press(/Messages/);
   await press(/Harbour Lights/);

@@ -126,7 +126,12 @@ test('the phone schedules the reminder, follows the start, and shows it once', a
   await expectFor(moved);
   await seed('seedReminder', moved);
   await screen.findByText('Harbour Lights starts soon');
-  await waitFor(() => expect(shownTitles()).toEqual(['Soon starts soon']));
+  await waitFor(() =>
+    expect(shownTitles()).toEqual([
+      'Harbour Lights has a new time',
+      'Soon starts soon',
+    ]),
+  );
 
   store.dispatch(sessionEnded());
   await waitFor(() => expect([times(), phone.shown]).toEqual([[], []]));

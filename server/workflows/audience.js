@@ -80,18 +80,23 @@ export async function peopleOf({ mail }, db, { event, tickets, kind, sender }) {
     withFormerBuyers: isCancelled,
   });
   if (!mail.enabled) return people;
+  // The end of a banned account's event must not carry its title to strangers.
+  const mayWriteTo = ({ isAsked }) => isAsked || !sender.bannedAt;
   const findPasses = { move: findMovePasses, cancellation: findMailed }[kind];
   if (findPasses) {
     const hasPass = await findPasses(db, tickets);
-    return people.map(person => ({
-      ...person,
-      wantsMail: true,
-      passesCaps: hasPass(person.tickets),
-    }));
+    return people.map(person => {
+      const passesCaps = hasPass(person.tickets);
+      const wantsMail = passesCaps || mayWriteTo(person);
+      return { ...person, wantsMail, passesCaps };
+    });
   }
   const addresses = people.map(({ to }) => to.email);
   const hasLeft = await findUnsubscribed(db, event.id, addresses);
-  return people.map(it => ({ ...it, wantsMail: !hasLeft(it.to.email) }));
+  return people.map(it => ({
+    ...it,
+    wantsMail: mayWriteTo(it) && !hasLeft(it.to.email),
+  }));
 }
 
 /**

@@ -19,6 +19,8 @@ import {
 } from '../testing/mail.js';
 import { inHours, seedTickets } from '../testing/seed.js';
 import { assertRefused, openSale } from '../testing/tickets.js';
+import { editEvent } from './eventEdit.js';
+import { banAccount } from './moderation.js';
 
 const server = await startMailingServer();
 const { db, services, smtp } = server;
@@ -196,6 +198,18 @@ test("a banned account's waiting mail can be dropped", async () => {
   await dropMailCausedBy(db, pest.user.id);
   await passDays(pest, 1);
   assert.equal(countTo(list), 0);
+});
+
+test("a banned organizer's cancellation is mailed only to those who knew of the event", async () => {
+  const sale = await openSale(server);
+  const [mailed, unmailed] = addresses(2);
+  await addGuests(sale, [mailed]);
+  await addGuests(sale, [unmailed], false);
+  const { id } = sale.organizer.user;
+  await banAccount(services, id);
+  await editEvent(services, id, sale.event.id, { status: 'cancelled' });
+  await settle(server);
+  assert.deepEqual([countTo([mailed]), countTo([unmailed])], [2, 0]);
 });
 
 test('with 100,000 mails waiting, an account sends no broadcast or news', async () => {

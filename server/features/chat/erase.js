@@ -22,7 +22,7 @@ async function eraseThreads(trx, guestId) {
 }
 
 /** Gives the ids of the groups that open apps must read again. */
-export async function eraseMessagesOf(trx, userId) {
+async function eraseMessagesOf(trx, userId) {
   // First, so that a message being sent is either erased below or refused.
   await trx.deleteFrom('groupMembers').where('userId', '=', userId).execute();
   const threadIds = await eraseThreads(trx, userId);

@@ -44,6 +44,3 @@ export async function postNews(services, userId, eventId, given) {
     return stored;
   });
 }
-
-export const listNews = (db, userId, eventId, page) =>
-  pageOfNews(db, eventId, page);
