@@ -38,7 +38,8 @@ export function formatWhen({ startAt, endAt, timezone: zone }) {
   const lastDay = formatDay(Date.parse(endAt) - 1, zone);
   if (lastDay === formatDay(startAt, zone)) return start;
   const year = new RegExp(`,? ${formatYear(startAt, zone)}$`);
-  return `${start} – ${lastDay.replace(year, '')}`;
+  // A line that is too long breaks before the last day, not within it.
+  return `${start} – ${lastDay.replace(year, '').replaceAll(' ', '\u00a0')}`;
 }
 
 export const formatAgo = (time, now = Date.now()) =>
