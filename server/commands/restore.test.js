@@ -44,8 +44,19 @@ test('a restore revives no session, removed staff, old password or erased person
   await seedTickets(first.services, event.plain, guests);
   await organizer.put('/me/password', { newPassword: 'the leaked one' });
   const picture = await saveUpload(first.services, organizer.user.id, 'pixels');
+  const volunteer = await first.newUser({
+    displayName: 'Vic Qwzthree',
+    email: null,
+  });
+  const subscription = { id: 's', mailbox: 'a@example.com', eventId: event.id };
+  await first.db
+    .insertInto('subscriptions')
+    .values({ ...subscription, isOn: true })
+    .execute();
   await runCli(env, 'backup', folder);
 
+  await volunteer.post('/me/deletion');
+  await first.db.updateTable('subscriptions').set({ isOn: false }).execute();
   await organizer.delete(`/staff/${door.role.id}`);
   await organizer.put('/me/password', {
     password: 'the leaked one',
@@ -65,12 +76,19 @@ test('a restore revives no session, removed staff, old password or erased person
   await first.close();
 
   const { stdout } = await runCli(env, 'restore', folder);
-  assert.match(stdout, /erased again: 1[^]*Sales, transfers/);
+  assert.match(stdout, /erased again: 2[^]*Sales, transfers/);
   const { server, signIn, verify } = await reopen(t, env);
   assert.equal((await organizer.get('/me')).body.reason, 'restored');
   assert.equal((await newcomer.get('/me')).body.reason, 'restored');
   assert.equal((await ada.get('/me')).body.reason, 'erased');
-  assert.deepEqual(await tablesWith(server, ['qwzone', 'qwztwo']), []);
+  assert.deepEqual(
+    await tablesWith(server, ['qwzone', 'qwztwo', 'qwzthree']),
+    [],
+  );
+  assert.deepEqual(
+    await server.db.selectFrom('subscriptions').selectAll().execute(),
+    [{ ...subscription, isOn: false }],
+  );
   assert.equal((await (await signIn(door.staff)).get(codes)).status, 403);
   const { email } = organizer.user;
   assert.equal(

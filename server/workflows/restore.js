@@ -62,9 +62,13 @@ async function replaceRows(trx, table, column, values, rows) {
 
 async function eraseAgain(services, { users, erasedTicketIds }) {
   const { db } = services;
-  const revived = new Set(
-    await idsOf(db.selectFrom('users').where('email', 'is not', null)),
-  );
+  // A volunteer has no address, and a half-erased account still has one.
+  const notErased = db
+    .selectFrom('users')
+    .where(is =>
+      is('deletionRequestedAt', 'is', null).or('email', 'is not', null),
+    );
+  const revived = new Set(await idsOf(notErased));
   const erased = users.filter(
     user => user.deletionRequestedAt && revived.has(user.id),
   );
