@@ -1,5 +1,6 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { doorTests, staffAt } from './support/door.js';
+import { doorTests, eventually, staffAt } from './support/door.js';
 
 const newDoor = await doorTests();
 
@@ -27,4 +28,22 @@ test('two tabs of one browser share an outbox, and a closed one loses nothing', 
 
   await first.goOnline();
   await door.counts({ checkedIn: 2, flagged: 0 });
+});
+
+test('the newer tab stores the list, and the older one again once that is closed', async t => {
+  const door = await newDoor(t);
+  await door.sell('plain', ['Ada']);
+  const first = await door.open();
+  const holder = () =>
+    first.page.evaluate(async () => {
+      const { held } = await navigator.locks.query();
+      return held.find(({ name }) => name.startsWith('lists/'))?.clientId;
+    });
+  const older = await holder();
+  const page = await first.page.context().newPage();
+  await page.goto(first.page.url());
+  await staffAt(page, { link: first.link }).hasList();
+  assert.ok(![older, undefined].includes(await holder()));
+  await page.close();
+  await eventually(holder, older);
 });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { seedEvent, seedTickets } from '../server/testing/seed.js';
+import { seedEvent, seedStaff, seedTickets } from '../server/testing/seed.js';
 import { startServer } from '../server/testing/server.js';
 import { printedCode } from '../server/testing/signIn.js';
+import { eventually } from './support/door.js';
 import { launchBrowser, newPhone } from './support/phone.js';
 
 let browser;
@@ -55,6 +56,7 @@ test('signing out warns of waiting actions, erases the list and keeps the outbox
   const { page, staff, event, ticket } = await cutOffAtDoor(t);
   await button(page, 'Search by name').click();
   await page.getByLabel('Name or e-mail').fill(ticket.code);
+  await page.keyboard.press('Enter');
   await page.getByRole('button', { name: 'Check in', exact: true }).click();
   await page.getByText('1 waiting').waitFor();
   await page.goto(`${server.url}/app/profile`);
@@ -79,4 +81,38 @@ test('signing out warns of waiting actions, erases the list and keeps the outbox
     await page.getByText('On this phone', { exact: true }).count(),
     0,
   );
+});
+
+const storedNames = page =>
+  page.evaluate(async () => {
+    const done = request =>
+      new Promise(resolve => {
+        request.addEventListener('success', () => resolve(request.result));
+      });
+    const db = await done(window.indexedDB.open('foyer-door'));
+    const values = await done(
+      db.transaction('pairs').objectStore('pairs').getAll(),
+    );
+    db.close();
+    return values.join().match(/Ada Lovelace/g) ?? [];
+  });
+
+test('a volunteer who is removed while on the Feed loses the list, and has no door offline', async t => {
+  const [organizer, staff] = [await server.newUser(), await server.newUser()];
+  const event = await seedEvent(server.services, organizer.user.id);
+  const role = await seedStaff(server.services, event.id, staff.user);
+  await seedTickets(server.services, event.plain, [{ name: 'Ada Lovelace' }]);
+  const page = await newPhone(t, browser, { as: staff });
+  await page.goto(server.url);
+  await button(page, event.title).first().click();
+  await page.getByText('0 of 1 in').waitFor();
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await button(page, 'Back').click();
+  await eventually(() => storedNames(page), ['Ada Lovelace']);
+
+  await organizer.delete(`/staff/${role.id}`);
+  await eventually(() => storedNames(page), []);
+  await page.context().setOffline(true);
+  await page.goto(`${server.url}/app/doors/${event.id}`);
+  await page.getByText(/not on the staff/).waitFor();
 });

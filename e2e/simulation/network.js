@@ -95,6 +95,7 @@ export function createNetwork({ time, venue, random }, phone, tab) {
     let isWanted = true;
     let drop = null;
     let lastArrival = 0;
+    const onTheirWay = [];
     // A socket keeps its messages in order, or breaks.
     function hear(message) {
       if (message.type === 'close') drop = null;
@@ -103,7 +104,11 @@ export function createNetwork({ time, venue, random }, phone, tab) {
         return;
       }
       lastArrival = Math.max(lastArrival, time.now() + delay());
-      tab.after(lastArrival - time.now(), () => isWanted && listener(message));
+      onTheirWay.push(message);
+      tab.after(
+        lastArrival - time.now(),
+        () => isWanted && listener(onTheirWay.shift()),
+      );
     }
     async function keepConnected() {
       if (!isWanted || !tab.isAlive || weather().isCut) drop?.();
