@@ -7,6 +7,9 @@ const SAMPLE_LENGTH = 60;
 // Several columns of these add up: two surnames, or an order's status and a ticket's.
 const ADDING_UP = ['firstName', 'lastName', 'status'];
 
+// Columns of Foyer's export that a question's label could be taken for.
+const ONLY_EXPORTED = ['reference', 'price', 'walkup'];
+
 const isAddress = cell => /\S@\S+\.\S/.test(cell);
 const mostly = (cells, fits) => cells.filter(fits).length * 2 > cells.length;
 const isOneOf = names => cell => names.map(fold).includes(fold(cell));
@@ -20,9 +23,12 @@ function recognize(header, { questions }, used = []) {
   const fields = questions
     .filter(question => label && bare(question.label) === label)
     .map(answerField);
-  const isExport = used.includes('ticketId') && label === bare(header);
+  const isExportsOwn =
+    used.includes('ticketId') &&
+    label === bare(header) &&
+    (meaning || ONLY_EXPORTED.includes(label));
   const isPerson = meaning?.field in BUYER_FIELDS && !meaning.isVague;
-  if (fields.length === 0 || isPerson || (isExport && meaning)) return meaning;
+  if (fields.length === 0 || isPerson || isExportsOwn) return meaning;
   return { field: fields.find(it => !used.includes(it)) ?? fields[0], rank: 0 };
 }
 
@@ -191,6 +197,8 @@ export function findColumns(rows, event, options) {
     headerAt < 0
       ? fieldsByContent(samples, event)
       : fieldsByHeader(headers, samples, event);
+  // A list of one column is of names, whatever it is called.
+  if (width === 1) fields[0] ??= 'name';
   for (const { index, field } of options.columns) fields[index] = field;
   const columns = headers.map((header, index) => ({
     index,

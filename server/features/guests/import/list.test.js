@@ -13,6 +13,7 @@ const event = {
   questions: [
     { id: 'size', label: 'Shirt size', options: ['S', 'M', 'Niño'] },
     { id: 'blood', label: 'Blood group?', options: ['A+', 'A-'] },
+    { id: 'ref', label: 'Reference', options: [] },
     { id: 'bib', label: 'Bib', options: [] },
     { id: 'waiver', label: 'Waiver', options: [], kind: 'tickBox' },
   ],
@@ -291,3 +292,18 @@ for (const [word, file, message] of BAD_FILES) {
   test(`a bad file is refused with its cause: ${word} ${message}`, () =>
     assert.rejects(read(file), { word, message }));
 }
+
+test('a title that is declared a header leaves a list of names', async () => {
+  const file = 'From the sponsor\nAl';
+  assert.deepEqual(await summaries(file, { hasHeader: true }), [
+    'Al|10K|pending',
+  ]);
+});
+
+test("the export's own columns are no answers, and an added column is one", async () => {
+  const id = '01890a5d-ac96-774b-bcce-b302099a8057';
+  const [entry] = await read(
+    `ticketId,answer: Reference,answer: Bib,reference,Bib\n${id},,,KTRM4829,7`,
+  );
+  assert.deepEqual([entry.ticketId, entry.answers], [id, { bib: '7' }]);
+});
