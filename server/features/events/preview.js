@@ -3,7 +3,7 @@ import { placeOf } from '../../../rules/notices.js';
 import { findRow } from '../../platform/database/rows.js';
 import { translate } from '../../platform/texts.js';
 import { timeSpan } from '../../platform/timeSpan.js';
-import { findEvent } from './queries.js';
+import { findEvent, isUnpublished } from './queries.js';
 
 const MAX_EXCERPT = 200;
 
@@ -13,7 +13,7 @@ const MAX_EXCERPT = 200;
  */
 export async function previewOfEvent(db, eventId) {
   const event = isUuid(eventId) && (await findEvent(db, eventId));
-  if (!event || event.status === 'draft') return null;
+  if (!event || isUnpublished(event)) return null;
   const { locale } = await findRow(db, 'users', event.organizerId);
   const excerpt = [...event.description].slice(0, MAX_EXCERPT).join('');
   return {

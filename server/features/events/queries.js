@@ -10,3 +10,7 @@ export const partsOf = (db, table, eventId) =>
     .where('eventId', '=', eventId)
     .orderBy('position')
     .execute();
+
+/** Whether only its own people may learn that the event exists. */
+export const isUnpublished = event =>
+  event.status === 'draft' || event.mayBeDraft;

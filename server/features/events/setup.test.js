@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { restoreAnsweredQuestions } from '../../platform/database/migrations/30-event-setup.js';
+import {
+  markCancelledDrafts,
+  restoreAnsweredQuestions,
+} from '../../platform/database/migrations/30-event-setup.js';
 import { assertFields, eventBody, row } from '../../testing/events.js';
 import { inHours, seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
@@ -266,6 +269,16 @@ test('answers whose question was deleted come back under a question of their own
   );
   const csv = await olga.get(`/events/${event.id}/attendees.csv`);
   assert.match(csv.body, /answer: Removed question 1[^]*Ana.*,Vegan/);
+});
+
+test('what may be a draft that was cancelled before the upgrade stays private', async () => {
+  const [draft, sold] = [await conference(), await conference()];
+  await seedTickets(server.services, sold.levels[0], [{ name: 'Ana' }]);
+  for (const event of [draft, sold]) await put(event, { status: 'cancelled' });
+  await markCancelledDrafts(server.db);
+  assert.equal((await read(draft, server.stranger)).error, 'not_found');
+  assert.equal((await read(draft, olga)).status, 'cancelled');
+  assert.equal((await read(sold, server.stranger)).status, 'cancelled');
 });
 
 test('a level that becomes free loses its price', async () => {

@@ -20,7 +20,11 @@ const publicPart = ({ removedQuestions, ...event }, secret) => ({
  * What a client with this role gets of `readEvent`. `secret` is that of a
  * hidden level's link.
  */
-export function eventView({ searchKey, saveId, ...event }, role, secret) {
+export function eventView(
+  { searchKey, saveId, mayBeDraft, ...event },
+  role,
+  secret,
+) {
   const view = {
     ...event,
     levels: event.levels.map(level => ({

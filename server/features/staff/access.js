@@ -1,7 +1,7 @@
 import { may } from '../../../rules/roles.js';
 import { isVolunteer } from '../../../rules/staff.js';
 import { forbidden, notFound } from '../../platform/errors.js';
-import { findEvent } from '../events/queries.js';
+import { findEvent, isUnpublished } from '../events/queries.js';
 import { notStaff, roleAt } from './roles.js';
 
 const REFUSALS = {
@@ -25,7 +25,7 @@ export async function checkAccess(db, eventId, user, verb) {
   const role = event && user ? await roleAt(db, event, user.id) : undefined;
   // Outsiders do not learn that a draft exists.
   const knowsOfDrafts = verb === 'view' ? may(role, 'manage') : role;
-  if (!event || (event.status === 'draft' && !knowsOfDrafts)) {
+  if (!event || (isUnpublished(event) && !knowsOfDrafts)) {
     throw notFound('event');
   }
   if (verb !== 'view') requireVerb(role, verb);

@@ -12,6 +12,7 @@ const COLUMNS = {
     unlisted: ['boolean', false],
     hasOwnCapacity: ['boolean', true],
     saveId: ['text'],
+    mayBeDraft: ['boolean', false],
   },
   levels: {
     atDoor: ['boolean', false],
@@ -88,6 +89,13 @@ export async function restoreAnsweredQuestions(db) {
   await insertNew(db, 'questions', questions);
 }
 
+/** A draft could be cancelled, and nothing but a ticket shows that it was none. */
+export const markCancelledDrafts = db =>
+  sql`update events set "mayBeDraft" = true where status = 'cancelled'
+    and not exists (select 1 from tickets where "eventId" = events.id)`.execute(
+    db,
+  );
+
 export async function up(db) {
   await addColumns(db);
   await sql`
@@ -104,4 +112,5 @@ export async function up(db) {
   }
   await createIndex(db, 'favorites', 'eventId').execute();
   await restoreAnsweredQuestions(db);
+  await markCancelledDrafts(db);
 }
