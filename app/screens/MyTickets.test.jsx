@@ -13,6 +13,7 @@ import {
   setOnline,
   type,
 } from '../testing';
+import { newId } from '../utils/ids';
 
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: jest.fn(async () => 0.3),
@@ -152,6 +153,33 @@ test('an open ticket follows a move and a transfer', async () => {
   await ben.post(`/transfers/${offer.id}/accept`);
   await screen.findByText('This ticket is not in your account');
   expect(await stored()).not.toContain(ticket.code);
+});
+
+test('a ticket shows its stations, and ticks off an item that is handed out', async () => {
+  const ada = await newUser();
+  const ticket = await giveTicket(ada);
+  const { id, codeHash, event, organizer } = ticket;
+  const desk = { id: newId(), name: 'Pickup', entry: 'none' };
+  const gate = { id: event.id, name: 'Gate', entry: 'daily', promoItemIds: [] };
+  await editEvent(ticket, { stations: [gate, desk] });
+  await organizer.patch(`/tickets/${id}`, { levelId: event.vip.id });
+  await renderApp({ as: ada, path: `tickets/${id}` });
+  await screen.findByText('One entry a day');
+  expect(screen.getByText('3 of 3 to collect · Pickup')).toBeVisible();
+
+  const shirt = {
+    id: newId(),
+    kind: 'handout',
+    codeHash,
+    at: inHours(0),
+    count: 1,
+  };
+  await organizer.post('/checkins', {
+    eventId: event.id,
+    deviceId: newId(),
+    actions: [{ ...shirt, promoItemId: event.shirt.id, stationId: desk.id }],
+  });
+  await screen.findByText('Collected');
 });
 
 test('the screen is at full brightness only while it shows the QR', async () => {
