@@ -56,6 +56,8 @@ test("the card's buttons, ticks and undo", async t => {
   await phone.reads('Valid ticket', cleo);
   await twice('Check in and give all', 'checkin', 'handout', 'handout');
   await phone.reads('Checked in', cleo);
+  await twice('Show all 3');
+  await phone.button('Undo: Check-in').waitFor();
   await twice('Scan next');
   await phone.button('Search by name').waitFor();
 });

@@ -21,7 +21,3 @@ export const searchWords = text =>
     .match(/[a-z0-9]+/g) ?? [];
 
 export const searchKey = (...texts) => searchWords(texts.join(' ')).join(' ');
-
-/** A key matches when it holds every word of the query, in any order. */
-export const keyMatches = (key, words) =>
-  words.every(word => key.includes(word));

@@ -2,6 +2,7 @@ import { memo, useDeferredValue, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { isSearchable } from '../../../rules/search/patterns';
+import { readTicketCode } from '../../../rules/ticketCode';
 import { useDoorWords } from '../../hooks/door/useDoorWords';
 import { codeAtEnd } from '../../utils/codeAtEnd';
 import { sameProps } from '../../utils/sameProps';
@@ -80,7 +81,12 @@ export default function SearchPanel({ door, status, setting, actions }) {
           label={t('search.label')}
           maxLength={LONGEST_SEARCH}
           value={text}
-          onChangeText={setText}
+          // A pasted code comes with no Enter.
+          onChangeText={typed =>
+            readTicketCode(typed) && actions.isListed(typed)
+              ? actions.scan(typed)
+              : setText(typed)
+          }
           onSubmitEditing={takeScan}
           onBlur={takeScan}
         />

@@ -10,8 +10,7 @@ import {
 import CardButtons from './CardButtons';
 import Checklist from './Checklist';
 import DoorAnswers, { isBrief } from './DoorAnswers';
-import EntryRow from './EntryRow';
-import Group from './Group';
+import History from './History';
 import Party from './Party';
 import Tray from './Tray';
 import Verdict from './Verdict';
@@ -54,23 +53,6 @@ function GuestParts({ visit, job, isFull, controls }) {
       <DoorAnswers answers={card.doorAnswers.filter(one => !isBrief(one))} />
       {party}
     </>
-  );
-}
-
-function History({ entries, controls: { seen, busy, perform } }) {
-  const { t } = useTranslation('door');
-  return (
-    <Group title={t('history')}>
-      {entries.map((entry, place) => (
-        <EntryRow
-          key={entry.action.id}
-          entry={entry}
-          meaning={`${seen} ${place}`}
-          busy={busy}
-          onUndo={() => perform('undo', entry)}
-        />
-      ))}
-    </Group>
   );
 }
 
@@ -137,7 +119,7 @@ function TicketCard({
             <GuestParts {...{ visit, isFull, controls }} job={setting.job} />
           )}
           {history.length > 0 && (
-            <History entries={history} controls={controls} />
+            <History visitId={id} entries={history} controls={controls} />
           )}
         </View>
       </ScrollView>
