@@ -36,8 +36,10 @@ export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
 
   // A finger that came down on one meaning must not be lifted from another.
   const pressedOn = useRef(null);
-  const pressIn = () => {
+  // `onPressIn` is no use here: on the web it comes late, or not at all.
+  const noteTouch = () => {
     pressedOn.current = shownAt.current;
+    return false;
   };
 
   const press = event => {
@@ -55,5 +57,11 @@ export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
     onPress(event);
   };
 
-  return <Pressable {...pressable} onPressIn={pressIn} onPress={press} />;
+  return (
+    <Pressable
+      {...pressable}
+      onStartShouldSetResponderCapture={noteTouch}
+      onPress={press}
+    />
+  );
 }
