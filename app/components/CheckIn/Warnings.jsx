@@ -2,7 +2,10 @@ import { Text, View } from 'react-native';
 import { useDoorWords } from '../../hooks/door/useDoorWords';
 import { Banner, Button, Icon } from '../common';
 
-function Unpaid({ card: { due, canPay }, controls: { seen, busy, perform } }) {
+function Unpaid({
+  card: { due, canPay, ticket },
+  controls: { seen, busy, perform },
+}) {
   const { t } = useDoorWords();
   const amount =
     due?.price && (due.count > 1 ? `${due.count} × ${due.price}` : due.price);
@@ -13,7 +16,7 @@ function Unpaid({ card: { due, canPay }, controls: { seen, busy, perform } }) {
         <Text
           className={`text-night ${amount ? 'text-base font-semibold leading-5' : 'text-lg font-bold'}`}
         >
-          {t('unpaid')}
+          {t(ticket.transferred ? 'unpaidByBuyer' : 'unpaid')}
         </Text>
         {Boolean(amount) && (
           <Text

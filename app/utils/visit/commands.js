@@ -46,11 +46,14 @@ const COMMANDS = {
   }),
   checkInAll(door, visit) {
     const party = partyToCheckIn(visit);
-    return { answer: door.checkInAll(refsOf(party)), done: ADMITTED, party };
+    const done = refsOf(party).includes(visit.ref) ? ADMITTED : {};
+    return { answer: door.checkInAll(refsOf(party)), done, party };
   },
   giveForAll(door, visit) {
     const party = partyToServe(visit);
-    const done = { ...GAVE, served: party };
+    // A guest whose size staff must still pick is not in the party.
+    const isServed = refsOf(party).includes(visit.ref);
+    const done = { ...(isServed && GAVE), served: party };
     return { answer: door.giveForAll(refsOf(party)), done, party };
   },
   pay: (door, { ref, card }) => ({

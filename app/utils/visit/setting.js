@@ -35,4 +35,6 @@ export function settingOf(status, remembered) {
 }
 
 export const offersWalkUps = ({ walkUpLevels, event }, { job }) =>
-  walkUpLevels.length > 0 && job !== 'out' && event.status !== 'cancelled';
+  walkUpLevels.length > 0 &&
+  job !== 'out' &&
+  !['draft', 'cancelled'].includes(event.status);

@@ -26,6 +26,7 @@ function expressDoor(cards) {
     card: ref => ({ ...cards[ref] }),
     checkIn: ask,
     exit: ask,
+    giveForAll: ask,
   };
   const sounds = [];
   const signal = name => sounds.push(name);
@@ -80,6 +81,19 @@ test.each([
     expect(door.asked).toHaveLength(times);
   },
 );
+
+test('Give for all does not serve a guest who has no size yet', async () => {
+  const shirt = { owed: 1, variants: [{ id: 'm' }], variant: null };
+  const ben = { ...VALID, ref: 'ben', items: [{ ...shirt, variant: {} }] };
+  const ada = { ...VALID, items: [shirt], orderMates: [ben] };
+  const { visits, asked } = expressDoor({ ada });
+  visits.scan('ada');
+  visits.perform(visits.getState().visit.id, 'giveForAll');
+  asked[0].resolve({ confirmed: true });
+  await settle();
+  expect(asked[0].ref).toEqual(['ben']);
+  expect(visits.getState().visit.gave).toBeFalsy();
+});
 
 test('a tap on a card that has been replaced does nothing', () => {
   const door = expressDoor({ ada: INSIDE, ben: INSIDE });
