@@ -36,7 +36,12 @@ export function useInvitationForm(eventId, onDone) {
   const form = useStepForm({
     schema,
     initialValues: { pasted: '', role: 'staff', stationId: null },
-    async submit({ pasted, ...place }) {
+    async submit({ pasted, role: chosen, stationId }) {
+      // A pasted list may hold a manager, who stays one.
+      const place = {
+        stationId,
+        role: chosen === 'staff' ? undefined : chosen,
+      };
       const { addresses } = readAddresses(pasted);
       const roles = [];
       try {

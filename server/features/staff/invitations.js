@@ -6,7 +6,14 @@ import { requireLiveUser } from '../accounts/users.js';
 import { findEvent } from '../events/queries.js';
 import { showChange } from '../notifications/changes.js';
 import { personAt, tell } from '../notifications/tell.js';
-import { findRole, requireStation, updateRole, wasRemoved } from './members.js';
+import {
+  approveMember,
+  changeMember,
+  findRole,
+  requireStation,
+  updateRole,
+  wasRemoved,
+} from './members.js';
 
 export const ownEvent = () =>
   conflict('own_event', 'Its organizer already runs this door.');
@@ -47,7 +54,10 @@ const noticeOf = (role, { event, sender, to }) => ({
   },
 });
 
-/** Gives `{ role, isNew }`. Inviting someone twice tells them once. */
+/**
+ * Gives `{ role, isNew }`. Inviting someone again tells them nothing new, and sets
+ * the role and station that it names.
+ */
 export async function invite(services, sender, event, invitation) {
   const { db } = services;
   const { email, stationId } = invitation;
@@ -70,7 +80,16 @@ export async function invite(services, sender, event, invitation) {
     .where('eventId', '=', event.id)
     .where('email', '=', email)
     .executeTakeFirstOrThrow();
-  return { role: standing, isNew: false };
+  // Inviting someone who has asked to join accepts them.
+  if (standing.status === 'waiting')
+    await approveMember(services, sender, standing.id);
+  const asked = Object.entries({ role: invitation.role, stationId });
+  const changes = Object.fromEntries(asked.filter(([, value]) => value));
+  const role =
+    Object.keys(changes).length > 0
+      ? await changeMember(services, sender, standing.id, changes)
+      : await findRole(db, standing.id);
+  return { role, isNew: false };
 }
 
 async function findInvitation(db, user, roleId) {

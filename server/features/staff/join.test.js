@@ -122,6 +122,15 @@ test('someone who is signed in joins as themselves, and cannot accept themselves
   assertRefused(await ask(door.qr, {}, door.organizer), 409, 'own_event');
 });
 
+test('inviting someone who waits accepts them, in the role that it names', async () => {
+  const door = await showQr();
+  const nina = await server.newUser();
+  await ask(door.qr, {}, nina);
+  const invitation = { email: nina.user.email, role: 'manager' };
+  const { body } = await door.organizer.post(`${door.route}/staff`, invitation);
+  assert.deepEqual([body.status, body.role], ['active', 'manager']);
+});
+
 test('a code ends after a day, and with its event', async () => {
   const [old, cancelled] = [await showQr(), await showQr()];
   const hoursLeft = (Date.parse(old.qr.expiresAt) - Date.now()) / 3_600_000;
