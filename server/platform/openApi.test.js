@@ -12,7 +12,7 @@ test('the OpenAPI description follows the routes and their schemas', async t => 
   assert.equal(schema.properties.actions.maxItems, 1000);
   assert.deepEqual(
     paths['/events/{id}/codes'].get.parameters.map(({ name }) => name).sort(),
-    ['cursor', 'id', 'marks'],
+    ['cursor', 'form', 'id', 'marks'],
   );
   assert.deepEqual(paths['/auth/email/request'].post.security, []);
   assert.equal(paths['/app/{*}'], undefined);

@@ -18,6 +18,8 @@ const newStart = body(() => ({ startAt: eventBody().startAt }));
 const box = () => ({ query: { west: 0, south: 40, east: 5, north: 45 } });
 const city = () => ({ query: { query: 'Barcelona' } });
 
+const ownDraft = ({ draft }) => ({ params: { events: draft.id } });
+
 export const ROWS = [
   ['GET /events', signedIn()],
   ['GET /events/pins', signedIn(), box],
@@ -29,8 +31,7 @@ export const ROWS = [
   ['GET /events/:id', anyone()],
   ['PUT /events/:id', owner(), edit],
   ['GET /events/:id/sales', owner()],
-  // The scene's event is published.
-  ['DELETE /events/:id', statuses(403, { owner: 409 })],
+  ['DELETE /events/:id', statuses(404, { owner: 200 }), ownDraft],
   // A manager who is not an organizer in Profile can own no event.
   ['POST /events/:id/duplicate', statuses(403, { owner: 201 }), newStart],
   ['GET /events/:id/directions', anyone()],
