@@ -1,5 +1,9 @@
 // The door's wire format, as the API's description gives it.
-import { KINDS, checkinsSchema } from '../../../rules/door/actions.js';
+import {
+  KINDS,
+  MAX_ACTIONS_PER_REQUEST,
+  checkinsSchema,
+} from '../../../rules/door/actions.js';
 import {
   array,
   boolean,
@@ -36,7 +40,7 @@ export const describedCheckins = checkinsSchema.shape({
     live: boolean(),
     ...all(string(), 'code name email'),
     answers: object(),
-  }),
+  }).max(MAX_ACTIONS_PER_REQUEST),
 });
 
 const storedAction = object({
