@@ -24,6 +24,7 @@ const sum = actions => actions.reduce((total, { count }) => total + count, 0);
 const isMove = ({ kind }) => kind === 'checkin' || kind === 'exit';
 const counts = action =>
   !action.void ||
+  (action.void === 'cancelled' && action.kind === 'pay') ||
   (action.void === 'replaced' && ['handout', 'pay'].includes(action.kind));
 const pays = action =>
   (action.kind === 'pay' || action.paid) && !action.isForbidden;

@@ -48,6 +48,7 @@ function voidOf(model, { kind, codeHash }) {
   if (codeHash === model.foreignCode) return 'other_event';
   const ticket = model.codes.get(codeHash);
   if (!ticket) return 'unknown';
+  // Here only a transfer changes a code, so an exit on the old one is void too.
   if (ticket.codeHash !== codeHash) return 'replaced';
   return ticket.isCancelled ? 'cancelled' : null;
 }

@@ -11,18 +11,20 @@ const isFormerCode = (ticket, codeHash) =>
   codeHash !== ticket.codeHash && codeHash !== ticket.barcodeHash;
 
 /** Why a code lets nobody in, or null. `ticket` is the one that has or had it. */
-function codeFault(rules, ticket, codeHash) {
+function codeFault(rules, ticket, codeHash, isExit) {
   if (!ticket) return 'unknown';
-  if (isFormerCode(ticket, codeHash)) return 'replaced';
+  // An old code lets its holder out, unless the ticket is now someone else's.
+  const takesAnyCode = isExit && ticket.transferred === false;
+  if (isFormerCode(ticket, codeHash) && !takesAnyCode) return 'replaced';
   const isCancelled =
     ticket.status === 'cancelled' || rules.event.status === 'cancelled';
   return isCancelled ? 'cancelled' : null;
 }
 
 /** The same for a Scene, which also knows of strays and undone walk-ups. */
-export const sceneFault = ({ rules, ticket, state, stray }, codeHash) =>
+export const sceneFault = ({ rules, ticket, state, stray }, codeHash, isExit) =>
   stray ??
-  codeFault(rules, ticket, codeHash) ??
+  codeFault(rules, ticket, codeHash, isExit) ??
   (state.isCancelled ? 'cancelled' : null);
 
 /** Whether an action may have been about someone other than today's holder. */
@@ -64,6 +66,8 @@ function stampOf({ rules, ticket, placesLeft }, action) {
   if (kind !== 'register') {
     return stationFault(station, ticket.levelId, action.at);
   }
+  // A draft is its managers' secret, and a ticket would keep it from deletion.
+  if (rules.event.status === 'draft') return 'closed';
   return (
     stationFault(station, action.levelId, action.at) ??
     (placesLeft < 1 ? 'sold_out' : null)
@@ -71,7 +75,7 @@ function stampOf({ rules, ticket, placesLeft }, action) {
 }
 
 function voidOf(scene, { kind, codeHash }) {
-  if (kind !== 'register') return sceneFault(scene, codeHash);
+  if (kind !== 'register') return sceneFault(scene, codeHash, kind === 'exit');
   return scene.rules.event.status === 'cancelled' ? 'cancelled' : null;
 }
 

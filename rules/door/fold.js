@@ -12,9 +12,10 @@ const earlier = (kept, action) =>
   kept && isBefore(kept, action) ? kept : action;
 
 // Limits stay with the ticket, so an item given on a replaced code counts. So
-// does money, which belongs to the order.
+// does money, which belongs to the order, also on a ticket that was cancelled.
+const COUNTS_DESPITE = { replaced: ['handout', 'pay'], cancelled: ['pay'] };
 const counts = ({ kind, void: fault }) =>
-  !fault || (fault === 'replaced' && (kind === 'handout' || kind === 'pay'));
+  !fault || Boolean(COUNTS_DESPITE[fault]?.includes(kind));
 
 /** Whether an action, unless it is undone, pays for its order. */
 export const isPayment = action =>

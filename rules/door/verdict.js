@@ -15,10 +15,11 @@ export const serves = (rules, station, levelId) =>
 
 export function verdictAt(scene, codeHash, { stationId, at, direction }) {
   const { rules, ticket, state } = scene;
-  const fault = sceneFault(scene, codeHash);
-  if (fault) return fault;
   const station = stationOf(rules, stationId);
-  if (direction === 'out' && station?.entry === 'in_out') return 'valid';
+  const isExit = direction === 'out' && station?.entry === 'in_out';
+  const fault = sceneFault(scene, codeHash, isExit);
+  if (fault) return fault;
+  if (isExit) return 'valid';
   if (!station || !serves(rules, station, ticket.levelId)) {
     return 'wrong_station';
   }

@@ -1,5 +1,5 @@
 // What screens read. Nothing here changes anything.
-import { isByFormerHolder } from '../../../rules/door/arrival.js';
+import { isByFormerHolder, sceneFault } from '../../../rules/door/arrival.js';
 import { presenceAt, statusOf } from '../../../rules/door/fold.js';
 import { stationOf } from '../../../rules/door/setup.js';
 import {
@@ -19,7 +19,8 @@ import {
  * @property {object[]} items this station's checklist, with stock and sizes
  * @property {?object} checkin the entry here that makes the card amber
  * @property {?object} formerCodeUse an entry on a code that this one replaced
- * @property {?{count: number, price: string}} due while the order is unpaid
+ * @property {?{count: number, price: string}} due its unpaid order's standing
+ *   tickets, once the list has all of the order
  * @property {object[]} rightStations where to send someone who is turned away
  * @property {boolean} busy a command on it has no answer yet
  * @property {object[]} history its actions, newest first
@@ -105,7 +106,7 @@ export function createCards(
 
   /** A code that the list lacks is red only once the phone knows that it is bad. */
   function unlisted(
-    { codeHash, state, actions },
+    { rules, codeHash, state, actions },
     { station, stationId, direction },
   ) {
     const { head } = current().list;
@@ -113,41 +114,47 @@ export function createCards(
     const isStray = STRAYS.includes(verdict);
     const notATicket =
       !isFoyerCode && !head.hasBarcodes && (head.isComplete || isStray);
-    const wasAdmitted = actions.some(
-      action =>
-        action.kind === 'checkin' &&
-        !state.undone.has(action.id) &&
-        [undefined, stationId].includes(action.stationId),
-    );
+    const lastMove = actions
+      .filter(
+        action =>
+          ['checkin', 'exit'].includes(action.kind) &&
+          !state.undone.has(action.id) &&
+          (action.stationId ?? rules.event.id) === stationId,
+      )
+      .sort((a, b) => (a.at < b.at ? -1 : 1))
+      .at(-1)?.kind;
     const { online, removed } = status();
-    const mayAdmit = station.entry !== 'none' && direction === 'in' && !removed;
     const isUnverifiable = !verdict && (!online || Boolean(isSilent));
+    const mayTrust =
+      station.entry !== 'none' && isUnverifiable && !notATicket && !removed;
     const ownVerdict = head.isComplete ? 'unknown' : 'unchecked';
     return {
       verdict: isStray ? verdict : ownVerdict,
       notATicket,
       canAdmitUnverified:
-        mayAdmit && isUnverifiable && !notATicket && !wasAdmitted,
+        mayTrust && direction === 'in' && lastMove !== 'checkin',
+      canExitUnverified: mayTrust && direction === 'out' && lastMove !== 'exit',
     };
   }
 
-  function orderDetails({ ticket }, { unpaid, verdict }, place) {
+  function orderDetails(scene, { unpaid }, place) {
+    const { ticket, codeHash } = scene;
     const { list } = current();
     const mates = ticket ? list.matesOf(ticket) : [];
-    const count = list.head.isComplete
-      ? 1 + mates.filter(mate => mate.status !== 'cancelled').length
-      : ticket?.quantity;
+    const count = 1 + mates.filter(mate => mate.status !== 'cancelled').length;
+    // A ticket that is not yet downloaded may be cancelled, or may stand.
+    const isCountKnown =
+      list.head.isComplete || 1 + mates.length >= ticket?.quantity;
     // A transferred ticket has left its order, and its old code speaks for nobody.
     const companions = ticket?.transferred
       ? []
       : mates.filter(mate => !mate.transferred);
     return {
       due:
-        unpaid && ticket.quantity ? { count, price: ticket.priceText } : null,
-      canPay:
-        unpaid &&
-        status().mayTakePayment &&
-        !['cancelled', 'replaced'].includes(verdict),
+        unpaid && ticket.quantity && isCountKnown
+          ? { count, price: ticket.priceText }
+          : null,
+      canPay: unpaid && status().mayTakePayment && !sceneFault(scene, codeHash),
       orderMates: companions.map(summaryOfRow(place)),
     };
   }
@@ -164,7 +171,11 @@ export function createCards(
       ...summary,
       ...orderDetails(scene, summary, place),
       ...(ticket
-        ? { notATicket: false, canAdmitUnverified: false }
+        ? {
+            notATicket: false,
+            canAdmitUnverified: false,
+            canExitUnverified: false,
+          }
         : unlisted(scene, place)),
       serverConfirmed: Boolean(lookups.of(ref).verdict),
       busy: entries.some(isBusy),

@@ -271,3 +271,42 @@ test('an order is not paid twice while the other door’s payment is on its way'
   assert.deepEqual(door.card(refs[3]).orderMates[0].ticket.actions, []);
   assert.equal((await until(door.pay(refs[3]))).reason, 'duplicate');
 });
+
+test('a guest who was admitted unverified can leave and return offline', async t => {
+  const { door, phone, venue, turn, until } = await atFestival(t, 'Garden');
+  await turn(phone, 'offline');
+  const ref = door.scan((await venue.sell(crypto.randomUUID())).code);
+  await until(door.admitUnverified(ref));
+  door.setDirection('out');
+  assert.equal((await until(door.exit(ref))).confirmed, true);
+  assert.equal(door.card(ref).canExitUnverified, false);
+  door.setDirection('in');
+  assert.equal(door.card(ref).canAdmitUnverified, true);
+  await turn(phone, 'good');
+  assert.equal(door.card(ref).hasEntered, true);
+  assert.deepEqual([door.status().flagged, door.status().count.value], [0, 0]);
+});
+
+test('an old code lets its holder out, but not once the ticket is transferred', async t => {
+  const { door, refs, tickets, venue, olga, until, pass } = await atFestival(
+    t,
+    'Garden',
+  );
+  await until(door.checkIn(refs[0]));
+  await venue.request(olga, 'POST', `/tickets/${tickets[0].id}/new-code`, {});
+  await venue.transfer(tickets[1]);
+  await pass(4000);
+  assert.equal(door.card(refs[0]).verdict, 'replaced');
+  door.setDirection('out');
+  assert.equal(door.card(refs[0]).verdict, 'valid');
+  assert.equal((await until(door.exit(refs[0]))).confirmed, true);
+  assert.deepEqual([door.status().flagged, door.status().count.value], [0, 0]);
+  assert.equal((await until(door.exit(refs[1]))).reason, 'replaced');
+});
+
+test('what an order owes leaves out its cancelled tickets', async t => {
+  const { door, refs, tickets, venue, pass } = await atFestival(t, 'Main');
+  await venue.cancel(tickets[3]);
+  await pass(4000);
+  assert.deepEqual(door.card(refs[2]).due, { count: 1, price: '€20' });
+});

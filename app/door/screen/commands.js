@@ -158,6 +158,13 @@ export function createCommands(
       return refused(verdict === 'other_event' ? verdict : 'unknown');
     });
 
+  const exit = ref =>
+    inTurn(ref, place =>
+      take(ref, place, [{ kind: 'exit' }], {
+        despite: card(ref).canExitUnverified && 'unknown',
+      }),
+    );
+
   async function addWalkUp(typed, { checkIn: enters = true } = {}) {
     const { value, fields } = check(walkUpSchema, {
       ...typed,
@@ -217,7 +224,7 @@ export function createCommands(
       addWalkUp,
     },
     pay,
-    exit: takeOne('exit'),
+    exit,
     // The server would refuse it until the exit arrives from the other phone.
     letInAgain: takeOne('checkin', { isLive: false, despite: 'duplicate' }),
     checkInAll: refs => forAll(refs, checkIn),

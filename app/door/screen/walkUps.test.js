@@ -157,3 +157,13 @@ test('a tab that does not store the list still takes a delivered name out of the
   await pass(20_000);
   assert.doesNotMatch(await outbox(), /Wanda/);
 });
+
+test('a code taken on trust at the main entrance can be so at another station', async t => {
+  const { door, phone, turn, until, venue } = await atTheDoor(t);
+  await turn(phone, 'offline');
+  const ref = door.scan((await venue.sell(crypto.randomUUID())).code);
+  await until(door.admitUnverified(ref));
+  assert.equal(door.card(ref).canAdmitUnverified, false);
+  door.setStation(venue.setup.stations[1].id);
+  assert.equal(door.card(ref).canAdmitUnverified, true);
+});

@@ -6,8 +6,9 @@ import {
   refusalOf,
   stampsOf,
 } from '../../../rules/door/arrival.js';
+import { add } from '../../../rules/door/counts.js';
 import { isPayment, step } from '../../../rules/door/fold.js';
-import { insertMany } from '../../platform/database/dialect.js';
+import { insertMany, updateMany } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
 import { createNotices } from '../tickets/notices.js';
 import { reflagRecord, updateActions } from './flags.js';
@@ -37,6 +38,7 @@ const newAction = (sent, eventId, { user, deviceId, receivedAt }) => ({
   variantId: sent.variantId ?? null,
   count: sent.count ?? null,
   levelId: null,
+  countByLevel: null,
   paid: sent.paid ?? null,
   undoes: sent.undoes ?? null,
   byUserId: user.id,
@@ -90,6 +92,7 @@ export async function openBatch(services, commit, setup, sent) {
   const added = new Set();
   const altered = new Set();
   const changedRecords = new Set();
+  const rejudged = [];
 
   function sceneFor(action, record, role) {
     const scene = sceneOf(rules, record);
@@ -132,7 +135,13 @@ export async function openBatch(services, commit, setup, sent) {
     order.actions.push(action);
     action.registrationId = ticket.registrationId;
     action.levelId = ticket.levelId;
-    action.count = order.standing;
+    // The phone took the scanned ticket to stand, whatever became of it since.
+    const paidFor = order.tickets.filter(
+      ({ id, status }) => status !== 'cancelled' || id === ticket.id,
+    );
+    action.count = paidFor.length;
+    action.countByLevel = {};
+    for (const { levelId } of paidFor) add(action.countByLevel, levelId, 1);
   }
 
   function makeTicket(record, register, sender) {
@@ -146,6 +155,7 @@ export async function openBatch(services, commit, setup, sent) {
       const scene = sceneFor(action, record, 'organizer');
       attach(action, record, stamp ? { stamp } : stampsOf(scene, action));
       altered.add(action);
+      rejudged.push({ eventId, id: action.id, handled: false });
     }
     record.state = null;
   }
@@ -231,6 +241,8 @@ export async function openBatch(services, commit, setup, sent) {
       trx,
       [...altered].filter(action => !added.has(action)),
     );
+    // What the organizer handled was `unknown`, not the flag that it has now.
+    await updateMany(trx, 'doorActions', rejudged, ['eventId', 'id']);
   }
 
   return { enter, store };

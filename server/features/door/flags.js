@@ -23,7 +23,7 @@ export const reflagRecord = (rules, record) =>
   );
 
 const CHANGEABLE =
-  'eventId id version ticketId registrationId levelId count void stamp flag undone';
+  'eventId id version ticketId registrationId levelId count countByLevel void stamp flag undone';
 
 export function updateActions(trx, actions) {
   const columns = CHANGEABLE.split(' ');

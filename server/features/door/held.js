@@ -69,6 +69,13 @@ export async function holdActions({ trx, eventId }, sender, sent) {
   };
 }
 
+const formerRole = (db, eventId, userId) =>
+  db
+    .selectFrom('staffRoles')
+    .select('role')
+    .where(is => is.and({ eventId, userId }))
+    .executeTakeFirst();
+
 async function adoptSome(services, commit, user, limit) {
   const { trx, eventId } = commit;
   const held = await oldestHeld(trx, eventId, user.id, limit)
@@ -76,9 +83,10 @@ async function adoptSome(services, commit, user, limit) {
     .execute();
   const setup = await loadSetup(trx, eventId);
   const batch = await openBatch(services, commit, setup, pluck(held, 'action'));
+  const { role = 'staff' } = (await formerRole(trx, eventId, user.id)) ?? {};
   const kept = held
     .map(({ action, deviceId, receivedAt }) =>
-      batch.enter(action, { user, deviceId, receivedAt }, 'staff'),
+      batch.enter(action, { user, deviceId, receivedAt }, role),
     )
     .filter(({ refusal }) => !refusal);
   await batch.store();
@@ -86,7 +94,7 @@ async function adoptSome(services, commit, user, limit) {
   return { adopted: kept.length, more: held.length === limit };
 }
 
-/** Lets a removed person's actions count, as if staff sent them now. */
+/** Lets a removed person's actions count, as if sent now in their old role. */
 export async function adoptActions(services, eventId, byUserId) {
   const user = await findRow(services.db, 'users', byUserId);
   const adopt = limit =>

@@ -105,3 +105,14 @@ test('an erased person leaves a held walk-up', async () => {
   const { holderName, holderEmail } = (await door.lookUp(register)).ticket;
   assert.deepEqual([holderName, holderEmail], ['Walk-up', '']);
 });
+
+test('the money that a removed manager took counts once it is adopted', async () => {
+  const door = await seedDoor(server);
+  await door.organizer.patch(`/staff/${door.role.id}`, { role: 'manager' });
+  await door.setStaffStatus('removed');
+  await door.send(walkUp(door.event.plain, { paid: true }));
+  await door.organizer.post(`${door.route}/door/adopt`, {
+    byUserId: door.staff.user.id,
+  });
+  assert.equal((await door.overview()).takings[0]?.tickets, 1);
+});

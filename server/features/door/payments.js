@@ -10,7 +10,7 @@ import { within } from './records.js';
 const ticketsOfOrders = (trx, registrationIds) =>
   trx
     .selectFrom('tickets')
-    .select(['id', 'registrationId', 'status'])
+    .select(['id', 'registrationId', 'status', 'levelId'])
     .where(isAnyOf(trx, 'registrationId', registrationIds))
     .execute();
 
@@ -46,7 +46,7 @@ export async function openOrders(commit, tickets, { limit, shared }) {
   const { trx } = commit;
   const orders = new Map();
   const add = ticket =>
-    orders.set(ticket.registrationId, { ticket, actions: [], standing: 0 });
+    orders.set(ticket.registrationId, { ticket, actions: [], tickets: [] });
   tickets.forEach(add);
   const ids = [...orders.keys()];
   if (ids.length > 0) {
@@ -54,17 +54,17 @@ export async function openOrders(commit, tickets, { limit, shared }) {
     for (const action of await within(limit, read)) {
       orders.get(action.registrationId).actions.push(shared(action));
     }
-    for (const { registrationId, status } of await ticketsOfOrders(trx, ids)) {
-      if (status !== 'cancelled') orders.get(registrationId).standing += 1;
+    for (const ticket of await ticketsOfOrders(trx, ids)) {
+      orders.get(ticket.registrationId).tickets.push(ticket);
     }
   }
 
   return {
-    /** `{ actions, standing }`: its payments, and how many tickets it has. */
+    /** `{ actions, tickets }`: its payments, and all of its tickets. */
     of: ticket => orders.get(ticket.registrationId),
     addWalkUp(ticket) {
       add(ticket);
-      orders.get(ticket.registrationId).standing = 1;
+      orders.get(ticket.registrationId).tickets.push(ticket);
     },
     /** Folds each order. Gives the reflagged `actions` and rewritten `ticketIds`. */
     async settle(rules) {

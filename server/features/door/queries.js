@@ -42,7 +42,7 @@ const selectActions = db =>
     .select(['doorActions.id', 'eventId', 'version', 'kind', 'codeHash', 'at'])
     .select(['ticketId', 'registrationId', 'stationId', 'levelId', 'undoes'])
     .select(['promoItemId', 'variantId', 'count', 'paid', 'byUserId'])
-    .select(['deviceId', 'void', 'stamp', 'flag', 'undone'])
+    .select(['deviceId', 'void', 'stamp', 'flag', 'undone', 'countByLevel'])
     .select('users.displayName as byName');
 
 export const actionsBetween = preparedBulk((db, eventId, after, upTo, limit) =>

@@ -1,7 +1,7 @@
 import { walkUpTicket } from '../../../rules/door/walkUp.js';
 import { check } from '../../../rules/fields.js';
 import { answersSchema, placesLeft } from '../../../rules/registrations.js';
-import { lookUp, pluck } from '../../platform/database/rows.js';
+import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
 import { cancelTickets } from '../tickets/cancel.js';
 import { issueTickets, loadPlaces } from '../tickets/issue.js';
 import { createNotices } from '../tickets/notices.js';
@@ -86,9 +86,13 @@ export async function openWalkUps(services, commit, setup, registers) {
         const [ticket] = issued[at].tickets;
         return ticket.holderEmail && !withdrawn.has(id) ? { ticket, by } : [];
       });
-      for (const by of new Set(pluck(toMail, 'by'))) {
+      for (const sender of new Set(pluck(toMail, 'by'))) {
+        // An account made by joining costs nothing, so it has no mail caps of its own.
+        const by = sender.email
+          ? sender
+          : await findRow(trx, 'users', setup.event.organizerId);
         const tickets = pluck(
-          toMail.filter(it => it.by === by),
+          toMail.filter(it => it.by === sender),
           'ticket',
         );
         const guests = { event: places, tickets, by, mail: true };

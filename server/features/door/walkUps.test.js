@@ -11,7 +11,7 @@ import {
   walkUp,
 } from '../../testing/door.js';
 import { seedTickets } from '../../testing/seed.js';
-import { startServer } from '../../testing/server.js';
+import { apiClient, startServer } from '../../testing/server.js';
 
 const server = await startServer();
 after(server.close);
@@ -104,6 +104,16 @@ test('the last place, or another level, is refused live and flagged when done', 
   assert.equal(await door.sold(), 2);
 });
 
+test('a draft takes no live walk-up', async () => {
+  const door = await seedDoor(server, 0);
+  await door.edit(event => {
+    event.levels[0].atDoor = true;
+    event.status = 'draft';
+  });
+  const results = await door.sendAsOrganizer(walkUp(door.event.plain, LIVE));
+  assert.deepEqual(outcomes(results), ['refused closed']);
+});
+
 test('an oversold level blocks only an edit that lowers its places', async () => {
   const door = await sellingDoor({ quantity: 2 });
   await door.send(door.sell(), door.sell(), door.sell());
@@ -166,6 +176,18 @@ test('actions that arrive before their walk-up count once it does', async () => 
   );
   const { checkedIn, flagged, takings } = await door.overview();
   assert.deepEqual([checkedIn, flagged, takings[0].tickets], [1, 0, 1]);
+});
+
+test('a handled early entry is shown again if its walk-up makes it a duplicate', async () => {
+  const door = await sellingDoor();
+  const register = door.sell();
+  const early = action('checkin', register, { at: secondsAgo(10) });
+  await door.send(early);
+  await door.organizer.put(`${door.route}/door/flags/${early.id}`, {
+    handled: true,
+  });
+  await door.send(register, action('checkin', register));
+  assert.equal((await door.overview()).flagged, 1);
 });
 
 test('an undo cancels the walk-up, also when it arrives first', async () => {
@@ -261,4 +283,57 @@ test('of 20 racing payments for one order, one is taken', async () => {
     [...tickets, ...tickets].map(it => door.send(action('pay', it, LIVE))),
   );
   assert.equal((await door.stored()).length, 1);
+});
+
+test('takings follow each ticket’s level in an order of mixed levels', async () => {
+  const door = await sellingDoor();
+  const [moved] = await unpaidOrder(door, 3);
+  await door.organizer.patch(`/tickets/${moved.id}`, {
+    levelId: door.event.plain.id,
+  });
+  await door.send(action('pay', moved));
+  const [{ levels }] = (await door.overview()).takings;
+  assert.deepEqual(levels.map(it => `${it.name} ${it.tickets}`).sort(), [
+    'General 1',
+    'VIP 2',
+  ]);
+});
+
+test('money taken offline on a ticket that was cancelled meanwhile counts, flagged', async () => {
+  const door = await sellingDoor();
+  const [gone, mate] = await unpaidOrder(door, 3);
+  await door.organizer.post(`/tickets/${gone.id}/cancel`);
+  assert.deepEqual(
+    outcomes(await door.send(action('pay', gone, LIVE), action('pay', gone))),
+    ['refused cancelled', 'flagged cancelled'],
+  );
+  assert.equal((await door.lookUp(mate)).ticket.paymentStatus, 'paid');
+  const { takings, flagged } = await door.overview();
+  assert.deepEqual([takings[0].tickets, flagged], [3, 1]);
+});
+
+test('a walk-up’s mail counts against the organizer if its sender has no address', async t => {
+  const door = await sellingDoor();
+  const { mail, mailQueue } = server.services;
+  mail.enabled = true;
+  t.after(() => Object.assign(mail, { enabled: false }));
+  const queued = t.mock.method(mailQueue, 'add', async () => {});
+  await door.send(door.sell({ email: 'first@example.com' }));
+  const { body: qr } = await door.organizer.post(
+    `${door.route}/join-codes`,
+    {},
+  );
+  const { body: vic } = await server.stranger.post('/auth/join', {
+    code: qr.code,
+    name: 'Vic',
+  });
+  await door.organizer.post(`/staff/${vic.staffRole.id}/approve`);
+  await apiClient(server.url, vic.token).post('/checkins', {
+    ...door.sender,
+    actions: [door.sell({ email: 'second@example.com' })],
+  });
+  const senders = queued.mock.calls
+    .flatMap(call => call.arguments[1])
+    .map(({ by }) => by.id);
+  assert.deepEqual(senders, [door.staff.user.id, door.organizer.user.id]);
 });

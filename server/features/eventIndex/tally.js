@@ -53,6 +53,12 @@ function tallyArrivals(tally, { checkin, visits }) {
   }
 }
 
+function tallyTakings(tally, { byUserId, countByLevel }) {
+  for (const [levelId, count] of Object.entries(countByLevel)) {
+    add(tally, `takings ${byUserId} ${levelId}`, count);
+  }
+}
+
 /** Gives `{ questions, tallyOf(rules, record, state) }` for an event's door questions. */
 export function createTallier(doorQuestions) {
   const questions = doorQuestions.map(answerRows);
@@ -77,9 +83,8 @@ export function createTallier(doorQuestions) {
       // Money taken twice is still in somebody's box.
       for (const action of actions) {
         if (isPayment(action) && !state.undone.has(action.id)) {
-          const { byUserId, levelId, count } = action;
           const isFree = action.paid && ticket.paymentMark === 'waived';
-          if (!isFree) add(tally, `takings ${byUserId} ${levelId}`, count);
+          if (!isFree) tallyTakings(tally, action);
         }
       }
       return tally;
