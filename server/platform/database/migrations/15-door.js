@@ -12,6 +12,8 @@ const COLUMNS = {
     registrationId: 'text',
     levelId: 'text',
     paid: 'boolean',
+    // How many tickets of each level a payment was for.
+    countByLevel: 'json',
   },
   doorDevices: { protocol: 'integer', stationId: 'text' },
   // The organizer's own mark, while a door's payment decides `paymentStatus`.
