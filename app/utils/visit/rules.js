@@ -29,7 +29,8 @@ function deskHeadline(visit, setting) {
   return isAllGiven ? 'all_given' : 'given_today';
 }
 
-function unlistedHeadline({ card, admitted }) {
+function unlistedHeadline({ card, admitted, left }) {
+  if (left) return 'left';
   if (standing(card, 'checkin').length > 0) {
     return admitted ? 'trusted' : 'trusted_before';
   }
@@ -78,6 +79,7 @@ function mainChoices(visit, setting) {
   const { job, isOneItemDesk } = setting;
   const toGive = hasItemsToGive(visit, setting) ? itemsToGive(card) : [];
   if (job === 'out') {
+    if (card.canExitUnverified) return ['exit', 'next'];
     return card.verdict === 'valid' && !visit.left ? ['exit'] : ['next'];
   }
   if (job === 'in' && card.verdict === 'valid') {
