@@ -4,7 +4,14 @@ import { after, describe, test } from 'node:test';
 import { startServer } from '../server/testing/server.js';
 import { prepareAudit } from './support/audit.js';
 import { attachCamera } from './support/camera.js';
-import { GUEST, ME, NEWS, TITLE, seedFestival } from './support/festival.js';
+import {
+  AREA,
+  GUEST,
+  ME,
+  NEWS,
+  TITLE,
+  seedFestival,
+} from './support/festival.js';
 import { PATHS, guide } from './support/guide.js';
 import { launchBrowser, newPhone, overPlainHttp } from './support/phone.js';
 
@@ -30,7 +37,7 @@ const server = await startServer();
 const browser = await launchBrowser(['--disable-gpu']);
 after(() => Promise.all([browser.close(), server.close()]));
 const world = await seedFestival(server);
-const { mine, theirs, ticket } = world;
+const { mine, theirs, withStations, ticket } = world;
 const { body: joinCode } = await world.me.post(
   `/events/${mine.id}/join-codes`,
   {},
@@ -92,13 +99,13 @@ const TOUR = {
     },
   ],
   Join: [joinCode.code, at => at.stop('staff:join.lead')],
-  Broadcast: [mine.id, at => at.stop('broadcast:broadcast.everyone')],
+  Broadcast: [mine.id, at => at.stop('broadcast:broadcast.audiences.all')],
   PostNews: [mine.id, at => at.stop('broadcast:news.post')],
   Doors: [null, at => at.stop(TITLE)],
   CheckIn: [
     mine.id,
     async at => {
-      await at.stop('door:modes.hints.confirm');
+      await at.stop('door:search.open');
       for (const [headline, { code }] of [
         ['valid', world.valid],
         ['checked_in', world.inside],
@@ -111,6 +118,15 @@ const TOUR = {
       await at.tap('door:search.open');
       await at.fill('door:search.label', 'example');
       await at.stop(GUEST, 'search');
+
+      await at.go(withStations.id);
+      await at.stop('door:stations.pick', 'stations');
+      await at.page.getByRole('button', { name: AREA }).click();
+      await at.stop('door:search.open', 'area');
+      await at.tap('door:search.open');
+      await at.fill('door:search.label', 'Nobody Here');
+      await at.tap('door:walkUp.open');
+      await at.stop('door:walkUp.email', 'walk-up');
     },
   ],
   DoorOverview: [

@@ -14,6 +14,7 @@ export const TITLE =
 export const ME = 'Maria Montserrat Fernández de Villavicencio';
 export const HOST = 'Oluwadamilola Featherstonehaugh-Adeyemi';
 export const GUEST = 'Wolfeschlegelsteinhausenbergerdorff Åkesson';
+export const AREA = 'The terrace above the old rope-makers’ hall';
 export const NEWS =
   'The gates open an hour earlier. Bring a towel and a torch.';
 const ADDRESS = 'montserrat.fernandez.de.villavicencio@festivals.example.com';
@@ -107,5 +108,12 @@ export async function seedFestival(server) {
   // The cities take a while to load.
   await me.get('/places?query=valencia');
   const gate = await seedGate(server, mine, guest);
-  return { me, mine, theirs, ticket, offer, thread, ...gate };
+  const withStations = await seedLongEvent(server, me, { title: 'Club night' });
+  await me.put(`/events/${withStations.id}`, {
+    stations: [{ id: randomUUID(), name: AREA, entry: 'in_out', capacity: 80 }],
+  });
+  await updateMany(server.db, 'levels', [
+    { id: withStations.plain.id, atDoor: true },
+  ]);
+  return { withStations, me, mine, theirs, ticket, offer, thread, ...gate };
 }
