@@ -4,7 +4,12 @@ import { hash } from 'node:crypto';
 import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 import { mailboxOf } from '../../rules/addresses.js';
-import { insertMany, insertNew, isAnyOf } from './database/dialect.js';
+import {
+  insertMany,
+  insertNew,
+  isAnyOf,
+  updateMany,
+} from './database/dialect.js';
 import { inCommit } from './database/inCommit.js';
 import { pluck } from './database/rows.js';
 import { breathe } from './jobs.js';
@@ -191,6 +196,22 @@ export function createMailQueue(services, { compose, onHeld }) {
       trx
         .deleteFrom('queuedMails')
         .where(isAnyOf(trx, 'aboutId', aboutIds))
+        .execute(),
+
+    unsentTo: (trx, addresses) =>
+      trx
+        .selectFrom('queuedMails')
+        .select(['id', 'to', 'stage', 'aboutId', 'details'])
+        .where(isAnyOf(trx, 'to', addresses))
+        .execute(),
+
+    setDetails: (trx, id, details) =>
+      updateMany(trx, 'queuedMails', [{ id, details }]),
+
+    drop: (trx, ids) =>
+      trx
+        .deleteFrom('queuedMails')
+        .where(isAnyOf(trx, 'id', ids))
         .execute(),
 
     async eraseAddress(trx, address) {

@@ -15,7 +15,7 @@ const oneLine = text => text.replace(/\p{Cc}+/gu, ' ');
 export const noteMove = (trx, eventId) =>
   trx
     .insertInto('eventMoves')
-    .values({ eventId, count: 1 })
+    .values({ eventId, count: 1, switches: 0 })
     .onConflict(taken =>
       taken
         .column('eventId')
@@ -37,15 +37,38 @@ export async function stillAttends(db, event, email) {
   return events.some(({ eventId }) => eventId === event.id);
 }
 
+/**
+ * A calendar ignores an entry whose number is below the one that it has. So the
+ * number rises with each move, and with each switch between standing and
+ * cancelled among the event's entries. `switches` is odd after a cancelled one.
+ */
+async function sequenceOf(db, eventId, isCancelled) {
+  const parity = isCancelled ? 1 : 0;
+  const row = await findRow(db, 'eventMoves', eventId, 'eventId');
+  const { count, switches } = row ?? { count: 0, switches: 0 };
+  if (switches % 2 === parity) return count + switches;
+  const next = switches + 1;
+  await db
+    .insertInto('eventMoves')
+    .values({ eventId, count, switches: next })
+    .onConflict(taken =>
+      taken
+        .column('eventId')
+        .doUpdateSet({ switches: next })
+        .where('eventMoves.switches', '<', next),
+    )
+    .execute();
+  return count + next;
+}
+
 /** Gives `{ method, content }`, with times in UTC, which no zone misreads. */
 export async function calendarEntry({ config, db }, event, isCancelled) {
-  const moves = await findRow(db, 'eventMoves', event.id, 'eventId');
   const method = isCancelled ? 'CANCEL' : 'PUBLISH';
   const { error, value: content } = createEvent({
     productId: '-//Foyer//Tickets//EN',
     method,
     uid: `${event.id}@foyer`,
-    sequence: (moves?.count ?? 0) + (isCancelled ? 1 : 0),
+    sequence: await sequenceOf(db, event.id, isCancelled),
     status: isCancelled ? 'CANCELLED' : 'CONFIRMED',
     // RFC 5546 asks for one, and calendars take changes only from the same.
     organizer: { name: 'Foyer', email: 'no-reply@foyer.invalid' },

@@ -88,3 +88,16 @@ test("the entry goes with an address's last ticket", async () => {
   }
   assert.deepEqual(methods, [undefined, 'CANCEL']);
 });
+
+test('the number only rises when someone buys, cancels and buys again', async () => {
+  const { buy, organizer } = await openSale(server, JULY);
+  const email = newAddress();
+  const numbers = [];
+  while (numbers.length < 4) {
+    const [{ id }] = await buy([{ email }]);
+    numbers.push((await lastEntryTo(email)).SEQUENCE);
+    await organizer.post(`/tickets/${id}/cancel`);
+    numbers.push((await lastEntryTo(email)).SEQUENCE);
+  }
+  assert.deepEqual(numbers, ['0', '1', '2', '3']);
+});

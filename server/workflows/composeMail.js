@@ -10,7 +10,7 @@ import {
   unsubscribePath,
 } from '../features/notifications/subscriptions.js';
 import { noteMailed } from '../features/tickets/mailedCodes.js';
-import { findTickets } from '../features/tickets/queries.js';
+import { countStanding, findTickets } from '../features/tickets/queries.js';
 import { findRow, lookUp, pluck } from '../platform/database/rows.js';
 import { translate } from '../platform/texts.js';
 import { timeSpan } from '../platform/timeSpan.js';
@@ -20,8 +20,8 @@ import { isOverdue } from './reminders.js';
 const findInOrder = async (db, ids) =>
   (await findTickets(db, ids)).sort((a, b) => (a.id < b.id ? -1 : 1));
 
-function orderLines(ticket, buyer, say) {
-  const { reference, priceText, quantity: count, paymentStatus } = ticket;
+function orderLines(ticket, { buyer, count }, say) {
+  const { reference, priceText, paymentStatus } = ticket;
   const isWhole = !ticket.transferred;
   return [
     say('tickets:order.reference', { reference }),
@@ -37,6 +37,7 @@ async function ticketBlocks(db, { event, tickets, say }) {
   const buyerIds = pluck(tickets, 'buyerId').filter(Boolean);
   const buyers = await lookUp(db, 'users', buyerIds);
   const orders = new Map(tickets.map(it => [it.registrationId, it]));
+  const standing = await countStanding(db, [...orders.keys()]);
   const instructions = event.paymentInstructions;
   const isUnpaid = tickets.some(it => it.paymentStatus === 'pending');
   return [
@@ -45,7 +46,14 @@ async function ticketBlocks(db, { event, tickets, say }) {
       qr: code,
     })),
     ...[...orders.values()].map(ticket => ({
-      text: orderLines(ticket, buyers.get(ticket.buyerId), say)
+      text: orderLines(
+        ticket,
+        {
+          buyer: buyers.get(ticket.buyerId),
+          count: standing.get(ticket.registrationId),
+        },
+        say,
+      )
         .filter(Boolean)
         .join('\n'),
     })),
@@ -57,13 +65,13 @@ async function ticketBlocks(db, { event, tickets, say }) {
 // Each part gives `{ blocks?, top?, calendar?, message? }`, or null to drop the
 // mail. `top` goes above the event's lines.
 
-async function ticketsPart({ db }, { to, details, event, say }) {
+async function ticketsPart({ db }, { mailId, to, details, event, say }) {
   if (!details.ticketIds) return {};
   const tickets = (await findInOrder(db, details.ticketIds)).filter(
     it => it.holderEmail === to && it.status !== 'cancelled' && it.code,
   );
   if (tickets.length === 0 || event.status === 'cancelled') return null;
-  await noteMailed(db, tickets);
+  await noteMailed(db, tickets, { mailId, isNewCode: details.isNewCode });
   const blocks = await ticketBlocks(db, { event, tickets, say });
   return { blocks, calendar: 'current' };
 }
@@ -131,7 +139,7 @@ async function render(blocks) {
 /** Gives nodemailer's message for a row of the queue, or null. */
 export async function composeMail(services, row) {
   const { config, db } = services;
-  const { to, subject, text, qr, details } = row;
+  const { id: mailId, to, subject, text, qr, details } = row;
   const envelope = { to: { name: '', address: to }, subject };
   if (!details) return { ...envelope, ...(await render([{ text, qr }])) };
 
@@ -141,7 +149,7 @@ export async function composeMail(services, row) {
   const say = (key, values) => translate(locale, key, values);
   const parts = {};
   for (const addPart of PARTS) {
-    const part = await addPart(services, { to, details, event, say });
+    const part = await addPart(services, { mailId, to, details, event, say });
     if (!part) return null;
     Object.assign(parts, part);
   }

@@ -5,7 +5,8 @@ import { allowPublishing } from '../features/events/publishing.js';
 import { keepRemovedQuestions } from '../features/events/removedQuestions.js';
 import { readEvent, updateEvent } from '../features/events/store.js';
 import { checkAccess, requireVerb } from '../features/staff/access.js';
-import { conflict } from '../platform/errors.js';
+import { findRow } from '../platform/database/rows.js';
+import { conflict, forbidden } from '../platform/errors.js';
 import { requireOwnUpload } from '../platform/uploads/store.js';
 import { guardLiveEvent } from './eventGuards.js';
 import { tellOfEdit } from './eventNotices.js';
@@ -22,6 +23,14 @@ const isStale = ({ updatedAt, retryOf = [] }, stored) =>
 // This is also done in the name of an account that is being erased or banned.
 const onlyWithdraws = ({ status, ...rest }) =>
   status !== 'published' && Object.keys(rest).length === 0;
+
+// Its managers keep their role, and must not bring the event back.
+async function requireLiveOrganizer(trx, { organizerId }) {
+  const organizer = await findRow(trx, 'users', organizerId);
+  if (organizer.bannedAt || organizer.deletionRequestedAt) {
+    throw forbidden('The account that organized this event is closed.');
+  }
+}
 
 async function save(services, commit, event, { by, doorClashes }) {
   const { trx, eventId } = commit;
@@ -57,7 +66,10 @@ export async function editEvent(services, userId, eventId, changes) {
   const event = await composeEvent(changes, stored);
   const doorClashes = await reviewEdit(db, stored, event);
   return writer.alone(eventId, async commit => {
-    if (!onlyWithdraws(changes)) await requireLiveUser(commit.trx, userId);
+    if (!onlyWithdraws(changes)) {
+      await requireLiveUser(commit.trx, userId);
+      await requireLiveOrganizer(commit.trx, stored);
+    }
     const { updatedAt } = stored;
     return save(
       services,

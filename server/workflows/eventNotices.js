@@ -11,7 +11,7 @@ import { whenOf } from '../platform/timeSpan.js';
 import { staffOf } from './audience.js';
 import { noteMove } from './calendar.js';
 import { cancellationFanOut } from './eventCancel.js';
-import { noticesOf } from './fanOutNotices.js';
+import { replacingNoticesOf } from './moveNotices.js';
 import { withdrawReminders } from './reminders.js';
 
 const timeAndPlace = ({ venueName, address, city, ...event }) => ({
@@ -22,7 +22,8 @@ const timeAndPlace = ({ venueName, address, city, ...event }) => ({
 async function tellStaff(services, commit, about) {
   const staff = await staffOf(commit.trx, about.event);
   const people = staff.map(person => ({ ...person, wantsMail: true }));
-  await tell(services, commit, noticesOf(people, about));
+  const notices = await replacingNoticesOf(services, commit.trx, people, about);
+  await tell(services, commit, notices);
   const changes = staff.map(({ to }) => ({
     id: about.event.id,
     userId: to.id,

@@ -9,7 +9,7 @@ import { inCommit } from '../platform/database/inCommit.js';
 import { findRow } from '../platform/database/rows.js';
 import { breathe } from '../platform/jobs.js';
 import { nextSlice, peopleOf } from './audience.js';
-import { noticesOf } from './fanOutNotices.js';
+import { replacingNoticesOf } from './moveNotices.js';
 import { dueReminders, isOverdue, isStale } from './reminders.js';
 
 export const FAN_OUT_JOB = 'fan-outs';
@@ -76,7 +76,9 @@ async function step(services, commit, id) {
     kind,
     sender,
   });
-  await tell(services, commit, noticesOf(people, { fanOut, event, sender }));
+  const about = { fanOut, event, sender };
+  const notices = await replacingNoticesOf(services, trx, people, about);
+  await tell(services, commit, notices);
   if (kind === 'move') {
     await spendMovePasses(trx, tickets);
     const changes = people.map(({ to }) => ({ id: event.id, userId: to.id }));

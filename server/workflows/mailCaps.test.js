@@ -178,6 +178,81 @@ test('for a ticket that was mailed, one move and its cancellation pass both caps
   assert.deepEqual(subjectsTo(unmailed), ['Harbour Lights is cancelled']);
 });
 
+test('one new code passes the caps, and its ticket keeps its passes while the next waits', async () => {
+  const sale = await openSale(server);
+  const guest = newAddress();
+  const [ticket] = await addGuests(sale, [guest]);
+  await spend(sale.organizer, addresses(UNASKED_MAILS));
+  for (const verb of ['new-code', 'new-code']) {
+    await sale.organizer.post(`/tickets/${ticket.id}/${verb}`);
+    await settle(server);
+    assert.equal(countTo([guest]), 2);
+  }
+  await edit(sale, { status: 'cancelled' });
+  assert.equal(subjectsTo(guest)[2], 'Harbour Lights is cancelled');
+});
+
+test('one mail to a party gives one pass, however its tickets end', async () => {
+  const sale = await openSale(server);
+  const guest = newAddress();
+  const tickets = await addGuests(sale, Array(4).fill(guest));
+  await spend(sale.organizer, Array(MAILS_PER_ADDRESS).fill(guest));
+  const [first, ...paths] = tickets.map(({ id }) => `/tickets/${id}`);
+  for (const path of paths) await sale.organizer.post(`${path}/cancel`);
+  await sale.organizer.patch(first, { holderEmail: newAddress() });
+  await settle(server);
+  assert.equal(countTo([guest]), 2);
+  await passDays(sale.organizer, 1);
+  assert.equal(countTo([guest]), 5);
+});
+
+test("Send again replaces a party's waiting mail, and loses no ticket of it", async () => {
+  const sale = await openSale(server);
+  const { event, organizer } = sale;
+  const guest = newAddress();
+  await spend(organizer, addresses(UNASKED_MAILS));
+  const party = await addGuests(sale, Array(3).fill(guest));
+  for (const tickets of [party, party, party.slice(0, 1)]) {
+    await services.writer.alone(event.id, commit =>
+      createNotices(services).resent(commit, {
+        event,
+        tickets,
+        by: organizer.user,
+      }),
+    );
+  }
+  await passDays(organizer, 1);
+  const codesIn = ({ text }) => text.match(/Guest · /g).length;
+  assert.deepEqual(smtp.sentTo(guest).map(codesIn).sort(), [1, 2]);
+});
+
+test("a move replaces an earlier move's waiting mail, and tells of both", async () => {
+  const sale = await openSale(server);
+  const guest = newAddress();
+  await addGuests(sale, [guest], false);
+  await spend(sale.organizer, addresses(UNASKED_MAILS));
+  await edit(sale, { venueName: 'Pier 9' });
+  await edit(sale, { venueName: 'Pier 10' });
+  await edit(sale, { startAt: inHours(49) });
+  await passDays(sale.organizer, 1);
+  assert.equal(countTo([guest]), 1);
+  assert.match(smtp.sentTo(guest)[0].text, /Pier 4/);
+  assert.match(smtp.sentTo(guest)[0].text, /Pier 10/);
+});
+
+test('Send again and New code reach someone who registered, past the 500', async () => {
+  const sale = await openSale(server);
+  const { email } = sale.buyer.user;
+  const [ticket] = await sale.buy([{ email }]);
+  await spend(sale.organizer, addresses(UNASKED_MAILS));
+  for (const verb of ['resend', 'new-code']) {
+    await settle(server);
+    await sale.organizer.post(`/tickets/${ticket.id}/${verb}`);
+  }
+  await settle(server);
+  assert.equal(countTo([email]), 3);
+});
+
 test('a reminder that is too late is dropped', async t => {
   const sale = await openSale(server, { startAt: inHours(2) });
   await spend(sale.organizer, addresses(UNASKED_MAILS));

@@ -11,7 +11,7 @@ import {
 import { keyedBy, pluck } from '../platform/database/rows.js';
 import { eraseAccount } from './deletion/erase.js';
 import { eraseTickets } from './deletion/tickets.js';
-import { upcomingEventsOf, unpublishEvent } from './moderation.js';
+import { banAccount, upcomingEventsOf, unpublishEvent } from './moderation.js';
 
 const ROWS_PER_STEP = 2000;
 const KEPT_TABLES = [
@@ -32,6 +32,12 @@ export async function readStanding(db) {
     erasedTicketIds: await idsOf(
       db.selectFrom('tickets').where('erased', '=', true),
     ),
+    erasedRows: await db
+      .selectFrom('importedRows')
+      .innerJoin('tickets', 'tickets.id', 'ticketId')
+      .selectAll('importedRows')
+      .where('erased', '=', true)
+      .execute(),
     sessions: await db
       .selectFrom('sessions')
       .select(['id', 'usedAt'])
@@ -60,7 +66,19 @@ async function replaceRows(trx, table, column, values, rows) {
   await inSlices(rows, some => insertMany(trx, table, some));
 }
 
-async function eraseAgain(services, { users, erasedTicketIds }) {
+// Their holders may have had no account yet, by which to find their mail.
+async function dropMailOfHolders(db, ticketIds) {
+  const mails = await db
+    .selectFrom('tickets')
+    .innerJoin('queuedMails', 'queuedMails.to', 'holderEmail')
+    .select(['queuedMails.id', 'details', 'eventId'])
+    .where(isAnyOf(db, 'tickets.id', ticketIds))
+    .execute();
+  const ofEvent = mails.filter(it => it.details?.eventId === it.eventId);
+  await replaceRows(db, 'queuedMails', 'id', pluck(ofEvent, 'id'), []);
+}
+
+async function eraseAgain(services, { users, erasedTicketIds, erasedRows }) {
   const { db } = services;
   // A volunteer has no address, and a half-erased account still has one.
   const notErased = db
@@ -76,7 +94,18 @@ async function eraseAgain(services, { users, erasedTicketIds }) {
     await disableAccount(services, id);
     await eraseAccount(services, id);
   }
-  await inSlices(erasedTicketIds, ids => eraseTickets(services, ids));
+  await inSlices(erasedTicketIds, async ids => {
+    await dropMailOfHolders(db, ids);
+    await eraseTickets(services, ids);
+  });
+  // The organizer will import the lost rows again.
+  await inSlices(erasedRows, rows =>
+    db
+      .insertInto('importedRows')
+      .values(rows)
+      .onConflict(taken => taken.doNothing())
+      .execute(),
+  );
   return erased.length;
 }
 
@@ -179,6 +208,8 @@ export async function mendRestored(services, standing) {
     await keepRights(trx, standing, await keepAccounts(trx, standing));
   });
   for (const { id } of standing.users.filter(user => user.bannedAt)) {
+    // The backup holds the mail that the ban dropped.
+    await banAccount(services, id);
     for (const event of await upcomingEventsOf(db, id))
       await unpublishEvent(services, event);
   }

@@ -32,10 +32,12 @@ export function useListSource() {
 export function useImport(event, source) {
   const [mapping, setMapping] = useState(NO_MAPPING);
   const [choices, setChoices] = useState({});
+  // Cancelling frees places, which may take a problem away.
+  const previewed = { ...mapping, cancelRefunded: choices.cancelRefunded };
   const preview = useQuery({
     // An edit of the event may have added the missing level, or places.
-    queryKey: ['importPreview', source.id, event.updatedAt, mapping],
-    queryFn: () => sendList(event.id, source, mapping),
+    queryKey: ['importPreview', source.id, event.updatedAt, previewed],
+    queryFn: () => sendList(event.id, source, previewed),
     placeholderData: keepPreviousData,
     // Each try uploads the whole file.
     refetchOnWindowFocus: false,

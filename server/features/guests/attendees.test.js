@@ -284,3 +284,19 @@ test('marking paid leaves a cancelled order alone, which can be marked unpaid', 
     'paid',
   ]);
 });
+
+test('an amount counts only the tickets of the order that stand', async () => {
+  const { add, exported, list, organizer, route } = await openDesk(server);
+  const party = ['Al', 'Bo', 'Cy'].map(name => ({ name }));
+  const { tickets } = (await add(party)).body;
+  await organizer.post(`/tickets/${tickets[2].id}/cancel`);
+  const [attendee] = (await list()).attendees;
+  const [line] = await exported();
+  const { body } = await organizer.post(`${route}/payments/match`, {
+    text: attendee.reference,
+  });
+  assert.deepEqual(
+    [attendee.quantity, line.ticketsInOrder, body.matches[0].quantity],
+    [2, '2', 2],
+  );
+});

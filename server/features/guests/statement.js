@@ -4,6 +4,7 @@ import { findReferences } from '../../../rules/references.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { keyedBy, pluck } from '../../platform/database/rows.js';
 import { Refusal } from '../../platform/errors.js';
+import { countStanding } from '../tickets/queries.js';
 
 const MAX_MATCHES = 5000;
 const PER_TURN = 500;
@@ -61,9 +62,14 @@ export async function matchStatement(db, eventId, text) {
         .where(isAnyOf(db, 'reference', pluck(some, 'reference')))
         .execute(),
     );
+    const ids = pluck([...orders.values()], 'registrationId');
+    const standing = await countStanding(db, ids);
     for (const candidate of some) {
       const order = orders.get(candidate.reference);
-      if (order) matches.push({ ...order, ...candidate });
+      if (order) {
+        const quantity = standing.get(order.registrationId) ?? order.quantity;
+        matches.push({ ...order, ...candidate, quantity });
+      }
     }
     if (matches.length > MAX_MATCHES) {
       const message = `This holds over ${MAX_MATCHES} payments. Paste it in parts.`;

@@ -4,6 +4,7 @@ import { foldTicket, presenceAt } from '../../../rules/door/fold.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { keyedBy, pluck } from '../../platform/database/rows.js';
 import { actionsOfOrders } from '../door/queries.js';
+import { countStanding } from '../tickets/queries.js';
 import { attendeeView } from '../tickets/views.js';
 
 // An order has one payment, or a few. This only bounds a flood of them.
@@ -79,6 +80,8 @@ export async function viewAttendees({ db, doorRecord }, event, rows) {
   const tickets = await doorRecord.of(db, rows);
   const payments = await findDoorPayments(db, tickets);
   const people = await findPeople(db, tickets, payments);
+  const parties = tickets.filter(({ quantity }) => quantity > 1);
+  const standing = await countStanding(db, pluck(parties, 'registrationId'));
   const nameOf = userId => people.get(userId)?.displayName ?? null;
   const now = Date.now();
   return tickets.map(ticket => {
@@ -86,6 +89,8 @@ export async function viewAttendees({ db, doorRecord }, event, rows) {
     const view = attendeeView(ticket, { event, level });
     const pay = payments.get(ticket.registrationId);
     return Object.assign(view, {
+      // What is to be paid for. A wholly cancelled order keeps its size, for a refund.
+      quantity: standing.get(ticket.registrationId) ?? ticket.quantity,
       registeredAt: ticket.createdAt,
       buyer: people.get(ticket.buyerId) ?? null,
       checkedInByName: nameOf(ticket.checkedInBy),

@@ -2,10 +2,20 @@
 import { findRow, pluck } from '../../platform/database/rows.js';
 import { showChange } from '../notifications/changes.js';
 import { personAt, tell } from '../notifications/tell.js';
-import { findMailed } from './mailedCodes.js';
+import {
+  findMailed,
+  keepPasses,
+  spendPass,
+  spendPasses,
+} from './mailedCodes.js';
 import { createOfferNotices } from './offerNotices.js';
 import { recipientsOf, usersBy } from './recipients.js';
-import { aboutTicket, mailsOf, showTickets } from './ticketMails.js';
+import {
+  aboutTicket,
+  mailsOf,
+  showTickets,
+  withdrawCopies,
+} from './ticketMails.js';
 
 const accountsOf = (trx, tickets) =>
   usersBy(trx, 'email', pluck(tickets, 'holderEmail'));
@@ -28,9 +38,9 @@ function cancellerOf(ticket, by) {
 export function createNotices(services) {
   const { mailQueue } = services;
 
-  async function mailTickets(commit, { event, tickets, by, text }) {
+  async function mailTickets(commit, { tickets, ...about }) {
     const accounts = await accountsOf(commit.trx, tickets);
-    const mails = mailsOf(tickets, { event, accounts, by, text });
+    const mails = mailsOf(tickets, { ...about, accounts });
     await tell(services, commit, mails);
     return services.mail.enabled ? mails.length : 0;
   }
@@ -38,7 +48,8 @@ export function createNotices(services) {
   async function tellFormerAddress(commit, { event, before, by }) {
     const to = await personAt(commit.trx, before.holderEmail, by.locale);
     const wasMailed = (await findMailed(commit.trx, [before]))([before]);
-    const mail = { by, passesCaps: true, eventId: event.id };
+    const passesCaps = await spendPass(commit.trx, before, 'endPass');
+    const mail = { by, passesCaps, eventId: event.id };
     const notice = {
       ...{ kind: 'registration', targetType: 'event', targetId: event.id },
       to,
@@ -98,8 +109,7 @@ export function createNotices(services) {
 
     /** Gives how many mails that makes. */
     async resent(commit, { event, tickets, by }) {
-      // One that still waits would be a second copy.
-      await mailQueue.withdraw(commit.trx, pluck(tickets, 'id'));
+      await withdrawCopies(mailQueue, commit.trx, tickets);
       return mailTickets(commit, { event, tickets, by });
     },
 
@@ -107,7 +117,15 @@ export function createNotices(services) {
     async recoded(commit, { event, before, ticket, by }) {
       await mailQueue.withdraw(commit.trx, [ticket.id]);
       const isSameAddress = before.holderEmail === ticket.holderEmail;
-      if (before.holderEmail && !isSameAddress) {
+      let asNewCode;
+      if (isSameAddress) {
+        const passesCaps = await spendPass(commit.trx, before, 'newCodePass');
+        asNewCode = {
+          text: 'tickets:newCodeMail',
+          mail: { isNewCode: true, passesCaps },
+        };
+        await keepPasses(commit.trx, before, ticket);
+      } else if (before.holderEmail) {
         await tellFormerAddress(commit, { event, before, by });
       }
       const people = await recipientsOf(commit.trx, [ticket], by);
@@ -124,8 +142,7 @@ export function createNotices(services) {
           namedEmail: ticket.holderEmail || null,
         }));
       await tell(services, commit, notices);
-      const text = isSameAddress ? 'tickets:newCodeMail' : undefined;
-      await mailTickets(commit, { event, tickets: [ticket], by, text });
+      await mailTickets(commit, { event, tickets: [ticket], by, ...asNewCode });
       await showTickets(services, commit, [before, ticket]);
     },
 
@@ -133,7 +150,7 @@ export function createNotices(services) {
     async cancelled(commit, { event, tickets, by }) {
       const { trx } = commit;
       const sender = by ?? (await findRow(trx, 'users', event.organizerId));
-      const wasMailed = await findMailed(trx, tickets);
+      const hasPass = await spendPasses(trx, tickets, 'endPass');
       const people = await recipientsOf(trx, tickets, sender);
       const textOf = ticket => `tickets:cancelledBy${cancellerOf(ticket, by)}`;
       const notices = people
@@ -153,7 +170,7 @@ export function createNotices(services) {
             mail: {
               by: sender,
               isAsked,
-              passesCaps: wasMailed(theirs),
+              passesCaps: hasPass(theirs),
               eventId: event.id,
               cancelledIds: pluck(theirs, 'id'),
             },

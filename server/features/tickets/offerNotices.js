@@ -2,7 +2,7 @@ import { OFFER_HOURS, offerExpiry } from '../../../rules/tickets.js';
 import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
 import { showChange } from '../notifications/changes.js';
 import { personAt, tell } from '../notifications/tell.js';
-import { findMailed } from './mailedCodes.js';
+import { spendPass } from './mailedCodes.js';
 import { findTickets } from './queries.js';
 import { recipientsOf } from './recipients.js';
 import { showTickets } from './ticketMails.js';
@@ -59,7 +59,7 @@ export function createOfferNotices(services, mailTickets) {
       const { trx } = commit;
       await mailQueue.withdraw(trx, [before.id, transfer.id]);
       const sender = await senderOf(trx, transfer);
-      const passesCaps = (await findMailed(trx, [before]))([before]);
+      const passesCaps = await spendPass(trx, before, 'endPass');
       const mail = { aboutId: transfer.id, eventId: event.id, passesCaps };
       const values = { title: event.title, holder: before.holderName };
       const toSender = {

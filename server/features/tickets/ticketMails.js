@@ -1,6 +1,7 @@
 // The parts that notices about tickets and about offers share.
 import { pluck } from '../../platform/database/rows.js';
 import { showChange } from '../notifications/changes.js';
+import { isChosenBy } from './owners.js';
 
 const TICKETS_PER_MAIL = 100;
 
@@ -28,17 +29,20 @@ function byAddress(tickets) {
 /** The notices that mail these tickets' QR codes: one for each address. */
 export const mailsOf = (
   tickets,
-  { event, accounts, by, text = 'tickets:ticketMail' },
+  { event, accounts, by, mail, text = 'tickets:ticketMail' },
 ) =>
   byAddress(tickets).map(group => {
     const [{ id, holderEmail: email }] = group;
     const count = group.length;
+    const account = accounts.get(email);
     return {
-      to: accounts.get(email) ?? { email, locale: by.locale },
+      to: account ?? { email, locale: by.locale },
       text,
       values: { title: event.title, count },
       mail: {
+        ...mail,
         by,
+        isAsked: Boolean(account) && group.some(it => isChosenBy(it, account)),
         // A mail of several tickets leaves out those that have gone by then.
         aboutId: count === 1 ? id : null,
         eventId: event.id,
@@ -48,6 +52,23 @@ export const mailsOf = (
       },
     };
   });
+
+/** Takes these tickets out of unsent mails, which would be second copies. */
+export async function withdrawCopies(mailQueue, trx, tickets) {
+  const ids = new Set(pluck(tickets, 'id'));
+  const unsent = await mailQueue.unsentTo(trx, pluck(tickets, 'holderEmail'));
+  const emptied = [];
+  for (const { id, details } of unsent.filter(it => it.details?.ticketIds)) {
+    const ticketIds = details.ticketIds.filter(each => !ids.has(each));
+    if (ticketIds.length === 0) emptied.push(id);
+    else if (ticketIds.length < details.ticketIds.length) {
+      await mailQueue.setDetails(trx, id, { ...details, ticketIds });
+    }
+  }
+  await mailQueue.drop(trx, emptied);
+  // Mail that 0.1.0 queued has no details.
+  await mailQueue.withdraw(trx, [...ids]);
+}
 
 export const showTickets = (services, commit, tickets) =>
   showChange(

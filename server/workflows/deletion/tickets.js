@@ -4,6 +4,7 @@ import { MAX_BOUGHT_FOR } from '../../../rules/accounts.js';
 import { changeFault } from '../../../rules/tickets.js';
 import { doorRecord } from '../../features/door/doorRecord.js';
 import { findEvent } from '../../features/events/queries.js';
+import { forgetCells } from '../../features/guests/import/cells.js';
 import { cancelTickets } from '../../features/tickets/cancel.js';
 import { cancelOffers } from '../../features/tickets/change.js';
 import { heldBy, replacedCode } from '../../features/tickets/newTicket.js';
@@ -41,6 +42,7 @@ async function eraseInCommit(services, commit, tickets, user) {
   const notices = createNotices(services);
   await notices.offersEnded(commit, offerIds);
   await services.mailQueue.withdraw(trx, ids);
+  await forgetCells(trx, ids);
   if (unused.length === 0) return;
   await cancelTickets(services, commit, unused);
   if (!user) return;

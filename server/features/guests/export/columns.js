@@ -2,6 +2,7 @@
 // column goes at the end.
 import { stationsOf } from '../../../../rules/stations.js';
 import { answersCheck } from '../answersCheck.js';
+import { bare } from '../import/words.js';
 
 const column = (header, read) => ({ header, read });
 const time = (header, read) => ({ header, read, isTime: true });
@@ -28,6 +29,14 @@ function entrancesOf(event) {
   return isPlain ? [] : entrances;
 }
 
+// Import goes by the header, and must not take the old answers for the new.
+function answerHeader({ label, removed }, { questions }) {
+  const isAskedAgain =
+    removed &&
+    questions.some(it => !it.removed && bare(it.label) === bare(label));
+  return `answer: ${label}${isAskedAgain ? ' (removed)' : ''}`;
+}
+
 /** Each is `{ header, read(attendee), isTime? }`. */
 export const exportColumns = event => [
   column('ticketId', it => it.id),
@@ -41,8 +50,8 @@ export const exportColumns = event => [
   time('checkedInAt', it => it.checkedInAt),
   column('checkedInBy', it => it.checkedInByName),
   // The prefix keeps a question such as "status" from passing for that column.
-  ...event.questions.map(({ id, label }) =>
-    column(`answer: ${label}`, it => it.answers[id]),
+  ...event.questions.map(question =>
+    column(answerHeader(question, event), it => it.answers[question.id]),
   ),
   ...event.promoItems.flatMap(({ id, name }) => [
     column(`given: ${name}`, it => itemOf(it, id)?.given ?? 0),

@@ -9,6 +9,7 @@ import { createNotices } from '../../tickets/notices.js';
 import { findTickets } from '../../tickets/queries.js';
 import { changeList } from '../change.js';
 import { sliced } from '../slices.js';
+import { findNewCells, noteCells } from './cells.js';
 import {
   changesAnswers,
   findImported,
@@ -35,14 +36,22 @@ export async function applyPlan(services, request, plan, options, onProgress) {
     };
   }
 
-  async function update(commit, event, entries) {
-    const ids = pluck(entries, 'ticketId');
-    const tickets = await findOwnTickets(commit.trx, event.id, ids);
+  /** Gives the `entries` with their new cells, now remembered, and their `tickets`. */
+  async function takeCells({ trx }, event, planned) {
+    const ids = pluck(planned, 'ticketId');
+    const tickets = await findOwnTickets(trx, event.id, ids);
+    const entries = planned
+      .filter(entry => !whyNotUpdated(entry, tickets.get(entry.ticketId)))
+      .map(await findNewCells(trx, planned));
+    await noteCells(trx, entries);
+    return { entries, tickets };
+  }
+
+  async function update(commit, event, planned) {
+    const { entries, tickets } = await takeCells(commit, event, planned);
     const rows = entries.flatMap(entry => {
       const ticket = tickets.get(entry.ticketId);
-      if (whyNotUpdated(entry, ticket) || !changesAnswers(entry, ticket)) {
-        return [];
-      }
+      if (!changesAnswers(entry, ticket)) return [];
       return {
         id: ticket.id,
         answers: { ...ticket.answers, ...entry.answers },
@@ -68,7 +77,8 @@ export async function applyPlan(services, request, plan, options, onProgress) {
     const rows = [];
     const problems = [];
     (await issueTickets(commit, orders)).forEach((outcome, at) => {
-      orders[at].attendees.forEach(({ line, name, rowHash }, place) => {
+      orders[at].attendees.forEach((attendee, place) => {
+        const { line, name, rowHash, partyHash } = attendee;
         if (outcome instanceof Error) {
           const error = RACES[outcome.word] ?? outcome.word;
           const { levelId } = orders[at];
@@ -77,7 +87,12 @@ export async function applyPlan(services, request, plan, options, onProgress) {
         } else {
           const ticket = outcome.tickets[place];
           tickets.push(ticket);
-          rows.push({ eventId: event.id, rowHash, ticketId: ticket.id });
+          rows.push({
+            eventId: event.id,
+            rowHash,
+            partyHash,
+            ticketId: ticket.id,
+          });
         }
       });
     });
@@ -92,8 +107,8 @@ export async function applyPlan(services, request, plan, options, onProgress) {
     [update, plan.updates],
     [add, plan.orders],
   ];
+  const { db } = services;
   for (const [step, items] of steps) {
-    const { db } = services;
     for (const slice of await sliced(db, request.event.id, items, sizeOf)) {
       const { problems = [], ...counts } = await changeList(
         services,
@@ -104,6 +119,11 @@ export async function applyPlan(services, request, plan, options, onProgress) {
       for (const [key, count] of Object.entries(counts)) done[key] += count;
       onProgress(slice.reduce((sum, item) => sum + sizeOf(item), 0));
     }
+  }
+  for (const slice of await sliced(db, request.event.id, plan.agreeing)) {
+    await changeList(services, request, (commit, event) =>
+      takeCells(commit, event, slice),
+    );
   }
   return done;
 }

@@ -33,6 +33,7 @@ import {
  * @property {string} name
  * @property {{ error, field?, value? }} [problem]
  * @property {string} [ending] Why the seller's status leaves the row out.
+ * @property {boolean} [endsParty] Its quantity is 0, whatever it was before.
  * @property {string} [ticketId] The row sets `answers` on this ticket. Without
  *   it, the row is a ticket for each of `rowHashes`.
  */
@@ -201,12 +202,13 @@ export function createEntryReader({ event, columns, width, options }) {
     }
 
     function readAnswers() {
-      const check = one('answersCheck');
       entry.answers = {};
       for (const [question, answerOf] of questions) {
         const field = answerField(question);
         const cell = all(field).find(
-          each => !entry.ticketId || !wasExported(check, question.id, each),
+          each =>
+            !entry.ticketId ||
+            !wasExported(entry.answersCheck, question.id, each),
         );
         const answer = cell ? answerOf(cell) : '';
         if (answer === undefined) note('unknown_option', field, cell);
@@ -218,6 +220,7 @@ export function createEntryReader({ event, columns, width, options }) {
 
     function readUpdate(ticketId) {
       entry.ticketId = ticketId.toLowerCase();
+      entry.answersCheck = one('answersCheck');
       if (!isUuid(ticketId)) note('unknown_ticket', 'ticketId', ticketId);
       once(ticketLines, entry.ticketId, 'repeated_ticket', 'ticketId');
     }
@@ -246,7 +249,10 @@ export function createEntryReader({ event, columns, width, options }) {
       const count =
         readNumber('quantity', 1) + readNumber('companions', 0) + plus;
       if (count > MAX_PARTY) note('bad_quantity', 'quantity', count);
-      if (count === 0) entry.ending ??= 'not_attending';
+      if (count === 0) {
+        entry.ending ??= 'not_attending';
+        entry.endsParty = true;
+      }
       const barcode = readBarcode();
       entry.rowHashes = hashesOf(
         count > MAX_PARTY ? 1 : Math.max(count, 1),

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { MAX_IMPORT_BYTES } from '../../../../rules/import.js';
@@ -214,6 +215,15 @@ test('tickets whose rows are now refunded are cancelled only on request', async 
   assert.equal((await send(later)).body.refunded, 0);
 });
 
+test('at a full event, a refunded place goes to the row that was sold after it', async () => {
+  const { load, names, send } = await openDesk(server, { capacity: 2 });
+  await load('Name,Barcode,Status\nAl,1,\nBo,2,');
+  const later = 'Name,Barcode,Status\nAl,1,\nBo,2,Refunded\nCy,3,';
+  assert.deepEqual(errorsOf((await send(later)).body), [[4, 'sold_out']]);
+  await load(later, { cancelRefunded: true });
+  assert.deepEqual(await names('status=valid'), ['Al', 'Cy']);
+});
+
 test('an export that comes back sets the answers filled in, and undoes nothing', async () => {
   const { add, event, exported, load, organizer, send } =
     await openDesk(server);
@@ -271,6 +281,18 @@ test('an export that comes back sets the answers filled in, and undoes nothing',
   assert.deepEqual(foreign.body.problemCounts, { unknown_ticket: 5 });
 });
 
+test("an export's removed question does not overwrite a new one of its name", async () => {
+  const { buy, editEvent, event, load, organizer, route } =
+    await openDesk(server);
+  const [ticket] = await buy([{ answers: { [event.diet.id]: 'Old' } }]);
+  const id = randomUUID();
+  await editEvent(({ questions }) => Object.assign(questions[1], { id }));
+  await organizer.patch(`/tickets/${ticket.id}`, { answers: { [id]: 'New' } });
+  const { body: file } = await organizer.get(`${route}/attendees.csv`);
+  assert.match(file, /answer: Diet \(removed\)/);
+  assert.equal((await load(file)).updated, 0);
+});
+
 test('tickets are mailed only on request, and the preview says how many would wait', async () => {
   const { load, organizer, route, send, exported } = await openDesk(server);
   const { mailQueue } = server.services;
@@ -319,4 +341,35 @@ test("an account's imports have a daily limit, which a preview does not use", as
   await send('Al');
   await load('Al');
   assertRefused(await send('Bo', { apply: true }), 429, 'too_many_guests');
+});
+
+test('a file that is sent again leaves a mended answer alone', async () => {
+  const { add, event, exported, load, organizer } = await openDesk(server);
+  const { tickets } = (await add([{ name: 'Al' }, { name: 'Bo' }])).body;
+  const mend = ({ id }, answer) =>
+    organizer.patch(`/tickets/${id}`, { answers: { [event.diet.id]: answer } });
+  const filled = (lines, answer) =>
+    csvOf(lines.map(line => ({ ...line, 'answer: Diet': answer })));
+  const answers = async () => pluck(await exported(), 'answer: Diet');
+  const old = await exported();
+  await mend(tickets[1], '12');
+  await load(filled(old, '12'));
+  for (const ticket of tickets) await mend(ticket, '99');
+  const again = await load(filled(old, '12'));
+  assert.deepEqual(again.skippedCounts, { already_imported: 2 });
+  assert.deepEqual(await answers(), ['99', '99']);
+
+  await load(filled(old, '13'));
+  assert.deepEqual(await answers(), ['13', '13']);
+  await load(filled(await exported(), '12'));
+  assert.deepEqual(await answers(), ['12', '12']);
+});
+
+test("a party that withdraws loses all its tickets, and none of a namesake's", async () => {
+  const { load, names } = await openDesk(server);
+  await load('Name,Quantity\nAnn,3\nAnn,1\nBo,1');
+  await load('Name,Quantity\nAnn,3\nAnn,1\nBo,2');
+  const later = 'Name,Quantity\nAnn,0\nAnn,1\nBo,0';
+  assert.equal((await load(later, { cancelRefunded: true })).cancelled, 5);
+  assert.deepEqual(await names('status=valid'), ['Ann']);
 });

@@ -30,7 +30,7 @@ async function makePlan(db, input) {
   const reader = startSubprocess(LIST_PROCESS, tooLarge);
   try {
     const layout = await reader.call('open', input);
-    const { plan, add } = createPlanner(db, input.event);
+    const { plan, add } = createPlanner(db, input.event, input.options);
     const next = () => reader.call('next', ENTRIES_PER_TURN);
     let entries = await next();
     while (entries.length > 0) {

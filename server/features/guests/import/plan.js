@@ -5,6 +5,7 @@ import { placesLeft } from '../../../../rules/registrations.js';
 import { isAnyOf } from '../../../platform/database/dialect.js';
 import { keyedBy, pluck } from '../../../platform/database/rows.js';
 import { findBarcodes } from '../../tickets/queries.js';
+import { findNewCells } from './cells.js';
 
 /** A Map from each of these hashes that was imported to its ticket's id. */
 export async function findImported(db, eventId, rowHashes) {
@@ -21,7 +22,7 @@ export async function findOwnTickets(db, eventId, ids) {
   const rows = await db
     .selectFrom('tickets')
     .select(['id', 'eventId', 'holderName', 'holderEmail', 'answers'])
-    .select(['status', 'transferred', 'erased'])
+    .select(['levelId', 'status', 'transferred', 'erased'])
     .where(isAnyOf(db, 'id', ids))
     .execute();
   return keyedBy(
@@ -46,28 +47,47 @@ export const changesAnswers = ({ answers }, ticket) =>
 
 const given = (entries, key) => pluck(entries, key).flat().filter(Boolean);
 
+/** Adds to each row of quantity 0 the hashes of the companions that it once had. */
+async function withCompanions(db, entries) {
+  const emptied = entries.filter(({ endsParty }) => endsParty);
+  if (emptied.length === 0) return entries;
+  // A hash holds its event's id.
+  const rows = await db
+    .selectFrom('importedRows')
+    .select(['partyHash', 'rowHash'])
+    .where(isAnyOf(db, 'partyHash', given(emptied, 'rowHashes')))
+    .execute();
+  return entries.map(entry => {
+    if (!entry.endsParty) return entry;
+    const [first] = entry.rowHashes;
+    const party = rows.filter(({ partyHash }) => partyHash === first);
+    return { ...entry, rowHashes: [first, ...pluck(party, 'rowHash')] };
+  });
+}
+
 async function lookUpEntries(db, eventId, entries) {
   const imported = await findImported(db, eventId, given(entries, 'rowHashes'));
   const ended = entries.filter(({ ending }) => ending);
+  const updates = entries.filter(it => it.ticketId && !it.problem);
   const ticketIds = [
-    ...given(
-      entries.filter(({ problem }) => !problem),
-      'ticketId',
-    ),
+    ...pluck(updates, 'ticketId'),
     ...given(ended, 'rowHashes').flatMap(hash => imported.get(hash) ?? []),
   ];
   return {
     imported,
+    withNewCells: await findNewCells(db, updates),
     barcodes: await findBarcodes(db, eventId, given(entries, 'barcodeHash')),
     tickets: await findOwnTickets(db, eventId, ticketIds),
   };
 }
 
 /** Gives the `plan`, and `add(entries)`, to call with the file's entries in order. */
-export function createPlanner(db, event) {
+export function createPlanner(db, event, { cancelRefunded }) {
   const plan = {
     orders: [],
     updates: [],
+    // Rows whose new cells say what the ticket says: they are only remembered.
+    agreeing: [],
     // By the hash of each refunded row, the ticket that it once gave.
     refunded: new Map(),
     skipped: [],
@@ -79,6 +99,8 @@ export function createPlanner(db, event) {
   const sellersOrders = new Map();
   // A seller may list a barcode twice: as refunded, and as sold again.
   const standingBarcodes = new Set();
+  // By the same hash, the level in which cancelling that ticket frees a place.
+  const freed = new Map();
 
   const skip = ({ line, name }, reason) =>
     plan.skipped.push({ line, reason, name });
@@ -94,14 +116,23 @@ export function createPlanner(db, event) {
     return plan.orders.at(-1);
   }
 
-  function planUpdate(entry, { tickets }) {
+  function planAnswers(entry, fresh, ticket) {
+    if (changesAnswers(fresh, ticket)) {
+      plan.updates.push(fresh);
+      return;
+    }
+    if (Object.keys(fresh.answers).length > 0) plan.agreeing.push(fresh);
+    if (changesAnswers(entry, ticket)) skip(entry, 'already_imported');
+    else plan.unchanged += 1;
+  }
+
+  function planUpdate(entry, { tickets, withNewCells }) {
     const ticket = tickets.get(entry.ticketId);
     const reason = ticket && whyNotUpdated(entry, ticket);
     if (entry.problem) refuse(entry, entry.problem);
     else if (!ticket) refuse(entry, { error: 'unknown_ticket' });
     else if (reason) skip(entry, reason);
-    else if (changesAnswers(entry, ticket)) plan.updates.push(entry);
-    else plan.unchanged += 1;
+    else planAnswers(entry, withNewCells(entry), ticket);
   }
 
   function planEnded(entry, { imported, tickets }) {
@@ -111,6 +142,10 @@ export function createPlanner(db, event) {
       const stands = ticket && ticket.status !== 'cancelled';
       if (stands && !standingBarcodes.has(hash)) {
         plan.refunded.set(hash, ticket.id);
+        if (cancelRefunded && !freed.has(hash)) {
+          freed.set(hash, levels.get(ticket.levelId));
+          freed.get(hash).sold -= 1;
+        }
       }
     }
   }
@@ -120,7 +155,8 @@ export function createPlanner(db, event) {
     const fresh = rowHashes.filter(hash => !imported.has(hash));
     for (const hash of entry.barcodeHash ? rowHashes : []) {
       if (imported.has(hash)) standingBarcodes.add(hash);
-      plan.refunded.delete(hash);
+      if (plan.refunded.delete(hash) && freed.has(hash))
+        freed.get(hash).sold += 1;
     }
     const isRepeat = entry.problem?.error === 'repeated_barcode';
     if (fresh.length === 0 && !isRepeat) return skip(entry, 'already_imported');
@@ -142,6 +178,7 @@ export function createPlanner(db, event) {
         email,
         answers,
         rowHash,
+        partyHash: rowHash === rowHashes[0] ? null : rowHashes[0],
         barcodeHash: at === 0 ? barcodeHash : null,
       })),
     );
@@ -149,7 +186,8 @@ export function createPlanner(db, event) {
 
   return {
     plan,
-    async add(entries) {
+    async add(read) {
+      const entries = await withCompanions(db, read);
       const known = await lookUpEntries(db, event.id, entries);
       for (const entry of entries) {
         if (entry.ticketId) planUpdate(entry, known);

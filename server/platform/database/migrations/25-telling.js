@@ -36,10 +36,11 @@ async function extendNotifications(db) {
     join tickets on tickets."eventId" = events.id
     where events.status = 'cancelled'`.execute(db);
 
-  // How often an event has moved, by which calendars tell the newer entry.
+  // What numbers an event's calendar entries: see workflows/calendar.js.
   await createTable(db, 'eventMoves', {
     eventId: 'text key',
     count: 'integer',
+    switches: 'integer',
   }).execute();
 }
 
@@ -52,6 +53,7 @@ async function extendMail(db) {
   await createIndex(db, 'queuedMails', 'stage', 'causedBy', 'dueAt').execute();
   await createIndex(db, 'queuedMails', 'stage', 'dueAt').execute();
   await sparseIndex(db, 'queuedMails', 'expiresAt');
+  await createIndex(db, 'queuedMails', 'to').execute();
 
   // The last day's mails that count towards the caps.
   await createTable(db, 'countedMails', {
@@ -72,13 +74,21 @@ async function extendMail(db) {
   }).execute();
   await createIndex(db, 'mailedOnce', 'expiresAt').execute();
 
-  // An id is the hash of a ticket's code that was mailed.
-  await createTable(db, 'mailedCodes', { id: 'text key', moveTold: 'boolean' })
+  // An id is the hash of a ticket's code that was mailed. Until it is
+  // spent, a pass holds the id of the mail that gave it.
+  await createTable(db, 'mailedCodes', {
+    id: 'text key',
+    moveTold: 'boolean',
+    endPass: 'text?',
+    newCodePass: 'text?',
+  })
     .modifyEnd(storedByKey(db))
     .execute();
+  await sparseIndex(db, 'mailedCodes', 'endPass');
+  await sparseIndex(db, 'mailedCodes', 'newCodePass');
   // Until now, every ticket was mailed.
-  await sql`insert into "mailedCodes" (id, "moveTold")
-    select tickets."codeHash", false from events
+  await sql`insert into "mailedCodes" (id, "moveTold", "endPass", "newCodePass")
+    select tickets."codeHash", false, tickets.id, tickets.id from events
     join tickets on tickets."eventId" = events.id
     where events."endAt" > ${new Date().toISOString()}
     and tickets.status != 'cancelled'`.execute(db);

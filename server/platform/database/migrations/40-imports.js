@@ -1,4 +1,5 @@
-import { createTable } from '../columns.js';
+import { sql } from 'kysely';
+import { createIndex, createTable } from '../columns.js';
 import { storedByKey } from '../dialect.js';
 
 export async function up(db) {
@@ -8,8 +9,19 @@ export async function up(db) {
     eventId: 'text',
     rowHash: 'text',
     ticketId: 'text',
+    // A companion has the `rowHash` of the first ticket of its row.
+    partyHash: 'text?',
   })
     .addPrimaryKeyConstraint('importedRows_key', ['eventId', 'rowHash'])
+    .modifyEnd(storedByKey(db))
+    .execute();
+  await createIndex(db, 'importedRows', 'partyHash')
+    .where(sql.ref('partyHash'), 'is not', null)
+    .execute();
+
+  // The cells that have set a ticket's answers, so that none does so twice.
+  await createTable(db, 'importedCells', { ticketId: 'text', cellHash: 'text' })
+    .addPrimaryKeyConstraint('importedCells_key', ['ticketId', 'cellHash'])
     .modifyEnd(storedByKey(db))
     .execute();
 }
