@@ -2,13 +2,16 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { insertMany } from '../platform/database/dialect.js';
 import { fileOf, saveUpload } from '../platform/uploads/store.js';
 import { action, seedDoor } from '../testing/door.js';
+import { openDesk, sendList } from '../testing/guests.js';
 import { runCli, spawnServer } from '../testing/process.js';
 import { seedStaff, seedTickets } from '../testing/seed.js';
 import { apiClient, freshEnv, openServer } from '../testing/server.js';
 import { printedCode } from '../testing/signIn.js';
 import { tablesWith } from '../testing/traces.js';
+import { banAccount } from '../workflows/moderation.js';
 
 async function newStorage(t) {
   const env = await freshEnv();
@@ -111,6 +114,48 @@ test('a restore revives no session, removed staff, old password or erased person
   assert.equal(
     (await again.post('/checkins', outbox)).body.results[0].outcome,
     'accepted',
+  );
+});
+
+test("a restore revives neither a banned account's mail nor an erased guest's mail or row", async t => {
+  const { env, folder } = await newStorage(t);
+  const first = await openServer(env);
+  const { event, load, organizer } = await openDesk(first);
+  const pest = await first.newUser();
+  const early = 'Name,Email\nAda,qwzone@example.com';
+  const whole = `${early}\nBen,qwztwo@example.com`;
+  await load(early);
+  const now = new Date().toISOString();
+  const waiting = (to, { user }) => ({
+    ...{ id: to, to, causedBy: user.id, stage: 'unasked', attempts: 0 },
+    ...{ subject: 'Hi', text: 'Hi', dueAt: now, createdAt: now },
+    details: { eventId: event.id },
+  });
+  await insertMany(first.db, 'queuedMails', [
+    waiting('qwzone@example.com', organizer),
+    waiting('qwzspam@example.com', pest),
+  ]);
+  await runCli(env, 'backup', folder);
+
+  await banAccount(first.services, pest.user.id);
+  await load(whole);
+  for (const email of ['qwzone@example.com', 'qwztwo@example.com'])
+    await (await first.newUser({ email })).post('/me/deletion');
+  await first.close();
+
+  await runCli(env, 'restore', folder);
+  const { server, signIn } = await reopen(t, env);
+  const { body } = await sendList(
+    server.url,
+    await signIn(organizer),
+    event.id,
+    whole,
+    { apply: true },
+  );
+  assert.equal(body.added, 0);
+  assert.deepEqual(
+    await tablesWith(server, ['qwzone', 'qwztwo', 'qwzspam']),
+    [],
   );
 });
 
