@@ -24,6 +24,19 @@ async function switchToNewVersion() {
   });
 }
 
+// The browser fetches the page's icons once it has loaded. Such a request wakes
+// the old worker just as it stops, and Chromium may then hang on the next reload.
+async function withoutIconRequests(work) {
+  const links = [...document.querySelectorAll('[rel*=icon], [rel=manifest]')];
+  const blank = document.createElement('link');
+  Object.assign(blank, { rel: 'icon', href: 'data:,' });
+  links.forEach(link => link.remove());
+  document.head.append(blank);
+  const isLeaving = await work().catch(ignore);
+  if (!isLeaving) blank.replaceWith(...links);
+  return isLeaving;
+}
+
 function keepOnPhone() {
   const forever = () => new Promise(ignore);
   locks.request(PAGE_LOCK, { mode: 'shared' }, forever).catch(ignore);
@@ -43,7 +56,10 @@ export async function launch(start) {
   if (maybeCompleteAuthSession().type === 'success') return;
   if (!hasOfflineCopy) {
     start();
-  } else if (await switchToNewVersion().catch(ignore)) {
+  } else if (
+    serviceWorker.controller &&
+    (await withoutIconRequests(switchToNewVersion))
+  ) {
     window.location.reload();
   } else {
     start();
