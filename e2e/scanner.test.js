@@ -34,8 +34,7 @@ test("a scanner's keys pass a focused button by, and a keyboard user's press it"
   assert.deepEqual(await door.storedActions(), []);
 
   await keyboard.press('Tab');
-  await phone.button('Check in').focus();
-  await keyboard.press('Enter');
+  await phone.button('Check in').press('Enter');
   await phone.reads('Checked in', tickets[1]);
   await door.counts({ checkedIn: 1 });
 });

@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import {
   codeFor,
   newUser,
+  openTab,
   press,
   renderApp,
   restartApp,
@@ -81,7 +82,7 @@ test('Messages marks a refused message, also once its group is gone', async () =
   );
   setOnline(true);
   await restartApp();
-  await press(/Messages/);
+  await openTab('Messages');
   expect(await screen.findByText('Not sent: Let me in')).toBeVisible();
 
   await ada.delete(`/${path}/membership`);
@@ -104,7 +105,7 @@ async function signIn({ user }) {
   await press('Send me a code');
   await screen.findByText('Enter your code');
   await type('Code', await codeFor(user.email));
-  await press(/Messages/);
+  await openTab('Messages');
   await press(/Harbour Lights/);
 }
 

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { persistor } from '../redux/store';
 import {
   newUser,
+  openTab,
   press,
   renderApp,
   restartApp,
@@ -236,7 +237,7 @@ test('a flood of tickets in my name pushes out none that I bought or opened', as
     Array(3200).fill({ name: 'Junk', email }),
   );
   await restartApp();
-  await press(/My tickets/);
+  await openTab('My tickets');
 
   await screen.findByText(/^Too many tickets/);
   const kept = await stored();

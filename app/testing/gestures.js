@@ -22,5 +22,8 @@ export const tap = element => tapUntilTaken(() => element);
 export const press = (name, role = 'button') =>
   tapUntilTaken(() => screen.getByRole(role, { name, disabled: false }));
 
+/** By its text, since a tab's role differs between iOS and Android. */
+export const openTab = title => tapUntilTaken(() => screen.getByText(title));
+
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,4 +1,4 @@
-export { press, tap, type } from './gestures';
+export { openTab, press, tap, type } from './gestures';
 export { setOnline } from './network';
 export { renderApp, restartApp } from './renderApp';
 export * from './server';

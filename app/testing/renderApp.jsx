@@ -4,12 +4,15 @@ import App from '../App';
 import { preferencesChanged } from '../redux/preferencesSlice';
 import { sessionEnded, userLoaded } from '../redux/sessionSlice';
 import { persistor, store } from '../redux/store';
+import { setApiSession } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
 import { eraseToken, writeToken } from '../services/device/tokenStore';
 import { setOnline } from './network';
 
 async function openApp(path) {
   Linking.getInitialURL.mockResolvedValue(path ? `foyer://${path}` : null);
+  // As in a new process.
+  setApiSession(null);
   queryClient.clear();
   await renderAsync(<App />);
   await waitFor(() => expect(screen.queryAllByText(/./)).not.toEqual([]));
