@@ -4,6 +4,8 @@ import { Refusal } from '../errors.js';
 
 const LONGEST_SIDE = 1600;
 const MAX_SIDE = 25_000;
+// Shrinking a PNG takes memory by the row, far more than its pixels suggest.
+const MAX_PNG_WIDTH = 10_000;
 // Shrinking a PNG that is read row by row still holds this many of its rows.
 const PNG_ROWS_HELD = 3000;
 const MAX_DECODED_BYTES = 320 * 1024 * 1024;
@@ -63,6 +65,10 @@ function checkSize(metadata) {
     Math.max(width, height) > MAX_SIDE
   )
     throw pictureTooLarge();
+  if (format === 'png' && width > MAX_PNG_WIDTH) {
+    const message = `A PNG may be up to ${MAX_PNG_WIDTH} pixels wide. Make it smaller, or save it as a plain JPEG.`;
+    throw new Refusal(413, 'picture_too_large', message);
+  }
   const most = MAX_DECODED_BYTES / BYTES_PER_PIXEL[format](metadata) / 1e6;
   if (megapixels > most) throw tooLargeForFormat(Math.floor(most));
 }

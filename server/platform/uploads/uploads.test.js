@@ -73,6 +73,7 @@ test('what is no picture, or too large, is refused and not stored', async () => 
     [jpeg.subarray(0, jpeg.length / 2), 415, 'not_picture'],
     [await pngThatClaims(11_000, 11_000), 413, 'picture_too_large'],
     [await pngThatClaims(1_000_000, 100), 413, 'picture_too_large'],
+    [await pngThatClaims(25_000, 100), 413, 'picture_too_large'],
     [await pngThatClaims(12_000, 9000, interlaced), 413, 'picture_too_large'],
     [Buffer.alloc(MAX_UPLOAD_BYTES + 1), 413, 'picture_too_large'],
   ]) {
