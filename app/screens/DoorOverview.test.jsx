@@ -46,8 +46,8 @@ test('the log goes to the share sheet as a file', async () => {
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const [uri, { mimeType }] = shareAsync.mock.calls[0];
-  expect([uri.split('/').pop(), mimeType]).toEqual([
-    expect.stringMatching(/^harbour-lights.door-log\.csv$/i),
+  expect([decodeURI(uri).split('/').pop(), mimeType]).toEqual([
+    'Harbour Lights - door-log.csv',
     'text/csv',
   ]);
   const csv = Buffer.from(await new File(uri).bytes()).toString();
