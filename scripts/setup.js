@@ -11,11 +11,11 @@ const FINISH_WEB_APP = 'scripts/finishWebApp.js';
 const read = file => readFileSync(path.join(ROOT, file));
 const exists = file => existsSync(path.join(ROOT, file));
 
-function refresh(stamp, inputs, make) {
+function refresh(stamp, inputs, make, salt = '') {
   const digest = inputs
     .reduce(
       (hash, file) => hash.update(file).update(read(file)),
-      createHash('sha256'),
+      createHash('sha256').update(salt),
     )
     .digest('hex');
   if (exists(stamp) && read(stamp).toString() === digest) return;
@@ -38,7 +38,13 @@ function buildWebApp() {
   run('node', [FINISH_WEB_APP]);
 }
 
-refresh('node_modules/.foyer-stamp', ['package-lock.json'], install);
+// Native modules are built for one version of Node's interface.
+refresh(
+  'node_modules/.foyer-stamp',
+  ['package-lock.json'],
+  install,
+  process.versions.modules,
+);
 refresh(
   'app/dist/.stamp',
   ['package-lock.json', SUBSET_ICONS, FINISH_WEB_APP, ...appSources()],
