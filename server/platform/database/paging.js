@@ -3,6 +3,7 @@ import { malformed } from '../errors.js';
 
 export const MAX_PAGE_BYTES = 1024 * 1024;
 // A row may hold 100 KB, so a long page is not read all at once.
+const FIRST_READ_ROWS = 12;
 const ROWS_PER_READ = 32;
 
 const bytesOf = value => Buffer.byteLength(JSON.stringify(value));
@@ -55,7 +56,8 @@ export async function fetchPage(query, options) {
   let key = cursor && readCursor(cursor, by.length);
   let bytesLeft = MAX_PAGE_BYTES;
   while (page.length < limit && bytesLeft > 0) {
-    const wanted = Math.min(limit - page.length, ROWS_PER_READ);
+    const atOnce = page.length === 0 ? FIRST_READ_ROWS : ROWS_PER_READ;
+    const wanted = Math.min(limit - page.length, atOnce);
     const rows = await beyond(sorted, { by, order }, key)
       .limit(wanted + 1)
       .execute();
