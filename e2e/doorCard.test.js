@@ -186,7 +186,7 @@ test('a red card names the right station or the hour, and a full station warns b
   await phone.sees('2 of 1 inside now');
 
   await phone.page.reload();
-  await phone.row('Backstage: change station').tap();
+  await phone.row('Backstage.*: change station').tap();
   await phone.pickStation('Afterparty');
   await phone.camera.show(ada.code);
   await phone.reads('Not open yet', ada);
@@ -220,6 +220,8 @@ test('a swap warns when the size is owed to others, and a guest with no size is 
   await phone.camera.show(cleo.code);
   await phone.tap('Give T-shirt S, 5 left');
   await phone.reads('Handed out', cleo);
+  // A code that was in view a moment ago does not count as shown again.
+  await phone.takeAway();
   await phone.camera.show(ada.code);
   await phone.reads('Nothing left to give', ada);
   assert.equal(await phone.colour(), AMBER);

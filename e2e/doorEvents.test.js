@@ -109,7 +109,7 @@ test('a conference on its second day: one entry and one lunch a day, and a works
   await phone.sees('Send them to: Main entrance');
   await phone.takeAway();
 
-  await phone.row('Workshop: change station').tap();
+  await phone.row('Workshop.*: change station').tap();
   await phone.pickStation('Lunch table');
   await phone.goOffline();
   const taps = await phone.tapsDuring(async () => {
@@ -228,7 +228,7 @@ test('a club night: in and out with no taps, a return before the exit has synced
   await side.sees('All sent');
   await front.sees('2 of 80 inside now');
 
-  await side.row('Front door: change station').tap();
+  await side.row('Front door.*: change station').tap();
   await side.pickStation('Bar');
   const taps = await side.tapsDuring(async () => {
     await scanEach(side, [ada, cleo], 'Give 1 × Drink');

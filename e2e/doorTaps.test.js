@@ -168,7 +168,7 @@ test('stations, In and Out, and a walk-up', async t => {
   const side = name => phone.page.getByRole('radio', { name, exact: true });
 
   await twice(phone.row('Terrace'));
-  await twice(phone.row('Terrace: change station'));
+  await twice(phone.row('Terrace.*: change station'));
   await twice('Close');
   await phone.checkIn(ada);
   await phone.takeAway();

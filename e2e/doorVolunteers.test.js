@@ -82,7 +82,7 @@ test('two volunteers join by QR, and sell, admit and take cash offline through a
       name,
       laptop,
     );
-    await phone.row('Side door: change station').waitFor();
+    await phone.row('Side door.*: change station').waitFor();
     await phone.hasList();
     await phone.goOffline();
   }

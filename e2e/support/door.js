@@ -107,7 +107,7 @@ export function staffAt(page, { link, camera }) {
     async pickStation(name) {
       await phone.sees('Where are you working?');
       await phone.row(`${name}(?!: change)`).tap();
-      await phone.row(`${name}: change station`).waitFor();
+      await phone.row(`${name}.*: change station`).waitFor();
     },
     /** How many taps the app took while `work` ran. */
     async tapsDuring(work) {

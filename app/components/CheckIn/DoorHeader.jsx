@@ -62,7 +62,10 @@ const TopRow = memo(props => {
       {stationName ? (
         <Tappable
           role="button"
-          aria-label={`${t('stations.change', { name: stationName })}. ${count.text}`}
+          // It starts with what is shown, so that it can be named by voice.
+          aria-label={t('stations.change', {
+            name: `${stationName} ${count.text}`,
+          })}
           meaning={stationName}
           disabled={isBusy}
           onPress={() => onStations('stations')}
