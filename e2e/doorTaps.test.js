@@ -230,3 +230,67 @@ test('Admit and verify later, and the answers to an interruption', async t => {
   );
   assert.equal(undos.length, 1);
 });
+
+test("a companion's Check out, a one-item desk, and Back", async t => {
+  const door = await newDoor(t);
+  const { event } = door;
+  const terrace = station('Terrace', 'in_out', { promoItemIds: [] });
+  const bar = station('Bar', 'none', { promoItemIds: [event.drink.id] });
+  await door.edit({ stations: [terrace, bar] });
+  const [ada] = await door.sell('vip', ['Ada', 'Ben'], { perOrder: 2 });
+  const [cleo] = await door.sell('vip', ['Cleo']);
+  const phone = await door.open();
+  const twice = doubleTapsAt(door, phone);
+
+  await phone.pickStation('Terrace');
+  await phone.camera.show(ada.code);
+  await twice('Check in all (2)', 'checkin', 'checkin');
+  await phone.page.getByRole('radio', { name: 'Out', exact: true }).tap();
+  await phone.takeAway();
+  await phone.camera.show(ada.code);
+  await twice('Check out Ben', 'exit');
+
+  await phone.takeAway();
+  await phone.row('Terrace.*: change station').tap();
+  await phone.pickStation('Bar');
+  await phone.camera.show(cleo.code);
+  await twice(
+    phone.card.getByRole('button', { name: /^Give/ }).last(),
+    'handout',
+  );
+
+  await doubleTap(phone.button('Back'));
+  await phone.sees('Your doors');
+  assert.equal(new URL(phone.page.url()).pathname, '/app/');
+});
+
+test('asking for the camera, and switching it', async t => {
+  const door = await newDoor(t);
+  const cameraArgs = [
+    '--use-fake-ui-for-media-stream',
+    '--use-fake-device-for-media-stream=device-count=3',
+  ];
+  const phone = await door.phoneOf(await door.hire('Sam'), { cameraArgs });
+  const { page } = phone;
+  await page.addInitScript(() => {
+    const { mediaDevices } = navigator;
+    window.refusals = 0;
+    mediaDevices.getUserMedia = async () => {
+      window.refusals += 1;
+      throw new DOMException('Not now.', 'NotAllowedError');
+    };
+  });
+  const refusals = () => page.evaluate(() => window.refusals);
+  await page.goto(phone.link.url + door.path);
+  await phone.button('Use the camera').waitFor();
+  await phone.hasList();
+  const before = await refusals();
+  await doubleTap(phone.button('Use the camera'));
+  assert.equal(await refusals(), before + 1);
+
+  await page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
+  await phone.tap('Use the camera');
+  await doubleTap(phone.button('Camera 1 of 3: switch'));
+  await sleep(500);
+  await phone.button('Camera 2 of 3: switch').waitFor();
+});
