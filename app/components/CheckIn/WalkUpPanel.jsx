@@ -1,7 +1,14 @@
 import { ScrollView } from 'react-native';
 import { useDoorWords } from '../../hooks/door/useDoorWords';
 import { useWalkUp } from '../../hooks/door/useWalkUp';
-import { Answers, Banner, Button, Choices, FormField } from '../common';
+import {
+  Answers,
+  Banner,
+  Button,
+  Choices,
+  EmailField,
+  FormField,
+} from '../common';
 import Panel from './Panel';
 
 const FEW_PLACES = 10;
@@ -88,14 +95,11 @@ export default function WalkUpPanel({ typed, actions, ...parts }) {
           onChange={id => form.setFieldValue('levelId', id)}
         />
         <Answers form={form} name="answers" questions={status.questions} />
-        <FormField
+        <EmailField
           form={form}
-          name="email"
           label={t('walkUp.email')}
-          inputMode="email"
-          autoCapitalize="none"
           autoComplete="off"
-          autoCorrect={false}
+          onSubmitEditing={undefined}
         />
       </ScrollView>
     </Panel>

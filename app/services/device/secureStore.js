@@ -1,5 +1,4 @@
 export {
-  deleteItemAsync as eraseSecret,
   getItemAsync as readSecret,
   setItemAsync as writeSecret,
 } from 'expo-secure-store';

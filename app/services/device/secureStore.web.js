@@ -2,4 +2,3 @@
 export const readSecret = async key => localStorage.getItem(key);
 export const writeSecret = async (key, value) =>
   localStorage.setItem(key, value);
-export const eraseSecret = async key => localStorage.removeItem(key);
