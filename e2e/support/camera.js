@@ -108,29 +108,55 @@ function installCamera(framesASecond) {
   };
 }
 
+// The app takes a code to have left only after it has looked for a while, and
+// does not count a stall. Neither does this.
+async function watchForASecond() {
+  let watched = 0;
+  while (watched < 1000) {
+    const start = performance.now();
+    await new Promise(resolve => {
+      document.querySelector('video')?.requestVideoFrameCallback?.(resolve);
+      setTimeout(resolve, 300);
+    });
+    watched += Math.min(performance.now() - start, 100);
+  }
+}
+
 /**
  * Gives a context a camera, before its page loads. `show(...texts)` holds QR
- * codes in front of it until the next `show` or `hide`. `showPicture(png)` holds
- * up a picture, such as a screenshot, on black.
+ * codes in front of it until the next `show` or `hide`. A code that comes back
+ * first stays away for a second, as it would in a person's hand, and `takeAway`
+ * waits as long. `showPicture(png)` holds up a picture on black.
  */
 export async function attachCamera(context) {
   let picture;
-  async function play(png) {
+  let held = [];
+  const justLeft = new Set();
+  const inEachPage = work =>
+    Promise.all(context.pages().map(page => page.evaluate(work)));
+  async function play(png, texts = []) {
     picture = `data:image/png;base64,${png.toString('base64')}`;
-    await Promise.all(
-      context
-        .pages()
-        .map(page => page.evaluate(() => window.refreshCamera?.())),
-    );
+    for (const text of held) if (!texts.includes(text)) justLeft.add(text);
+    held = texts;
+    await inEachPage(() => window.refreshCamera?.());
   }
-  const show = async (...texts) => play(await qrPicture(...texts));
+  async function letCodesLeave() {
+    await inEachPage(watchForASecond);
+    justLeft.clear();
+  }
+  async function show(...texts) {
+    if (texts.some(text => justLeft.has(text))) await letCodesLeave();
+    await play(await qrPicture(...texts), texts);
+  }
   const showPicture = async png =>
     play(await sharp(png).resize(WIDTH, HEIGHT, { fit: 'contain' }).toBuffer());
   await show();
   await context.exposeFunction('cameraPicture', () => picture);
   await context.addInitScript(installCamera, FRAMES_A_SECOND);
   await listenForSounds(context);
-  return { show, showPicture, hide: () => show() };
+  const hide = () => show();
+  const takeAway = () => hide().then(letCodesLeave);
+  return { show, showPicture, hide, takeAway };
 }
 
 /**

@@ -73,11 +73,7 @@ export function staffAt(page, { link, camera }) {
     sounds: () => soundsPlayed(page),
     hears: sound =>
       eventually(async () => (await phone.sounds()).at(-1), sound),
-    /** Takes the code out of view for a second. */
-    async takeAway() {
-      await camera.hide();
-      await sleep(1000);
-    },
+    takeAway: () => camera.takeAway(),
     /** As a keyboard-type scanner sends a code. */
     async type(text, end = 'Enter') {
       await page.keyboard.type(text);
