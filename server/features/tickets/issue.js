@@ -35,10 +35,16 @@ async function existing(trx, table, column, values, scope = {}) {
   return new Set(pluck(rows, column));
 }
 
+// Those of one commit start alike, so that it writes few pages of their index.
+function drawReferences(count) {
+  const start = newReference().slice(0, 2);
+  return Array.from({ length: count }, () => start + newReference().slice(2));
+}
+
 async function unusedReferences({ trx, eventId }, count) {
   const references = new Set();
   while (references.size < count) {
-    const drawn = Array.from({ length: count - references.size }, newReference);
+    const drawn = drawReferences(count - references.size);
     const used = await existing(trx, 'registrations', 'reference', drawn, {
       eventId,
     });
@@ -112,21 +118,26 @@ function take(event, taken, { order, level, registration, rows }) {
   for (const column of ['id', 'codeHash', 'barcodeHash']) {
     for (const key of given(rows, column)) taken[column].add(key);
   }
-  return { level, registration, rows, oversold };
+  return { order, level, registration, rows, oversold };
 }
 
+const importedRowsOf = ({ order, rows }) =>
+  order.attendees
+    .map(({ rowHash, partyHash, barcodeHash }, at) => ({
+      eventId: rows[at].eventId,
+      rowHash: barcodeHash ?? rowHash,
+      ticketId: rows[at].id,
+      partyHash: partyHash ?? null,
+      byHand: !rowHash,
+    }))
+    .filter(({ rowHash }) => rowHash);
+
 async function store(commit, accepted) {
-  const { trx, eventId } = commit;
+  const { trx } = commit;
   const rows = pluck(accepted, 'rows').flat();
   await insertMany(trx, 'registrations', pluck(accepted, 'registration'));
   await commit.insertTickets(rows);
-  await insertMany(
-    trx,
-    'ticketBarcodes',
-    rows
-      .filter(row => row.barcodeHash)
-      .map(row => ({ eventId, codeHash: row.barcodeHash, ticketId: row.id })),
-  );
+  await insertMany(trx, 'importedRows', accepted.flatMap(importedRowsOf));
   const levels = [...new Set(pluck(accepted, 'level'))];
   const counts = levels.map(({ id, sold }) => ({ id, sold }));
   await updateMany(trx, 'levels', counts);
@@ -145,6 +156,7 @@ function issued(event, { level, registration, rows, oversold }) {
  * and keys; who may order what is the caller's to check.
  * @param orders `{ id?, levelId, buyerId?, paymentStatus?, evenIfFull?, attendees }`,
  *   each attendee `{ name, email?, answers?, barcodeHash?, id?, code?, codeHash? }`
+ *   and, from an import, `{ rowHash, partyHash }`
  * @returns for each, `{ event, level, registration, tickets, oversold }` or a Refusal
  */
 export async function issueTickets(commit, orders) {

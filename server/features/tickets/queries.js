@@ -58,12 +58,12 @@ export async function countStanding(db, registrationIds) {
 export async function findBarcodes(db, eventId, codeHashes) {
   if (codeHashes.length === 0) return new Map();
   const rows = await db
-    .selectFrom('ticketBarcodes')
-    .select(['codeHash', 'ticketId'])
+    .selectFrom('importedRows')
+    .select(['rowHash', 'ticketId'])
     .where('eventId', '=', eventId)
-    .where(isAnyOf(db, 'codeHash', codeHashes))
+    .where(isAnyOf(db, 'rowHash', codeHashes))
     .execute();
-  return new Map(rows.map(row => [row.codeHash, row.ticketId]));
+  return new Map(rows.map(row => [row.rowHash, row.ticketId]));
 }
 
 /** The transfers that are pending and have not expired. */

@@ -1,7 +1,6 @@
 // Carries out a plan in short commits, so that doors keep their turn. Each one
 // looks again at what it changes: the plan is seconds old, and the same file
 // may be on its way in from another tab.
-import { insertMany } from '../../../platform/database/dialect.js';
 import { pluck } from '../../../platform/database/rows.js';
 import { cancelAndTell } from '../../tickets/cancel.js';
 import { issueTickets } from '../../tickets/issue.js';
@@ -10,12 +9,9 @@ import { findTickets } from '../../tickets/queries.js';
 import { changeList } from '../change.js';
 import { sliced } from '../slices.js';
 import { findNewCells, noteCells } from './cells.js';
-import {
-  changesAnswers,
-  findImported,
-  findOwnTickets,
-  whyNotUpdated,
-} from './plan.js';
+import { drawGroupedCodes } from './codes.js';
+import { changesAnswers, findOwnTickets, whyNotUpdated } from './plan.js';
+import { findImported } from './rows.js';
 
 const RACES = { not_found: 'unknown_level' };
 
@@ -74,32 +70,24 @@ export async function applyPlan(services, request, plan, options, onProgress) {
       }))
       .filter(({ attendees }) => attendees.length > 0);
     const tickets = [];
-    const rows = [];
     const problems = [];
     (await issueTickets(commit, orders)).forEach((outcome, at) => {
-      orders[at].attendees.forEach((attendee, place) => {
-        const { line, name, rowHash, partyHash } = attendee;
-        if (outcome instanceof Error) {
-          const error = RACES[outcome.word] ?? outcome.word;
-          const { levelId } = orders[at];
-          const level = request.event.levels.find(({ id }) => id === levelId);
+      if (outcome instanceof Error) {
+        const error = RACES[outcome.word] ?? outcome.word;
+        const { levelId, attendees } = orders[at];
+        const level = request.event.levels.find(({ id }) => id === levelId);
+        for (const { line, name } of attendees) {
           problems.push({ line, name, error, value: level.name });
-        } else {
-          const ticket = outcome.tickets[place];
-          tickets.push(ticket);
-          rows.push({
-            eventId: event.id,
-            rowHash,
-            partyHash,
-            ticketId: ticket.id,
-          });
         }
-      });
+      } else tickets.push(...outcome.tickets);
     });
-    await insertMany(commit.trx, 'importedRows', rows);
     await notices.added(commit, { event, tickets, by, mail: options.mail });
     return { added: tickets.length, problems };
   }
+
+  const guests = pluck(plan.orders, 'attendees').flat();
+  const codes = await drawGroupedCodes(guests.length);
+  for (const guest of guests) Object.assign(guest, codes.pop());
 
   const done = { added: 0, updated: 0, cancelled: 0, problems: [] };
   const steps = [

@@ -33,9 +33,10 @@ import {
  * @property {string} name
  * @property {{ error, field?, value? }} [problem]
  * @property {string} [ending] Why the seller's status leaves the row out.
- * @property {boolean} [endsParty] Its quantity is 0, whatever it was before.
  * @property {string} [ticketId] The row sets `answers` on this ticket. Without
- *   it, the row is a ticket for each of `rowHashes`.
+ *   it, the row is `count` tickets.
+ * @property {string} [identity] The hash of its barcode, or else of its name
+ *   and address.
  */
 
 const MAX_REMEMBERED = 1000;
@@ -105,10 +106,7 @@ function fullName(first, last) {
   return last && first.endsWith(` ${last}`) ? first : `${first} ${last}`.trim();
 }
 
-/**
- * Gives `read(row)`, which gives an Entry, or null for a row that names nobody.
- * Call it on the rows in order: namesakes are told apart by their order.
- */
+/** Gives `read(row)`, which gives an Entry, or null for a row that names nobody. */
 export function createEntryReader({ event, columns, width, options }) {
   const indexes = {};
   for (const { index, field } of columns) {
@@ -138,18 +136,14 @@ export function createEntryReader({ event, columns, width, options }) {
     },
   );
   const paymentInStatus = remembering(paymentNamed);
-  const occurrences = new Map();
   const barcodeLines = new Map();
   const ticketLines = new Map();
 
-  function hashesOf(count, identity, isUnique) {
-    const key = hash('sha256', `${event.id}\n${identity}`, 'base64');
-    const first = isUnique ? 0 : (occurrences.get(key) ?? 0);
-    if (!isUnique) occurrences.set(key, first + count);
-    return Array.from({ length: count }, (_, at) =>
-      hash('sha256', `${key}${first + at}`, 'base64url').slice(0, 22),
+  const hashOfPerson = ({ name, email }) =>
+    hash('sha256', `${event.id}\n${fold(name)}\n${email}`, 'base64url').slice(
+      0,
+      22,
     );
-  }
 
   return function read({ line, cells }) {
     const entry = { line };
@@ -227,7 +221,7 @@ export function createEntryReader({ event, columns, width, options }) {
 
     function readBarcode() {
       const barcode = one('barcode');
-      if (isNothing(barcode)) return '';
+      if (isNothing(barcode)) return;
       if (ROUNDED.test(barcode)) note('rounded_barcode', 'barcode', barcode);
       if (FORMATTED.test(barcode))
         note('formatted_barcode', 'barcode', barcode);
@@ -237,7 +231,6 @@ export function createEntryReader({ event, columns, width, options }) {
       if (!entry.ending) {
         once(barcodeLines, entry.barcodeHash, 'repeated_barcode', 'barcode');
       }
-      return barcode;
     }
 
     function readGuest(plus) {
@@ -249,16 +242,10 @@ export function createEntryReader({ event, columns, width, options }) {
       const count =
         readNumber('quantity', 1) + readNumber('companions', 0) + plus;
       if (count > MAX_PARTY) note('bad_quantity', 'quantity', count);
-      if (count === 0) {
-        entry.ending ??= 'not_attending';
-        entry.endsParty = true;
-      }
-      const barcode = readBarcode();
-      entry.rowHashes = hashesOf(
-        count > MAX_PARTY ? 1 : Math.max(count, 1),
-        barcode || `${fold(entry.name)}\n${entry.email}`,
-        Boolean(barcode),
-      );
+      if (count === 0) entry.ending ??= 'not_attending';
+      entry.count = count > MAX_PARTY ? 1 : count;
+      readBarcode();
+      entry.identity = entry.barcodeHash ?? hashOfPerson(entry);
       entry.order = one('order').slice(0, MAX_NAME_LENGTH);
 
       const level = one('level');

@@ -373,3 +373,30 @@ test("a party that withdraws loses all its tickets, and none of a namesake's", a
   assert.equal((await load(later, { cancelRefunded: true })).cancelled, 5);
   assert.deepEqual(await names('status=valid'), ['Ann']);
 });
+
+for (const [what, later, cancelled, added] of [
+  ['withdraws too', 'Ann,0,\nAnn,0,', 5, 0],
+  ['is refunded', 'Ann,0,\nAnn,2,Refunded', 5, 0],
+  ['stays, and a third joins', 'Ann,0,\nAnn,2,\nAnn,1,', 3, 1],
+]) {
+  test(`after a party that withdraws, a namesake's ${what}`, async () => {
+    const { load, names } = await openDesk(server);
+    const loadRows = rows =>
+      load(`Name,Quantity,Status\n${rows}`, { cancelRefunded: true });
+    await loadRows('Ann,3,\nAnn,2,');
+    const first = await loadRows(later);
+    assert.deepEqual([first.cancelled, first.added], [cancelled, added]);
+    const again = await loadRows(later);
+    assert.deepEqual([again.cancelled, again.added], [0, 0]);
+    assert.equal((await names('status=valid')).length, 5 - cancelled + added);
+  });
+}
+
+test("a barcode's party withdraws from its own event alone", async () => {
+  const [desk, other] = [await openDesk(server), await openDesk(server)];
+  await desk.load('Name,Barcode,Quantity\nAl,1001,2');
+  await other.load('Name,Barcode,Quantity\nBo,1001,3');
+  await desk.load('Name,Barcode,Quantity\nAl,1001,0', { cancelRefunded: true });
+  assert.deepEqual(await desk.names('status=valid'), []);
+  assert.deepEqual(await other.names('status=valid'), ['Bo', 'Bo', 'Bo']);
+});

@@ -10,7 +10,7 @@ import { fileRefusals } from './refusals.js';
 import { describeLines } from './report.js';
 
 const LIST_PROCESS = new URL('listProcess.js', import.meta.url);
-const ENTRIES_PER_TURN = 500;
+const TICKETS_PER_TURN = 500;
 const MAX_USUAL_IMPORT = 5000;
 const SAMPLE_SIZE = 3;
 
@@ -31,7 +31,7 @@ async function makePlan(db, input) {
   try {
     const layout = await reader.call('open', input);
     const { plan, add } = createPlanner(db, input.event, input.options);
-    const next = () => reader.call('next', ENTRIES_PER_TURN);
+    const next = () => reader.call('next', TICKETS_PER_TURN);
     let entries = await next();
     while (entries.length > 0) {
       [entries] = await Promise.all([next(), add(entries)]);

@@ -25,7 +25,7 @@ function* entriesOf(rows, header, read, refuse) {
     // Two exports, one pasted under the other, have the header twice.
     const isHeader = header?.cells.every((it, at) => it === row.cells[at]);
     const entry = isHeader ? null : read(row);
-    const count = entry?.rowHashes?.length ?? 0;
+    const count = entry?.count ?? 0;
     tickets += count;
     // Each companion gets a copy of the row's answers.
     characters += count && count * lengthOf(entry.answers);

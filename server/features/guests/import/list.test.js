@@ -35,7 +35,7 @@ const summaryOf = entry =>
     ? `${entry.line}: ${entry.problem.error}`
     : [
         entry.name,
-        entry.rowHashes.length > 1 && `×${entry.rowHashes.length}`,
+        entry.count > 1 && `×${entry.count}`,
         entry.email,
         ...(entry.ending
           ? [entry.ending]
@@ -110,7 +110,7 @@ for (const [name, file] of Object.entries(SPELLINGS)) {
     const entries = await read(file);
     assert.deepEqual(entries.map(summaryOf), CLEAN);
     const clean = await read(SPELLINGS.commas);
-    assert.deepEqual(pluck(entries, 'rowHashes'), pluck(clean, 'rowHashes'));
+    assert.deepEqual(pluck(entries, 'identity'), pluck(clean, 'identity'));
   });
 }
 

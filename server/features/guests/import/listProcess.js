@@ -15,11 +15,13 @@ answerCalls({
   },
   next(limit) {
     const entries = [];
+    let tickets = 0;
     let characters = 0;
-    while (entries.length < limit && characters < CHARACTERS_PER_CALL) {
+    while (tickets < limit && characters < CHARACTERS_PER_CALL) {
       const { done, value } = list.entries.next();
       if (done) break;
       entries.push(value);
+      tickets += value.count || 1;
       characters += lengthOf(value.answers ?? {});
     }
     return entries;

@@ -6,17 +6,7 @@ import { isAnyOf } from '../../../platform/database/dialect.js';
 import { keyedBy, pluck } from '../../../platform/database/rows.js';
 import { findBarcodes } from '../../tickets/queries.js';
 import { findNewCells } from './cells.js';
-
-/** A Map from each of these hashes that was imported to its ticket's id. */
-export async function findImported(db, eventId, rowHashes) {
-  const rows = await db
-    .selectFrom('importedRows')
-    .select(['rowHash', 'ticketId'])
-    .where('eventId', '=', eventId)
-    .where(isAnyOf(db, 'rowHash', rowHashes))
-    .execute();
-  return new Map(rows.map(row => [row.rowHash, row.ticketId]));
-}
+import { createRowHasher, findImported } from './rows.js';
 
 export async function findOwnTickets(db, eventId, ids) {
   const rows = await db
@@ -46,24 +36,6 @@ export const changesAnswers = ({ answers }, ticket) =>
   Object.entries(answers).some(([id, answer]) => ticket.answers[id] !== answer);
 
 const given = (entries, key) => pluck(entries, key).flat().filter(Boolean);
-
-/** Adds to each row of quantity 0 the hashes of the companions that it once had. */
-async function withCompanions(db, entries) {
-  const emptied = entries.filter(({ endsParty }) => endsParty);
-  if (emptied.length === 0) return entries;
-  // A hash holds its event's id.
-  const rows = await db
-    .selectFrom('importedRows')
-    .select(['partyHash', 'rowHash'])
-    .where(isAnyOf(db, 'partyHash', given(emptied, 'rowHashes')))
-    .execute();
-  return entries.map(entry => {
-    if (!entry.endsParty) return entry;
-    const [first] = entry.rowHashes;
-    const party = rows.filter(({ partyHash }) => partyHash === first);
-    return { ...entry, rowHashes: [first, ...pluck(party, 'rowHash')] };
-  });
-}
 
 async function lookUpEntries(db, eventId, entries) {
   const imported = await findImported(db, eventId, given(entries, 'rowHashes'));
@@ -96,6 +68,7 @@ export function createPlanner(db, event, { cancelRefunded }) {
   };
   const places = { ...event, levels: event.levels.map(it => ({ ...it })) };
   const levels = keyedBy('id', places.levels);
+  const addRowHashes = createRowHasher(db, event.id);
   const sellersOrders = new Map();
   // A seller may list a barcode twice: as refunded, and as sold again.
   const standingBarcodes = new Set();
@@ -186,8 +159,8 @@ export function createPlanner(db, event, { cancelRefunded }) {
 
   return {
     plan,
-    async add(read) {
-      const entries = await withCompanions(db, read);
+    async add(entries) {
+      await addRowHashes(entries);
       const known = await lookUpEntries(db, event.id, entries);
       for (const entry of entries) {
         if (entry.ticketId) planUpdate(entry, known);

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { newReference } from '../../../../rules/references.js';
 import { createIndex, createTable } from '../columns.js';
-import { storedByKey, textType, updateMany } from '../dialect.js';
+import { textType, updateMany } from '../dialect.js';
 
 const ORDERS_PER_STEP = 5000;
 
@@ -52,17 +52,6 @@ export async function up(db) {
     where cast("formerCodeHashes" as text) != '[]'`.execute(db);
   await sql`update tickets set erased = true
     where "holderEmail" = ''`.execute(db);
-
-  // Every barcode of another seller that a ticket has or had. Unlike Foyer's
-  // own codes, one is unique only within its event.
-  await createTable(db, 'ticketBarcodes', {
-    eventId: 'text',
-    codeHash: 'text',
-    ticketId: 'text',
-  })
-    .addPrimaryKeyConstraint('ticketBarcodes_key', ['eventId', 'codeHash'])
-    .modifyEnd(storedByKey(db))
-    .execute();
 
   await createTable(db, 'blockedBuyers', {
     eventId: 'text events',
