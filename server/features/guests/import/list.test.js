@@ -70,6 +70,7 @@ const SPELLINGS = {
   'tabs, as pasted': `${join(TABLE, '\t', plain, '\r\n')}\r\n`,
   'a byte-order mark and old line ends': `\ufeff${join(TABLE, ',', quoted, '\r')}`,
   'title rows': `Runners\nAs of 3 May, 9:00; final\n\n${join(TABLE, ';', plain)}`,
+  'the fence of a chat message': ['```csv', join(TABLE, ','), '```'].join('\n'),
   'a hint for Excel': `sep=;\n${join(TABLE, ';')}`,
   'empty rows and a total': `${join(TABLE, ',', quoted, '\n\n,,,,\n')}\nTotal,,,,1`,
   'padding around quotes': join(TABLE, ',', cell => `  "${cell}" `),

@@ -10,7 +10,8 @@ import { bestHeader, splitsWell } from './columns.js';
 export const TOP_ROWS = 50;
 const SEPARATORS = ['\t', ';', ',', '|'];
 
-const ONLY_A_RULE = /^[\s,;|_=-]*$/;
+// A drawn line, or the fence around a list that was copied from a chat.
+const ONLY_A_RULE = /^([\s,;|_=-]*|```\w*)$/;
 
 const SIGNATURES = {
   pdf_file: /^%PDF/,
