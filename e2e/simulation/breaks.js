@@ -97,6 +97,9 @@ const BREAKS = {
       'isRemoved = false',
     ],
   ],
+  'server/features/door/scannedRecords.js': [
+    ['judges a scan without its scope', 'inScope > 0', 'false'],
+  ],
   'server/features/door/edits.js': [
     ['takes any edit', 'cutsOf(stored, event));', '[]);'],
   ],

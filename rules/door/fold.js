@@ -66,6 +66,16 @@ export function ruleBrokenBy(rules, state, action) {
   return kind === 'pay' && state.pay ? 'duplicate' : null;
 }
 
+/**
+ * An entry or exit bears only on others at its station, and a handout on others
+ * of its item. Gives a name for that group, or null for what may bear on any.
+ */
+export function scopeOf(eventId, { kind, stationId, promoItemId }) {
+  if (kind === 'handout') return promoItemId;
+  if (kind !== 'checkin' && kind !== 'exit') return null;
+  return stationId && stationId !== eventId ? stationId : 'main';
+}
+
 function addMove(rules, state, action) {
   const stationId = action.stationId ?? rules.event.id;
   if (!state.visits.has(stationId)) {

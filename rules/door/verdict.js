@@ -13,6 +13,10 @@ export const serves = (rules, station, levelId) =>
       gives(station, itemId),
     ));
 
+/** Actions are only added, so two copies of a row with one tag are the same. */
+export const rowTag = (ticketVersion, actionCount) =>
+  `${ticketVersion}.${actionCount}`;
+
 export function verdictAt(scene, codeHash, { stationId, at, direction }) {
   const { rules, ticket, state } = scene;
   const station = stationOf(rules, stationId);

@@ -7,7 +7,7 @@ import {
   stampsOf,
 } from '../../../rules/door/arrival.js';
 import { add } from '../../../rules/door/counts.js';
-import { isPayment, step } from '../../../rules/door/fold.js';
+import { isPayment, scopeOf, step } from '../../../rules/door/fold.js';
 import { insertMany, updateMany } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
 import { createNotices } from '../tickets/notices.js';
@@ -18,10 +18,10 @@ import {
   ACTIONS_PER_READ,
   NO_LIMIT,
   TooHeavy,
-  recordsOfCodes,
   sceneOf,
   stateOf,
 } from './records.js';
+import { recordsOfScans, sizeOf } from './scannedRecords.js';
 import { openWalkUps } from './walkUps.js';
 
 const newAction = (sent, eventId, { user, deviceId, receivedAt }) => ({
@@ -36,6 +36,7 @@ const newAction = (sent, eventId, { user, deviceId, receivedAt }) => ({
   stationId: sent.stationId ?? null,
   promoItemId: sent.promoItemId ?? null,
   variantId: sent.variantId ?? null,
+  scope: scopeOf(eventId, sent),
   count: sent.count ?? null,
   levelId: null,
   countByLevel: null,
@@ -57,8 +58,11 @@ const isOfOrder = ({ kind }) => kind === 'pay' || kind === 'register';
 async function loadRecords({ trx, eventId }, sent, limit) {
   const ids = sent.flatMap(({ id, undoes }) => (undoes ? [id, undoes] : id));
   const earlier = await actionsById(trx, eventId, ids);
-  const hashes = pluck([...sent, ...earlier], 'codeHash');
-  const records = await recordsOfCodes(trx, eventId, hashes, limit);
+  const scans = [...sent, ...earlier].map(action => ({
+    codeHash: action.codeHash,
+    scope: scopeOf(eventId, action),
+  }));
+  const records = await recordsOfScans(trx, eventId, scans, limit);
   const known = new Map();
   for (const action of earlier) {
     known.set(action.id, { action, record: records.get(action.codeHash) });
@@ -111,7 +115,7 @@ export async function openBatch(services, commit, setup, sent) {
   /** Why an action cannot be stored even as done, or null. */
   function faultOf({ kind, undoes, live }, record) {
     const order = kind === 'pay' && record.ticket && orders.of(record.ticket);
-    const size = Math.max(record.actions.length, order?.actions?.length ?? 0);
+    const size = Math.max(sizeOf(record), order?.actions?.length ?? 0);
     const isFull = size >= MAX_ACTIONS_PER_TICKET;
     if (kind !== 'undo') return isFull ? 'too_many_actions' : null;
     const target = known.get(undoes);

@@ -9,7 +9,7 @@ import {
 } from '../../../rules/door/cases.js';
 import { foldTicket } from '../../../rules/door/fold.js';
 import { prepare } from '../../../rules/door/setup.js';
-import { checklist } from '../../../rules/door/verdict.js';
+import { checklist, rowTag } from '../../../rules/door/verdict.js';
 import { insertMany } from '../../platform/database/dialect.js';
 import { eventRow, seedStaff, seedTickets } from '../../testing/seed.js';
 import { startServer } from '../../testing/server.js';
@@ -57,6 +57,9 @@ async function scan({ codeHash }, { at, stationId = '', ...expected }) {
   const route = `/events/${eventId}/codes/${codeHash}?stationId=${stationId}`;
   const { verdict, ticket } = (await staff.get(route)).body;
   assert.equal(verdict, expected.verdict);
+  const has = rowTag(ticket.ticketVersion, ticket.actions.length);
+  const { body: short } = await staff.get(`${route}&has=${has}`);
+  assert.deepEqual([short.verdict, short.ticket], [verdict, undefined]);
   if (expected.paymentStatus) {
     assert.equal(ticket.paymentStatus, expected.paymentStatus);
   }

@@ -26,7 +26,8 @@ export const PLAIN_CHECKINS = {
 
 export const PLAIN_LOOKUP = {
   params: ({ id, codeHash }) => isUuid(id) && isCodeHash(codeHash),
-  querystring: ({ stationId, marks, form }) =>
+  querystring: ({ stationId, has, marks, form }) =>
+    (has === undefined || isWord(has)) &&
     (stationId === undefined || isUuid(stationId)) &&
     (marks === undefined || isWord(marks)) &&
     isForm(form),

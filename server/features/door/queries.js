@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { preparedBulk } from '../../platform/database/prepared.js';
 
@@ -74,6 +75,26 @@ export const actionsOfTickets = preparedBulk((db, ticketIds, limit) =>
   selectActions(db)
     .where(isAnyOf(db, 'ticketId', ticketIds))
     .limit(limit),
+);
+
+// Each of `scoped` is a ticket's id and a scope, joined.
+const isInScope = (db, scoped) =>
+  sql`(scope is null or ${isAnyOf(db, sql`"ticketId" || scope`, scoped)})`;
+
+export const actionsInScope = preparedBulk((db, ticketIds, scoped) =>
+  selectActions(db)
+    .where(isAnyOf(db, 'ticketId', ticketIds))
+    .where(isInScope(db, scoped)),
+);
+
+/** From the index alone. A ticket with no action has no row. */
+export const countActions = preparedBulk((db, ticketIds, scoped) =>
+  db
+    .selectFrom('doorActions')
+    .select(['ticketId', db.fn.countAll().as('size')])
+    .select(db.fn.countAll().filterWhere(isInScope(db, scoped)).as('inScope'))
+    .where(isAnyOf(db, 'ticketId', ticketIds))
+    .groupBy('ticketId'),
 );
 
 /** The orders' `pay` and `register` actions. */

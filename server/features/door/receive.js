@@ -10,6 +10,7 @@ import { noteContact } from './devices.js';
 import { holdActions, isStopped, liftStop } from './held.js';
 import { ACTIONS_PER_READ, TooHeavy } from './records.js';
 import { looseAction, wireRow } from './rows.js';
+import { completeRecords } from './scannedRecords.js';
 import { loadSetup } from './setup.js';
 
 // A request with more live actions than this is a backlog, not a waiting guest.
@@ -17,6 +18,18 @@ const MAX_URGENT_ACTIONS = 50;
 // Repeating a long row in each of its results would grow with the square.
 const MAX_ACTIONS_IN_REPEATED_ROW = 20;
 const STAFF_KNOWN_MS = 5000;
+
+const isSlimResult = (form, { record, action, refusal }) =>
+  form === 'slim' &&
+  record &&
+  !refusal &&
+  !action.flag &&
+  action.kind !== 'register';
+
+const recordsForRows = ({ request, entries }) =>
+  entries
+    .filter(entry => entry.record && !isSlimResult(request.form, entry))
+    .map(entry => entry.record);
 
 function resultsOf({ actions: sent, form, budget }, entries, setup) {
   const rows = new Map();
@@ -29,11 +42,11 @@ function resultsOf({ actions: sent, form, budget }, entries, setup) {
     actionsInRows += size;
     return rows.get(record);
   }
-  const results = entries.map(({ record, action, refusal, fields }, at) => {
+  const results = entries.map((entry, at) => {
+    const { record, action, refusal, fields } = entry;
     const reason = refusal ?? action.flag ?? undefined;
     const flagged = reason ? 'flagged' : 'accepted';
-    const isSlim =
-      form === 'slim' && !reason && record && action.kind !== 'register';
+    const isSlim = isSlimResult(form, entry);
     return {
       id: sent[at]?.id ?? null,
       outcome: refusal ? 'refused' : flagged,
@@ -86,6 +99,7 @@ async function applyRequests(services, commit, requests) {
     await noteContact(commit, request, done.length);
   }
   await batch.store();
+  await completeRecords(trx, ofStaff.flatMap(recordsForRows));
 
   const mark = markOf(commit.mark() ?? (await readHead(trx, eventId)));
   return turns.map(({ error, request, entries, isRemoved }) => {

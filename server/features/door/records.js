@@ -2,13 +2,7 @@
 // is no ticket of this event, `ticket` is null and `stray` says why.
 import { foldTicket } from '../../../rules/door/fold.js';
 import { pluck } from '../../platform/database/rows.js';
-import { findBarcodes } from '../tickets/queries.js';
-import {
-  actionsOfTickets,
-  actionsOnStrayCodes,
-  ticketsByCodeHash,
-  ticketsById,
-} from './queries.js';
+import { actionsOfTickets } from './queries.js';
 
 /** Reading this many actions holds the thread for about 25 ms. */
 export const ACTIONS_PER_READ = 5000;
@@ -47,47 +41,6 @@ export async function leadingRecordsOf(db, tickets) {
     const fitted = new Set(pluck(error.rows, 'ticketId')).size;
     return leadingRecordsOf(db, tickets.slice(0, Math.ceil(fitted / 2)));
   }
-}
-
-const hashesOf = ({ codeHash, barcodeHash, formerCodeHashes }) => [
-  codeHash,
-  ...(barcodeHash ? [barcodeHash] : []),
-  ...formerCodeHashes,
-];
-
-/** A Map from each of the hashes, of codes or of barcodes, to its record. */
-export async function recordsOfCodes(db, eventId, hashes, limit = NO_LIMIT) {
-  const wanted = new Set(hashes);
-  const own = new Map();
-  const foreign = new Set();
-  const noteOwn = ticket => {
-    own.set(ticket.id, ticket);
-    for (const hash of hashesOf(ticket)) wanted.delete(hash);
-  };
-  for (const ticket of await ticketsByCodeHash(db, [...wanted])) {
-    if (ticket.eventId === eventId) noteOwn(ticket);
-    else for (const hash of hashesOf(ticket)) foreign.add(hash);
-  }
-  const barcodes = await findBarcodes(db, eventId, [...wanted]);
-  if (barcodes.size > 0) {
-    (await ticketsById(db, [...barcodes.values()])).forEach(noteOwn);
-  }
-
-  const records = new Map();
-  for (const record of await recordsOf(db, [...own.values()], limit)) {
-    for (const hash of hashesOf(record.ticket)) records.set(hash, record);
-  }
-  for (const hash of wanted) {
-    const stray = foreign.has(hash) ? 'other_event' : 'unknown';
-    records.set(hash, { ticket: null, actions: [], state: null, stray });
-  }
-  const strays = most => actionsOnStrayCodes(db, [...wanted], most);
-  for (const action of await within(limit, strays)) {
-    if (action.eventId === eventId) {
-      records.get(action.codeHash).actions.push(action);
-    }
-  }
-  return records;
 }
 
 /** The record's fold. Whoever changes the record sets its `state` to null. */

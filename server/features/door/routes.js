@@ -86,7 +86,7 @@ export async function addDoorRoutes(app, services) {
       schema: {
         summary: 'The verdict on one code, at the main station or another',
         params: idParams.shape({ codeHash: codeHashField() }),
-        querystring: listQuery.shape({ stationId: id() }),
+        querystring: listQuery.shape({ stationId: id(), has: text(40) }),
         answer: answers.lookup,
       },
     },
@@ -95,6 +95,7 @@ export async function addDoorRoutes(app, services) {
         userId: user.id,
         codeHash: params.codeHash,
         stationId: query.stationId || undefined,
+        has: query.has,
         marks: marksOf(query),
         form: query.form,
       }),

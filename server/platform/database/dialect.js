@@ -13,10 +13,12 @@ export const storedByKey = db => (isPostgres(db) ? sql`` : sql`without rowid`);
 
 // The subquery hides the list's length: lacking statistics, PostgreSQL expects
 // 200 values to match the whole table, and reads all of it.
-export const isAnyOf = (db, column, values, type = 'text') =>
-  isPostgres(db)
-    ? sql`${sql.ref(column)} = any(array(select unnest(${values}::${sql.raw(type)}[])))`
-    : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
+export function isAnyOf(db, column, values, type = 'text') {
+  const tested = typeof column === 'string' ? sql.ref(column) : column;
+  return isPostgres(db)
+    ? sql`${tested} = any(array(select unnest(${values}::${sql.raw(type)}[])))`
+    : sql`${tested} in (select value from json_each(${values}))`;
+}
 
 const MIN_ROWS_TO_SHARE = 20;
 

@@ -7,6 +7,8 @@ const COLUMNS = {
   doorActions: {
     version: 'integer',
     stationId: 'text',
+    // See `scopeOf` in rules/door/fold.js.
+    scope: 'text',
     variantId: 'text',
     stamp: 'text',
     registrationId: 'text',
@@ -87,6 +89,7 @@ export async function up(db) {
   await addColumns(db);
   await holdRemovedStaffActions(db);
   for (const name of [
+    'ticketId',
     'eventId_id',
     'eventId_byUserId_handled_undone',
     'eventId_undone_promoItemId_count',
@@ -96,7 +99,8 @@ export async function up(db) {
 
   // Each earlier action raised its ticket's version, so a phone's cursor
   // covers it already. Below zero, it is behind every cursor.
-  await sql`update "doorActions" as action set version = numbered.version
+  await sql`update "doorActions" as action set version = numbered.version,
+    scope = case kind when 'checkin' then 'main' when 'handout' then "promoItemId" end
     from (
       select id, "eventId", -row_number() over
         (partition by "eventId" order by "receivedAt" desc, id desc) as version
@@ -105,6 +109,9 @@ export async function up(db) {
     where action.id = numbered.id and action."eventId" = numbered."eventId"
   `.execute(db);
   await createIndex(db, 'doorActions', 'eventId', 'version').execute();
+  await createIndex(db, 'doorActions', 'ticketId', 'scope')
+    .where('ticketId', 'is not', null)
+    .execute();
   await createIndex(db, 'doorActions', 'registrationId')
     .where('registrationId', 'is not', null)
     .execute();
