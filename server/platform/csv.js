@@ -1,14 +1,14 @@
 import { Readable, compose } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify';
 import { sendDownload } from './download.js';
+import { giveWay } from './giveWay.js';
 
 async function* lines(header, pages) {
   yield header;
   for await (const page of pages) {
     yield* page;
     // A long export must not hold up a door.
-    await nextTurn();
+    await giveWay();
   }
 }
 

@@ -1,9 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { giveWay } from './giveWay.js';
 
 const BREATH_MS = 4;
 
 /** Lets waiting requests, such as a door's, go between two slices. */
-export const breathe = () => pause(BREATH_MS);
+export const breathe = () => pause(BREATH_MS).then(giveWay);
 
 /** Timed work. With several processes, one of them takes each turn. */
 export function createJobs({ db, log }) {

@@ -1,93 +1,102 @@
 // The server has one thread. One caller's many costly requests would keep it,
 // and its memory, from every door. So each caller has a few under way at once,
-// and between two of them the thread is free for as long as the first took it.
-import {
-  setImmediate as nextTurn,
-  setTimeout as pause,
-} from 'node:timers/promises';
-import pLimit from 'p-limit';
+// which start one by one, and after any scans (see giveWay.js).
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { callerOf } from './callers.js';
 import { Refusal } from './errors.js';
+import { beginScan, scansFirst } from './giveWay.js';
 
-export const TURNS = { atOnce: 4, waiting: 500 };
+// Many phones may share an account, so its scans have a wide line of their own.
+export const TURNS = { atOnce: 4, scansAtOnce: 64, waiting: 500 };
 const SCAN_BYTES = 8 * 1024;
-const MAX_REST_MS = 1000;
 // Frees the place of a request whose client left, should it never be answered.
 const ABANDONED_MS = 30_000;
 
-function goesStraightIn({ method, headers, routeOptions: { config, schema } }) {
+const isSmall = headers =>
+  !headers['transfer-encoding'] && !(headers['content-length'] > SCAN_BYTES);
+
+function goesStraightIn({ method, headers }, { config, schema }) {
   const isPageOrPicture = !schema?.summary || config.rateLimit === false;
-  const isSmall =
-    !headers['transfer-encoding'] && !(headers['content-length'] > SCAN_BYTES);
-  // Scans and their like. Many phones may share an account.
-  if (isPageOrPicture || (config.volunteers && isSmall)) return true;
+  if (isPageOrPicture) return true;
   // Uploads and signing in have queues of their own.
   const isUpload = headers['content-type']?.startsWith('multipart/');
-  return method === 'POST' && (isUpload || (config.public && isSmall));
+  return method === 'POST' && (isUpload || (config.public && isSmall(headers)));
 }
 
-async function rest() {
-  const start = performance.now();
-  await nextTurn();
-  await nextTurn();
-  const ms = performance.now() - start;
-  if (ms > 1) await pause(Math.min(ms, MAX_REST_MS));
+// Besides their own account, scans are all that is open to volunteers.
+const isScan = ({ headers }, { config, url }) =>
+  config.volunteers && !url.startsWith('/me') && isSmall(headers);
+
+/** A line for each caller, of which the first `places` requests are under way. */
+function createLines(places) {
+  const lines = new Map();
+  return {
+    /** Calls `enter(line)` once it has a place, or gives false if the line is full. */
+    join(caller, enter) {
+      const line = lines.get(caller) ?? { caller, size: 0, waiting: [] };
+      if (line.size >= TURNS.waiting) return false;
+      lines.set(caller, line);
+      line.size += 1;
+      if (line.size > places) line.waiting.push(enter);
+      else enter(line);
+      return true;
+    },
+    leave(line) {
+      line.size -= 1;
+      if (line.size === 0) lines.delete(line.caller);
+      line.waiting.shift()?.(line);
+    },
+  };
+}
+
+async function startAfter(previous, start) {
+  if (previous) await previous.then(nextTurn);
+  await scansFirst();
+  start();
 }
 
 export function takeTurns(app) {
-  const lines = new Map();
+  const scanLines = createLines(TURNS.scansAtOnce);
+  const otherLines = createLines(TURNS.atOnce);
   app.decorateRequest('turn', null);
-
-  function lineOf(caller) {
-    if (!lines.has(caller))
-      lines.set(caller, {
-        places: pLimit(TURNS.atOnce),
-        starts: pLimit(1),
-        size: 0,
-      });
-    return lines.get(caller);
-  }
 
   // Before the body is read, so that a request that waits holds no memory.
   app.addHook('preParsing', (request, reply, payload, done) => {
-    if (goesStraightIn(request)) return done();
-    const caller = callerOf(request);
-    const line = lineOf(caller);
-    if (line.size >= TURNS.waiting)
-      return done(
-        new Refusal(429, 'busy', 'Too many requests at once. Try again.'),
-      );
-    line.size += 1;
-    const occupy = leave => {
+    const { routeOptions } = request;
+    if (goesStraightIn(request, routeOptions)) return done();
+    const lines = isScan(request, routeOptions) ? scanLines : otherLines;
+    function enter(line) {
+      let leaving;
+      // Not at once: on SQLite a request is often answered before the next is
+      // read, and a whole flood would find its line empty.
+      const leave = () => {
+        leaving ??= setImmediate(lines.leave, line);
+      };
       if (request.raw.socket.destroyed) return leave();
-      request.turn = { line, leave };
-      reply.raw.once('close', () => {
+      request.turn = { line, leave, isScan: lines === scanLines };
+      reply.raw.on('close', () => {
         if (request.turn) setTimeout(leave, ABANDONED_MS).unref();
       });
       return done();
-    };
-    line
-      .places(() => new Promise(occupy))
-      .then(() => {
-        line.size -= 1;
-        if (line.size === 0) lines.delete(caller);
-      });
-    return undefined;
+    }
+    if (lines.join(callerOf(request), enter)) return undefined;
+    return done(
+      new Refusal(429, 'busy', 'Too many requests at once. Try again.'),
+    );
   });
 
   app.addHook('preValidation', ({ turn }, reply, done) => {
     if (!turn) done();
-    else
-      turn.line.starts(() => {
-        const rested = rest();
-        done();
-        return rested;
-      });
+    else if (turn.isScan) {
+      turn.endScan = beginScan();
+      done();
+    } else turn.line.lastStart = startAfter(turn.line.lastStart, done);
   });
 
   app.addHook('onSend', (request, reply, payload, done) => {
     const { turn, raw } = request;
     request.turn = null;
+    turn?.endScan?.();
     // An export does its work as it is read.
     if (turn && payload?.pipe && !raw.socket.destroyed) {
       const leave = () => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { connect } from 'node:net';
 import { test } from 'node:test';
 import Fastify from 'fastify';
 import { apiClient } from '../testing/server.js';
@@ -44,4 +45,27 @@ test("a caller's flood waits its turn, and holds up neither their scans nor anyo
     ({ status }) => status === 200,
   );
   assert.equal(served.length, TURNS.waiting);
+});
+
+test("a caller's requests that arrive together start in different turns of the event loop", async t => {
+  const app = Fastify({ forceCloseConnections: true });
+  t.after(() => app.close());
+  takeTurns(app);
+  const startsInTurn = [];
+  let starts = 0;
+  app.get('/', { schema: { summary: 'A route' } }, async () => {
+    starts += 1;
+    startsInTurn.push(starts);
+    setImmediate(() => {
+      starts = 0;
+    });
+    return {};
+  });
+  await app.listen({ host: '127.0.0.1', port: 0 });
+  const socket = connect(app.server.address().port, '127.0.0.1');
+  t.after(() => socket.destroy());
+  socket.on('error', () => {}).resume();
+  socket.write('GET / HTTP/1.1\r\nhost: foyer\r\n\r\n'.repeat(12));
+  await until('all are answered', () => startsInTurn.length === 12);
+  assert.deepEqual(startsInTurn, Array(12).fill(1));
 });

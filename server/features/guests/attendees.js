@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import {
   countWithin,
@@ -7,6 +6,7 @@ import {
 } from '../../platform/database/paging.js';
 import { keyedBy } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { partsOf } from '../events/queries.js';
 import { readHead } from '../tickets/marks.js';
 import { selectTickets } from '../tickets/queries.js';
@@ -43,7 +43,7 @@ async function readAttendees(services, event, ids) {
 async function* pagesOf(services, event, ids) {
   for (const some of await sliced(services.db, event.id, ids)) {
     yield readAttendees(services, event, some);
-    await nextTurn();
+    await giveWay();
   }
 }
 

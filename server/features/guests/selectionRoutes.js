@@ -1,5 +1,4 @@
 // What is done to ticked tickets. The app sends a large selection in parts.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { doorAnswerIds } from '../../../rules/door/setup.js';
 import {
   attendeeFilters,
@@ -9,6 +8,7 @@ import {
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { aboutOne } from '../../platform/http.js';
 import { cancelAndTell, standingOf } from '../tickets/cancel.js';
 import { findTickets } from '../tickets/queries.js';
@@ -129,7 +129,7 @@ export function addSelectionRoutes(app, services) {
       for (const ids of await slicedIds(db, request)) {
         const some = await doorRecord.of(db, await findTickets(db, ids));
         tickets.push(...some.map(ticket => printableOf(ticket, shown)));
-        await nextTurn();
+        await giveWay();
       }
       return { tickets };
     },

@@ -1,9 +1,9 @@
 // Finds an event's order references in a pasted bank statement.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { findReferences } from '../../../rules/references.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { keyedBy, pluck } from '../../platform/database/rows.js';
 import { Refusal } from '../../platform/errors.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { countStanding } from '../tickets/queries.js';
 
 const MAX_MATCHES = 5000;
@@ -27,7 +27,7 @@ async function candidatesIn(text) {
       const shown = line.trim().slice(0, SHOWN_LENGTH);
       candidates.push({ reference, line: at + 1, text: shown });
     }
-    if (at % PER_TURN === 0) await nextTurn();
+    if (at % PER_TURN === 0) await giveWay();
   }
   return candidates;
 }
@@ -75,7 +75,7 @@ export async function matchStatement(db, eventId, text) {
       const message = `This holds over ${MAX_MATCHES} payments. Paste it in parts.`;
       throw new Refusal(413, 'too_many_payments', message);
     }
-    await nextTurn();
+    await giveWay();
   }
   return matches;
 }

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { foldTicket, presenceAt } from '../../../rules/door/fold.js';
 import { fetchPage } from '../../platform/database/paging.js';
 import { notFound } from '../../platform/errors.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { ticketsById } from '../door/queries.js';
 import { leadingRecordsOf, stateOf } from '../door/records.js';
 import { loadSetup } from '../door/setup.js';
@@ -54,11 +54,11 @@ export async function listFlags(db, eventId, { handled, ...page }) {
     for (const record of records) {
       for (const row of rows.filter(it => it.ticketId === record.ticket.id)) {
         entries.set(row, entryBehind(rules, record, row));
-        if (record.actions.length > LONG_RECORD) await nextTurn();
+        if (record.actions.length > LONG_RECORD) await giveWay();
       }
     }
     tickets.splice(0, records.length);
-    await nextTurn();
+    await giveWay();
   }
   const flags = rows.map(row => ({
     checkedInAt: entries.get(row)?.at ?? null,

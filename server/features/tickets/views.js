@@ -1,6 +1,5 @@
 // What a ticket and a transfer look like to each person who may see them. No
 // view names the account behind another person's address.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { askedOf } from '../../../rules/events.js';
 import { admits, gives, stationsOf } from '../../../rules/stations.js';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../../rules/tickets.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { keyedBy, lookUp, pluck } from '../../platform/database/rows.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { isChosenBy } from './owners.js';
 import { countStanding, offersOn } from './queries.js';
 
@@ -149,7 +149,7 @@ async function questionsByEvent(db, eventIds) {
 export async function withDoorRecords({ doorRecord }, db, tickets) {
   const recorded = [];
   for (const eventId of new Set(pluck(tickets, 'eventId'))) {
-    if (recorded.length > 0) await nextTurn();
+    if (recorded.length > 0) await giveWay();
     const ofEvent = tickets.filter(ticket => ticket.eventId === eventId);
     recorded.push(...(await doorRecord.of(db, ofEvent)));
   }

@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { giveWay } from '../../../platform/giveWay.js';
 import { matchingEvents } from './matching.js';
 
 const MAX_CELLS_ACROSS = 32;
@@ -36,7 +36,7 @@ export async function listPins(db, filters) {
       .groupBy(sql`floor(lng / ${width})`)
       .execute();
     cells.push(...found);
-    await setImmediate();
+    await giveWay();
   }
   return cells.map(({ count, ...box }) => ({
     lat: (box.south + box.north) / 2,
