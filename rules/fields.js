@@ -108,7 +108,11 @@ export const pageQuery = object({
 
 function validate(schema, input) {
   try {
-    const options = { abortEarly: false, stripUnknown: true };
+    const options = {
+      abortEarly: false,
+      stripUnknown: true,
+      disableStackTrace: true,
+    };
     return { value: schema.validateSync(input, options) };
   } catch (error) {
     if (!yup.ValidationError.isError(error)) throw error;

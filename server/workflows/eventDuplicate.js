@@ -10,7 +10,8 @@ import { createEvent } from '../features/events/create.js';
 import { readEvent } from '../features/events/store.js';
 import { copyStaff } from '../features/staff/copy.js';
 import { fieldConflict } from '../platform/errors.js';
-import { readInput } from '../platform/input.js';
+import { scansFirst } from '../platform/giveWay.js';
+import { readLongInput } from '../platform/input.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -25,15 +26,23 @@ function timeShifter({ startAt, timezone }, newStart) {
 }
 
 /** A body for `POST /events`, and each old id's new one. */
-function copyOf(event, { id, startAt }) {
+async function copyOf(event, { id, startAt }) {
   const newIds = new Map([[event.id, id]]);
   const renew = old => {
     if (old && !newIds.has(old)) newIds.set(old, newId());
     return old && newIds.get(old);
   };
   const shift = timeShifter(event, startAt);
-  const copyRows = (rows, changes) =>
-    rows.map(row => ({ ...row, id: renew(row.id), ...changes?.(row) }));
+  const copyRow = row => ({ ...row, id: renew(row.id) });
+  async function copyRows(rows, changes) {
+    const copies = [];
+    for (const row of rows) {
+      // Moving a time is slow, and an event may have over a thousand.
+      await scansFirst();
+      copies.push({ ...copyRow(row), ...changes(row) });
+    }
+    return copies;
+  }
   const body = {
     ...event,
     id,
@@ -43,23 +52,23 @@ function copyOf(event, { id, startAt }) {
     capacity: event.hasOwnCapacity ? event.capacity : null,
     startAt,
     endAt: shift(event.endAt),
-    questions: copyRows(event.questions),
-    levels: copyRows(event.levels, level => ({
+    questions: event.questions.map(copyRow),
+    levels: await copyRows(event.levels, level => ({
       promoItemIds: level.promoItemIds.map(renew),
       salesStartAt: shift(level.salesStartAt),
       salesEndAt: shift(level.salesEndAt),
     })),
-    promoItems: copyRows(event.promoItems, item => ({
-      variants: copyRows(item.variants),
+    promoItems: await copyRows(event.promoItems, item => ({
+      variants: item.variants.map(copyRow),
       questionId: renew(item.questionId),
     })),
-    stations: copyRows(event.stations, station => ({
+    stations: await copyRows(event.stations, station => ({
       levelIds: station.levelIds?.map(renew),
       promoItemIds: station.promoItemIds?.map(renew),
       opensAt: shift(station.opensAt),
       closesAt: shift(station.closesAt),
     })),
-    schedule: copyRows(event.schedule, session => ({
+    schedule: await copyRows(event.schedule, session => ({
       startsAt: shift(session.startsAt),
       endsAt: shift(session.endsAt),
     })),
@@ -72,10 +81,9 @@ export async function duplicateEvent(services, user, eventId, given) {
   const { id = newId(), startAt } = given;
   if (id === eventId) throw fieldConflict({ id: { problem: 'id_taken' } });
   const event = await readEvent(services.db, eventId);
-  const { body, newIds } = copyOf(event, { id, startAt });
+  const { body, newIds } = await copyOf(event, { id, startAt });
   // The schema drops what a new event does not take, such as secrets and sales.
-  const { value, error } = readInput(newEventSchema, body);
-  if (error) throw error;
+  const value = await readLongInput(newEventSchema, body);
   return createEvent(services, user, value, (trx, copy) =>
     copyStaff(trx, { from: eventId, to: copy, newIds }),
   );

@@ -13,6 +13,7 @@ import { OPEN_PAGE } from '../features/events/openPage.js';
 import { readEvent } from '../features/events/store.js';
 import { eventView } from '../features/events/views.js';
 import { aboutOne } from '../platform/http.js';
+import { LONG_BODY } from '../platform/input.js';
 import { deleteDraft } from './eventDelete.js';
 import { duplicateEvent } from './eventDuplicate.js';
 import { editEvent } from './eventEdit.js';
@@ -48,6 +49,7 @@ export function addEventWorkflowRoutes(app, services) {
     '/events/:id',
     {
       config: { access: 'manage' },
+      ...LONG_BODY,
       ...aboutOne('Edit, publish or cancel an event; fields left out stay', {
         body: eventChangesSchema,
         answer: eventAnswer,

@@ -4,6 +4,7 @@ import {
   newEventSchema,
   placesQuery,
 } from '../../../rules/events.js';
+import { LONG_BODY } from '../../platform/input.js';
 import { loadGazetteer } from '../../platform/places/gazetteer.js';
 import { withCountryNames } from '../../platform/places/areas.js';
 import {
@@ -31,6 +32,7 @@ export function addEventRoutes(app, services) {
   app.post(
     '/events',
     {
+      ...LONG_BODY,
       config: { rateLimit: CREATION_RATE },
       schema: {
         summary: 'Create an event; the same `id` again gives the same event',
