@@ -1,18 +1,22 @@
-import { KEYS } from '../../../rules/door/counts.js';
+import { KEYS, add } from '../../../rules/door/counts.js';
 import { statusOf } from '../../../rules/door/fold.js';
 import { createSearchIndex } from '../../../rules/search.js';
 import { stateOf, versionOf } from '../door/records.js';
 import { searchKeyOf } from '../door/rows.js';
-import { createTallier } from './tally.js';
+import { answerRows, fullTallyOf } from './tally.js';
 
 const byId = (a, b) => (a.id < b.id ? -1 : 1);
+const NO_ANSWERS = [];
+
+const hasKey = ({ share }, isWanted) =>
+  share.some((value, at) => at % 2 === 0 && isWanted(value));
 
 /**
  * An event in memory: for each ticket an entry with what filters ask about, its
  * search key, and its share of the totals. A change costs as much as one ticket.
  */
 export function createEntries({ shown }) {
-  const tallier = createTallier(shown.questions);
+  const questions = shown.questions.map(answerRows);
   const words = createSearchIndex();
   const entries = [];
   const places = new Map();
@@ -22,18 +26,32 @@ export function createEntries({ shown }) {
   const keyNumbers = new Map();
   const sums = [];
 
+  function numberOf(key) {
+    if (!keyNumbers.has(key)) keyNumbers.set(key, sums.push(0) - 1);
+    return keyNumbers.get(key);
+  }
+
+  // The first numbers are the items', which are also summed for each answer.
+  const itemKeys = shown.promoItems.flatMap(({ id }) => [
+    KEYS.given(id),
+    KEYS.owed(id),
+  ]);
+  itemKeys.forEach(numberOf);
+  const isItem = number => number < itemKeys.length;
+
   function packed(tally) {
     const share = [];
-    for (const key of Object.keys(tally)) {
-      if (!keyNumbers.has(key)) keyNumbers.set(key, sums.push(0) - 1);
-      share.push(keyNumbers.get(key), tally[key]);
-    }
+    for (const key of Object.keys(tally)) share.push(numberOf(key), tally[key]);
     return share.slice();
   }
 
-  function addShare(share, sign) {
+  function addShare({ share, answers }, sign) {
     for (let at = 0; at < share.length; at += 2) {
-      sums[share[at]] += sign * share[at + 1];
+      const [number, amount] = [share[at], sign * share[at + 1]];
+      sums[number] += amount;
+      if (isItem(number)) {
+        for (const row of answers) add(row.sums, number, amount);
+      }
     }
   }
 
@@ -41,7 +59,7 @@ export function createEntries({ shown }) {
 
   function entryFor(id) {
     if (!places.has(id)) {
-      const entry = { id, share: [] };
+      const entry = { id, share: [], answers: NO_ANSWERS };
       isSorted &&= !(inIdOrder.at(-1)?.id > id);
       places.set(id, entries.push(entry) - 1);
       inIdOrder.push(entry);
@@ -53,7 +71,10 @@ export function createEntries({ shown }) {
     entries,
     get,
     /** For each door question `{ id, label, all() }`: see tally.js. */
-    questions: tallier.questions,
+    questions,
+    /** How many of an item were `given`, or are `owed`, under one of those rows. */
+    countUnder: (row, name, itemId) =>
+      row.sums[keyNumbers.get(KEYS[name](itemId))] ?? 0,
     totals: () =>
       Object.fromEntries(
         Array.from(keyNumbers, ([key, at]) => [key, sums[at]]),
@@ -68,9 +89,12 @@ export function createEntries({ shown }) {
         words.set(places.get(ticket.id), searchKeyOf(ticket, setup, buyer));
       }
       const state = stateOf(setup.rules, record);
-      addShare(entry.share, -1);
-      entry.share = packed(tallier.tallyOf(setup.rules, record, state));
-      addShare(entry.share, 1);
+      addShare(entry, -1);
+      entry.share = packed(fullTallyOf(setup.rules, record, state));
+      entry.answers = hasKey(entry, isItem)
+        ? questions.map(it => it.of(ticket))
+        : NO_ANSWERS;
+      addShare(entry, 1);
       entry.ticketVersion = ticket.version;
       entry.version = versionOf(record);
       entry.registrationId = ticket.registrationId;
@@ -79,11 +103,10 @@ export function createEntries({ shown }) {
       entry.paymentStatus = ticket.paymentStatus;
     },
 
-    /** Gives a test of entries, for a name in `KEYS` of rules/door/counts.js. */
-    has(name, ...ids) {
-      const wanted = keyNumbers.get(KEYS[name](...ids));
-      return ({ share }) =>
-        share.some((value, at) => value === wanted && at % 2 === 0);
+    /** Gives a test of entries, for some `KEYS` of rules/door/counts.js. */
+    hasAny(keys) {
+      const wanted = new Set(keys.map(key => keyNumbers.get(key)));
+      return entry => hasKey(entry, number => wanted.has(number));
     },
 
     /** The entries that `accepts`: best first, or with no text in order of issue. */

@@ -2,12 +2,12 @@
 // event's tickets and actions. They share one index in memory instead. Like a
 // phone it follows the event's versions, so it is right in each of several
 // server processes.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { countedBy } from '../../../rules/door/counts.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { keyedBy } from '../../platform/database/rows.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { readChanges } from '../door/changes.js';
 import { loadSetup } from '../door/setup.js';
 import { knownMarks, markOf, readHead } from '../tickets/marks.js';
@@ -72,7 +72,7 @@ export function createEventIndex({ db, writer }) {
     while (kept.from.position < head.version) {
       await absorb(eventId, kept, setup, head.version);
       // Between slices, the doors have their turn.
-      await nextTurn();
+      await giveWay();
     }
     return { ...kept.index, rules: setup.rules, event: setup.event };
   }

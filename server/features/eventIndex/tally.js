@@ -1,5 +1,5 @@
 // What the overview counts besides the tally that phones keep too.
-import { KEYS, add, tallyOf } from '../../../rules/door/counts.js';
+import { add, tallyOf } from '../../../rules/door/counts.js';
 import { isPayment } from '../../../rules/door/fold.js';
 import { searchKey } from '../../../rules/search.js';
 
@@ -13,15 +13,10 @@ export const WHOLE_EVENT = 'all';
 
 export const slotOf = at => Math.floor(Date.parse(at) / SLOT_MS);
 
-export const answerKey = (row, key) => `answer ${row.key} ${key}`;
+const newRow = (answer, isOther = false) => ({ answer, isOther, sums: [] });
 
-/** A question's answers, as rows `{ key, answer, isOther }` to count under. */
-function answerRows({ id, label, options }, place) {
-  let made = 0;
-  function newRow(answer, isOther = false) {
-    made += 1;
-    return { key: `${place}.${made}`, answer, isOther };
-  }
+/** A question's answers, as rows under which its tickets' items are counted. */
+export function answerRows({ id, label, options }) {
   const picked = new Map(options.map(option => [option, newRow(option)]));
   const typed = new Map();
   const other = newRow(null, true);
@@ -59,35 +54,16 @@ function tallyTakings(tally, { byUserId, countByLevel }) {
   }
 }
 
-/** Gives `{ questions, tallyOf(rules, record, state) }` for an event's door questions. */
-export function createTallier(doorQuestions) {
-  const questions = doorQuestions.map(answerRows);
-
-  function tallyAnswers(tally, rules, ticket) {
-    const keys = rules.promoItems
-      .flatMap(({ id }) => [KEYS.given(id), KEYS.owed(id)])
-      .filter(key => tally[key]);
-    for (const question of keys.length > 0 ? questions : []) {
-      const row = question.of(ticket);
-      for (const key of keys) tally[answerKey(row, key)] = tally[key];
+export function fullTallyOf(rules, { ticket, actions }, state) {
+  const tally = tallyOf(rules, ticket, state);
+  if (!state.isCancelled) tallyArrivals(tally, state);
+  if (state.walkUp && !state.isCancelled) tally.walkUps = 1;
+  // Money taken twice is still in somebody's box.
+  for (const action of actions) {
+    if (isPayment(action) && !state.undone.has(action.id)) {
+      const isFree = action.paid && ticket.paymentMark === 'waived';
+      if (!isFree) tallyTakings(tally, action);
     }
   }
-
-  return {
-    questions,
-    tallyOf(rules, { ticket, actions }, state) {
-      const tally = tallyOf(rules, ticket, state);
-      if (questions.length > 0) tallyAnswers(tally, rules, ticket);
-      if (!state.isCancelled) tallyArrivals(tally, state);
-      if (state.walkUp && !state.isCancelled) tally.walkUps = 1;
-      // Money taken twice is still in somebody's box.
-      for (const action of actions) {
-        if (isPayment(action) && !state.undone.has(action.id)) {
-          const isFree = action.paid && ticket.paymentMark === 'waived';
-          if (!isFree) tallyTakings(tally, action);
-        }
-      }
-      return tally;
-    },
-  };
+  return tally;
 }

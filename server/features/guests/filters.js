@@ -1,5 +1,6 @@
 // The filters run on the event's index, in memory. In SQL, one that few tickets
 // pass would read every ticket with its order and its actions.
+import { KEYS } from '../../../rules/door/counts.js';
 import { dayOf, dayOfDate, startOfDay } from '../../../rules/door/days.js';
 import { admits } from '../../../rules/stations.js';
 import { ticketStatus } from '../../../rules/tickets.js';
@@ -21,17 +22,15 @@ const isOpenOn = (rules, { opensAt, closesAt }, day) =>
   !(Date.parse(opensAt) >= startOfDay(rules, day + 1)) &&
   !(Date.parse(closesAt) <= startOfDay(rules, day));
 
-function presenceTest({ rules, has }, filters) {
+function presenceTest({ rules, hasAny }, filters) {
   const { presence } = filters;
   if (!presence) return () => true;
   const stations = entrancesFor(rules, filters);
   const isInside = presence === 'inside';
   const today = isInside ? dayOf(rules, Date.now()) : undefined;
   const day = filters.day ? dayOfDate(filters.day) : today;
-  const tests = stations.map(({ id }) =>
-    has(isInside ? 'inside' : 'entered', id, day),
-  );
-  const wasThere = entry => tests.some(test => test(entry));
+  const keyOf = isInside ? KEYS.inside : KEYS.entered;
+  const wasThere = hasAny(stations.map(({ id }) => keyOf(id, day)));
   if (presence !== 'not_entered') return wasThere;
 
   // Someone with a Thursday pass did not fail to come on Wednesday.
@@ -63,7 +62,7 @@ export async function findAttendees({ db, eventIndex }, event, filters) {
   const orders = buyerId && (await ordersOf(db, event.id, buyerId));
   const index = await eventIndex.of(event.id);
   const isPresent = presenceTest(index, filters);
-  const owesItems = index.has('owes');
+  const owesItems = index.hasAny([KEYS.owes()]);
   // A cancelled ticket owes nothing, so it is unpaid only when asked for.
   const mustStand =
     filters.itemsOwed ||

@@ -1,19 +1,14 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { PROTOCOL } from '../../../rules/door/actions.js';
-import {
-  KEYS,
-  addTally,
-  readCounts,
-  tallyOf,
-} from '../../../rules/door/counts.js';
+import { addTally, readCounts, tallyOf } from '../../../rules/door/counts.js';
 import { sumOf } from '../../../rules/events.js';
 import { may } from '../../../rules/roles.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { lookUp, pluck } from '../../platform/database/rows.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { MAX_DEVICES } from '../door/devices.js';
 import { listHeld } from '../door/held.js';
-import { WHOLE_EVENT, answerKey } from '../eventIndex/tally.js';
+import { WHOLE_EVENT } from '../eventIndex/tally.js';
 import { rolesAt } from '../staff/roles.js';
 import { chartArrivals } from './arrivals.js';
 import { attendanceByDay } from './days.js';
@@ -64,7 +59,7 @@ function grouped(totals, name) {
   return groups;
 }
 
-const itemByAnswer = (itemId, questions, totals) =>
+const itemByAnswer = (itemId, { questions, countUnder }) =>
   questions.map(({ id, label, all }) => ({
     id,
     label,
@@ -72,8 +67,8 @@ const itemByAnswer = (itemId, questions, totals) =>
       .map(row => ({
         answer: row.answer,
         isOther: row.isOther,
-        given: totals[answerKey(row, KEYS.given(itemId))] ?? 0,
-        owed: totals[answerKey(row, KEYS.owed(itemId))] ?? 0,
+        given: countUnder(row, 'given', itemId),
+        owed: countUnder(row, 'owed', itemId),
       }))
       .filter(({ given, owed }) => given + owed > 0),
   }));
@@ -95,10 +90,10 @@ async function listTakings(db, rules, totals, isShown) {
 /** The whole overview but the flags' list, as `user` with `role` may see it. */
 export async function summarize({ db, eventIndex }, eventId, user, role) {
   const index = await eventIndex.of(eventId);
-  const { rules, event, questions } = index;
+  const { rules, event } = index;
   const totals = index.totals();
   // Each of these grows with the flags, so the doors have a turn before it.
-  const inTurn = read => nextTurn().then(read);
+  const inTurn = read => giveWay().then(read);
   const flagged = await inTurn(() => countOpenFlags(db, eventId));
   const removedStaff = await inTurn(() => listHeld(db, eventId));
   addTally(totals, await inTurn(() => tallyStrays(db, rules)));
@@ -118,7 +113,7 @@ export async function summarize({ db, eventIndex }, eventId, user, role) {
     days: attendanceByDay(rules, totals, now),
     promoItems: counts.promoItems.map(item => ({
       ...item,
-      questions: itemByAnswer(item.id, questions, totals),
+      questions: itemByAnswer(item.id, index),
     })),
     takings: await listTakings(db, rules, totals, isShown),
     walkUps: totals.walkUps ?? 0,
