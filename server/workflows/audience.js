@@ -1,10 +1,10 @@
 // Who hears of a broadcast, news, a reminder or a change to an event.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { findUnsubscribed } from '../features/notifications/subscriptions.js';
 import { findMailed, findMovePasses } from '../features/tickets/mailedCodes.js';
 import { recipientsOf } from '../features/tickets/recipients.js';
-import { selectTickets } from '../features/tickets/queries.js';
+import { selectTicketsWithoutAnswers } from '../features/tickets/queries.js';
 import { lookUp, pluck } from '../platform/database/rows.js';
+import { giveWay } from '../platform/giveWay.js';
 import { startForecast } from '../platform/mailCaps.js';
 
 export const TICKETS_PER_SLICE = 100;
@@ -39,7 +39,7 @@ export async function nextSlice(services, db, event, fanOut) {
     .select('version')
     .where('eventId', '=', event.id)
     .executeTakeFirst();
-  const rows = await selectTickets(db)
+  const rows = await selectTicketsWithoutAnswers(db)
     .where('tickets.eventId', '=', event.id)
     .where('tickets.version', '>', doneUpTo)
     .orderBy('tickets.version')
@@ -142,7 +142,7 @@ export async function countAudience(services, { event, sender, ...fanOut }) {
   }
   let slice = { doneUpTo: 0, hasMore: true };
   while (slice.hasMore) {
-    await nextTurn();
+    await giveWay();
     slice = await nextSlice(services, db, event, { ...fanOut, ...slice });
     const { tickets } = slice;
     const people = await peopleOf(services, db, {

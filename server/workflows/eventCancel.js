@@ -1,7 +1,7 @@
 import { showChange } from '../features/notifications/changes.js';
 import { tell } from '../features/notifications/tell.js';
 import { cancelTickets } from '../features/tickets/cancel.js';
-import { findTickets } from '../features/tickets/queries.js';
+import { findTicketsWithoutAnswers } from '../features/tickets/queries.js';
 import { insertNew } from '../platform/database/dialect.js';
 import { findRow, pluck } from '../platform/database/rows.js';
 import { peopleOf } from './audience.js';
@@ -20,7 +20,7 @@ export async function cancelTicketsOf(services, commit, event, some) {
   if (some.length === 0) return;
   const { trx } = commit;
   const ids = pluck(some, 'id');
-  const tickets = await findTickets(trx, ids);
+  const tickets = await findTicketsWithoutAnswers(trx, ids);
   await cancelTickets(services, commit, tickets);
   await insertNew(
     trx,

@@ -3,6 +3,7 @@
 import { effectsOf } from '../features/door/edits.js';
 import { refoldFlagged } from '../features/door/flags.js';
 import { findEvent } from '../features/events/queries.js';
+import { ticketsPerSlice } from '../features/events/sliceSize.js';
 import { findRow } from '../platform/database/rows.js';
 import { cancelTicketsOf } from './eventCancel.js';
 
@@ -16,6 +17,7 @@ async function sweepTickets(services, commit, { doneUpTo, lastVersion }) {
   const { trx, eventId } = commit;
   const event = await findEvent(trx, eventId);
   const isCancelled = event.status === 'cancelled';
+  const most = Math.min(TICKETS_PER_STEP, await ticketsPerSlice(trx, eventId));
   // A ticket written since the edit has reached the doors afresh, so only a
   // cancellation has to follow it to its later version.
   const tickets = await trx
@@ -26,7 +28,7 @@ async function sweepTickets(services, commit, { doneUpTo, lastVersion }) {
     .where('version', '>', doneUpTo)
     .$if(!isCancelled, query => query.where('version', '<', lastVersion))
     .orderBy('version')
-    .limit(TICKETS_PER_STEP)
+    .limit(most)
     .execute();
   if (isCancelled) {
     const standing = tickets.filter(ticket => ticket.status !== 'cancelled');
@@ -34,7 +36,7 @@ async function sweepTickets(services, commit, { doneUpTo, lastVersion }) {
   } else {
     await commit.updateTickets(tickets.map(({ id }) => ({ id })));
   }
-  return tickets.length === TICKETS_PER_STEP ? tickets.at(-1).version : null;
+  return tickets.length === most ? tickets.at(-1).version : null;
 }
 
 // By the table of its progress. Each gives how far it came, or null at the end.

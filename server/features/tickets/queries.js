@@ -18,6 +18,21 @@ export const selectTickets = db =>
     .selectAll('tickets')
     .select(ORDER_COLUMNS);
 
+/** The same without `answers`, which can be 99% of a ticket's bytes. */
+export const selectTicketsWithoutAnswers = db =>
+  selectTickets(db)
+    .clearSelect()
+    .select(['tickets.id', 'tickets.eventId', 'tickets.levelId', 'version'])
+    .select(['registrationId', 'tickets.status', 'transferred', 'erased'])
+    .select(['holderUserId', 'holderName', 'holderEmail'])
+    .select(['code', 'codeHash', 'barcodeHash', 'formerCodeHashes'])
+    .select(ORDER_COLUMNS);
+
+export const findTicketsWithoutAnswers = (db, ids) =>
+  selectTicketsWithoutAnswers(db)
+    .where(isAnyOf(db, 'tickets.id', ids))
+    .execute();
+
 export const findTicket = (db, id) =>
   selectTickets(db).where('tickets.id', '=', id).executeTakeFirst();
 

@@ -3,7 +3,7 @@ import { pluck } from '../../platform/database/rows.js';
 import { breathe } from '../../platform/jobs.js';
 
 /** Few enough that a door waiting behind one step does not notice. */
-export const ROWS_PER_STEP = 250;
+export const ROWS_PER_STEP = 200;
 
 /**
  * Hands `work` the rows of `query`, a few at a time, until none are left: so

@@ -5,13 +5,15 @@ import { changeFault } from '../../../rules/tickets.js';
 import { doorRecord } from '../../features/door/doorRecord.js';
 import { findEvent } from '../../features/events/queries.js';
 import { forgetCells } from '../../features/guests/import/cells.js';
+import { sliced } from '../../features/guests/slices.js';
 import { cancelTickets } from '../../features/tickets/cancel.js';
 import { cancelOffers } from '../../features/tickets/change.js';
 import { heldBy, replacedCode } from '../../features/tickets/newTicket.js';
 import { createNotices } from '../../features/tickets/notices.js';
-import { findTickets } from '../../features/tickets/queries.js';
+import { findTicketsWithoutAnswers } from '../../features/tickets/queries.js';
 import { isAnyOf, updateMany } from '../../platform/database/dialect.js';
 import { findRow, pluck } from '../../platform/database/rows.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { translate } from '../../platform/texts.js';
 import { deleteInSteps, inSteps } from './steps.js';
 
@@ -55,18 +57,25 @@ async function eraseInCommit(services, commit, tickets, user) {
   await notices.cancelled(commit, { event, tickets: toTell, by: null });
 }
 
-/** Runs `work(commit, ids)` on these rows, in the turn of each one's event. */
-async function byEvent({ writer }, rows, work) {
+/**
+ * Runs `work(commit, ids)` on slices of these tickets, or of these orders with
+ * their `quantity`, in the turn of each one's event.
+ */
+async function byEvent({ db, writer }, rows, work) {
+  const sizeOf = ({ quantity = 1 }) => quantity;
   for (const eventId of new Set(pluck(rows, 'eventId'))) {
     const ofEvent = rows.filter(row => row.eventId === eventId);
-    await writer.alone(eventId, commit => work(commit, pluck(ofEvent, 'id')));
+    for (const some of await sliced(db, eventId, ofEvent, sizeOf)) {
+      await writer.alone(eventId, commit => work(commit, pluck(some, 'id')));
+      await giveWay();
+    }
   }
 }
 
 /** Erases those of `found` that are still `isTheirs` when their turn comes. */
 const eraseFound = (services, found, user, isTheirs) =>
   byEvent(services, found, async (commit, ids) => {
-    const fresh = await findTickets(commit.trx, ids);
+    const fresh = await findTicketsWithoutAnswers(commit.trx, ids);
     await eraseInCommit(services, commit, fresh.filter(isTheirs), user);
   });
 
@@ -138,7 +147,7 @@ export async function eraseFromTickets(services, user) {
 
   const orders = db
     .selectFrom('registrations')
-    .select(['id', 'eventId'])
+    .select(['id', 'eventId', 'quantity'])
     .where('buyerId', '=', user.id);
   await inSteps(services, orders, rows => byEvent(services, rows, forgetBuyer));
   await db.deleteFrom('blockedBuyers').where('userId', '=', user.id).execute();
