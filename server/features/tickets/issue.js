@@ -7,6 +7,7 @@ import {
   isAnyOf,
   updateMany,
 } from '../../platform/database/dialect.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { pluck } from '../../platform/database/rows.js';
 import { Refusal, notFound } from '../../platform/errors.js';
 import { findEvent, partsOf } from '../events/queries.js';
@@ -24,16 +25,25 @@ export async function loadPlaces({ trx, eventId }) {
 
 const given = (rows, key) => pluck(rows, key).filter(Boolean);
 
-async function existing(trx, table, column, values, scope = {}) {
-  if (values.length === 0) return new Set();
-  const rows = await trx
-    .selectFrom(table)
-    .select(column)
-    .where(is => is.and(scope))
-    .where(isAnyOf(trx, column, values))
-    .execute();
-  return new Set(pluck(rows, column));
+/** Gives a function from a commit and some values to those that this column holds. */
+function usedIn(table, column, { perEvent = false } = {}) {
+  const find = prepared((trx, eventId, values) =>
+    trx
+      .selectFrom(table)
+      .select(column)
+      .$if(perEvent, all => all.where('eventId', '=', eventId))
+      .where(isAnyOf(trx, column, values)),
+  );
+  return async ({ trx, eventId }, values) => {
+    if (values.length === 0) return new Set();
+    return new Set(pluck(await find(trx, eventId, values), column));
+  };
 }
+
+export const usedOrderIds = usedIn('registrations', 'id');
+const usedReferences = usedIn('registrations', 'reference', { perEvent: true });
+const usedTicketIds = usedIn('tickets', 'id');
+const usedCodeHashes = usedIn('ticketCodes', 'codeHash');
 
 // Those of one commit start alike, so that it writes few pages of their index.
 function drawReferences(count) {
@@ -41,20 +51,19 @@ function drawReferences(count) {
   return Array.from({ length: count }, () => start + newReference().slice(2));
 }
 
-async function unusedReferences({ trx, eventId }, count) {
+async function unusedReferences(commit, count) {
   const references = new Set();
   while (references.size < count) {
     const drawn = drawReferences(count - references.size);
-    const used = await existing(trx, 'registrations', 'reference', drawn, {
-      eventId,
-    });
+    const used = await usedReferences(commit, drawn);
     for (const each of drawn) if (!used.has(each)) references.add(each);
   }
   return [...references];
 }
 
 /** Of the keys that the caller chose, those that are in use already. */
-async function takenKeys({ trx, eventId }, drafts) {
+async function takenKeys(commit, drafts) {
+  const { trx, eventId } = commit;
   const attendees = drafts.flatMap(({ order }) => order.attendees);
   const chosenHashes = drafts.flatMap(({ order, rows }) =>
     rows
@@ -66,9 +75,9 @@ async function takenKeys({ trx, eventId }, drafts) {
   const orderIds = given(pluck(drafts, 'order'), 'id');
   const barcodes = given(attendees, 'barcodeHash');
   return {
-    orderIds: await existing(trx, 'registrations', 'id', orderIds),
-    id: await existing(trx, 'tickets', 'id', given(attendees, 'id')),
-    codeHash: await existing(trx, 'ticketCodes', 'codeHash', chosenHashes),
+    orderIds: await usedOrderIds(commit, orderIds),
+    id: await usedTicketIds(commit, given(attendees, 'id')),
+    codeHash: await usedCodeHashes(commit, chosenHashes),
     barcodeHash: new Set((await findBarcodes(trx, eventId, barcodes)).keys()),
   };
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../rules/registrations.js';
 import { may } from '../../../rules/roles.js';
 import { isOffered, saleFault } from '../../../rules/sales.js';
-import { findRow, lookUp, pluck } from '../../platform/database/rows.js';
+import { findRow, pluck } from '../../platform/database/rows.js';
 import { Refusal, malformed, notFound } from '../../platform/errors.js';
 import { signedOut } from '../accounts/refusals.js';
 import { liveUserIds } from '../accounts/users.js';
@@ -14,7 +14,7 @@ import { partsOf } from '../events/queries.js';
 import { rolesAt } from '../staff/roles.js';
 import { checkAnswers } from './answers.js';
 import { blockedAmong, countBought } from './buyers.js';
-import { issueTickets, loadPlaces } from './issue.js';
+import { issueTickets, loadPlaces, usedOrderIds } from './issue.js';
 import { createNotices } from './notices.js';
 import { belongsTo } from './owners.js';
 import { findOrders } from './queries.js';
@@ -32,26 +32,24 @@ async function loadSale(commit, requests) {
   const buyerIds = [...new Set(requests.map(({ buyer }) => buyer.id))];
   const live = await liveUserIds(trx, buyerIds);
   const event = await loadPlaces(commit);
-  const earlier = await lookUp(trx, 'registrations', pluck(requests, 'id'));
   return {
     event,
     live,
-    usedIds: new Set(earlier.keys()),
+    usedIds: await usedOrderIds(commit, pluck(requests, 'id')),
     answers: answersSchema(await partsOf(trx, 'questions', eventId)),
     roles: await rolesAt(trx, event, buyerIds),
     blocked: await blockedAmong(trx, eventId, buyerIds),
-    bought: await countBought(
-      trx,
-      eventId,
-      event.maxPerAccount ? buyerIds : [],
-    ),
+    bought: event.maxPerAccount
+      ? await countBought(trx, eventId, buyerIds)
+      : new Map(),
   };
 }
 
 const manages = (sale, buyer) => may(sale.roles.get(buyer.id), 'manage');
 
 /** The level, if this buyer may order it now at the price that they saw. */
-function levelOnSale(sale, { buyer, levelId, secret, ...request }) {
+function levelOnSale(sale, request) {
+  const { buyer, levelId, secret } = request;
   const { event } = sale;
   if (event.status === 'draft' && !manages(sale, buyer))
     throw notFound('event');
@@ -95,7 +93,11 @@ function takeOrder(sale, request) {
     id,
     levelId: level.id,
     buyerId: buyer.id,
-    attendees: attendees.map((each, at) => ({ ...each, answers: answers[at] })),
+    attendees: attendees.map(({ name, email }, at) => ({
+      name,
+      email,
+      answers: answers[at],
+    })),
   };
 }
 
