@@ -1,27 +1,26 @@
 // What the routes answer, for the OpenAPI description.
 import { LOCALES } from '../../../rules/accounts.js';
-import { array, boolean, object, string } from '../../../rules/fields.js';
-
-const orNull = () => string().nullable().defined();
+import { array, object, string } from '../../../rules/fields.js';
+import { flag, text, textOrNull } from '../../platform/answerFields.js';
 
 export const USER = object({
-  id: string().required(),
-  displayName: string().defined(),
-  email: orNull(),
-  photoUrl: orNull(),
-  isOrganizer: boolean().required(),
-  trusted: boolean().required(),
+  id: text(),
+  displayName: text(),
+  email: textOrNull(),
+  photoUrl: textOrNull(),
+  isOrganizer: flag(),
+  trusted: flag(),
   locale: string().oneOf(LOCALES).required(),
-  localeChosen: boolean().required(),
-  pushToken: orNull(),
-  createdAt: string().required(),
-  deletionRequestedAt: orNull(),
+  localeChosen: flag(),
+  pushToken: textOrNull(),
+  createdAt: text(),
+  deletionRequestedAt: textOrNull(),
 });
 
-export const CODE_SENT = object({ mailed: boolean().required() });
+export const CODE_SENT = object({ mailed: flag() });
 
 export const SIGNED_IN = object({
-  token: string().required(),
+  token: text(),
   user: USER.required(),
 });
 
@@ -31,21 +30,21 @@ export const PROVIDER_ANSWER = object({
   unprovenEmail: string(),
 });
 
-export const PASSWORD_STATE = object({ isSet: boolean().required() });
+export const PASSWORD_STATE = object({ isSet: flag() });
 
 export const CONFIG = object({
-  demo: boolean().required(),
+  demo: flag(),
   providers: array(
     object({
-      name: string().required(),
-      clientId: string().required(),
+      name: text(),
+      clientId: text(),
       appClientIds: object({ ios: string(), android: string() }),
       tokenEndpoint: string(),
-      authorizationEndpoint: string().required(),
+      authorizationEndpoint: text(),
     }),
   ).required(),
-  publicUrl: string().required(),
-  mail: boolean().required(),
-  mapTilesUrl: orNull(),
-  mapTilesCredit: orNull(),
+  publicUrl: text(),
+  mail: flag(),
+  mapTilesUrl: textOrNull(),
+  mapTilesCredit: textOrNull(),
 });

@@ -1,69 +1,59 @@
 // The shapes of the chat's answers, for the OpenAPI description.
+import { array, object } from '../../../rules/fields.js';
 import {
-  array,
-  boolean,
-  number,
-  object,
-  string,
-} from '../../../rules/fields.js';
+  count,
+  flag,
+  pageOf,
+  text,
+  textOrNull,
+} from '../../platform/answerFields.js';
 
-const words = () => string().defined();
-const maybe = () => string().nullable().defined();
-const count = () => number().required();
-const flag = () => boolean().required();
-
-const person = object({ id: words(), displayName: words() });
+const person = object({ id: text(), displayName: text() });
 
 const message = object({
-  id: words(),
-  groupId: words(),
+  id: text(),
+  groupId: text(),
   seq: count(),
-  senderId: maybe(),
-  senderName: maybe(),
-  body: words(),
-  createdAt: words(),
+  senderId: textOrNull(),
+  senderName: textOrNull(),
+  body: text(),
+  createdAt: text(),
 });
 
 const listed = object({
-  id: words(),
-  conversationId: words(),
-  kind: words().oneOf(['event', 'direct']),
-  eventId: words(),
-  eventTitle: words(),
-  organizerId: words(),
+  id: text(),
+  conversationId: text(),
+  kind: text().oneOf(['event', 'direct']),
+  eventId: text(),
+  eventTitle: text(),
+  organizerId: text(),
   peer: person.nullable(),
   lastMessage: message.nullable(),
   lastSeq: count(),
   readSeq: count(),
   erasures: count(),
-  activeAt: words(),
+  activeAt: text(),
   muted: flag(),
   mayMute: flag(),
   isClosed: flag(),
 });
 
 export const group = listed.shape({
-  memberIds: array(words()).required(),
-  managerIds: array(words()).required(),
+  memberIds: array(text()).required(),
+  managerIds: array(text()).required(),
 });
 
-export const groups = object({
-  groups: array(listed).required(),
-  cursor: maybe(),
-});
+export const groups = pageOf('groups', listed);
 
 export const messages = object({
   messages: array(message).required(),
   more: flag(),
 });
 
-export const members = object({
-  members: array(person).required(),
-  cursor: maybe(),
-});
+export const members = pageOf('members', person);
 
 export const member = object({
-  groupId: words(),
-  userId: words(),
+  groupId: text(),
+  userId: text(),
   muted: flag(),
 });

@@ -11,17 +11,23 @@ import {
   object,
   string,
 } from '../../../rules/fields.js';
+import {
+  all,
+  count,
+  counts,
+  flag,
+  listOf,
+  optionalText,
+  optionalTexts,
+  text,
+  texts,
+} from '../../platform/answerFields.js';
 
-const words = text => string().oneOf(text.split(' '));
-export const all = (schema, names) =>
-  Object.fromEntries(names.split(' ').map(name => [name, schema]));
-export const texts = names => all(string().defined(), names);
-export const numbers = names => all(number().required(), names);
-export const listOf = fields => array(object(fields)).required();
+const oneOf = words => string().oneOf(words.split(' '));
 
 const FAULTS = 'cancelled replaced other_event unknown';
 const STAMPS = 'wrong_station closed sold_out not_allowed duplicate';
-export const reason = words(
+export const reason = oneOf(
   `${FAULTS} ${STAMPS} over_limit staff_removed too_many_actions malformed`,
 );
 
@@ -46,43 +52,43 @@ export const describedCheckins = checkinsSchema.shape({
 const storedAction = object({
   ...actionFields,
   ...texts('byUserId deviceId'),
-  byName: string().nullable(),
-  void: words(FAULTS),
-  stamp: words(STAMPS),
+  byName: optionalText(),
+  void: oneOf(FAULTS),
+  stamp: oneOf(STAMPS),
 });
 const looseAction = storedAction.shape({
-  ticketId: string().nullable(),
-  version: number().required(),
+  ticketId: optionalText(),
+  version: count(),
 });
 
-const payment = words('pending paid waived');
+const payment = oneOf('pending paid waived');
 const row = object({
   ...texts('id codeHash holderName holderEmail levelId registrationId'),
   ...texts('reference priceText'),
-  ...numbers('version ticketVersion quantity'),
-  ...all(string().nullable(), 'barcodeHash checkedInAt'),
+  ...counts('version ticketVersion quantity'),
+  ...optionalTexts('barcodeHash checkedInAt'),
   formerCodeHashes: array(string()).required(),
-  transferred: boolean().required(),
+  transferred: flag(),
   answers: object(),
   paymentStatus: payment.required(),
   paymentMark: payment,
-  status: words('valid checked_in cancelled').required(),
+  status: oneOf('valid checked_in cancelled').required(),
   actions: array(storedAction).required(),
   searchKey: string(),
 }).default(undefined);
 
 export const event = object({
   ...texts('id title status startAt endAt timezone dayStartsAt updatedAt'),
-  staffTakePayment: boolean().required(),
-  capacity: number().required(),
+  staffTakePayment: flag(),
+  capacity: count(),
 });
 
 export const report = object(texts('serverTime'));
 
 export const page = report.shape({
   ...texts('role cursor mark'),
-  ...numbers('position total'),
-  more: boolean().required(),
+  ...counts('position total'),
+  more: flag(),
   tickets: array(row).required(),
   actions: array(looseAction).optional(),
   features: array(string()).required(),
@@ -90,35 +96,35 @@ export const page = report.shape({
   stations: listOf({
     ...texts('id name entry'),
     ...all(array(string()).nullable(), 'levelIds promoItemIds'),
-    ...all(string().nullable(), 'opensAt closesAt'),
+    ...optionalTexts('opensAt closesAt'),
     capacity: number().nullable(),
   }),
   days: listOf(texts('date startsAt')),
   levels: listOf({
     ...texts('id name priceText'),
-    ...all(boolean().required(), 'atDoor free'),
-    quantity: number().required(),
+    ...all(flag(), 'atDoor free'),
+    quantity: count(),
     promoItemIds: array(string()).required(),
   }),
   promoItems: listOf({
     ...texts('id name'),
-    perTicket: number().required(),
+    perTicket: count(),
     ...all(number().nullable(), 'perDay stock'),
-    questionId: string().nullable(),
+    questionId: optionalText(),
     variants: listOf({ ...texts('id name'), stock: number().nullable() }),
   }),
   questions: listOf({ ...texts('id label kind'), options: array(string()) }),
 });
 
 export const lookup = report.shape({
-  verdict: words(`valid checked_in wrong_station closed ${FAULTS}`).required(),
+  verdict: oneOf(`valid checked_in wrong_station closed ${FAULTS}`).required(),
   ticket: row,
-  mark: string().required(),
+  mark: text(),
 });
 
 const result = object({
-  id: string().nullable(),
-  outcome: words('accepted flagged refused').required(),
+  id: optionalText(),
+  outcome: oneOf('accepted flagged refused').required(),
   reason,
   fields: object().default(undefined),
   ticket: row,
@@ -130,5 +136,5 @@ export const results = report.shape({
   mark: string(),
 });
 export const handout = result.shape({ ...texts('serverTime'), mark: string() });
-export const adoption = object(numbers('adopted'));
-export const discarding = object(numbers('discarded'));
+export const adoption = object(counts('adopted'));
+export const discarding = object(counts('discarded'));

@@ -1,75 +1,77 @@
 // What the event routes send, for the OpenAPI description.
 import { newEventSchema } from '../../../rules/events.js';
+import { array, number, object, string } from '../../../rules/fields.js';
 import {
-  array,
-  boolean,
-  number,
-  object,
-  string,
-} from '../../../rules/fields.js';
+  count,
+  flag,
+  listOf,
+  optionalText,
+  pageOf,
+  text,
+} from '../../platform/answerFields.js';
 
-const word = () => string().required();
-const count = () => number().integer().required();
-const flag = () => boolean().required();
 const degrees = () => number().nullable();
-const listOf = shape => array(object(shape)).required();
-const pageOf = shape =>
-  object({ events: listOf(shape), cursor: string().nullable() });
 
 const { levels, questions } = newEventSchema.fields;
 
 export const eventAnswer = object({
   ...newEventSchema.fields,
-  id: word(),
-  organizerId: word(),
-  organizerName: string().nullable(),
-  role: string().nullable(),
+  id: text(),
+  organizerId: text(),
+  organizerName: optionalText(),
+  role: optionalText(),
   places: count(),
-  updatedAt: word(),
+  updatedAt: text(),
   levels: listOf({
     ...levels.innerType.fields,
     sold: count(),
     remaining: count(),
-    secret: string().nullable(),
+    secret: optionalText(),
   }),
   removedQuestions: array(questions.innerType),
 });
 
 const summary = {
-  id: word(),
-  organizerId: word(),
-  title: word(),
-  coverUrl: string().nullable(),
-  status: word(),
+  id: text(),
+  organizerId: text(),
+  title: text(),
+  coverUrl: optionalText(),
+  status: text(),
   venueName: string(),
   city: string(),
-  startAt: word(),
-  endAt: word(),
-  timezone: word(),
+  startAt: text(),
+  endAt: text(),
+  timezone: text(),
 };
 
-export const cardsAnswer = pageOf({
-  ...summary,
-  featured: flag(),
-  favorite: flag(),
-  lat: degrees(),
-  lng: degrees(),
-});
+export const cardsAnswer = pageOf(
+  'events',
+  object({
+    ...summary,
+    featured: flag(),
+    favorite: flag(),
+    lat: degrees(),
+    lng: degrees(),
+  }),
+);
 
-export const myEventsAnswer = pageOf({
-  ...summary,
-  unlisted: flag(),
-  capacity: count(),
-  places: count(),
-  sold: count(),
-});
+export const myEventsAnswer = pageOf(
+  'events',
+  object({
+    ...summary,
+    unlisted: flag(),
+    capacity: count(),
+    places: count(),
+    sold: count(),
+  }),
+);
 
 export const deletedAnswer = object({ deleted: flag() });
 
 export const favoriteAnswer = object({ favorite: flag() });
 
 export const directionsAnswer = object({
-  links: object({ ios: word(), android: word(), web: word() })
+  links: object({ ios: text(), android: text(), web: text() })
     .default(null)
     .nullable(),
 });
@@ -90,7 +92,7 @@ export const pinsAnswer = object({
 
 export const placesAnswer = object({
   places: listOf({
-    name: word(),
+    name: text(),
     lat: degrees(),
     lng: degrees(),
     timezone: string(),
@@ -98,7 +100,7 @@ export const placesAnswer = object({
 });
 
 export const townsAnswer = object({
-  towns: listOf({ name: word(), lat: degrees(), lng: degrees() }),
+  towns: listOf({ name: text(), lat: degrees(), lng: degrees() }),
 });
 
 export const salesAnswer = object({

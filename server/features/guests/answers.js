@@ -1,30 +1,25 @@
 // What the guest list's routes send, for the OpenAPI description.
+import { array, number, object, string } from '../../../rules/fields.js';
 import {
-  array,
-  boolean,
-  number,
-  object,
-  string,
-} from '../../../rules/fields.js';
+  count,
+  flag,
+  listOf,
+  optionalText,
+  text,
+} from '../../platform/answerFields.js';
 import { TICKET } from '../tickets/shapes.js';
 
-const word = () => string().required();
-const maybe = () => string().nullable();
-const count = () => number().integer().required();
-const flag = () => boolean().required();
-const listOf = shape => array(object(shape)).required();
-
 const order = {
-  reference: word(),
-  paymentStatus: word(),
+  reference: text(),
+  paymentStatus: text(),
   priceText: string(),
   quantity: count(),
-  status: word(),
+  status: text(),
 };
 const registration = {
-  id: word(),
-  levelId: word(),
-  buyerId: maybe(),
+  id: text(),
+  levelId: text(),
+  buyerId: optionalText(),
   ...order,
 };
 
@@ -35,40 +30,40 @@ const MANAGERS_FIELDS = [
 ];
 
 export const attendeeAnswer = TICKET.pick(MANAGERS_FIELDS).shape({
-  registeredAt: word(),
+  registeredAt: text(),
   buyer: object({
-    id: word(),
-    displayName: maybe(),
-    email: maybe(),
+    id: text(),
+    displayName: optionalText(),
+    email: optionalText(),
   }).nullable(),
-  checkedInByName: maybe(),
+  checkedInByName: optionalText(),
   isWalkUp: flag(),
-  paidAtDoor: object({ at: word(), byName: maybe() }).nullable(),
+  paidAtDoor: object({ at: text(), byName: optionalText() }).nullable(),
   visits: listOf({
-    stationId: word(),
-    enteredAt: word(),
-    days: array(word()).required(),
+    stationId: text(),
+    enteredAt: text(),
+    days: array(text()).required(),
     isInside: flag(),
   }),
   items: listOf({
-    id: word(),
-    name: word(),
+    id: text(),
+    name: text(),
     given: count(),
     owed: count(),
-    size: maybe(),
-    givenSizes: array(word()),
+    size: optionalText(),
+    givenSizes: array(text()),
   }),
 });
 
 export const attendeesAnswer = object({
   attendees: array(attendeeAnswer).required(),
-  cursor: maybe(),
+  cursor: optionalText(),
   total: count(),
   isSimilar: flag(),
 });
 
 export const idsAnswer = object({
-  ids: array(word()).required(),
+  ids: array(text()).required(),
   isSimilar: flag(),
 });
 
@@ -76,17 +71,17 @@ export const paymentsAnswer = object({ registrations: listOf(registration) });
 
 export const guestsAnswer = object({
   registration: object(registration),
-  tickets: listOf({ id: word(), holderName: string(), code: string() }),
+  tickets: listOf({ id: text(), holderName: string(), code: string() }),
 });
 
 export const printableAnswer = object({
   tickets: listOf({
-    id: word(),
+    id: text(),
     holderName: string(),
-    levelId: word(),
-    reference: word(),
-    paymentStatus: word(),
-    status: word(),
+    levelId: text(),
+    reference: text(),
+    paymentStatus: text(),
+    status: text(),
     answers: object(),
     code: string(),
   }),
@@ -94,11 +89,11 @@ export const printableAnswer = object({
 
 export const matchesAnswer = object({
   matches: listOf({
-    registrationId: word(),
+    registrationId: text(),
     line: count(),
     text: string(),
-    buyerName: maybe(),
-    holderName: maybe(),
+    buyerName: optionalText(),
+    holderName: optionalText(),
     ...order,
   }),
 });
@@ -113,31 +108,31 @@ export const importAnswer = object({
     index: count(),
     header: string(),
     sample: string(),
-    field: maybe(),
+    field: optionalText(),
   }),
-  levelId: word(),
-  paymentStatus: word(),
+  levelId: text(),
+  paymentStatus: text(),
   added: count(),
   updated: count(),
   unchanged: count(),
   refunded: count(),
   cancelled: count(),
   sample: listOf({
-    name: word(),
+    name: text(),
     email: string(),
-    levelId: word(),
-    paymentStatus: word(),
+    levelId: text(),
+    paymentStatus: text(),
     answers: object(),
   }),
-  skipped: listOf({ line: count(), reason: word(), name: string() }),
+  skipped: listOf({ line: count(), reason: text(), name: string() }),
   skippedCounts: object(),
   problems: listOf({
     line: count(),
-    error: word(),
-    message: word(),
+    error: text(),
+    message: text(),
     name: string(),
   }),
   problemCounts: object(),
-  unknownValues: listOf({ field: word(), value: word(), lines: count() }),
+  unknownValues: listOf({ field: text(), value: text(), lines: count() }),
   mail: object({ mails: count(), waiting: count() }).default(undefined),
 });

@@ -1,19 +1,17 @@
 // The shapes of the answers about notifications, for the OpenAPI description.
+import { object } from '../../../rules/fields.js';
 import {
-  array,
-  boolean,
-  number,
-  object,
-  string,
-} from '../../../rules/fields.js';
-
-const words = () => string().defined();
-const maybe = () => string().nullable().defined();
+  count,
+  flag,
+  pageOf,
+  text,
+  textOrNull,
+} from '../../platform/answerFields.js';
 
 const notification = object({
-  id: words(),
-  userId: words(),
-  kind: words().oneOf([
+  id: text(),
+  userId: text(),
+  kind: text().oneOf([
     'news',
     'broadcast',
     'transfer',
@@ -21,28 +19,25 @@ const notification = object({
     'staff_invite',
     'registration',
   ]),
-  targetType: words().oneOf([
+  targetType: text().oneOf([
     'event',
     'ticket',
     'transfer',
     'staff_role',
     'account',
   ]),
-  targetId: words(),
-  title: words(),
-  body: maybe(),
-  read: boolean().required(),
-  createdAt: words(),
-  eventTitle: maybe(),
-  startAt: maybe(),
-  requestStatus: maybe(),
+  targetId: text(),
+  title: text(),
+  body: textOrNull(),
+  read: flag(),
+  createdAt: text(),
+  eventTitle: textOrNull(),
+  startAt: textOrNull(),
+  requestStatus: textOrNull(),
 });
 
-export const notifications = object({
-  notifications: array(notification).required(),
-  cursor: maybe(),
-});
+export const notifications = pageOf('notifications', notification);
 
-export const unread = object({ unread: number().required() });
+export const unread = object({ unread: count() });
 
-export const token = object({ token: words() });
+export const token = object({ token: text() });

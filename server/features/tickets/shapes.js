@@ -11,55 +11,55 @@ import {
   TICKET_STATUSES,
 } from '../../../rules/registrations.js';
 import { ENTRIES } from '../../../rules/stations.js';
+import {
+  count,
+  flag,
+  optionalTexts,
+  pageOf,
+  texts,
+} from '../../platform/answerFields.js';
 
-const texts = (...names) =>
-  Object.fromEntries(names.map(name => [name, string().required()]));
-const orNull = (...names) =>
-  Object.fromEntries(names.map(name => [name, string().nullable()]));
-const count = () => number().integer().required();
 const paymentStatus = string().oneOf(PAYMENT_STATUSES).required();
-const page = (name, row) =>
-  object({ [name]: array(row).required(), ...orNull('cursor') });
 
 const EVENT = object({
-  ...texts('id', 'title', 'venueName', 'address', 'city', 'status'),
-  ...texts('startAt', 'endAt', 'timezone', 'paymentInstructions'),
-  ...orNull('coverUrl'),
-  transferAllowed: boolean().required(),
+  ...texts('id title venueName address city status'),
+  ...texts('startAt endAt timezone paymentInstructions'),
+  ...optionalTexts('coverUrl'),
+  transferAllowed: flag(),
 });
 
 export const TRANSFER = object({
-  ...texts('id', 'ticketId', 'toEmail', 'createdAt', 'expiresAt'),
-  ...orNull('fromUserId'),
+  ...texts('id ticketId toEmail createdAt expiresAt'),
+  ...optionalTexts('fromUserId'),
   status: string()
     .oneOf(['pending', 'accepted', 'cancelled', 'expired'])
     .required(),
 });
 
 const OFFER = TRANSFER.shape({
-  ...texts('levelName', 'priceText'),
-  ...orNull('fromName', 'fault'),
+  ...texts('levelName priceText'),
+  ...optionalTexts('fromName fault'),
   event: EVENT.required(),
   paymentStatus,
 });
 
-export const OFFER_PAGE = page('transfers', OFFER);
+export const OFFER_PAGE = pageOf('transfers', OFFER);
 export const OFFER_WITH_QUESTIONS = OFFER.shape({
-  questions: array(object(texts('id', 'label'))).required(),
+  questions: array(object(texts('id label'))).required(),
 });
 
-const IDS = texts('id', 'registrationId', 'eventId', 'levelId');
+const IDS = texts('id registrationId eventId levelId');
 
 /** A manager gets the required fields, and an owner all. */
 export const TICKET = object({
   ...IDS,
-  ...texts('levelName', 'holderName', 'holderEmail', 'reference', 'priceText'),
-  ...orNull('checkedInAt', 'checkedInBy', 'holderUserId'),
+  ...texts('levelName holderName holderEmail reference priceText'),
+  ...optionalTexts('checkedInAt checkedInBy holderUserId'),
   answers: object().required(),
   status: string().oneOf(TICKET_STATUSES).required(),
   paymentStatus,
   quantity: count(),
-  transferred: boolean().required(),
+  transferred: flag(),
   code: string(),
   standingQuantity: number().integer(),
   event: EVENT,
@@ -70,16 +70,16 @@ export const TICKET = object({
   canEditAnswers: boolean(),
   stations: array(
     object({
-      ...texts('id', 'name'),
-      ...orNull('opensAt', 'closesAt'),
+      ...texts('id name'),
+      ...optionalTexts('opensAt closesAt'),
       entry: string().oneOf(ENTRIES).required(),
       itemIds: array(string()).required(),
     }),
   ),
   items: array(
     object({
-      ...texts('id', 'name'),
-      ...orNull('variantName'),
+      ...texts('id name'),
+      ...optionalTexts('variantName'),
       limit: count(),
       left: count(),
       perDay: number().integer().nullable(),
@@ -87,25 +87,25 @@ export const TICKET = object({
   ),
 });
 
-export const TICKET_PAGE = page('tickets', TICKET);
+export const TICKET_PAGE = pageOf('tickets', TICKET);
 
 export const ORDER = object({
   registration: object({
-    ...texts('id', 'eventId', 'buyerId', 'levelId', 'status', 'createdAt'),
-    ...texts('reference', 'priceText'),
+    ...texts('id eventId buyerId levelId status createdAt'),
+    ...texts('reference priceText'),
     quantity: count(),
     paymentStatus,
   }).required(),
   // Asked again after a transfer, that ticket has only these fields.
   tickets: array(
-    TICKET.partial().shape({ ...IDS, transferred: boolean().required() }),
+    TICKET.partial().shape({ ...IDS, transferred: flag() }),
   ).required(),
 });
 
 export const SENT = object({ sent: count() });
 export const CANCELLED = object({ cancelled: count() });
-export const BLOCKED = object({ blocked: boolean().required() });
-export const BLOCKED_PAGE = page(
+export const BLOCKED = object({ blocked: flag() });
+export const BLOCKED_PAGE = pageOf(
   'buyers',
-  object({ ...texts('id', 'displayName'), ...orNull('email') }),
+  object({ ...texts('id displayName'), ...optionalTexts('email') }),
 );
