@@ -32,10 +32,9 @@ test('while the index catches up, backlogs wait and scans and sales do not', asy
   assert.deepEqual(order, ['sale', 'scan', 'backlog']);
 });
 
-test(
-  'a backlog gives way to another event’s scan',
-  { skip: isPostgres(server.db) && 'Its commits overlap.' },
-  async () => {
+// On PostgreSQL two events' commits overlap, so neither comes first.
+if (!isPostgres(server.db)) {
+  test('a backlog gives way to another event’s scan', async () => {
     const [busy, other] = [await seedDoor(server), await seedDoor(server)];
     const { order, queue } = recorder();
     await Promise.all([
@@ -43,5 +42,5 @@ test(
       queue(other, 'scan', SCAN),
     ]);
     assert.deepEqual(order, ['scan', 'backlog']);
-  },
-);
+  });
+}

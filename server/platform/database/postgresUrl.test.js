@@ -5,12 +5,8 @@ import { startPostgres } from '../../testing/postgres.js';
 import { runCli } from '../../testing/process.js';
 import { freshEnv } from '../../testing/server.js';
 
-const skip = !process.env.TEST_POSTGRES_URL;
-
-test(
-  'one DATABASE_URL serves the server and its backup, in each way of asking for TLS',
-  { skip },
-  async t => {
+if (process.env.TEST_POSTGRES_URL) {
+  test('one DATABASE_URL serves the server and its backup, in each way of asking for TLS', async t => {
     const postgres = await startPostgres();
     t.after(postgres.remove);
     const certificate = await postgres.requireTls();
@@ -46,5 +42,5 @@ test(
     ]) {
       assert.deepEqual(await outcomes(query, more), [works, works], query);
     }
-  },
-);
+  });
+}

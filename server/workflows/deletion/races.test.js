@@ -100,10 +100,9 @@ test('a request whose body arrives after the deletion is refused, and told why',
   assert.equal((await ada.get('/me')).body.reason, 'erased');
 });
 
-test(
-  'during a backup the answer is 202, and the file is cleaned after it',
-  { skip: isPostgres },
-  async () => {
+// Only SQLite has a file to clean.
+if (!isPostgres) {
+  test('during a backup the answer is 202, and the file is cleaned after it', async () => {
     const { ada, trace } = await newPerson();
     // A backup is one long read by another process.
     const backup = await openDatabase(server.services.config, console);
@@ -116,5 +115,5 @@ test(
     await backup.db.destroy();
     await server.services.jobs.runNow(ERASURE_JOB);
     assert.deepEqual(await placesWith(server, [trace]), []);
-  },
-);
+  });
+}
