@@ -9,7 +9,6 @@ export function useVolunteerRenewal() {
   const { begin } = useSession();
   useEffect(() => {
     let isSignedIn = true;
-    let running = null;
     async function renew() {
       const secret = await latestSecret();
       if (!secret) return false;
@@ -22,12 +21,7 @@ export function useVolunteerRenewal() {
         return error.word !== 'account_ended';
       }
     }
-    setSessionRenewal(() => {
-      running ??= renew().finally(() => {
-        running = null;
-      });
-      return running;
-    });
+    setSessionRenewal(renew);
     return () => {
       isSignedIn = false;
       setSessionRenewal(null);

@@ -1,11 +1,12 @@
 import axios from 'axios';
+import pLimit from 'p-limit';
 import { log } from '../../utils/log';
 import { defaultServerUrl } from './serverUrl';
 
 const TIMEOUT_MS = 15_000;
 
 /** `status` is undefined when Foyer did not answer: `no_network` or `timeout`. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ error, message, fields }, status) {
     super(message);
     this.status = status;
@@ -76,9 +77,15 @@ function readAnswer(response) {
   return data;
 }
 
-async function endSession(refusal) {
+const oneAtATime = pLimit(1);
+
+// Many requests may be refused at once. The first renews or ends the session.
+function endSession(refusal) {
   const ended = session;
-  if (!(await renew?.()) && session === ended) ended.onExpired(refusal);
+  return oneAtATime(async () => {
+    if (session !== ended) return;
+    if (!(await renew?.()) && session === ended) ended.onExpired(refusal);
+  });
 }
 
 async function readFailure(error) {

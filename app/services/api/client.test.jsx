@@ -1,6 +1,7 @@
 import { createServer } from 'node:http';
+import { setTimeout as pause } from 'node:timers/promises';
 import '../../testing/network';
-import { api, setApiSession } from './client';
+import { api, setApiSession, setSessionRenewal } from './client';
 
 const onExpired = jest.fn();
 let answer;
@@ -19,6 +20,7 @@ afterAll(() => portal.close());
 beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   onExpired.mockClear();
+  setSessionRenewal(null);
   setApiSession({ token: 'mine', onExpired });
 });
 
@@ -43,11 +45,29 @@ test.each([
   expect(onExpired).not.toHaveBeenCalled();
 });
 
+const signedOut = () =>
+  failureOn(
+    401,
+    'application/json',
+    '{"error":"signed_out","message":"Sign in first."}',
+  );
+
 test("Foyer's own 401 ends the session", async () => {
-  const body = '{"error":"signed_out","message":"Sign in first."}';
-  expect(await failureOn(401, 'application/json', body)).toMatchObject({
+  expect(await signedOut()).toMatchObject({
     word: 'signed_out',
     status: 401,
   });
   expect(onExpired).toHaveBeenCalledTimes(1);
+});
+
+test('requests that are refused together renew the session once', async () => {
+  const renewal = jest.fn(async () => {
+    await pause(100);
+    setApiSession({ token: 'renewed', onExpired });
+    return true;
+  });
+  setSessionRenewal(renewal);
+  await Promise.all([signedOut(), signedOut(), signedOut()]);
+  expect(renewal).toHaveBeenCalledTimes(1);
+  expect(onExpired).not.toHaveBeenCalled();
 });

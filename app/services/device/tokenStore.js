@@ -1,7 +1,15 @@
-import * as SecureStore from 'expo-secure-store';
+import {
+  eraseSecret,
+  readSecret,
+  reloadWhenReplaced,
+  writeSecret,
+} from './secureStore';
 
 const KEY = 'foyer.token';
 
-export const readToken = () => SecureStore.getItemAsync(KEY);
-export const writeToken = token => SecureStore.setItemAsync(KEY, token);
-export const eraseToken = () => SecureStore.deleteItemAsync(KEY);
+export const readToken = () => readSecret(KEY);
+export const writeToken = token => writeSecret(KEY, token);
+export const eraseToken = () => eraseSecret(KEY);
+
+// Tabs share one session: when it ends in one, the others must not carry on.
+reloadWhenReplaced(KEY);
