@@ -12,12 +12,6 @@ function TickBox({ title, value, error, onChange }) {
   const { t } = useTranslation('tickets');
   const isTicked = value === TICKED;
   const flip = () => onChange(isTicked ? '' : TICKED);
-  // On the web a Pressable that is no button answers only to Enter.
-  const flipOnSpace = event => {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    flip();
-  };
   return (
     <>
       <Tappable
@@ -25,7 +19,6 @@ function TickBox({ title, value, error, onChange }) {
         aria-label={title}
         aria-checked={isTicked}
         onPress={flip}
-        onKeyDown={flipOnSpace}
         className="min-h-11 flex-row items-center gap-3 active:opacity-60"
       >
         <Icon

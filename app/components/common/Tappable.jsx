@@ -6,6 +6,7 @@ import { log } from '../../utils/log';
 const MOMENT_MS = 350;
 // A finger that bounces lands within this many points of its first tap.
 const SAME_SPOT = 32;
+const CHOICE_ROLES = ['checkbox', 'radio', 'switch'];
 
 let lastTap = null;
 
@@ -57,10 +58,18 @@ export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
     onPress(event);
   };
 
+  // On the web a Pressable that is no button answers only to Enter.
+  const chooseOnSpace = event => {
+    if (event.key !== ' ' || !CHOICE_ROLES.includes(pressable.role)) return;
+    event.preventDefault();
+    if (!event.repeat && !pressable.disabled) onPress(event);
+  };
+
   return (
     <Pressable
       {...pressable}
       onStartShouldSetResponderCapture={noteTouch}
+      onKeyDown={chooseOnSpace}
       onPress={press}
     />
   );

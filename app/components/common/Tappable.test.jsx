@@ -44,3 +44,18 @@ test.each([
   tapAt(distance);
   expect(onPress).toHaveBeenCalledTimes(taken);
 });
+
+test.each(['checkbox', 'radio', 'switch'])(
+  'Space works a %s once, however long it is held',
+  role => {
+    render(control('Size M', { role }));
+    for (const repeat of [false, true]) {
+      fireEvent(screen.getByTestId('it'), 'keyDown', {
+        key: ' ',
+        repeat,
+        preventDefault() {},
+      });
+    }
+    expect(onPress).toHaveBeenCalledTimes(1);
+  },
+);

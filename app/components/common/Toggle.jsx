@@ -7,12 +7,6 @@ import Tappable from './Tappable';
 export default function Toggle({ label, hint, value, disabled, onChange }) {
   const colors = useColors();
   const flip = () => onChange(!value);
-  // On the web a Pressable that is no button answers only to Enter.
-  const flipOnSpace = event => {
-    if (event.key !== ' ' || disabled) return;
-    event.preventDefault();
-    flip();
-  };
   return (
     <Tappable
       role="switch"
@@ -20,7 +14,6 @@ export default function Toggle({ label, hint, value, disabled, onChange }) {
       aria-checked={value}
       disabled={disabled}
       onPress={flip}
-      onKeyDown={flipOnSpace}
       className="min-h-11 flex-row items-center gap-3 active:opacity-60"
     >
       <View className="flex-1 gap-0.5">
@@ -31,7 +24,7 @@ export default function Toggle({ label, hint, value, disabled, onChange }) {
         <ToggleSwitch
           isOn={value}
           onColor={colors.accent}
-          offColor={colors.muted}
+          offColor={colors.neutral}
           onToggle={flip}
         />
       </View>
