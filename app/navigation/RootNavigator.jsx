@@ -20,7 +20,7 @@ const Stack = createNativeStackNavigator();
 
 const HEADER = {
   headerTitleAlign: 'center',
-  headerTitleStyle: { fontWeight: '600' },
+  headerTitleStyle: { fontFamily: 'System', fontWeight: '600' },
   headerShadowVisible: false,
   headerBackVisible: false,
   headerLeft: () => <BackButton />,

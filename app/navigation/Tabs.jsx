@@ -48,7 +48,11 @@ export default function Tabs() {
           backgroundColor: colors.card,
         },
         tabBarBadgeStyle: { color: colors.night, fontWeight: '600' },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 12,
+          lineHeight: 16,
+        },
       }}
     >
       {TAB_ROUTES.map(({ name, getComponent, title, icon }) => (

@@ -16,6 +16,7 @@
       content="#110E11"
       media="(prefers-color-scheme: dark)"
     />
+    <meta name="color-scheme" content="light dark" />
     <title>Foyer</title>
     <link rel="manifest" href="/app/manifest.json" />
     <link rel="icon" href="/app/favicon.svg" />
@@ -36,6 +37,11 @@
       }
       #root {
         display: flex;
+      }
+      /* As on a phone, a long word breaks before it widens its row. */
+      .flex-1,
+      .shrink {
+        min-width: 0;
       }
       @media (prefers-color-scheme: dark) {
         body {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { AUDIENCES } from '../../rules/broadcasts';
 import { useBroadcast } from '../hooks/notifications/useAnnouncement';
 import {
-  Choices,
   Finished,
   FormField,
+  LabelledChoices,
   OwnEvent,
   Reach,
   Screen,
@@ -36,36 +36,28 @@ function BroadcastForm({ event }) {
           { event: event.title },
         )}
       </Text>
-      <View className="gap-1">
-        <Text className="text-base text-muted">{t('broadcast.to')}</Text>
-        <Choices
-          wrap
-          label={t('broadcast.to')}
-          options={AUDIENCES.map(value => ({
-            value,
-            label: t(`broadcast.audiences.${value}`),
-          }))}
-          value={audience}
-          onChange={value => form.setFieldValue('audience', value)}
-        />
-      </View>
+      <LabelledChoices
+        label={t('broadcast.to')}
+        options={AUDIENCES.map(value => ({
+          value,
+          label: t(`broadcast.audiences.${value}`),
+        }))}
+        value={audience}
+        onChange={value => form.setFieldValue('audience', value)}
+      />
       {event.levels.length > 1 && (
-        <View className="gap-1">
-          <Text className="text-base text-muted">{t('broadcast.level')}</Text>
-          <Choices
-            wrap
-            label={t('broadcast.level')}
-            options={[
-              { value: undefined, label: t('broadcast.anyLevel') },
-              ...event.levels.map(({ id, name }) => ({
-                value: id,
-                label: name,
-              })),
-            ]}
-            value={levelId}
-            onChange={value => form.setFieldValue('levelId', value)}
-          />
-        </View>
+        <LabelledChoices
+          label={t('broadcast.level')}
+          options={[
+            { value: undefined, label: t('broadcast.anyLevel') },
+            ...event.levels.map(({ id, name }) => ({
+              value: id,
+              label: name,
+            })),
+          ]}
+          value={levelId}
+          onChange={value => form.setFieldValue('levelId', value)}
+        />
       )}
       <Reach eventId={event.id} audience={audience} levelId={levelId} />
       <FormField form={form} name="title" label={t('broadcast.title')} />

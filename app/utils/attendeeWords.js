@@ -43,7 +43,5 @@ export const statusOf = ({ status, visits }, t) =>
     ? t('attendees.inside')
     : t(`attendees.status.${status}`);
 
-export const stationName = ({ name }, t) => name || t('filters.mainEntrance');
-
 /** `date` is YYYY-MM-DD. */
 export const dayName = date => formatDay(`${date}T12:00:00Z`, 'UTC');

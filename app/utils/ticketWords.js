@@ -1,6 +1,7 @@
 // How a ticket is put into words, on screen and on paper.
 import i18next from '../locales';
 import { formatDay, formatDayAndTime, formatTime } from './dates';
+import { stationName } from './stationName';
 
 const t = (key, values) => i18next.t(`tickets:${key}`, values);
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
@@ -19,8 +20,6 @@ export const priceOfOrder = ({ standingQuantity, priceText, transferred }) =>
 
 export const paymentLine = (status, price) =>
   joined([t(`payment.${status}`), status !== 'waived' && price], ' · ');
-
-export const stationName = ({ name }) => name || t('stations.main');
 
 function hoursOf({ opensAt, closesAt }, timezone) {
   if (opensAt && closesAt) {

@@ -6,9 +6,9 @@ import {
   answerOf,
   dayName,
   priceOf,
-  stationName,
 } from '../../utils/attendeeWords';
 import { formatDayAndTime } from '../../utils/dates';
+import { stationName } from '../../utils/stationName';
 
 const joined = parts => parts.filter(Boolean).join(' · ');
 
@@ -62,7 +62,7 @@ function factsOf(event, attendee, t) {
     ...(hasStations ? stations : []).flatMap(station =>
       visits
         .filter(visit => visit.stationId === station.id)
-        .map(visit => [stationName(station, t), visitOf(visit)]),
+        .map(visit => [stationName(station), visitOf(visit)]),
     ),
   ].filter(([, text]) => text);
 }

@@ -6,9 +6,9 @@ import {
 } from '../../../rules/registrations';
 import { stationsOf } from '../../../rules/stations';
 import { useEventDays } from '../../hooks/guests/useAttendees';
-import { dayName, stationName } from '../../utils/attendeeWords';
-import { Button, Sheet, Toggle } from '../common';
-import LabelledChoices from '../Guest/LabelledChoices';
+import { dayName } from '../../utils/attendeeWords';
+import { stationName } from '../../utils/stationName';
+import { Button, LabelledChoices, Sheet, Toggle } from '../common';
 
 /** For each filter, its options. An event with one plain entrance has no presence. */
 export function filterOptions(event, { presence, day }, days, t) {
@@ -30,7 +30,7 @@ export function filterOptions(event, { presence, day }, days, t) {
         : worded(presences, value => `filters.presences.${value}`),
     stationId: (presence ? places : []).map(station => ({
       value: station.id,
-      label: stationName(station, t),
+      label: stationName(station),
     })),
     day: [...new Set(presence && !isInside ? days.concat(day ?? []) : [])].map(
       value => ({ value, label: dayName(value) }),

@@ -60,7 +60,7 @@ export default function Sizes({ item, meaning, busy, onGive }) {
               meaning={`${meaning} ${warns}`}
               disabled={busy}
               onPress={() => onGive(id)}
-              className={`min-h-14 min-w-16 max-w-full grow items-center justify-center rounded-xl border px-3 py-1 active:opacity-60 ${warns ? 'border-caution bg-caution' : 'border-ink bg-card'}`}
+              className={`min-h-14 min-w-16 max-w-[48%] grow items-center justify-center rounded-xl border px-3 py-1 active:opacity-60 ${warns ? 'border-caution bg-caution' : 'border-ink bg-card'}`}
             >
               <Text
                 className={`text-xl font-bold ${warns ? 'text-night' : 'text-ink'}`}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAgo } from '../../utils/dates';
+import { stationName } from '../../utils/stationName';
 import { Badge, Empty, Row } from '../common';
 import Columns from './Columns';
 import { isSilent, usesStations } from './phoneTroubles';
@@ -33,7 +34,7 @@ function Phone({ device, now, stations }) {
       }
       title={device.byName || t('someone')}
       detail={[
-        station && (station.name || t('staff:station.main')),
+        station && stationName(station),
         t('phones.lastContact', { ago }),
       ]
         .filter(Boolean)

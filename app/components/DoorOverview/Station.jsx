@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import { stationName } from '../../utils/stationName';
 import { Badge, Meter, Section } from '../common';
 import Arrivals from './Arrivals';
 
@@ -13,14 +14,14 @@ const COUNTS = {
 
 export default function Station({ station, timezone }) {
   const { t } = useTranslation('overview');
-  const { name, entry, capacity } = station;
+  const { entry, capacity } = station;
   const [main, ...others] = COUNTS[entry];
   const words = count => t(`stations.${count}`, { value: station[count] });
   const isDesk = entry === 'none';
   return (
     <Section
       icon={isDesk ? 'gift-outline' : 'log-in-outline'}
-      title={name || t('staff:station.main')}
+      title={stationName(station)}
     >
       <Text className="text-2xl font-semibold text-ink">{words(main)}</Text>
       {others.length > 0 && (

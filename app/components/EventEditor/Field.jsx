@@ -15,7 +15,7 @@ export function labelKeyOf(path) {
 /** What a row is called by its place. The first station is the main one. */
 export const rowNameOf = (t, list, at) =>
   list === 'stations' && at === 0
-    ? t('stations.main')
+    ? t('common:mainStation')
     : t(`${list}.row`, { number: at + 1 });
 
 /** Gives the props of a row's field by its key. */

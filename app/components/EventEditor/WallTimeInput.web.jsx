@@ -1,5 +1,3 @@
-import { useColorScheme } from 'react-native';
-
 export default function WallTimeInput({
   label,
   value,
@@ -17,7 +15,7 @@ export default function WallTimeInput({
       max="2999-12-31T23:59"
       onChange={event => onChange(event.target.value)}
       className={`w-full appearance-none text-base text-ink ${box}`}
-      style={{ colorScheme: useColorScheme(), fontFamily: 'system-ui' }}
+      style={{ fontFamily: 'system-ui' }}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Answers, EmailField, FormField } from '../common';
-import LabelledChoices from './LabelledChoices';
+import { Answers, EmailField, FormField, LabelledChoices } from '../common';
 
 /** A guest's name, address, level and answers. `children` go before the answers. */
 export default function GuestFields({ form, event, nameRef, children }) {

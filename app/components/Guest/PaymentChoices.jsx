@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PAYMENT_STATUSES } from '../../../rules/registrations';
-import LabelledChoices from './LabelledChoices';
+import { LabelledChoices } from '../common';
 
 export const paymentOptions = t =>
   PAYMENT_STATUSES.map(value => ({

@@ -2,8 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { IMPORT_FIELDS, answerField } from '../../../rules/import';
-import { Choices, Icon, Section, Sheet, Tappable, Toggle } from '../common';
-import { LabelledChoices } from '../Guest';
+import {
+  Choices,
+  Icon,
+  LabelledChoices,
+  Section,
+  Sheet,
+  Tappable,
+  Toggle,
+} from '../common';
 
 export const fieldOptions = ({ questions }, t) => [
   { value: null, label: t('import.ignored') },

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { answerOf } from '../../utils/attendeeWords';
-import { Banner, Section, Toggle } from '../common';
-import { LabelledChoices, PaymentChoices } from '../Guest';
+import { Banner, LabelledChoices, Section, Toggle } from '../common';
+import { PaymentChoices } from '../Guest';
 import Columns from './Columns';
 import Lines from './Lines';
 import Values, { levelOptions } from './Values';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { TICKED } from '../../../rules/events';
 import { answerField } from '../../../rules/import';
-import { Section } from '../common';
-import { LabelledChoices, paymentOptions } from '../Guest';
+import { LabelledChoices, Section } from '../common';
+import { paymentOptions } from '../Guest';
 import { fieldOptions } from './Columns';
 
 // More than this is a column that means something else.

@@ -6,7 +6,7 @@ import { useEventLink } from '../../hooks/events/useEventPage';
 import { printPage } from '../../services/device/print';
 import { posterOf } from '../../utils/poster';
 import { toastError } from '../../utils/toast';
-import { Button, Choices, Sheet } from '../common';
+import { Button, LabelledChoices, Sheet } from '../common';
 
 /** The event's link, or a hidden level's, to send, scan or print. */
 export default function ShareSheet({ event, onClose }) {
@@ -17,8 +17,7 @@ export default function ShareSheet({ event, onClose }) {
   return (
     <Sheet title={t('hub.Share.title')} onClose={onClose}>
       {hidden.length > 0 && (
-        <Choices
-          wrap
+        <LabelledChoices
           label={t('share.for')}
           options={[
             { value: null, label: t('share.everyone') },

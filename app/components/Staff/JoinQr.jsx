@@ -5,7 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { useJoinCode } from '../../hooks/staff/useJoinCodes';
 import { useStationOptions } from '../../hooks/staff/useStaff';
 import { formatDayAndTime } from '../../utils/dates';
-import { Button, Choices, Section } from '../common';
+import { Button, LabelledChoices, Section } from '../common';
 
 export default function JoinQr({ event }) {
   const { t } = useTranslation('staff');
@@ -15,8 +15,7 @@ export default function JoinQr({ event }) {
   return (
     <Section icon="qr-code-outline" title={t('qr.title')}>
       {stations.length > 0 && (
-        <Choices
-          wrap
+        <LabelledChoices
           label={t('station.label')}
           options={stations}
           value={stationId}

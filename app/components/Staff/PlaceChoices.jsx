@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { may } from '../../../rules/roles';
 import { STAFF_ROLES } from '../../../rules/staff';
 import { useStationOptions } from '../../hooks/staff/useStaff';
-import { Choices } from '../common';
+import { Choices, LabelledChoices } from '../common';
 
 /** Someone's role and station, as far as there is a choice. */
 export default function PlaceChoices({ event, place, hasAddress, onChange }) {
@@ -28,8 +28,7 @@ export default function PlaceChoices({ event, place, hasAddress, onChange }) {
         </>
       )}
       {stations.length > 0 && (
-        <Choices
-          wrap
+        <LabelledChoices
           label={t('station.label')}
           options={stations}
           value={place.stationId}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { stationName, stationTerms } from '../../utils/ticketWords';
+import { stationName } from '../../utils/stationName';
+import { stationTerms } from '../../utils/ticketWords';
 import { Section } from '../common';
 import Fact from './Fact';
 

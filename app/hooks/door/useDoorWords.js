@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TICKED } from '../../../rules/events';
 import { formatDayAndTime, formatDay, formatTime } from '../../utils/dates';
+import { stationName } from '../../utils/stationName';
 
 const MINUTE_MS = 60_000;
 
@@ -58,6 +59,6 @@ export function useDoorWords() {
       t(entry.isFormerHolder ? 'entry.formerHolder' : 'entry.noName'),
     why: reason => t([`reasons.${reason}`, 'reasons.malformed']),
     answer: value => (value === TICKED ? t('ticked') : value),
-    station: ({ name }) => name || t('stations.main'),
+    station: stationName,
   };
 }

@@ -10,6 +10,7 @@ import {
   removeStaff,
 } from '../../services/api/staff';
 import { shareLink } from '../../services/device/shareLink';
+import { stationName } from '../../utils/stationName';
 import { toastError, toastSuccess } from '../../utils/toast';
 import { useConfirm } from '../common/useConfirm';
 import { usePagedQuery } from '../common/usePagedQuery';
@@ -35,9 +36,9 @@ export function useStationOptions(event) {
   if (stations.length === 1) return [];
   return [
     { value: null, label: t('station.any') },
-    ...stations.map(({ id, name }) => ({
-      value: id,
-      label: name || t('station.main'),
+    ...stations.map(station => ({
+      value: station.id,
+      label: stationName(station),
     })),
   ];
 }

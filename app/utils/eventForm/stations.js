@@ -23,7 +23,7 @@ export const PURPOSES = {
 export const isDesk = station => station.entry === 'none';
 
 export const stationName = ({ name, isMain }) =>
-  name.trim() || (isMain ? i18next.t('editor:stations.main') : '');
+  name.trim() || (isMain ? i18next.t('mainStation') : '');
 
 /** Whether there is only the main entrance, as every event starts with it. */
 export const isPlainDoor = ([main, ...others]) =>

@@ -1,12 +1,12 @@
 import i18next from '../../locales';
 import { formatWhen } from '../dates';
+import { stationName } from '../stationName';
 import {
   addressOf,
   itemName,
   itemTerms,
   paymentLine,
   priceOfOrder,
-  stationName,
   stationTerms,
 } from '../ticketWords';
 import { html, printDocument, qrSvg } from './html';

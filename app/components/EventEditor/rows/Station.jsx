@@ -23,7 +23,7 @@ function StationFields({ row, path, levels, items, near }) {
       <TextField
         {...field('name')}
         placeholder={t(
-          row.isMain ? 'stations.main' : `stations.examples.${row.entry}`,
+          row.isMain ? 'common:mainStation' : `stations.examples.${row.entry}`,
         )}
       />
       {(hasEntry || row.isMain) && (

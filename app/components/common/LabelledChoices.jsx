@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { Choices } from '../common';
+import Choices from './Choices';
 
 export default function LabelledChoices({ label, ...choices }) {
   return (
