@@ -165,7 +165,7 @@ function issued(event, { level, registration, rows, oversold }) {
  * and keys; who may order what is the caller's to check.
  * @param orders `{ id?, levelId, buyerId?, paymentStatus?, evenIfFull?, attendees }`,
  *   each attendee `{ name, email?, answers?, barcodeHash?, id?, code?, codeHash? }`
- *   and, from an import, `{ rowHash, partyHash }`
+ *   and, from an import, `{ rowHash, partyHash, drawnCode }`
  * @returns for each, `{ event, level, registration, tickets, oversold }` or a Refusal
  */
 export async function issueTickets(commit, orders) {

@@ -30,8 +30,8 @@ export const heldBy = ({ name, email, userId = null }) => ({
 });
 
 // A door makes a walk-up's code. After a restore it may have only the hash.
-function codeOf({ code, codeHash }) {
-  if (!code && !codeHash) return freshCode();
+function codeOf({ code, codeHash, drawnCode }) {
+  if (!code && !codeHash) return drawnCode ?? freshCode();
   return { code: code ?? '', codeHash: codeHash ?? hashTicketCode(code) };
 }
 

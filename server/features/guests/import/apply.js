@@ -61,7 +61,7 @@ export async function applyPlan(services, request, plan, options, onProgress) {
 
   async function add(commit, event, planned) {
     const hashes = pluck(pluck(planned, 'attendees').flat(), 'rowHash');
-    const imported = await findImported(commit.trx, event.id, hashes);
+    const { imported } = await findImported(commit.trx, event.id, hashes);
     const orders = planned
       .map(({ levelId, paymentStatus, attendees }) => ({
         levelId,
@@ -87,7 +87,7 @@ export async function applyPlan(services, request, plan, options, onProgress) {
 
   const guests = pluck(plan.orders, 'attendees').flat();
   const codes = await drawGroupedCodes(guests.length);
-  for (const guest of guests) Object.assign(guest, codes.pop());
+  for (const guest of guests) guest.drawnCode = codes.pop();
 
   const done = { added: 0, updated: 0, cancelled: 0, problems: [] };
   const steps = [

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { giveWay } from '../../../platform/giveWay.js';
 import { freshCode } from '../../tickets/newTicket.js';
 
 const CODES_PER_TURN = 500;
@@ -14,7 +14,7 @@ export async function drawGroupedCodes(count) {
     const start = fresh.codeHash.slice(0, 2);
     if (!groups.has(start)) groups.set(start, []);
     groups.get(start).push(fresh);
-    if (drawn % CODES_PER_TURN === 0) await nextTurn();
+    if (drawn % CODES_PER_TURN === 0) await giveWay();
   }
   return [...groups.values()].flat();
 }

@@ -400,3 +400,15 @@ test("a barcode's party withdraws from its own event alone", async () => {
   assert.deepEqual(await desk.names('status=valid'), []);
   assert.deepEqual(await other.names('status=valid'), ['Bo', 'Bo', 'Bo']);
 });
+
+test('each imported ticket has a code of its own, which the door knows', async () => {
+  const { exported, load, organizer, route, verdictOf } =
+    await openDesk(server);
+  await load('Name,Barcode,Quantity\nAl,1001,2\nBo,,2');
+  const { body } = await organizer.post(`${route}/attendees/printable`, {
+    ticketIds: pluck(await exported(), 'ticketId'),
+  });
+  const codes = new Set(pluck(body.tickets, 'code'));
+  assert.equal(codes.size, 4);
+  for (const code of codes) assert.equal(await verdictOf(code), 'valid');
+});

@@ -4,7 +4,6 @@ import { MAX_PARTY } from '../../../../rules/guests.js';
 import { placesLeft } from '../../../../rules/registrations.js';
 import { isAnyOf } from '../../../platform/database/dialect.js';
 import { keyedBy, pluck } from '../../../platform/database/rows.js';
-import { findBarcodes } from '../../tickets/queries.js';
 import { findNewCells } from './cells.js';
 import { createRowHasher, findImported } from './rows.js';
 
@@ -38,7 +37,8 @@ export const changesAnswers = ({ answers }, ticket) =>
 const given = (entries, key) => pluck(entries, key).flat().filter(Boolean);
 
 async function lookUpEntries(db, eventId, entries) {
-  const imported = await findImported(db, eventId, given(entries, 'rowHashes'));
+  const rowHashes = given(entries, 'rowHashes');
+  const { imported, byHand } = await findImported(db, eventId, rowHashes);
   const ended = entries.filter(({ ending }) => ending);
   const updates = entries.filter(it => it.ticketId && !it.problem);
   const ticketIds = [
@@ -47,8 +47,8 @@ async function lookUpEntries(db, eventId, entries) {
   ];
   return {
     imported,
+    byHand,
     withNewCells: await findNewCells(db, updates),
-    barcodes: await findBarcodes(db, eventId, given(entries, 'barcodeHash')),
     tickets: await findOwnTickets(db, eventId, ticketIds),
   };
 }
@@ -123,7 +123,7 @@ export function createPlanner(db, event, { cancelRefunded }) {
     }
   }
 
-  function planGuest(entry, { imported, barcodes }) {
+  function planGuest(entry, { imported, byHand }) {
     const { line, name, email, answers, rowHashes } = entry;
     const fresh = rowHashes.filter(hash => !imported.has(hash));
     for (const hash of entry.barcodeHash ? rowHashes : []) {
@@ -136,7 +136,7 @@ export function createPlanner(db, event, { cancelRefunded }) {
     if (entry.problem) return refuse(entry, entry.problem);
     // A barcode admits one. The rest of its row are that ticket's companions.
     const barcodeHash = fresh[0] === rowHashes[0] ? entry.barcodeHash : null;
-    if (barcodes.has(barcodeHash)) {
+    if (byHand.has(barcodeHash)) {
       return refuse(entry, { error: 'barcode_taken' });
     }
     const level = levels.get(entry.levelId);

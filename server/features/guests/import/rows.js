@@ -12,16 +12,19 @@ const hashOf = (identity, number) =>
     ? identity
     : hash('sha256', `${identity}${number}`, 'base64url').slice(0, 22);
 
-/** A Map from each of these hashes that was imported to its ticket's id. */
+/** Of these hashes, those `imported` and those added `byHand`, each as a Map to ticket ids. */
 export async function findImported(db, eventId, rowHashes) {
   const rows = await db
     .selectFrom('importedRows')
-    .select(['rowHash', 'ticketId'])
+    .select(['rowHash', 'ticketId', 'byHand'])
     .where('eventId', '=', eventId)
     .where(isAnyOf(db, 'rowHash', rowHashes))
-    .where('byHand', '=', false)
     .execute();
-  return new Map(rows.map(row => [row.rowHash, row.ticketId]));
+  const found = { imported: new Map(), byHand: new Map() };
+  for (const { rowHash, ticketId, byHand } of rows) {
+    found[byHand ? 'byHand' : 'imported'].set(rowHash, ticketId);
+  }
+  return found;
 }
 
 const companionsOf = prepared((db, eventId, rowHash) =>
