@@ -5,6 +5,7 @@ const BEYOND_ASCII = /[\u0080-\uffff]/;
 const MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u200b-\u200f\u00ad]/g;
 const APOSTROPHES = /['`´’ʼ]/g;
 const WORD = /[a-z0-9\u00c0-\u1fff\u2c00-\u2fff\u3005\u3040-\ufdff]+/g;
+const PLAIN_WORDS = /^[a-zA-Z0-9]+(?: [a-zA-Z0-9]+)*$/;
 const TWO_LETTER_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
 // Ends a key that was made before the table had loaded.
@@ -21,7 +22,9 @@ export const simplify = text =>
     : text.toLowerCase();
 
 const wordsOf = text =>
-  simplify(text.replace(APOSTROPHES, '')).match(WORD)?.join(' ') ?? '';
+  PLAIN_WORDS.test(text)
+    ? text.toLowerCase()
+    : (simplify(text.replace(APOSTROPHES, '')).match(WORD)?.join(' ') ?? '');
 
 /**
  * The ways to type a text, each as words between spaces: in its own script, in
@@ -31,7 +34,11 @@ export function spellingsOf(text, toAscii = unchanged) {
   if (!BEYOND_ASCII.test(text)) return [wordsOf(text)];
   const lower = text.normalize('NFC').toLowerCase();
   const long = lower.replace(/[äöüøå]/g, one => TWO_LETTER_SPELLINGS[one]);
-  return [...new Set([lower, toAscii(lower), toAscii(long)].map(wordsOf))];
+  const spellings = [lower, toAscii(lower)];
+  if (long !== lower) spellings.push(toAscii(long));
+  return spellings
+    .map(wordsOf)
+    .filter((one, at, all) => all.indexOf(one) === at);
 }
 
 /**

@@ -14,7 +14,9 @@ const longestFirst = (a, b) => b.length - a.length;
 
 // The optional spaces let "delavega" find "de la Vega", and "jr" find "J. R.".
 const beginning = word => ` ${[...word].join(' ?')}`;
-const wholeWord = word => `${beginning(word)}(?= )`;
+// Most searches read every key for this one. A letter is rarer than a space, so
+// to find the word's last letter and look back from there is twice as quick.
+const wholeWord = word => `${[...word].at(-1)}(?= )(?<=${beginning(word)})`;
 const initials = word => ` ${[...word].join(`${LETTER}* `)}${IN_A_NAME}`;
 
 // Bib 7 is not bib 70, but 70 may be the start of 701.
