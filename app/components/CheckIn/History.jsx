@@ -1,13 +1,14 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../common';
 import EntryRow from './EntryRow';
 import Group from './Group';
 
-// A long history must not hold up the verdict that is drawn with it.
 const NEWEST = 2;
+const UNSEEN = { opacity: 0 };
 
-export default function History({ visitId, entries, controls }) {
+const Entries = memo(({ visitId, entries, controls }) => {
   const { t } = useTranslation('door');
   const { seen, busy, perform } = controls;
   const [openFor, setOpenFor] = useState(null);
@@ -33,5 +34,20 @@ export default function History({ visitId, entries, controls }) {
         />
       )}
     </Group>
+  );
+});
+
+/**
+ * From one ticket to the next, the verdict is painted first. Until then the
+ * last ticket's entries keep their room unseen, and `perform` ignores them.
+ */
+export default function History(props) {
+  const { visitId } = props;
+  const lagging = useDeferredValue(props);
+  const isStale = lagging.visitId !== visitId;
+  return (
+    <View style={isStale && UNSEEN}>
+      <Entries {...(isStale ? lagging : props)} />
+    </View>
   );
 }

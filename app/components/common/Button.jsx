@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { ActivityIndicator, Text } from 'react-native';
 import { useColors } from '../../hooks/common/useColors';
 import Icon from './Icon';
@@ -32,6 +33,23 @@ export default function Button({
 }) {
   const colors = useColors();
   const { box, text, color } = LOOKS[look];
+  // With the same content, the next ticket's card need not draw its buttons again.
+  const content = useMemo(
+    () => (
+      <>
+        {busy && <ActivityIndicator color={colors[color]} aria-hidden />}
+        {icon && !busy && (
+          <Icon name={icon} color={color} size={small ? 20 : 24} />
+        )}
+        <Text
+          className={`shrink text-center font-semibold ${small ? 'text-base' : 'text-xl'} ${text}`}
+        >
+          {label}
+        </Text>
+      </>
+    ),
+    [busy, color, colors, icon, label, small, text],
+  );
   return (
     <Tappable
       role="button"
@@ -42,15 +60,7 @@ export default function Button({
       className={`flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 active:opacity-60 ${small ? 'min-h-11' : 'min-h-16'} ${disabled ? 'opacity-50' : ''} ${box} ${className}`}
       {...pressable}
     >
-      {busy && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {icon && !busy && (
-        <Icon name={icon} color={color} size={small ? 20 : 24} />
-      )}
-      <Text
-        className={`shrink text-center font-semibold ${small ? 'text-base' : 'text-xl'} ${text}`}
-      >
-        {label}
-      </Text>
+      {content}
     </Tappable>
   );
 }

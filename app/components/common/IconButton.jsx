@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
@@ -10,6 +11,15 @@ export default function IconButton({
   children,
   ...pressable
 }) {
+  const content = useMemo(
+    () => (
+      <>
+        <Icon name={icon} color={color} size={26} />
+        {children}
+      </>
+    ),
+    [icon, color, children],
+  );
   return (
     <Tappable
       role="button"
@@ -18,8 +28,7 @@ export default function IconButton({
       className={`h-12 w-12 items-center justify-center rounded-full active:opacity-60 ${className}`}
       {...pressable}
     >
-      <Icon name={icon} color={color} size={26} />
-      {children}
+      {content}
     </Tappable>
   );
 }

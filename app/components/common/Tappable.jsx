@@ -1,5 +1,6 @@
-import { useLayoutEffect, useRef } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { Pressable } from 'react-native';
+import { useStableCallback } from '../../hooks/common/useStableCallback';
 import { log } from '../../utils/log';
 
 // Longer than a double tap, and shorter than it takes to read a new control.
@@ -9,6 +10,9 @@ const SAME_SPOT = 32;
 const CHOICE_ROLES = ['checkbox', 'radio', 'switch'];
 
 let lastTap = null;
+
+// A new `meaning` or `onPress` changes nothing that is drawn.
+const Drawn = memo(props => <Pressable {...props} />);
 
 // The touch's own time, since a busy phone may handle two quick taps far apart.
 const tapOf = ({ nativeEvent = {} } = {}) => ({
@@ -38,12 +42,12 @@ export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
   // A finger that came down on one meaning must not be lifted from another.
   const pressedOn = useRef(null);
   // `onPressIn` is no use here: on the web it comes late, or not at all.
-  const noteTouch = () => {
+  const noteTouch = useStableCallback(() => {
     pressedOn.current = shownAt.current;
     return false;
-  };
+  });
 
-  const press = event => {
+  const press = useStableCallback(event => {
     const tap = tapOf(event);
     const isUnseen =
       performance.now() - shownAt.current < MOMENT_MS ||
@@ -56,7 +60,7 @@ export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
     }
     lastTap = { ...tap, control: shownAt };
     onPress(event);
-  };
+  });
 
   // On the web a Pressable that is no button answers only to Enter.
   const chooseOnSpace = event => {
@@ -66,7 +70,7 @@ export default function Tappable({ meaning, repeats, onPress, ...pressable }) {
   };
 
   return (
-    <Pressable
+    <Drawn
       {...pressable}
       onStartShouldSetResponderCapture={noteTouch}
       onKeyDown={chooseOnSpace}

@@ -1,5 +1,4 @@
 import { logIfBug } from '../failures.js';
-import { nextTurn } from '../stores/reading.js';
 
 /** How long staff wait for the server before the phone's own word stands. */
 export const PATIENCE_MS = 1000;
@@ -17,26 +16,25 @@ export function createLookups(
   async function start(codeHash, { isFoyerCode }) {
     const lookup = { isFoyerCode };
     scannedAt = clock.now();
-    recent.delete(codeHash);
+    const isAgain = recent.delete(codeHash);
     recent.set(codeHash, lookup);
     if (recent.size > MAX_REMEMBERED) recent.delete(recent.keys().next().value);
     const giveUp = () => {
       lookup.isSilent = true;
       onChange();
     };
-    async function take({ verdict, ticket }) {
-      await onChanges({ tickets: ticket ? [ticket] : [] });
+    function take({ verdict, ticket }) {
       lookup.verdict = verdict;
+      return onChanges({ tickets: ticket ? [ticket] : [] });
     }
     const cancel = clock.after(PATIENCE_MS, giveUp);
-    onChange();
-    // The phone's own verdict is drawn first.
-    await nextTurn(clock);
+    // Otherwise `of` says what it said before.
+    if (isAgain || !isFoyerCode) onChange();
     await connection
       .call(() => network.lookup(eventId, codeHash, []), take)
       .catch(logIfBug(log));
     cancel();
-    giveUp();
+    if (!lookup.verdict) giveUp();
   }
 
   return {

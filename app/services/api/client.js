@@ -25,6 +25,8 @@ export function throwUnreached({ code, message }) {
 export const api = axios.create({
   baseURL: defaultServerUrl,
   timeout: TIMEOUT_MS,
+  // Foyer sets no cookie, and each request would wait for the browser to say so.
+  withXSRFToken: false,
 });
 
 let session = null;

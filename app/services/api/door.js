@@ -1,10 +1,16 @@
 import { api } from './client';
 import { onSocketTypes, sendOnSocket } from './socket';
 
-// Rows with search keys, and new actions without their rows. A 0.1.0 server
+// Tickets as lines, and new actions without their rows. A 0.1.0 server
 // ignores it.
 const form = 'slim';
 const marksParam = marks => marks.join(',') || undefined;
+
+// A timer alone may run before the frame.
+const nextPaint = () =>
+  new Promise(resolve => {
+    globalThis.requestAnimationFrame(() => setTimeout(resolve));
+  });
 
 /** The door engine's network. */
 export const doorNetwork = {
@@ -12,10 +18,13 @@ export const doorNetwork = {
     api.get(`/events/${eventId}/codes`, {
       params: { cursor, marks: marksParam(marks), form },
     }),
-  lookup: (eventId, codeHash, marks) =>
-    api.get(`/events/${eventId}/codes/${codeHash}`, {
+  async lookup(eventId, codeHash, marks) {
+    // The phone's own verdict is drawn first.
+    await nextPaint();
+    return api.get(`/events/${eventId}/codes/${codeHash}`, {
       params: { marks: marksParam(marks), form },
-    }),
+    });
+  },
   send: body => api.post('/checkins', { ...body, form }),
   report: (eventId, deviceId, body) =>
     api.put(`/events/${eventId}/devices/${deviceId}`, body),
