@@ -1,3 +1,4 @@
+import { createLineFormat } from '../../rules/door/lines.js';
 import { cursorAt, readCursor } from '../../server/features/door/cursors.js';
 
 const TIMEOUT_MS = 15_000;
@@ -23,8 +24,9 @@ const queryOf = ({ cursor, marks }) =>
 
 /** The page that a server with a smaller page size would have given. */
 function cutPage(page, size, cursor) {
-  const versionOf = change => change.ticketVersion ?? change.version;
-  const versions = [...(page.tickets ?? []), ...(page.actions ?? [])].map(
+  const { read } = createLineFormat(page.parts);
+  const versionOf = change => change.version ?? read(...change).ticketVersion;
+  const versions = [...(page.lines ?? []), ...(page.actions ?? [])].map(
     versionOf,
   );
   if (versions.length <= size) return page;
@@ -34,7 +36,7 @@ function cutPage(page, size, cursor) {
   const readUpTo = from.position === 0 ? page.position : from.readUpTo;
   return {
     ...page,
-    tickets: page.tickets.filter(isKept),
+    lines: page.lines.filter(isKept),
     actions: page.actions.filter(isKept),
     cursor: cursorAt({ position, readUpTo }, page.mark),
     position,

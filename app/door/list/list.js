@@ -1,16 +1,22 @@
 import { addTally, countedBy, tallyOf } from '../../../rules/door/counts.js';
 import { foldTicket } from '../../../rules/door/fold.js';
+import {
+  createLineFormat,
+  handlesOf,
+  likenessOf,
+} from '../../../rules/door/lines.js';
 import { prepare } from '../../../rules/door/setup.js';
-import { guestKey } from '../../../rules/search/keys.js';
+import { guestKey, hasTable } from '../../../rules/search/keys.js';
 import { createSearchIndex } from '../../../rules/search/searchIndex.js';
-import { createLineFormat, handlesOf } from './lines.js';
+import { createPlaceIndex } from './placeIndex.js';
 
 /** A ticket keeps its place for good, so a change rewrites one stored block. */
 export const TICKETS_PER_BLOCK = 100;
+const COUNTING_STEP = { tickets: 1000, folds: 20 };
 
 const emptyHead = () => ({
   ...{ cursor: null, position: 0, isComplete: false, syncedAt: null, total: 0 },
-  ...{ role: null, setup: {}, hasBarcodes: false, parts: [] },
+  ...{ role: null, setup: {}, hasBarcodes: false, parts: {} },
   // The sum of the first `counted` tickets' tallies.
   ...{ totals: {}, counted: 0 },
 });
@@ -34,24 +40,31 @@ export function createList({ toAscii }, head = emptyHead()) {
   const lines = { tickets: [], actions: [] };
   const unsaved = { tickets: new Set(), actions: new Set() };
   const format = createLineFormat(head.parts);
-  const placeByHash = new Map();
-  const placesByOrder = new Map();
+  const byHash = createPlaceIndex();
+  const byOrder = createPlaceIndex();
   const searchIndex = createSearchIndex(toAscii);
+  let lastSearch = null;
   let rules = prepare(head.setup);
 
   const rowAt = place =>
     lines.tickets[place]
       ? format.read(lines.tickets[place], lines.actions[place])
       : null;
-  const withHash = codeHash => rowAt(placeByHash.get(codeHash));
+  const size = () => lines.tickets.length;
+  const placeOf = hash =>
+    byHash
+      .placesOf(hash)
+      .findLast(place => handlesOf(lines.tickets[place]).hashes.includes(hash));
+  /** Where the ticket that has or had one of these codes is, or else goes. */
+  const placeFor = codeHashes =>
+    codeHashes.map(placeOf).find(place => place !== undefined) ?? size();
 
-  function index(place, { codeHash, otherHashes, registrationId, searchKey }) {
-    placeByHash.set(codeHash, place);
-    for (const hash of otherHashes) if (hash) placeByHash.set(hash, place);
-    const places = placesByOrder.get(registrationId);
-    if (!places) placesByOrder.set(registrationId, [place]);
-    else if (!places.includes(place)) places.push(place);
+  function index(place, { hashes, registrationId, searchKey }) {
+    for (const hash of hashes) if (hash) byHash.add(hash, place);
+    byOrder.add(registrationId, place);
     searchIndex.set(place, searchKey);
+    lastSearch = null;
+    head.hasBarcodes ||= Boolean(hashes[1]);
   }
 
   function setLine(kind, place, line) {
@@ -61,25 +74,25 @@ export function createList({ toAscii }, head = emptyHead()) {
     return true;
   }
 
-  const count = (row, sign) =>
+  const count = (row, times) =>
     addTally(
       head.totals,
       tallyOf(rules, row, foldTicket(rules, row, row.actions)),
-      sign,
+      times,
     );
 
   function replace(place, held, row) {
-    const isEdited = setLine('tickets', place, format.ticketLine(row));
-    const isActedOn = setLine('actions', place, format.actionsLine(row));
+    const [ticket, actions] = format.write(row);
+    const isEdited = setLine('tickets', place, ticket);
+    const isActedOn = setLine('actions', place, actions);
     if (!isEdited && !isActedOn) return null;
-    if (isEdited) index(place, handlesOf(lines.tickets[place]));
-    head.hasBarcodes ||= Boolean(row.barcodeHash);
+    if (isEdited) index(place, handlesOf(ticket));
     if (!held && head.counted === place) head.counted += 1;
     if (place < head.counted) {
       if (held) count(held, -1);
       count(row, 1);
     }
-    return row;
+    return row.codeHash;
   }
 
   // A 0.1.0 server leaves out these three, and there only a transfer gave a new code.
@@ -97,8 +110,15 @@ export function createList({ toAscii }, head = emptyHead()) {
         },
         toAscii,
       ),
-    status: row.status === 'cancelled' ? row.status : 'valid',
   });
+
+  /** Takes a whole row. Gives its code's hash, or null if nothing changed. */
+  function put(sent) {
+    const place = placeFor([sent.codeHash, ...sent.formerCodeHashes]);
+    const held = rowAt(place);
+    const row = completed(sent);
+    return replace(place, held, held ? merge(held, row) : row);
+  }
 
   const forgetCounts = () => Object.assign(head, { totals: {}, counted: 0 });
 
@@ -108,21 +128,27 @@ export function createList({ toAscii }, head = emptyHead()) {
     /** The numbers of the blocks that differ from the store's. */
     unsaved,
     rules: () => rules,
-    size: () => lines.tickets.length,
-    withHash,
+    size,
+    withHash: codeHash => rowAt(placeOf(codeHash)),
+    put,
     forgetCounts,
 
     /** The order's other tickets, transferred ones too. */
-    matesOf({ id, registrationId }) {
-      const places = placesByOrder.get(registrationId) ?? [];
-      if (places.length < 2) return [];
-      return places
+    matesOf({ codeHash, registrationId }) {
+      const own = placeOf(codeHash);
+      return byOrder
+        .placesOf(registrationId)
+        .filter(place => place !== own)
         .map(rowAt)
-        .filter(row => row.id !== id && row.registrationId === registrationId);
+        .filter(row => row.registrationId === registrationId);
     },
 
     search(text) {
-      const { places, isCut, isSimilar } = searchIndex.search(text);
+      // An open search is read again after every check-in, at any door.
+      const asked = `${hasTable(toAscii)} ${text}`;
+      if (lastSearch?.asked !== asked)
+        lastSearch = { asked, ...searchIndex.search(text) };
+      const { places, isCut, isSimilar } = lastSearch;
       return { rows: places.map(rowAt), more: isCut, similar: isSimilar };
     },
 
@@ -134,20 +160,21 @@ export function createList({ toAscii }, head = emptyHead()) {
       if (countedBy(before) !== countedBy(rules)) forgetCounts();
     },
 
-    /** Takes a whole row. Gives it as it is now held, or null if nothing changed. */
-    put(sent) {
-      const known = [sent.codeHash, ...sent.formerCodeHashes].find(hash =>
-        placeByHash.has(hash),
-      );
-      const place = placeByHash.get(known) ?? lines.tickets.length;
-      const held = rowAt(place);
-      const row = completed(sent);
-      return replace(place, held, held ? merge(held, row) : row);
+    /** As `put`, for its lines. A new ticket is not parsed until it is counted. */
+    putLines([ticket, actions]) {
+      const handles = handlesOf(ticket);
+      const [codeHash, , ...formerCodeHashes] = handles.hashes;
+      const place = placeFor([codeHash, ...formerCodeHashes]);
+      if (place < size()) return put(format.read(ticket, actions));
+      setLine('tickets', place, ticket);
+      setLine('actions', place, actions);
+      index(place, handles);
+      return codeHash;
     },
 
-    /** The same for one action. A row that is not here yet will bring it. */
+    /** As `put`, for one action. A row that is not here yet will bring it. */
     putAction(action) {
-      const place = placeByHash.get(action.codeHash);
+      const place = placeOf(action.codeHash);
       const held = rowAt(place);
       if (held?.id !== action.ticketId) return null;
       const { version } = action;
@@ -164,11 +191,20 @@ export function createList({ toAscii }, head = emptyHead()) {
       index(lines.tickets.push(ticket) - 1, handlesOf(ticket));
     },
 
-    /** Each step adds one more ticket to the totals. */
+    /** Each step adds some tickets to the totals. Like ones share a fold. */
     *countTheRest() {
-      for (; head.counted < lines.tickets.length; yield) {
-        count(rowAt(head.counted), 1);
-        head.counted += 1;
+      for (; head.counted < size(); yield) {
+        const end = Math.min(head.counted + COUNTING_STEP.tickets, size());
+        const groups = new Map();
+        while (head.counted < end && groups.size < COUNTING_STEP.folds) {
+          const place = head.counted;
+          const key =
+            likenessOf(lines.tickets[place], lines.actions[place]) ?? place;
+          if (groups.has(key)) groups.get(key).times += 1;
+          else groups.set(key, { place, times: 1 });
+          head.counted += 1;
+        }
+        groups.forEach(({ place, times }) => count(rowAt(place), times));
       }
     },
   };

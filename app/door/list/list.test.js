@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { openScene } from '../../../e2e/simulation/scene.js';
+import { createLineFormat } from '../../../rules/door/lines.js';
+import { walkUpTicket } from '../../../rules/door/walkUp.js';
 import { createList } from './list.js';
 
 const crowd = count => Array.from({ length: count }, (_, at) => `Guest ${at}`);
@@ -105,6 +107,83 @@ test('copies of a row and its actions give the same row in any order', () => {
   );
 });
 
+const rowOf = fields => ({
+  ...walkUpTicket(createList({}).rules(), { id: 'a1', codeHash: 'c0de' }),
+  ...{ levelId: 'vip', searchKey: ' ada |' },
+  ...fields,
+});
+
+function download(rows) {
+  const list = createList({});
+  rows.map(createLineFormat(list.head.parts).write).forEach(list.putLines);
+  Array.from(list.countTheRest());
+  return list;
+}
+
+test('any text survives its line, which is ASCII', () => {
+  const text = fc.string({
+    unit: fc.constantFrom(...'a 41%;[]"\\\n\tü李🎉', '\ud800'),
+    minLength: 1,
+  });
+  fc.assert(
+    fc.property(text, text, (holderName, answer) => {
+      const { checkedInAt, ...row } = rowOf({
+        ...{ holderName, holderEmail: answer, searchKey: holderName },
+        answers: { size: answer, bib: holderName },
+        formerCodeHashes: ['01d'],
+      });
+      const list = download([row]);
+      assert.match(list.lines.tickets[0], /^[ -~]+$/);
+      assert.deepEqual(list.withHash('01d'), row);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('codes and orders whose ids end alike are told apart', () => {
+  const rows = [
+    ['a', 'a'],
+    ['b', 'a'],
+    ['c', 'c'],
+  ].map(([id, order]) =>
+    rowOf({ id, codeHash: `${id}1234567`, registrationId: `${order}7654321` }),
+  );
+  const list = download(rows);
+  assert.deepEqual(
+    rows.map(row =>
+      [list.withHash(row.codeHash), ...list.matesOf(row)]
+        .map(({ id }) => id)
+        .join(),
+    ),
+    ['a,b', 'b,a', 'c'],
+  );
+  assert.equal(list.withHash('d1234567'), null);
+});
+
+test('downloaded lines add up as their rows do one by one', () => {
+  const rows = Array.from({ length: 2500 }, (_, at) =>
+    rowOf({
+      ...{ id: `${at}`, codeHash: `${at}`, registrationId: `${at}` },
+      levelId: `level${at % 3}`,
+      status: at % 7 ? 'valid' : 'cancelled',
+      actions:
+        at % 90
+          ? []
+          : [{ id: 'in', kind: 'checkin', at: '2030-05-01T18:00:00.000Z' }],
+    }),
+  );
+  const oneByOne = createList({});
+  rows.forEach(oneByOne.put);
+  assert.deepEqual(download(rows).head.totals, oneByOne.head.totals);
+});
+
+test('a search that is asked again finds who has arrived since', () => {
+  const list = download([rowOf()]);
+  assert.equal(list.search('ada').rows.length, 1);
+  list.put(rowOf({ id: 'b2', codeHash: 'beef' }));
+  assert.equal(list.search('ada').rows.length, 2);
+});
+
 test('a check-in rewrites one block, and the counts are there at the next start', async t => {
   const scene = await openScene(t, { guests: crowd(600) });
   const { door, phone, tab } = await scene.openDoor();
@@ -132,7 +211,8 @@ test('the store holds no code, and no trace of a former holder', async t => {
   const { door, phone } = await scene.openDoor();
   await until(door.handOut(door.scan(ticket.code), scene.event.drink.id, 1));
   await pass(2000);
-  const everything = async () => JSON.stringify(await scene.storeOf(phone));
+  const everything = async () =>
+    unescape(JSON.stringify(await scene.storeOf(phone)));
   assert.match(await everything(), /Müller/);
   assert.ok(!(await everything()).includes(ticket.code));
   await scene.venue.transfer(ticket);

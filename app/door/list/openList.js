@@ -1,6 +1,5 @@
 import { failure, logIfBug } from '../failures.js';
 import { createRepeater } from '../repeater.js';
-import { inSlices } from '../stores/reading.js';
 import { createList } from './list.js';
 import { createListWriter, readList } from './listStore.js';
 import { createOverlay } from './overlay.js';
@@ -14,7 +13,7 @@ export function createOpenList(
   ports,
   { keys, writes, outbox, marks, serverClock, onReady, onChange },
 ) {
-  const { clock, tabs, log } = ports;
+  const { tabs, log } = ports;
   const blank = createList(ports);
   const closed = {
     list: blank,
@@ -45,17 +44,8 @@ export function createOpenList(
       ...writer,
       list,
       overlay,
-      async take({ tickets, actions = [] }) {
-        await inSlices(
-          clock,
-          tickets,
-          row => copy === next && overlay.takeRow(row),
-        );
-        await inSlices(
-          clock,
-          actions,
-          one => copy === next && overlay.takeAction(one),
-        );
+      async take(changes) {
+        await overlay.take(changes, () => copy === next);
         writer.saveSoon();
       },
     };

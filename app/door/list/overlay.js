@@ -129,7 +129,6 @@ export function createOverlay({ clock }, { list, outbox, onChange }) {
   }
 
   function noteRow(row) {
-    if (!row || outbox.isEmpty()) return;
     if (!hashesOf(row).some(outbox.has) && !row.actions.some(isPayment)) return;
     const arrived = row.actions.filter(({ id }) => outbox.isWaiting(id));
     outbox.noteStored(
@@ -151,12 +150,27 @@ export function createOverlay({ clock }, { list, outbox, onChange }) {
     /** After the list is read, and after an edit of the event. */
     async refreshAll() {
       recounts += 1;
-      await inSlices(clock, list.countTheRest(), () => {});
+      await inSlices(clock, list.countTheRest());
       await inSlices(clock, [...outbox.hashes()], refresh);
       recounts -= 1;
       onChange();
     },
-    takeRow: row => noteRow(list.put(row)),
-    takeAction: action => noteRow(list.putAction(action)),
+    /**
+     * Takes the server's changes. A list that is no longer in use takes them too,
+     * since its last save has their cursor, but it tells the outbox nothing.
+     */
+    async take({ parts, lines = [], tickets, actions = [] }, isInUse) {
+      const each = (items, put) =>
+        inSlices(clock, items, item => {
+          const codeHash = put(item);
+          if (codeHash && !outbox.isEmpty() && isInUse())
+            noteRow(list.withHash(codeHash));
+        });
+      Object.assign(list.head.parts, parts);
+      await each(tickets, list.put);
+      await each(lines, list.putLines);
+      await each(actions, list.putAction);
+      if (lines.length > 0) await inSlices(clock, list.countTheRest());
+    },
   };
 }

@@ -10,7 +10,7 @@ export const nextTurn = clock =>
 export async function inSlices(clock, items, visit) {
   let since = clock.now();
   for (const item of items) {
-    visit(item);
+    visit?.(item);
     if (Math.abs(clock.now() - since) > SLICE_MS) {
       await nextTurn(clock);
       since = clock.now();

@@ -1,6 +1,7 @@
 import { logIfBug } from '../failures.js';
 import { FROM_THE_START } from '../list/listStore.js';
 import { createRepeater } from '../repeater.js';
+import { nextTurn } from '../stores/reading.js';
 
 const POLL_MS = 3000;
 // Pushes bring the changes; this poll notices a socket that died in silence.
@@ -85,9 +86,10 @@ export function startDownload(
     let shownAt = -Infinity;
     onAdmitted();
     while (page && isWanted()) {
-      // The next page downloads while this one is taken in.
+      // The next page's request leaves first, to download while this is taken in.
       const next = page.more && fetchPage(page.cursor);
       Promise.resolve(next).catch(() => {});
+      if (next) await nextTurn(clock);
       const followsOn = await takePage(copy, page, { from, isPolled: true });
       // Drawing the progress at every page would slow a long download.
       if (!next || Math.abs(clock.now() - shownAt) > PROGRESS_MS) {

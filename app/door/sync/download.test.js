@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { walkUpTicket } from '../../../rules/door/walkUp.js';
 import { createList } from '../list/list.js';
+import { createOverlay } from '../list/overlay.js';
 import { takePage } from './download.js';
 
 const emptyCopy = () => ({
@@ -24,6 +26,23 @@ test('a late push does not complete a list that is half down', async () => {
 
   await takePage(copy, page(9, false), { from: 3, isPolled: true });
   assert.equal(copy.list.head.isComplete, true);
+});
+
+test('a door that closes while it takes a page keeps the rows that its cursor has passed', async () => {
+  const copy = emptyCopy();
+  const { list } = copy;
+  const outbox = { isEmpty: () => false };
+  const overlay = createOverlay({ clock: { now: () => 0 } }, { list, outbox });
+  copy.take = changes => overlay.take(changes, () => false);
+  const row = walkUpTicket(list.rules(), { id: 'a1', codeHash: 'c0de' });
+  await takePage(copy, page(1, true, { tickets: [row] }), {
+    from: 0,
+    isPolled: true,
+  });
+  assert.deepEqual(
+    [list.head.cursor, list.withHash('c0de')?.id],
+    ['1.mark', 'a1'],
+  );
 });
 
 test('a push that leaves a gap moves no cursor', async () => {

@@ -52,7 +52,10 @@ test('the outbox outlives a sign-out, counts for the next user, and goes as its 
   await scene.checkIn(ticket);
   assert.equal(await until(tab.doors.countWaiting()), 1);
   await until(tab.doors.eraseLists());
-  assert.doesNotMatch(JSON.stringify(await storeOf(phone)), /Müller|guest0/);
+  assert.doesNotMatch(
+    unescape(JSON.stringify(await storeOf(phone))),
+    /Müller|guest0/,
+  );
 
   phone.weather = 'good';
   const door = await doorOf(phone.restart(tia));

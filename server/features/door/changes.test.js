@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
+import { createLineFormat } from '../../../rules/door/lines.js';
 import { action, seedDoor } from '../../testing/door.js';
 import { startServer } from '../../testing/server.js';
 import { listPage } from './list.js';
@@ -39,7 +40,9 @@ for (const form of [undefined, 'slim']) {
       if (round < WRITES) await write(`Round ${round}`);
       const from = { cursor: page.cursor, form, limit: 1 };
       page = (await listPage(server.db, door.event.id, from)).changes;
-      for (const { id, holderName, actions } of page.tickets) {
+      const { read } = createLineFormat(page.parts);
+      const rows = page.lines?.map(lines => read(...lines)) ?? page.tickets;
+      for (const { id, holderName, actions } of rows) {
         held.set(id, [holderName, actions.map(it => it.id)]);
       }
       for (const { ticketId, id } of page.actions ?? [])

@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { createLineFormat } from '../../../rules/door/lines.js';
 import { markOf, readHead } from '../tickets/marks.js';
 import { readChanges } from './changes.js';
 import { cursorAt, readCursor, requireMarks } from './cursors.js';
 import { versionOf } from './records.js';
-import { looseAction, wireRow } from './rows.js';
+import { looseAction, unfoldedRow, wireRow } from './rows.js';
 import { loadSetup } from './setup.js';
 
 export const ROWS_PER_PAGE = 2000;
@@ -16,9 +17,18 @@ const bytesOf = ({ ticket, actions }) =>
     actions.length * ACTION_BYTES,
   );
 
+function wireChanges({ records, actions }, setup, form) {
+  if (form !== 'slim')
+    return { tickets: records.map(record => wireRow(record, setup)) };
+  const parts = {};
+  const { write } = createLineFormat(parts);
+  const lines = records.map(record => write(unfoldedRow(record, setup, form)));
+  return { tickets: [], lines, parts, actions: actions.map(looseAction) };
+}
+
 /**
- * What changed after a cursor: whole rows, or in the form `slim` the tickets
- * that changed themselves and, apart, the new actions of the others.
+ * What changed after a cursor: whole rows, or in the form `slim` the lines of
+ * the tickets that changed themselves and, apart, the new actions of the others.
  */
 export async function listPage(
   db,
@@ -50,14 +60,14 @@ export async function listPage(
   // Read after the rows, so that neither is older than what the rows hold.
   const setup = await loadSetup(db, eventId);
   const head = await readHead(db, eventId);
-  const loose = actions.filter(({ ticketId }) => !records.has(ticketId));
+  const changed = {
+    records: [...records.values()].sort((a, b) => versionOf(a) - versionOf(b)),
+    actions: actions.filter(({ ticketId }) => !records.has(ticketId)),
+  };
   return {
     shown: setup.shown,
     changes: {
-      tickets: [...records.values()]
-        .sort((a, b) => versionOf(a) - versionOf(b))
-        .map(record => wireRow(record, setup, form)),
-      actions: form === 'slim' ? loose.map(looseAction) : undefined,
+      ...wireChanges(changed, setup, form),
       cursor: cursorAt(from, markOf(head)),
       position: from.position,
       mark: markOf(head),

@@ -50,9 +50,9 @@ export const searchKeyOf = (ticket, { shown }, buyer) =>
     ],
   });
 
-export function wireRow(record, setup, form) {
+/** A Row but for what the fold says of it, which its lines leave out. */
+export function unfoldedRow(record, setup, form) {
   const { ticket, actions } = record;
-  const state = actions.length > 0 && stateOf(setup.rules, record);
   const answers = {};
   for (const { id } of setup.questions) answers[id] = ticket.answers[id];
   return {
@@ -73,9 +73,18 @@ export function wireRow(record, setup, form) {
     quantity: ticket.quantity,
     paymentStatus: ticket.paymentStatus,
     paymentMark: ticket.paymentMark ?? undefined,
-    status: state ? statusOf(state) : ticket.status,
-    checkedInAt: state.checkin?.at ?? null,
+    status: ticket.status,
+    checkedInAt: null,
     actions: actions.map(wireAction),
     searchKey: form === 'slim' ? searchKeyOf(ticket, setup) : undefined,
   };
+}
+
+export function wireRow(record, setup, form) {
+  const row = unfoldedRow(record, setup, form);
+  if (record.actions.length === 0) return row;
+  const state = stateOf(setup.rules, record);
+  row.status = statusOf(state);
+  row.checkedInAt = state.checkin?.at ?? null;
+  return row;
 }
