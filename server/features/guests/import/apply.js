@@ -16,6 +16,7 @@ import { findImported } from './rows.js';
 const RACES = { not_found: 'unknown_level' };
 
 const sizeOf = item => item.attendees?.length ?? 1;
+const sizeOfAll = items => items.reduce((sum, item) => sum + sizeOf(item), 0);
 
 /**
  * Gives `{ added, updated, cancelled, problems }`. The problems are rows whose
@@ -24,6 +25,7 @@ const sizeOf = item => item.attendees?.length ?? 1;
 export async function applyPlan(services, request, plan, options, onProgress) {
   const notices = createNotices(services);
   const by = request.user;
+  const nextCode = await drawGroupedCodes(sizeOfAll(plan.orders));
 
   async function cancel(commit, event, ticketIds) {
     const tickets = await findTickets(commit.trx, ticketIds);
@@ -66,7 +68,9 @@ export async function applyPlan(services, request, plan, options, onProgress) {
       .map(({ levelId, paymentStatus, attendees }) => ({
         levelId,
         paymentStatus,
-        attendees: attendees.filter(({ rowHash }) => !imported.has(rowHash)),
+        attendees: attendees
+          .filter(({ rowHash }) => !imported.has(rowHash))
+          .map(guest => ({ drawnCode: nextCode(), ...guest })),
       }))
       .filter(({ attendees }) => attendees.length > 0);
     const tickets = [];
@@ -85,10 +89,6 @@ export async function applyPlan(services, request, plan, options, onProgress) {
     return { added: tickets.length, problems };
   }
 
-  const guests = pluck(plan.orders, 'attendees').flat();
-  const codes = await drawGroupedCodes(guests.length);
-  for (const guest of guests) guest.drawnCode = codes.pop();
-
   const done = { added: 0, updated: 0, cancelled: 0, problems: [] };
   const steps = [
     [cancel, options.cancelRefunded ? plan.refunded.values() : []],
@@ -105,7 +105,7 @@ export async function applyPlan(services, request, plan, options, onProgress) {
       );
       done.problems.push(...problems);
       for (const [key, count] of Object.entries(counts)) done[key] += count;
-      onProgress(slice.reduce((sum, item) => sum + sizeOf(item), 0));
+      onProgress(sizeOfAll(slice));
     }
   }
   for (const slice of await sliced(db, request.event.id, plan.agreeing)) {

@@ -80,13 +80,16 @@ export function createPlanner(db, event, { cancelRefunded }) {
   const refuse = ({ line, name }, problem) =>
     plan.problems.push({ line, name, ...problem });
 
-  function orderFor({ order, levelId, paymentStatus }, count) {
+  function addToOrder({ order, levelId, paymentStatus }, attendees) {
     const key = order && `${order} ${levelId} ${paymentStatus}`;
     const known = sellersOrders.get(key);
-    if (known && known.attendees.length + count <= MAX_PARTY) return known;
-    plan.orders.push({ levelId, paymentStatus, attendees: [] });
-    if (key) sellersOrders.set(key, plan.orders.at(-1));
-    return plan.orders.at(-1);
+    if (known && known.attendees.length + attendees.length <= MAX_PARTY) {
+      // `push` would set memory aside for 16 more in every order.
+      known.attendees = known.attendees.concat(attendees);
+    } else {
+      plan.orders.push({ levelId, paymentStatus, attendees });
+      if (key) sellersOrders.set(key, plan.orders.at(-1));
+    }
   }
 
   function planAnswers(entry, fresh, ticket) {
@@ -144,8 +147,9 @@ export function createPlanner(db, event, { cancelRefunded }) {
       return refuse(entry, { error: 'sold_out', value: level.name });
     }
     level.sold += fresh.length;
-    return orderFor(entry, fresh.length).attendees.push(
-      ...fresh.map((rowHash, at) => ({
+    return addToOrder(
+      entry,
+      fresh.map((rowHash, at) => ({
         line,
         name,
         email,
