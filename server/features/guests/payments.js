@@ -4,7 +4,7 @@ import { notFound } from '../../platform/errors.js';
 import { markPayments } from '../door/payments.js';
 import { findEvent } from '../events/queries.js';
 import { createNotices } from '../tickets/notices.js';
-import { selectTickets } from '../tickets/queries.js';
+import { selectTicketsWithoutAnswers } from '../tickets/queries.js';
 import { sliced } from './slices.js';
 
 async function markSome(services, commit, ids, paymentStatus) {
@@ -16,7 +16,7 @@ async function markSome(services, commit, ids, paymentStatus) {
       ![status, event.status].includes('cancelled'),
   );
   const marked = await markPayments(commit, orders, paymentStatus);
-  const tickets = await selectTickets(trx)
+  const tickets = await selectTicketsWithoutAnswers(trx)
     .where(isAnyOf(trx, 'registrationId', pluck(orders, 'id')))
     .execute();
   await createNotices(services).changed(commit, tickets);

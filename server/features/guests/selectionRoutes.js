@@ -11,7 +11,7 @@ import { notFound } from '../../platform/errors.js';
 import { giveWay } from '../../platform/giveWay.js';
 import { aboutOne } from '../../platform/http.js';
 import { cancelAndTell, standingOf } from '../tickets/cancel.js';
-import { findTickets } from '../tickets/queries.js';
+import { findTickets, findTicketsWithoutAnswers } from '../tickets/queries.js';
 import { sendAgain } from '../tickets/resend.js';
 import { CANCELLED, SENT } from '../tickets/shapes.js';
 import { idsAnswer, paymentsAnswer, printableAnswer } from './answers.js';
@@ -71,7 +71,7 @@ export function addSelectionRoutes(app, services) {
     let count = 0;
     for (const ids of await slicedIds(db, request)) {
       count += await changeList(services, request, async (commit, event) => {
-        const tickets = await findTickets(commit.trx, ids);
+        const tickets = await findTicketsWithoutAnswers(commit.trx, ids);
         return change(services, commit, { event, tickets, by: request.user });
       });
     }

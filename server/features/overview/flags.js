@@ -3,9 +3,9 @@ import { foldTicket, presenceAt } from '../../../rules/door/fold.js';
 import { fetchPage } from '../../platform/database/paging.js';
 import { notFound } from '../../platform/errors.js';
 import { giveWay } from '../../platform/giveWay.js';
-import { ticketsById } from '../door/queries.js';
 import { leadingRecordsOf, stateOf } from '../door/records.js';
 import { loadSetup } from '../door/setup.js';
+import { findTicketsWithoutAnswers } from '../tickets/queries.js';
 import { namedAction, selectActions } from './actions.js';
 
 // After folding more actions than this, the doors have a turn.
@@ -48,7 +48,7 @@ export async function listFlags(db, eventId, { handled, ...page }) {
   const { rules } = await loadSetup(db, eventId);
   const entries = new Map();
   const ids = rows.flatMap(({ ticketId }) => ticketId ?? []);
-  const tickets = await ticketsById(db, ids);
+  const tickets = await findTicketsWithoutAnswers(db, ids);
   while (tickets.length > 0) {
     const records = await leadingRecordsOf(db, tickets);
     for (const record of records) {
