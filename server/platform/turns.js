@@ -1,7 +1,10 @@
 // The server has one thread. One caller's many costly requests would keep it,
 // and its memory, from every door. So each caller has a few under way at once,
 // which start one by one, and after any scans (see giveWay.js).
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as pause,
+} from 'node:timers/promises';
 import { callerOf } from './callers.js';
 import { Refusal } from './errors.js';
 import { beginScan, scansFirst } from './giveWay.js';
@@ -9,6 +12,7 @@ import { beginScan, scansFirst } from './giveWay.js';
 // Many phones may share an account, so its scans have a wide line of their own.
 export const TURNS = { atOnce: 4, scansAtOnce: 64, waiting: 500 };
 const SCAN_BYTES = 8 * 1024;
+const HEAD_START_MS = 100;
 // Frees the place of a request whose client left, should it never be answered.
 const ABANDONED_MS = 30_000;
 
@@ -33,7 +37,12 @@ function createLines(places) {
   return {
     /** Calls `enter(line)` once it has a place, or gives false if the line is full. */
     join(caller, enter) {
-      const line = lines.get(caller) ?? { caller, size: 0, waiting: [] };
+      const line = lines.get(caller) ?? {
+        caller,
+        size: 0,
+        waiting: [],
+        latest: [],
+      };
       if (line.size >= TURNS.waiting) return false;
       lines.set(caller, line);
       line.size += 1;
@@ -49,10 +58,25 @@ function createLines(places) {
   };
 }
 
-async function startAfter(previous, start) {
-  if (previous) await previous.then(nextTurn);
-  await scansFirst();
-  start();
+/**
+ * Each start has a turn of the event loop to itself. It also waits a little for
+ * the answer to the last request but one: on PostgreSQL the work comes with a
+ * query's rows, and those of four requests would come together.
+ */
+function startInOrder(turn, start) {
+  const { line } = turn;
+  const [last, lastButOne] = line.latest;
+  async function startWhenDue() {
+    if (last) await last.started.then(nextTurn);
+    if (lastButOne)
+      await Promise.race([lastButOne.answered, pause(HEAD_START_MS)]);
+    await scansFirst();
+    start();
+  }
+  const answered = new Promise(resolve => {
+    turn.onAnswer = resolve;
+  });
+  line.latest = [{ started: startWhenDue(), answered }, last];
 }
 
 export function takeTurns(app) {
@@ -88,15 +112,15 @@ export function takeTurns(app) {
   app.addHook('preValidation', ({ turn }, reply, done) => {
     if (!turn) done();
     else if (turn.isScan) {
-      turn.endScan = beginScan();
+      turn.onAnswer = beginScan();
       done();
-    } else turn.line.lastStart = startAfter(turn.line.lastStart, done);
+    } else startInOrder(turn, done);
   });
 
   app.addHook('onSend', (request, reply, payload, done) => {
     const { turn, raw } = request;
     request.turn = null;
-    turn?.endScan?.();
+    turn?.onAnswer?.();
     // An export does its work as it is read.
     if (turn && payload?.pipe && !raw.socket.destroyed) {
       const leave = () => {
