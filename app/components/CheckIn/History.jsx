@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { nextPaint } from '../../utils/nextPaint';
 import { Button } from '../common';
 import EntryRow from './EntryRow';
 import Group from './Group';
@@ -43,7 +44,10 @@ const Entries = memo(({ visitId, entries, controls }) => {
  */
 export default function History(props) {
   const { visitId } = props;
-  const lagging = useDeferredValue(props);
+  const [lagging, setLagging] = useState(props);
+  useEffect(() => {
+    nextPaint().then(() => setLagging(props));
+  }, [props]);
   const isStale = lagging.visitId !== visitId;
   return (
     <View style={isStale && UNSEEN}>

@@ -1,3 +1,4 @@
+import { nextPaint } from '../../utils/nextPaint';
 import { api } from './client';
 import { onSocketTypes, sendOnSocket } from './socket';
 
@@ -5,12 +6,6 @@ import { onSocketTypes, sendOnSocket } from './socket';
 // ignores it.
 const form = 'slim';
 const marksParam = marks => marks.join(',') || undefined;
-
-// A timer alone may run before the frame.
-const nextPaint = () =>
-  new Promise(resolve => {
-    globalThis.requestAnimationFrame(() => setTimeout(resolve));
-  });
 
 /** The door engine's network. */
 export const doorNetwork = {
