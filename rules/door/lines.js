@@ -10,7 +10,12 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 // The separators, and all that is not ASCII: one such letter would make
 // JavaScript hold every line of its block at two bytes a letter.
 const UNSAFE = /[^ -$&-:<-Z^-~]+/g;
-const escaped = text => text?.replace(UNSAFE, escape) ?? '';
+// An escaped letter takes six bytes, so a long text keeps its letters.
+const LONG_TEXT = 300;
+const UNSAFE_IF_LONG = /[^ -$&-:<-Z^-\ud7ff\ue000-\uffff]+/g;
+const escaped = text =>
+  text?.replace(text.length > LONG_TEXT ? UNSAFE_IF_LONG : UNSAFE, escape) ??
+  '';
 const unescaped = text => (text.includes('%') ? unescape(text) : text);
 
 /**

@@ -120,7 +120,7 @@ function download(rows) {
   return list;
 }
 
-test('any text survives its line, which is ASCII', () => {
+test('any text survives its line, and short ones leave it ASCII', () => {
   const text = fc.string({
     unit: fc.constantFrom(...'a 41%;[]"\\\n\tü李🎉', '\ud800'),
     minLength: 1,
@@ -135,6 +135,8 @@ test('any text survives its line, which is ASCII', () => {
       const list = download([row]);
       assert.match(list.lines.tickets[0], /^[ -~]+$/);
       assert.deepEqual(list.withHash('01d'), row);
+      const wordy = { ...row, answers: { essay: answer.repeat(400) } };
+      assert.deepEqual(download([wordy]).withHash('01d'), wordy);
     }),
     { seed: 1 },
   );
