@@ -17,6 +17,8 @@ import { loadSetup } from './setup.js';
 const MAX_URGENT_ACTIONS = 50;
 // Repeating a long row in each of its results would grow with the square.
 const MAX_ACTIONS_IN_REPEATED_ROW = 20;
+// Long answers fill a row too: this much of them counts as one action.
+const ANSWER_LENGTH_PER_ACTION = 200;
 const STAFF_KNOWN_MS = 5000;
 
 const isSlimResult = (form, { record, action, refusal }) =>
@@ -39,8 +41,10 @@ function resultsOf({ actions: sent, form, budget }, entries, setup) {
     const size = record.actions.length;
     if (!rows.has(record)) rows.set(record, wireRow(record, setup, form));
     else if (size > MAX_ACTIONS_IN_REPEATED_ROW) return undefined;
-    actionsInRows += size;
-    return rows.get(record);
+    const row = rows.get(record);
+    const { length } = Object.values(row.answers).join('');
+    actionsInRows += size + Math.floor(length / ANSWER_LENGTH_PER_ACTION);
+    return row;
   }
   const results = entries.map((entry, at) => {
     const { record, action, refusal, fields } = entry;

@@ -376,3 +376,16 @@ test('one person’s made-up phones do not pile up', async () => {
     .execute();
   assert.equal(kept.length, MAX_DEVICES);
 });
+
+test('long answers count towards what one answer holds of rows', async () => {
+  const door = await seedDoor(server);
+  const [ticket] = await seedTickets(server.services, door.event.vip, [
+    { name: 'Ada', answers: { [door.event.size.id]: 'M'.repeat(30_000) } },
+  ]);
+  const results = await door.send(
+    ...Array.from({ length: 100 }, () => action('checkin', ticket, LIVE)),
+  );
+  assert.equal(results[0].ticket.id, ticket.id);
+  assert.equal(results.at(-1).reason, 'duplicate');
+  assert.equal(results.at(-1).ticket, undefined);
+});
