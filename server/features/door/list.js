@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createLineFormat } from '../../../rules/door/lines.js';
+import { giveWay } from '../../platform/giveWay.js';
 import { markOf, readHead } from '../tickets/marks.js';
 import { readChanges } from './changes.js';
 import { cursorAt, readCursor, requireMarks } from './cursors.js';
@@ -47,7 +47,7 @@ export async function listPage(
   let more;
   do {
     // Between reads, scans have their turn.
-    if (more) await nextTurn();
+    if (more) await giveWay();
     const read = await readChanges(db, eventId, from, upTo, isWanted);
     for (const record of read.records) {
       records.set(record.ticket.id, record);

@@ -3,13 +3,12 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../platform/database/dialect.js';
 import { pluck } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
+import { ticketsPerSlice } from '../events/sliceSize.js';
 import { cancelAndTell } from './cancel.js';
-import { selectTickets } from './queries.js';
-
-const TICKETS_PER_COMMIT = 100;
+import { selectTicketsWithoutAnswers } from './queries.js';
 
 const selectBought = (db, eventId, buyerIds) =>
-  selectTickets(db)
+  selectTicketsWithoutAnswers(db)
     .where(isAnyOf(db, 'buyerId', buyerIds))
     // `|| ''` keeps the look-up off the index of all the event's orders.
     .where(sql`registrations."eventId" || ''`, '=', eventId)
@@ -41,10 +40,11 @@ export async function blockedAmong(db, eventId, userIds) {
 
 /** Cancels what is still this buyer's, in short commits. Gives how many. */
 export async function cancelBought(services, { event, buyerId, by }) {
+  const most = await ticketsPerSlice(services.db, event.id);
   async function cancelSome(commit) {
     const tickets = await selectBought(commit.trx, event.id, [buyerId])
       .where('transferred', '=', false)
-      .limit(TICKETS_PER_COMMIT)
+      .limit(most)
       .execute();
     return cancelAndTell(services, commit, { event, tickets, by });
   }
@@ -53,7 +53,7 @@ export async function cancelBought(services, { event, buyerId, by }) {
   do {
     count = await services.writer.alone(event.id, cancelSome);
     total += count;
-  } while (count === TICKETS_PER_COMMIT);
+  } while (count === most);
   return total;
 }
 

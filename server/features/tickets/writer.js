@@ -4,6 +4,7 @@ import {
 } from 'node:timers/promises';
 import { outageOf } from '../../platform/database/outage.js';
 import { Refusal } from '../../platform/errors.js';
+import { scansFirst } from '../../platform/giveWay.js';
 import { openCommit } from './commit.js';
 
 /** Published with `{ eventId }` after each commit that changed something. */
@@ -95,7 +96,8 @@ export function createTicketWriter({ db, bus, log }) {
       if (batch.length === 1 || outageOf(error))
         batch.forEach(job => job.reject(error));
       // One request must not fail those that shared its commit.
-      else for (const job of batch) await settle(eventId, [job]);
+      else
+        for (const job of batch) await settle(eventId, [job]).then(scansFirst);
     }
   }
 
