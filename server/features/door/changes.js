@@ -10,11 +10,18 @@ import {
   ticketsBetween,
   ticketsById,
 } from './queries.js';
-import { leadingRecordsOf } from './records.js';
+import { ACTIONS_PER_READ, leadingRecordsOf } from './records.js';
 import { loadSetup } from './setup.js';
 
 const ticketIdOf = change =>
   'ticketId' in change ? change.ticketId : change.id;
+
+// A read that finds too many actions is thrown away, so the next asks for less.
+function likelyToFit(changes, records) {
+  const actions = records.reduce((sum, it) => sum + it.actions.length, 0);
+  if (actions === 0) return Infinity;
+  return Math.ceil((0.8 * ACTIONS_PER_READ * changes.length) / actions);
+}
 
 /**
  * The next changes after `from`, up to the version `upTo`.
@@ -25,7 +32,8 @@ const ticketIdOf = change =>
 export async function readChanges(db, eventId, from, upTo, isWanted) {
   const { position } = from;
   const readUpTo = position === 0 ? upTo : (from.readUpTo ?? 0);
-  const { perRead } = await loadSetup(db, eventId);
+  const setup = await loadSetup(db, eventId);
+  const perRead = Math.min(setup.perRead, from.likelyToFit ?? Infinity);
   const most = perRead + 1;
   const changedTickets = await ticketsBetween(
     db,
@@ -68,7 +76,11 @@ export async function readChanges(db, eventId, from, upTo, isWanted) {
   return {
     records,
     actions: isWanted ? [] : changes.filter(change => change.ticketId),
-    next: { position: more ? changes.at(-1).version : upTo, readUpTo },
+    next: {
+      position: more ? changes.at(-1).version : upTo,
+      readUpTo,
+      likelyToFit: likelyToFit(changes, records),
+    },
     more,
   };
 }
