@@ -61,7 +61,12 @@ export const readSetup = async (db, eventId) =>
     questions: await partsOf(db, 'questions', eventId),
   });
 
-const setups = new LRUCache({ max: 500 });
+const setups = new LRUCache({
+  max: 500,
+  // The largest event's is a few hundred times the size of a usual one's.
+  maxSize: 16_000_000,
+  sizeCalculation: ({ shown }) => JSON.stringify(shown).length,
+});
 
 const editsOf = prepared((db, eventId) =>
   db
