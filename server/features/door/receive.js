@@ -4,6 +4,7 @@ import { checkAction } from '../../../rules/door/actions.js';
 import { pluck } from '../../platform/database/rows.js';
 import { notStaff, roleAt, rolesAt } from '../staff/roles.js';
 import { knownMarks, markOf, readHead } from '../tickets/marks.js';
+import { MAX_COMMIT_WEIGHT } from '../tickets/writer.js';
 import { openBatch } from './batch.js';
 import { cursorGone } from './cursors.js';
 import { noteContact } from './devices.js';
@@ -137,7 +138,9 @@ export function createReceiver(services) {
     const { eventId, actions } = request;
     const weight = Math.max(1, actions.length);
     try {
-      return await writer.share(eventId, apply, request, { urgent, weight });
+      if (weight <= MAX_COMMIT_WEIGHT) {
+        return await writer.share(eventId, apply, request, { urgent, weight });
+      }
     } catch (error) {
       if (!(error instanceof TooHeavy)) throw error;
     }

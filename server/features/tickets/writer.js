@@ -11,7 +11,7 @@ import { openCommit } from './commit.js';
 export const TICKETS_CHANGED = 'tickets.changed';
 
 // Keeps one commit, and so a live scan's wait behind it, short.
-const MAX_COMMIT_WEIGHT = 500;
+export const MAX_COMMIT_WEIGHT = 500;
 export const MAX_WAITING_WEIGHT = 200_000;
 // Urgent work goes first, but leaves every few commits to the rest.
 const URGENT_STREAK = 4;
