@@ -6,13 +6,18 @@ export function createServerClock(clock) {
   let offset = 0;
   let floor = 0;
   let lastStamp = 0;
-  const now = () => Math.max(clock.now() + offset, floor);
+  // Never behind the last action, or a card and its action could fall on two
+  // sides of a station's hour.
+  function now() {
+    const estimate = Math.max(clock.now() + offset, floor);
+    const isSetBack = lastStamp - estimate > SET_BACK_MS;
+    return isSetBack ? estimate : Math.max(estimate, lastStamp + 1);
+  }
   return {
     now,
     /** An action's `at`: each is after the one before. */
     stamp() {
-      const isSetBack = lastStamp - now() > SET_BACK_MS;
-      lastStamp = isSetBack ? now() : Math.max(now(), lastStamp + 1);
+      lastStamp = now();
       return new Date(lastStamp).toISOString();
     },
     /**

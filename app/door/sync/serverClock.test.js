@@ -13,3 +13,15 @@ test('a first push corrects a clock that runs ahead, and a late one spoils nothi
   clock.observe(new Date(NOON + 1000).toJSON());
   assert.equal(clock.now(), NOON + 20_000);
 });
+
+test('after the phone’s clock is set back, a card has the time that its action gets', () => {
+  let time = NOON;
+  const clock = createServerClock({ now: () => time });
+  clock.observe(new Date(NOON).toJSON());
+  time += 10_000;
+  const first = clock.stamp();
+  time -= 3_600_000;
+  const shown = new Date(clock.now()).toJSON();
+  assert.equal(clock.stamp(), shown);
+  assert.ok(shown > first);
+});
