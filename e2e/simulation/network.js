@@ -15,10 +15,11 @@ export const WEATHER = {
 };
 
 const failure = fields => Object.assign(new Error(fields.word), fields);
-const queryOf = ({ cursor, marks }) =>
+const queryOf = ({ cursor, marks, has }) =>
   new URLSearchParams({
     form: 'slim',
     ...(cursor && { cursor }),
+    ...(has && { has }),
     ...(marks.length > 0 && { marks: marks.join(',') }),
   });
 
@@ -130,8 +131,11 @@ export function createNetwork({ time, venue, random }, phone, tab) {
         phone.pageSize,
         from.cursor,
       ),
-    lookup: (eventId, codeHash, marks) =>
-      call('GET', `/events/${eventId}/codes/${codeHash}?${queryOf({ marks })}`),
+    lookup: (eventId, codeHash, marks, has) =>
+      call(
+        'GET',
+        `/events/${eventId}/codes/${codeHash}?${queryOf({ marks, has })}`,
+      ),
     send: body => call('POST', '/checkins', { ...body, form: 'slim' }),
     report: (eventId, deviceId, body) =>
       call('PUT', `/events/${eventId}/devices/${deviceId}`, body),

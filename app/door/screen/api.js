@@ -68,7 +68,10 @@ export function createApi(
     refOf: hashScanned,
     scan(text) {
       const ref = hashScanned(text);
-      lookups.start(ref, { isFoyerCode: Boolean(readTicketCode(text)) });
+      lookups.start(ref, {
+        isFoyerCode: Boolean(readTicketCode(text)),
+        row: current().list.withHash(ref),
+      });
       return ref;
     },
     setStation: id => settings.set('station', { id, direction: 'in' }),

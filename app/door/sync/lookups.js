@@ -1,3 +1,4 @@
+import { rowTag } from '../../../rules/door/verdict.js';
 import { logIfBug } from '../failures.js';
 
 /** How long staff wait for the server before the phone's own word stands. */
@@ -13,7 +14,7 @@ export function createLookups(
   const recent = new Map();
   let scannedAt = -Infinity;
 
-  async function start(codeHash, { isFoyerCode }) {
+  async function start(codeHash, { isFoyerCode, row }) {
     const lookup = { isFoyerCode };
     scannedAt = clock.now();
     const isAgain = recent.delete(codeHash);
@@ -30,8 +31,9 @@ export function createLookups(
     const cancel = clock.after(PATIENCE_MS, giveUp);
     // Otherwise `of` says what it said before.
     if (isAgain || !isFoyerCode) onChange();
+    const has = row ? rowTag(row.ticketVersion, row.actions.length) : undefined;
     await connection
-      .call(() => network.lookup(eventId, codeHash, []), take)
+      .call(() => network.lookup(eventId, codeHash, [], has), take)
       .catch(logIfBug(log));
     cancel();
     if (!lookup.verdict) giveUp();

@@ -13,11 +13,11 @@ export const doorNetwork = {
     api.get(`/events/${eventId}/codes`, {
       params: { cursor, marks: marksParam(marks), form },
     }),
-  async lookup(eventId, codeHash, marks) {
+  async lookup(eventId, codeHash, marks, has) {
     // The phone's own verdict is drawn first.
     await nextPaint();
     return api.get(`/events/${eventId}/codes/${codeHash}`, {
-      params: { marks: marksParam(marks), form },
+      params: { marks: marksParam(marks), form, has },
     });
   },
   send: body => api.post('/checkins', { ...body, form }),

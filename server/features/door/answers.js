@@ -90,6 +90,8 @@ export const page = report.shape({
   ...counts('position total'),
   more: flag(),
   tickets: array(row).required(),
+  lines: array(array(string())).optional(),
+  parts: object().default(undefined),
   actions: array(looseAction).optional(),
   features: array(string()).required(),
   event,
