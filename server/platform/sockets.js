@@ -24,6 +24,9 @@ function parse(data) {
 // An account that joined by QR has no address.
 const mayUse = (user, type) => user.email !== null || type.startsWith('door.');
 
+/** A message encoded once, for many clients. */
+export const frameOf = message => Buffer.from(JSON.stringify(message));
+
 /**
  * The one WebSocket, at /ws?token=. Messages are JSON with a `type`. A client
  * is `{ user, sessionId, send(message), close(), onClose(listener) }`.
@@ -75,12 +78,13 @@ export function createSockets({ config, log }) {
     const client = {
       user: request.user,
       sessionId: request.sessionId,
-      /** Takes a message, or its JSON when many clients get the same one. */
+      /** Takes a message, or its `frameOf`. */
       send(message) {
         // A client this far behind catches up over HTTP when it reconnects.
         if (isTooFarBehind(client)) socket.terminate();
-        else if (typeof message === 'string') socket.send(message);
-        else socket.send(JSON.stringify(message));
+        else if (!Buffer.isBuffer(message))
+          socket.send(JSON.stringify(message));
+        else socket.send(message, { binary: false });
       },
       unsentBytes: () =>
         socket.readyState === socket.OPEN ? socket.bufferedAmount : 0,

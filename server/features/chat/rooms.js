@@ -5,6 +5,7 @@ import {
 import { MAX_MESSAGES_PER_PAGE } from '../../../rules/chat.js';
 import { BUS_GAP } from '../../platform/database/bus.js';
 import { isAnyOf } from '../../platform/database/dialect.js';
+import { frameOf } from '../../platform/sockets.js';
 import { membersAmong, notRegistered } from './access.js';
 import { MESSAGES_ERASED } from './erase.js';
 import { MESSAGE_POSTED, pageOfMessages } from './messages.js';
@@ -63,7 +64,7 @@ export function createRooms({ db, bus, log }) {
     room.isBehind ||= more;
 
     const frames = messages.map(message =>
-      JSON.stringify({ type: 'message', ...message }),
+      frameOf({ type: 'message', ...message }),
     );
     let sends = 0;
     for (const client of clients) {
@@ -111,7 +112,7 @@ export function createRooms({ db, bus, log }) {
   bus.subscribe(MESSAGE_POSTED, wake);
   bus.subscribe(MESSAGES_ERASED, groupIds => {
     for (const groupId of groupIds) {
-      const frame = JSON.stringify({ type: 'erased', groupId });
+      const frame = frameOf({ type: 'erased', groupId });
       rooms.get(groupId)?.clients.forEach(client => client.send(frame));
     }
   });

@@ -3,6 +3,7 @@ import { formField } from '../../../rules/door/actions.js';
 import { id, object } from '../../../rules/fields.js';
 import { may } from '../../../rules/roles.js';
 import { BUS_GAP } from '../../platform/database/bus.js';
+import { frameOf } from '../../platform/sockets.js';
 import { checkAccess } from '../staff/access.js';
 import { STAFF_CHANGED, rolesAt } from '../staff/roles.js';
 import { markOf, readHead } from '../tickets/marks.js';
@@ -50,7 +51,7 @@ export function pushChanges({ db, bus, sockets, log }) {
     const clients = [...feed.clients];
     const userIds = clients.map(({ user }) => user.id);
     const roles = await rolesAt(db, shown.event, userIds);
-    const json = JSON.stringify({
+    const frame = frameOf({
       type: 'door.changes',
       eventId,
       from: readCursor(cursor).position,
@@ -59,7 +60,7 @@ export function pushChanges({ db, bus, sockets, log }) {
     });
     feed.shown = shown;
     for (const client of clients) {
-      if (may(roles.get(client.user.id), 'workDoor')) client.send(json);
+      if (may(roles.get(client.user.id), 'workDoor')) client.send(frame);
       else dismiss(client, feed);
     }
   }
