@@ -1,7 +1,8 @@
 import path from 'node:path';
 import axe from 'axe-core';
 
-const MIN_TARGET = 44;
+// A thumb needs 44 points. For a laptop's pointer, WCAG asks for 24.
+const minTargetOn = page => (page.viewportSize().width < 1000 ? 44 : 24);
 const MAX_PICTURE_HEIGHT = 2400;
 
 // These three run in the page.
@@ -53,7 +54,7 @@ export const prepareAudit = page => page.addInitScript(axe.source);
 /** What axe-core calls serious or critical, small targets, and sideways scroll. */
 export const faultsOn = async page => [
   ...(await page.evaluate(seriousFaults)),
-  ...(await page.evaluate(layoutFaults, MIN_TARGET)),
+  ...(await page.evaluate(layoutFaults, minTargetOn(page))),
 ];
 
 /** Saves a screenshot. With `whole`, the window grows to show what scrolls. */
