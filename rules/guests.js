@@ -21,7 +21,7 @@ import {
 
 export const MAX_PARTY = 200;
 export const MAX_BARCODE_LENGTH = 2000;
-export const MAX_PAYMENTS_AT_ONCE = 500;
+const MAX_PAYMENTS_AT_ONCE = 500;
 export const MAX_SEARCH_LENGTH = 200;
 export const MAX_STATEMENT_LENGTH = 500_000;
 // One commit's worth: a larger selection is sent in parts.

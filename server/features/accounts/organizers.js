@@ -1,7 +1,7 @@
 import { Refusal, forbidden } from '../../platform/errors.js';
 
 /** Whether the ORGANIZERS setting, if there is one, names this user. */
-export const mayOrganize = ({ organizers }, { email }) =>
+const mayOrganize = ({ organizers }, { email }) =>
   !organizers ||
   organizers.some(entry =>
     entry.startsWith('@') ? email?.endsWith(entry) : email === entry,

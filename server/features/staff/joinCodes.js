@@ -11,7 +11,7 @@ import { requireOpenEvent } from './invitations.js';
 import { requireStation } from './members.js';
 
 // One for each station and one for the event, twice over.
-export const MAX_JOIN_CODES = 102;
+const MAX_JOIN_CODES = 102;
 
 const view = ({ publicUrl }, { eventId, ...joinCode }) => ({
   ...joinCode,
