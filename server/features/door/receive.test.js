@@ -247,7 +247,8 @@ test('1,000 actions are taken, and 1,001 refused by name', async () => {
     results.filter(({ reason }) => reason === 'duplicate').length,
     999,
   );
-  assert.equal(results.filter(({ ticket }) => ticket).length, 1);
+  // The long row comes once for each of the two commits, not for each action.
+  assert.equal(results.filter(({ ticket }) => ticket).length, 2);
 });
 
 test('a stranger is refused before the event’s queue', async () => {
