@@ -8,8 +8,12 @@ import { answerRows, fullTallyOf } from './tally.js';
 const byId = (a, b) => (a.id < b.id ? -1 : 1);
 const NO_ANSWERS = [];
 
-const hasKey = ({ share }, isWanted) =>
-  share.some((value, at) => at % 2 === 0 && isWanted(value));
+function hasKey({ share }, isWanted) {
+  for (let at = 0; at < share.length; at += 2) {
+    if (isWanted(share[at])) return true;
+  }
+  return false;
+}
 
 /**
  * An event in memory: for each ticket an entry with what filters ask about, its
@@ -105,8 +109,10 @@ export function createEntries({ shown }) {
 
     /** Gives a test of entries, for some `KEYS` of rules/door/counts.js. */
     hasAny(keys) {
-      const wanted = new Set(keys.map(key => keyNumbers.get(key)));
-      return entry => hasKey(entry, number => wanted.has(number));
+      const wanted = new Set(keys);
+      const byNumber = Array.from(keyNumbers.keys(), key => wanted.has(key));
+      const isWanted = number => byNumber[number];
+      return entry => hasKey(entry, isWanted);
     },
 
     /** The entries that `accepts`: best first, or with no text in order of issue. */
