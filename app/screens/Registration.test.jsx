@@ -139,7 +139,8 @@ test('with too few places left, the buyer chooses who stays', async () => {
   expect(screen.queryByDisplayValue('Ben')).toBeNull();
   await reachSummary();
   await press('Confirm');
-  await screen.findByText('To pay · 2 × €20');
+  await screen.findByText('You are registered.');
+  expect(screen.getByText('To pay · 2 × €20')).toBeVisible();
   const issued = await tickets();
   expect(issued.map(each => each.holderName)).toEqual(['Cleo', 'Ada']);
   expect(screen.getByText(`Reference ${issued[0].reference}`)).toBeVisible();
