@@ -28,3 +28,10 @@ export const hashTicketCode = code =>
 /** The hash of scanned text: a ticket's code, or else another seller's barcode. */
 export const hashScanned = scanned =>
   hashTicketCode(readTicketCode(scanned) ?? scanned.trim());
+
+/** Every hash that a ticket is found by: its code's, its barcode's and former ones. */
+export const hashesOf = ({ codeHash, barcodeHash, formerCodeHashes }) => [
+  codeHash,
+  ...(barcodeHash ? [barcodeHash] : []),
+  ...formerCodeHashes,
+];

@@ -2,14 +2,12 @@ import { stampsOf } from '../../../rules/door/arrival.js';
 import { addTally, readCounts, tallyOf } from '../../../rules/door/counts.js';
 import { foldTicket, isPayment } from '../../../rules/door/fold.js';
 import { walkUpTicket } from '../../../rules/door/walkUp.js';
+import { hashesOf } from '../../../rules/ticketCode.js';
 import { inSlices } from '../stores/reading.js';
 
 // The fold finds these by itself, and an undo may clear them.
 const FOLD_FLAGS = ['duplicate', 'over_limit'];
 const STAMPS = ['wrong_station', 'closed', 'sold_out', 'not_allowed'];
-
-const hashesOf = ticket =>
-  [ticket.codeHash, ticket.barcodeHash ?? [], ticket.formerCodeHashes].flat();
 
 /** The outbox laid over a list: all that this phone knows of each ticket. */
 export function createOverlay({ clock }, { list, outbox, onChange }) {

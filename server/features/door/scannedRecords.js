@@ -1,6 +1,7 @@
 // The records of scanned codes. So that a scan costs the same late in a festival
 // as at its start, only the actions in its scope (see `scopeOf`) are read. Such a
 // record `isPartial`: it can judge the scan, and must be completed to make a row.
+import { hashesOf } from '../../../rules/ticketCode.js';
 import { pluck } from '../../platform/database/rows.js';
 import { findBarcodes } from '../tickets/queries.js';
 import {
@@ -11,12 +12,6 @@ import {
   ticketsById,
 } from './queries.js';
 import { NO_LIMIT, TooHeavy, recordsOf, within } from './records.js';
-
-const hashesOf = ({ codeHash, barcodeHash, formerCodeHashes }) => [
-  codeHash,
-  ...(barcodeHash ? [barcodeHash] : []),
-  ...formerCodeHashes,
-];
 
 /** Gives partial records all their actions. */
 export async function completeRecords(db, records) {
