@@ -1,6 +1,6 @@
 // The records of scanned codes. So that a scan costs the same late in a festival
-// as at its start, only the actions in its scope (see `scopeOf`) are read. Such a
-// record `isPartial`: it can judge the scan, and must be completed to make a row.
+// as at its start, only the actions in its scope (see `scopeOf`) are read. A record
+// with some `unread` can judge the scan, and must be completed to make a row.
 import { hashesOf } from '../../../rules/ticketCode.js';
 import { pluck } from '../../platform/database/rows.js';
 import { findBarcodes } from '../tickets/queries.js';
@@ -15,10 +15,10 @@ import { NO_LIMIT, TooHeavy, recordsOf, within } from './records.js';
 
 /** Gives partial records all their actions. */
 export async function completeRecords(db, records) {
-  const partial = [...new Set(records)].filter(record => record.isPartial);
+  const partial = [...new Set(records)].filter(record => record.unread > 0);
   const whole = await recordsOf(db, pluck(partial, 'ticket'));
   partial.forEach((record, at) =>
-    Object.assign(record, whole[at], { isPartial: false, unread: 0 }),
+    Object.assign(record, whole[at], { unread: 0 }),
   );
 }
 
@@ -29,7 +29,7 @@ async function recordsInScopes(db, tickets, scopesOf, limit) {
   const records = new Map(
     tickets.map(ticket => [
       ticket.id,
-      { ticket, actions: [], state: null, isPartial: false, unread: 0 },
+      { ticket, actions: [], state: null, unread: 0 },
     ]),
   );
   const scoped = tickets.flatMap(ticket =>
@@ -43,7 +43,7 @@ async function recordsInScopes(db, tickets, scopesOf, limit) {
   const ids = [];
   for (const { ticketId, size, inScope } of counts) {
     const record = records.get(ticketId);
-    Object.assign(record, { isPartial: true, unread: size });
+    record.unread = size;
     if (scopesOf(record.ticket).includes(null)) whole.push(record);
     else if (inScope > 0) ids.push(ticketId);
   }
