@@ -24,6 +24,14 @@ export const PLAIN_CHECKINS = {
     isForm(form),
 };
 
+export const PLAIN_HANDOUT = {
+  body: ({ eventId, deviceId, id, codeHash, promoItemId, at }) =>
+    [eventId, id, promoItemId].every(isUuid) &&
+    isWord(deviceId) &&
+    isCodeHash(codeHash) &&
+    typeof at === 'string',
+};
+
 export const PLAIN_LOOKUP = {
   params: ({ id, codeHash }) => isUuid(id) && isCodeHash(codeHash),
   querystring: ({ stationId, has, marks, form }) =>

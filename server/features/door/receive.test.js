@@ -109,6 +109,17 @@ test('POST /handouts answers 201, then 422 above the limit', async () => {
   assert.equal((await door.stored()).length, 1);
 });
 
+test('no field of its body takes POST /handouts past the limit', async () => {
+  const door = await seedDoor(server);
+  await door.send(shirt(door));
+  for (const extra of [{ live: false }, { kind: 'checkin' }]) {
+    const sent = { ...door.sender, ...shirt(door), ...extra };
+    const { status, body } = await door.staff.post('/handouts', sent);
+    assert.deepEqual([status, body.error], [422, 'over_limit']);
+  }
+  assert.equal((await door.stored()).length, 1);
+});
+
 test('a done handout past the limit, or off the level, is flagged', async () => {
   const door = await seedDoor(server);
   const results = await door.send(

@@ -15,7 +15,12 @@ import { saveDevice } from './devices.js';
 import { adoptActions, discardActions, liftStop } from './held.js';
 import { listPage } from './list.js';
 import { createLookups } from './lookups.js';
-import { PLAIN_CHECKINS, PLAIN_LOOKUP, takingPlain } from './plainInput.js';
+import {
+  PLAIN_CHECKINS,
+  PLAIN_HANDOUT,
+  PLAIN_LOOKUP,
+  takingPlain,
+} from './plainInput.js';
 import { pushChanges } from './pushes.js';
 import { createReceiver } from './receive.js';
 
@@ -121,6 +126,7 @@ export async function addDoorRoutes(app, services) {
     '/handouts',
     {
       config: SCANS,
+      validatorCompiler: takingPlain(PLAIN_HANDOUT),
       schema: {
         summary: 'Hand out an item, within its limit',
         body: handoutSchema,
@@ -128,7 +134,7 @@ export async function addDoorRoutes(app, services) {
       },
     },
     async ({ user, body: { eventId, deviceId, ...handout } }, reply) => {
-      const actions = [{ kind: 'handout', live: true, ...handout }];
+      const actions = [{ ...handout, kind: 'handout', live: true }];
       const {
         results: [result],
         mark,
