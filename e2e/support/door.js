@@ -56,7 +56,9 @@ export function staffAt(page, { link, camera }) {
     sees: text => page.getByText(text, { exact: true }).first().waitFor(),
     /** Waits for a card with this headline, and for this holder if given. */
     async reads(headline, holder) {
+      // Only its top: the rest names the holder's companions too.
       await card
+        .getByRole('alert')
         .filter({ hasText: holder?.holderName ?? '' })
         .getByRole('heading', { name: headline, exact: true })
         .waitFor();
